@@ -1,0 +1,49 @@
+import { MINUTE } from "../time.js";
+
+export const ORDER_TYPES = ["delivery", "pickup", "dinein"];
+export const FINAL_STATUSES = ["completed", "rejected", "cancelled"];
+
+const UNDOABLE_STATUSES = ["preparing", "ready", "out_for_delivery", "collected"];
+const UNDO_WINDOW = MINUTE;
+
+export function isOpen(order) {
+	return !FINAL_STATUSES.includes(order.status);
+}
+
+/** The next step on the status path, or null when the order is final. */
+export function nextStatus(order, { usePreparing }) {
+	switch (order.status) {
+		case "new":
+			return "accepted";
+		case "accepted":
+			return usePreparing ? "preparing" : "ready";
+		case "preparing":
+			return "ready";
+		case "ready":
+			return order.type === "delivery" ? "out_for_delivery" : "collected";
+		case "out_for_delivery":
+		case "collected":
+			return "completed";
+		default:
+			return null;
+	}
+}
+
+/** Accepted, and not yet ready. */
+export function isInKitchen(order) {
+	return order.status === "accepted" || order.status === "preparing";
+}
+
+/** Staff reject a new order; they cancel one that they have accepted. */
+export function canStaffCancel(order) {
+	return isOpen(order) && order.status !== "new";
+}
+
+/** Only the last move can be undone, once, and for a minute. */
+export function canUndo(order, now) {
+	if (!UNDOABLE_STATUSES.includes(order.status)) return false;
+	const lastMove = order.timeline.findLast(
+		({ what }) => what === order.status || what === "undone",
+	);
+	return lastMove?.what === order.status && now - Date.parse(lastMove.when) <= UNDO_WINDOW;
+}

@@ -1,0 +1,48 @@
+// A test's file name picks where it runs:
+//   *.test.js          Node
+//   *.test.jsx         the Android and the iOS preset of jest-expo
+//   *.browser.test.js  Node, driving Chromium
+
+/** Packages that Jest cannot load as they are published. */
+const UNTRANSPILED = [
+	"(jest-)?react-native",
+	"@react-native",
+	"@react-navigation",
+	"@point-of-sale",
+	"@expo",
+	"expo",
+	"any-ascii",
+	"cookie",
+	"node-pg-migrate",
+	"react-error-boundary",
+];
+
+const common = {
+	transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join("|")}))`],
+	modulePathIgnorePatterns: ["<rootDir>/dev/.cache"],
+};
+
+const node = {
+	...common,
+	displayName: "node",
+	testMatch: ["**/*.test.js"],
+	transform: {
+		"\\.m?js$": [
+			"babel-jest",
+			{
+				configFile: false,
+				plugins: ["@babel/plugin-transform-modules-commonjs", "babel-plugin-transform-import-meta"],
+			},
+		],
+	},
+};
+
+const tablet = (platform) => ({
+	...common,
+	displayName: platform,
+	preset: `jest-expo/${platform}`,
+	testMatch: ["**/*.test.jsx"],
+	setupFilesAfterEnv: ["<rootDir>/dev/testing/screenSetup.js"],
+});
+
+export default { testTimeout: 30_000, projects: [node, tablet("android"), tablet("ios")] };
