@@ -30,3 +30,8 @@ export class Refusal extends Error {
 		return { error: { code: this.code, message: this.message, fields: this.fields } };
 	}
 }
+
+/** @param {string} subject such as "order" */
+export function notFound(subject) {
+	return new Refusal("not_found", `This ${subject} could not be found`);
+}

@@ -52,6 +52,12 @@ export function isDate(text) {
 	return moment.utc(text, DATE, true).isValid();
 }
 
+/** An ISO 8601 time with its offset. Without one, it would mean another moment in each zone. */
+export function isInstant(text) {
+	const hasOffset = /^[12]\d{3}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/.test(text);
+	return hasOffset && isDate(text.slice(0, DATE.length)) && !Number.isNaN(Date.parse(text));
+}
+
 /** The zone's proper spelling, such as "Europe/Paris", or undefined when there is no such zone. */
 export function timezoneNamed(name) {
 	return moment.tz.zone(name)?.name;

@@ -2,6 +2,15 @@ import { MINUTE } from "../time.js";
 
 export const ORDER_TYPES = ["delivery", "pickup", "dinein"];
 export const FINAL_STATUSES = ["completed", "rejected", "cancelled"];
+export const ORDER_STATUSES = [
+	"new",
+	"accepted",
+	"preparing",
+	"ready",
+	"out_for_delivery",
+	"collected",
+	...FINAL_STATUSES,
+];
 
 const UNDOABLE_STATUSES = ["preparing", "ready", "out_for_delivery", "collected"];
 const UNDO_WINDOW = MINUTE;
@@ -46,4 +55,9 @@ export function canUndo(order, now) {
 		({ what }) => what === order.status || what === "undone",
 	);
 	return lastMove?.what === order.status && now - Date.parse(lastMove.when) <= UNDO_WINDOW;
+}
+
+/** Final, with no food owed: the kitchen must stop and any payment goes back. */
+export function isCalledOff(order) {
+	return order.status === "rejected" || order.status === "cancelled";
 }

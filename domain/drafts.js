@@ -1,0 +1,67 @@
+import { pricedBasket } from "./orders/basket.js";
+import { placeAcceptedOrder } from "./orders/placing.js";
+import { Refusal } from "./refusal.js";
+import { toIso } from "./time.js";
+
+/** @param request a parsed newDraftSchema, with the `id` that storage gives it */
+export function openDraft(request, { tenant, now }) {
+	const type = request.type ?? "dinein";
+	const tableLabel = request.tableLabel ?? (type === "dinein" ? request.label : null);
+	return {
+		id: request.id,
+		tenantId: tenant.id,
+		label: request.label,
+		state: "awaiting_payment",
+		...pricedBasket({ ...request, type, tableLabel }),
+		paidMethod: null,
+		paidAt: null,
+		orderId: null,
+		createdAt: toIso(now),
+	};
+}
+
+/**
+ * Staff took the money, so the draft becomes one paid and accepted order. A repeat of the same
+ * call gives the draft as it is, and a null order.
+ * @param {{ method: string, orderId: string, orderNumber: string }} payment
+ * @param {{ tenant: object, rules: object[], now: number, who: string }} context
+ */
+export function payDraft(draft, { method, orderId, orderNumber }, context) {
+	if (draft.state === "paid" && draft.paidMethod === method) return { draft, order: null };
+	assertAwaitingPayment(draft);
+	const request = {
+		...draft,
+		id: orderId,
+		number: orderNumber,
+		draftId: draft.id,
+		customerName: draft.customerName ?? draft.label,
+		paymentStatus: "paid",
+		paidMethod: method,
+	};
+	const order = placeAcceptedOrder(request, context);
+	return { draft: closeDraft(draft, order), order };
+}
+
+/** The order takes the draft's place, whether it was paid at the till or online. */
+export function closeDraft(draft, order) {
+	assertAwaitingPayment(draft);
+	return {
+		...draft,
+		state: "paid",
+		paidMethod: order.paidMethod,
+		paidAt: order.createdAt,
+		orderId: order.id,
+	};
+}
+
+/** A repeat returns the very draft that was passed in. */
+export function voidDraft(draft) {
+	if (draft.state === "void") return draft;
+	assertAwaitingPayment(draft);
+	return { ...draft, state: "void" };
+}
+
+function assertAwaitingPayment({ state }) {
+	if (state === "paid") throw new Refusal("not_allowed", "This draft has already been paid");
+	if (state === "void") throw new Refusal("not_allowed", "This draft has been voided");
+}

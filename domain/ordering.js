@@ -1,0 +1,85 @@
+// Whether a restaurant takes orders: pause, busy mode, opening hours and the unwatched switch.
+// A spell ends by comparison with the clock, so nothing has to run at that moment.
+import { currentPrepMinutes, isBusy } from "./orders/promise.js";
+import { Refusal } from "./refusal.js";
+import { isOpenAt } from "./settings/hours.js";
+import { MINUTE, SECOND, toIso } from "./time.js";
+
+export const PAUSE_MINUTES = [15, 30, 60];
+
+export const DEFAULT_WORKFLOW = {
+	autoAccept: false,
+	defaultPrepMinutes: 20,
+	usePreparing: true,
+	pauseWhenUnwatched: false,
+};
+
+const UNWATCHED_AFTER = 5 * MINUTE;
+const WATCH_RECORD_INTERVAL = 30 * SECOND;
+
+const NOT_PAUSED = { paused: false, pausedUntil: null };
+const NOT_BUSY = { busyExtraMinutes: 0, busyUntil: null };
+
+export function isPaused(tenant, now) {
+	return tenant.paused && (tenant.pausedUntil === null || Date.parse(tenant.pausedUntil) > now);
+}
+
+/** The tenant as it reads at an instant, without any pause or busy spell that has ended. */
+export function tenantAt(tenant, now) {
+	return {
+		...tenant,
+		...(isPaused(tenant, now) ? {} : NOT_PAUSED),
+		...(isBusy(tenant, now) ? {} : NOT_BUSY),
+	};
+}
+
+export function pauseOrdering(tenant, { minutes }, now) {
+	const pausedUntil = minutes === null ? null : toIso(now + minutes * MINUTE);
+	return { ...tenant, paused: true, pausedUntil };
+}
+
+export function resumeOrdering(tenant) {
+	return { ...tenant, ...NOT_PAUSED };
+}
+
+export function setBusy(tenant, { extraMinutes, minutes }, now) {
+	if (extraMinutes === 0) return { ...tenant, ...NOT_BUSY };
+	return { ...tenant, busyExtraMinutes: extraMinutes, busyUntil: toIso(now + minutes * MINUTE) };
+}
+
+/**
+ * Polls are recorded only for the unwatched switch, and then only now and again.
+ * @param {{ tenant: object, watchedAt: string | null }} restaurant
+ */
+export function shouldRecordPoll({ tenant, watchedAt }, now) {
+	return tenant.workflow.pauseWhenUnwatched && timeSince(watchedAt, now) >= WATCH_RECORD_INTERVAL;
+}
+
+/** @param {{ tenant: object, hours: object[], watchedAt: string | null }} restaurant */
+export function storefrontStatus(restaurant, now) {
+	const tenant = tenantAt(restaurant.tenant, now);
+	const reason = reasonToRefuse(restaurant, now);
+	return {
+		accepting: reason === null,
+		reason,
+		pausedUntil: tenant.pausedUntil,
+		prepMinutes: currentPrepMinutes(tenant, now),
+	};
+}
+
+export function assertAccepting(restaurant, now) {
+	const reason = reasonToRefuse(restaurant, now);
+	if (reason === "closed") throw new Refusal("closed", "The restaurant is closed");
+	if (reason !== null) throw new Refusal("paused", "The restaurant has paused ordering");
+}
+
+function reasonToRefuse({ tenant, hours, watchedAt }, now) {
+	if (isPaused(tenant, now)) return "paused";
+	if (!isOpenAt(hours, now, tenant.timezone)) return "closed";
+	const isUnwatched = timeSince(watchedAt, now) >= UNWATCHED_AFTER;
+	return tenant.workflow.pauseWhenUnwatched && isUnwatched ? "unwatched" : null;
+}
+
+function timeSince(instant, now) {
+	return instant === null ? Infinity : now - Date.parse(instant);
+}

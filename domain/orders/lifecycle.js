@@ -1,0 +1,115 @@
+// Each change takes (order, parsed request, { tenant, rules, now, who }) and returns the changed
+// order or throws a Refusal. Storage then gives the order its next changeNumber.
+import { Refusal } from "../refusal.js";
+import { MINUTE, toIso } from "../time.js";
+import { STOREFRONT } from "./placing.js";
+import {
+	canStaffCancel,
+	canUndo,
+	isCalledOff,
+	isInKitchen,
+	isOpen,
+	nextStatus,
+	ORDER_STATUSES,
+} from "./status.js";
+import { accepted, finished, withEntry, withStatus } from "./steps.js";
+import { rulesFiredBy, withTicketsDue } from "./tickets.js";
+
+export function moveOrder(current, { version, status, rejectReason, prepMinutes }, context) {
+	const order = nextVersion(current, version);
+	const isRejection = status === "rejected" && order.status === "new";
+	if (!isRejection && status !== nextStatus(order, context.tenant.workflow)) {
+		throw notAllowed(order, `moved to ${inWords(status)}`);
+	}
+	switch (status) {
+		case "accepted": {
+			const firedRules = rulesFiredBy("on_accept", order, context.rules);
+			return withTicketsDue(accepted(order, prepMinutes, context), firedRules, context.now);
+		}
+		case "ready":
+			return withStatus({ ...order, readyAt: toIso(context.now) }, status, context);
+		case "rejected":
+			return finished({ ...order, rejectReason }, status, context);
+		case "completed":
+			return finished(order, status, context);
+		default:
+			return withStatus(order, status, context);
+	}
+}
+
+export function markOrderPaid(current, { version, method }, context) {
+	const order = nextVersion(current, version);
+	if (order.paymentStatus === "paid")
+		throw new Refusal("not_allowed", "This order is already paid");
+	if (isCalledOff(order)) throw notAllowed(order, "marked paid");
+	const paid = { ...order, paymentStatus: "paid", paidMethod: method };
+	return withEntry(paid, { what: "paid", method }, context);
+}
+
+export function delayOrder(current, { version, minutes }, context) {
+	const order = nextVersion(current, version);
+	if (!isInKitchen(order)) throw notAllowed(order, "delayed");
+	const delayed = {
+		...order,
+		prepMinutes: order.prepMinutes + minutes,
+		promisedAt: toIso(Date.parse(order.promisedAt) + minutes * MINUTE),
+	};
+	return withEntry(delayed, { what: "delayed", minutes }, context);
+}
+
+export function cancelOrder(current, { version, reason }, context) {
+	const order = nextVersion(current, version);
+	if (!canStaffCancel(order)) throw notAllowed(order, "cancelled");
+	return cancelled(order, reason, context);
+}
+
+/** A storefront sends no version. When it repeats the call, the very same order comes back. */
+export function cancelFromStorefront(order, { reason }, context) {
+	if (order.status === "cancelled") return order;
+	if (!isOpen(order)) throw notAllowed(order, "cancelled");
+	return cancelled(nextVersion(order, order.version), reason, { ...context, who: STOREFRONT });
+}
+
+export function undoMove(current, { version }, context) {
+	const order = nextVersion(current, version);
+	if (!canUndo(order, context.now)) {
+		throw new Refusal("not_allowed", "This order has no recent move to undo");
+	}
+	const restored = {
+		...order,
+		status: previousStatus(order),
+		readyAt: order.status === "ready" ? null : order.readyAt,
+	};
+	return withEntry(restored, { what: "undone", status: order.status }, context);
+}
+
+function nextVersion(order, versionSeen) {
+	if (versionSeen !== order.version) throw new Refusal("stale_version", "Updated elsewhere");
+	return { ...order, version: order.version + 1 };
+}
+
+function cancelled(order, reason, context) {
+	const details = { cancelReason: reason, cancelledAt: toIso(context.now) };
+	return finished({ ...order, ...details }, "cancelled", context);
+}
+
+/** Read from the timeline, as the Preparing step may have been switched on or off since. */
+function previousStatus(order) {
+	const path = [];
+	for (const { what } of order.timeline) {
+		if (what === "undone") path.pop();
+		else if (ORDER_STATUSES.includes(what)) path.push(what);
+	}
+	return path[path.length - 2];
+}
+
+function notAllowed(order, action) {
+	return new Refusal(
+		"not_allowed",
+		`This order is ${inWords(order.status)}, so it can't be ${action}`,
+	);
+}
+
+function inWords(status) {
+	return status.replace(/_/g, " ");
+}

@@ -1,0 +1,60 @@
+import { toIso } from "../time.js";
+import { pricedBasket } from "./basket.js";
+import { accepted } from "./steps.js";
+import { rulesFiredBy, rulesForAcceptedArrival, withTicketsDue } from "./tickets.js";
+
+/** The two names in a timeline that are not a member of staff. */
+export const STOREFRONT = "storefront";
+export const AUTO_ACCEPT = "auto-accept";
+
+/**
+ * A storefront's order, accepted at once if the workflow says so.
+ * @param request a parsed newOrderSchema, with the `id` and `number` that storage gives it
+ * @param {{ tenant: object, rules: object[], now: number }} context
+ */
+export function placeOrder(request, context) {
+	const { tenant, rules, now } = context;
+	if (tenant.workflow.autoAccept) {
+		return placeAcceptedOrder(request, { ...context, who: AUTO_ACCEPT });
+	}
+	const order = newOrder(request, context);
+	return withTicketsDue(order, rulesFiredBy("on_new", order, rules), now);
+}
+
+/** An order that never waits in New, because `context.who` accepts it as it arrives. */
+export function placeAcceptedOrder(request, context) {
+	const order = accepted(newOrder(request, context), null, context);
+	return withTicketsDue(order, rulesForAcceptedArrival(order, context.rules), context.now);
+}
+
+/** An order as a storefront may see it: no tickets, and no names of staff. */
+export function storefrontView({ tickets, changeNumber, timeline, ...order }) {
+	return { ...order, timeline: timeline.map(({ who, ...entry }) => entry) };
+}
+
+function newOrder(request, { tenant, now }) {
+	const createdAt = toIso(now);
+	return {
+		id: request.id,
+		number: request.number,
+		tenantId: tenant.id,
+		status: "new",
+		...pricedBasket(request),
+		paymentStatus: request.paymentStatus,
+		paidMethod: request.paidMethod ?? null,
+		draftId: request.draftId,
+		createdAt,
+		acceptedAt: null,
+		prepMinutes: null,
+		promisedAt: null,
+		readyAt: null,
+		rejectReason: null,
+		cancelReason: null,
+		cancelledAt: null,
+		refundDue: false,
+		timeline: [{ what: "placed", when: createdAt, who: STOREFRONT }],
+		tickets: [],
+		version: 1,
+		updatedAt: createdAt,
+	};
+}

@@ -1,0 +1,13 @@
+export const RESERVATION_STATES = ["booked", "seated", "completed", "cancelled", "no_show"];
+
+const MOVES = { booked: ["seated", "cancelled", "no_show"], seated: ["completed"] };
+
+/** The states that a reservation may move to, the usual one first. */
+export function nextStates(reservation) {
+	return MOVES[reservation.state] ?? [];
+}
+
+/** Expected or at their table. Only an active reservation can be edited. */
+export function isActive(reservation) {
+	return nextStates(reservation).length > 0;
+}

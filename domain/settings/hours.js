@@ -1,0 +1,56 @@
+// Opening hours are [{ day, intervals: [{ open, close }] }]. Day 0 is Sunday. Times are "HH:MM",
+// which sort as text, and "24:00" closes a day.
+import { localDate, localTime, weekday } from "../time.js";
+
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+export const MAX_INTERVALS = 3;
+export const DAY_START = "00:00";
+export const DAY_END = "24:00";
+
+export const ALWAYS_OPEN = WEEKDAYS.map((day) => ({
+	day,
+	intervals: [{ open: DAY_START, close: DAY_END }],
+}));
+
+export function isOpenAt(days, instant, timezone) {
+	const time = localTime(instant, timezone);
+	const intervals = intervalsOn(weekday(localDate(instant, timezone)), days);
+	return intervals.some(({ open, close }) => open <= time && time < close);
+}
+
+/** All seven days in order, each with its intervals in order. A day left out is closed. */
+export function wholeWeek(days) {
+	const byOpening = (first, second) => (first.open < second.open ? -1 : 1);
+	return WEEKDAYS.map((day) => ({ day, intervals: [...intervalsOn(day, days)].sort(byOpening) }));
+}
+
+/** Intervals that only touch don't overlap. */
+export function intervalsOverlap(first, second) {
+	return first.open < second.close && second.open < first.close;
+}
+
+export function isOvernight({ open, close }) {
+	return close < open;
+}
+
+/** The two halves of an overnight interval. `nextDay` is null when it closes at midnight. */
+export function splitOvernight({ open, close }) {
+	return {
+		sameDay: { open, close: DAY_END },
+		nextDay: close === DAY_START ? null : { open: DAY_START, close },
+	};
+}
+
+/** Reads "9", "930", "9.30" and "9h30" as "HH:MM". Other text comes back as it is. */
+export function tidyClockTime(text) {
+	const match = /^(\d{1,2})\s*[:.h]?\s*(\d\d)?$/i.exec(text.trim());
+	return match ? `${match[1].padStart(2, "0")}:${match[2] ?? "00"}` : text;
+}
+
+export function isClockTime(text) {
+	return typeof text === "string" && /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/.test(text);
+}
+
+function intervalsOn(day, days) {
+	return days.find((entry) => entry.day === day)?.intervals ?? [];
+}
