@@ -86,14 +86,17 @@ export const outcomeSchema = record({
 	reprint: flag("Reprint").notRequired(),
 });
 
-export const historyQuerySchema = record({ q: optionalText("Search"), before: cursor("Page") });
-export const feedQuerySchema = record({ since: cursor("Cursor") });
+export const historyQuerySchema = record({
+	q: optionalText("Search"),
+	before: cursor(/^\d{1,15}$/),
+});
+export const feedQuerySchema = record({ since: cursor(/^\d{1,15}(-\d{1,15})?$/) });
 
-function cursor(label) {
-	return optionalText(label).test({
+function cursor(pattern) {
+	return optionalText("Cursor").test({
 		name: "cursor",
-		message: `${label} is not one that this server gave out`,
+		message: "This cursor is not one that the server gave out",
 		skipAbsent: true,
-		test: (text) => /^\d{1,15}$/.test(text),
+		test: (text) => pattern.test(text),
 	});
 }

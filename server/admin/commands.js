@@ -1,0 +1,55 @@
+import { invalidField } from "@passbell/domain/validation.js";
+import { addUser, grantTenants, removeUser, setPassword } from "../accounts/manage.js";
+import { addTenant, rotateKey, setAdminLogin } from "../tenants/manage.js";
+
+const one = { type: "string" };
+const many = { type: "string", multiple: true };
+
+/** `run` gets the parsed options, with `password` and `positionals` where a command takes them. */
+export const COMMANDS = [
+	{
+		name: "add-tenant",
+		usage: "--name N --timezone Z --currency C --locale L",
+		options: { name: one, timezone: one, currency: one, locale: one },
+		run: addTenant,
+	},
+	{
+		name: "add-user",
+		usage: "--email E --role staff|admin|operator --tenant ID [--tenant ID] < password",
+		options: { email: one, role: one, tenant: many },
+		readsPassword: true,
+		run: (db, { tenant, ...user }) => addUser(db, { ...user, tenantIds: tenant }),
+	},
+	{
+		name: "grant",
+		usage: "--email E --tenant ID [--tenant ID]",
+		options: { email: one, tenant: many },
+		run: (db, { email, tenant }) => grantTenants(db, { email, tenantIds: tenant }),
+	},
+	{
+		name: "set-password",
+		usage: "--email E < password",
+		options: { email: one },
+		readsPassword: true,
+		run: setPassword,
+	},
+	{ name: "remove-user", usage: "--email E", options: { email: one }, run: removeUser },
+	{
+		name: "rotate-key",
+		usage: "--tenant ID",
+		options: { tenant: one },
+		run: (db, { tenant }) => rotateKey(db, tenant),
+	},
+	{
+		name: "admin-login",
+		usage: "--tenant ID on|off",
+		options: { tenant: one },
+		allowPositionals: true,
+		run: (db, { tenant, positionals }) => setAdminLogin(db, tenant, isOn(positionals.join(" "))),
+	},
+];
+
+function isOn(word) {
+	if (word !== "on" && word !== "off") throw invalidField("state", 'Say either "on" or "off"');
+	return word === "on";
+}

@@ -1,0 +1,90 @@
+import { Refusal } from "@passbell/domain/refusal.js";
+import { SECOND } from "@passbell/domain/time.js";
+import pg from "pg";
+import { connectionTo } from "./connection.js";
+
+// All below the tablet's 10 s, so that it hears a 503 rather than nothing.
+const TIMEOUTS = {
+	connectionTimeoutMillis: 4 * SECOND,
+	statement_timeout: 4 * SECOND,
+	// A process that hangs in a transaction would otherwise keep its tenant locked.
+	idle_in_transaction_session_timeout: 4 * SECOND,
+	// Ours, for a link that has stalled, over which PostgreSQL's own timeout can't be heard.
+	query_timeout: 5 * SECOND,
+};
+
+// SQLSTATE classes: lost connection, read-only or timed-out transaction, no resources, shutdown.
+const OUTAGE_CODES = /^(08|25|53|57)/;
+
+/**
+ * `query(sql, values)` gives rows. `transaction(work)` hands `work` an object with the same
+ * `query`. While the database is away, both throw an `unavailable` refusal.
+ */
+export function openDatabase(databaseUrl) {
+	const pool = new pg.Pool({ ...connectionTo(databaseUrl), ...TIMEOUTS });
+	const statementNames = new Map();
+
+	// Unheard, these events would end the process. The pool drops the connection, and a query that
+	// was using it fails by itself.
+	pool.on("error", () => {});
+	pool.on("connect", (client) => client.on("error", () => {}));
+
+	/** Named statements are planned once per connection. No SQL here is built from input. */
+	async function run(client, text, values) {
+		if (!statementNames.has(text)) statementNames.set(text, `passbell_${statementNames.size}`);
+		try {
+			const { rows } = await client.query({ name: statementNames.get(text), text, values });
+			return rows;
+		} catch (error) {
+			const isOutage = !(error instanceof pg.DatabaseError) || OUTAGE_CODES.test(error.code);
+			throw isOutage ? unavailable(error) : error;
+		}
+	}
+
+	async function withClient(work) {
+		const client = await pool.connect().catch((error) => {
+			throw unavailable(error);
+		});
+		try {
+			const result = await work({ query: (text, values) => run(client, text, values) });
+			client.release();
+			return result;
+		} catch (error) {
+			client.release(isConnectionSuspect(error));
+			throw error;
+		}
+	}
+
+	function transaction(work) {
+		return withClient(async (tx) => {
+			await tx.query("BEGIN");
+			try {
+				const result = await work(tx);
+				await tx.query("COMMIT");
+				return result;
+			} catch (error) {
+				if (!isConnectionSuspect(error)) await tx.query("ROLLBACK");
+				throw error;
+			}
+		});
+	}
+
+	return {
+		query: (text, values) => withClient((client) => client.query(text, values)),
+		transaction,
+		close: () => pool.end(),
+	};
+}
+
+/** Such a connection is closed rather than reused, which also rolls its transaction back. */
+function isConnectionSuspect(error) {
+	return error.code === "unavailable";
+}
+
+function unavailable(cause) {
+	const refusal = new Refusal(
+		"unavailable",
+		"The server can't reach its database. Try again shortly.",
+	);
+	return Object.assign(refusal, { cause });
+}

@@ -1,0 +1,42 @@
+import helmet from "@fastify/helmet";
+import { Refusal } from "@passbell/domain/refusal.js";
+import { SECOND } from "@passbell/domain/time.js";
+import Fastify, { LogController } from "fastify";
+import { logCall } from "../logging.js";
+import { routes } from "../routes.js";
+import { guardRoutes } from "./access.js";
+import { replyNotFound, replyWithError } from "./errors.js";
+import { readInput } from "./input.js";
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+export function buildApp({ db, clock, tls, trustProxy, cameOverTls, logger }) {
+	const app = Fastify({
+		https: tls,
+		trustProxy,
+		logger,
+		logController: new LogController({ disableRequestLogging: true }),
+		bodyLimit: MAX_BODY_BYTES,
+		requestTimeout: 30 * SECOND,
+		// While stopping, a call that has already arrived is answered like any other.
+		return503OnClosing: false,
+		// A URL that the router can't even read, such as one with a broken escape in its id.
+		frameworkErrors: (_error, request, reply) => replyNotFound(request, reply),
+	});
+
+	app.register(helmet);
+	app.addHook("onRequest", async (request, reply) => {
+		reply.header("cache-control", "no-store");
+		// A load balancer checks health from inside, without TLS.
+		if (!cameOverTls(request.raw) && request.routeOptions.url !== "/health") {
+			throw new Refusal("forbidden", "HTTPS required");
+		}
+	});
+	app.addHook("onResponse", logCall);
+	app.setErrorHandler(replyWithError);
+	app.setNotFoundHandler(replyNotFound);
+	readInput(app);
+	guardRoutes(app, { db, clock });
+	app.register(routes, { db, clock });
+	return app;
+}

@@ -1,0 +1,27 @@
+import { Refusal } from "@passbell/domain/refusal.js";
+import { invalidField, parse } from "@passbell/domain/validation.js";
+
+const utf8 = new TextDecoder();
+
+/** Reads every body as JSON, and checks a route's input against its yup schemas. */
+export function readInput(app) {
+	// Whatever its Content-Type, as HTTP clients label an empty body in all sorts of ways.
+	app.removeAllContentTypeParsers();
+	app.addContentTypeParser("*", { parseAs: "buffer" }, async (_request, bytes) => {
+		if (bytes.length === 0) return undefined;
+		try {
+			return JSON.parse(utf8.decode(bytes));
+		} catch {
+			throw invalidField("body", "The request's body must be JSON, in UTF-8");
+		}
+	});
+
+	app.setValidatorCompiler(({ schema }) => (input) => {
+		try {
+			return { value: parse(schema, input) };
+		} catch (error) {
+			if (error instanceof Refusal) return { error };
+			throw error;
+		}
+	});
+}

@@ -1,0 +1,57 @@
+import { Refusal } from "@passbell/domain/refusal.js";
+import { SECOND } from "@passbell/domain/time.js";
+import { Server } from "socket.io";
+import { authenticateMember, findRevoked } from "../accounts/logins.js";
+import { logFailure } from "../logging.js";
+import { sha256 } from "../secrets.js";
+
+// A tablet sends nothing but its token and tenant id.
+const MAX_MESSAGE_BYTES = 4096;
+
+/** This process's sockets. Each one is in the room of its tenant. */
+export function openSockets({ httpServer, db, clock, cameOverTls, log }) {
+	const io = new Server(httpServer, {
+		transports: ["websocket"],
+		serveClient: false,
+		maxHttpBufferSize: MAX_MESSAGE_BYTES,
+		connectTimeout: 10 * SECOND,
+		allowRequest: (request, decide) =>
+			cameOverTls(request) ? decide(null, true) : decide("HTTPS required", false),
+	});
+
+	async function admit(socket) {
+		const { token, tenantId } = socket.handshake.auth;
+		socket.data = { tokenHash: sha256(typeof token === "string" ? token : ""), tenantId };
+		const { restaurant } = await authenticateMember(db, socket.data, clock.now());
+		socket.data.tenantId = restaurant.tenant.id;
+	}
+
+	io.use((socket, next) => {
+		admit(socket).then(next, (error) => {
+			if (error instanceof Refusal && error.status < 500) {
+				return next(Object.assign(new Error(error.message), { data: { code: error.code } }));
+			}
+			// A client gives up after a refusal, but it retries a dropped connection by itself.
+			logFailure(log, error, "A socket could not be checked");
+			socket.conn.close();
+		});
+	});
+	io.on("connection", (socket) => socket.join(socket.data.tenantId));
+
+	return {
+		nudge: (tenantId) => io.to(tenantId).emit("changed"),
+		nudgeAll: () => io.emit("changed"),
+
+		async dropRevoked() {
+			const sockets = [...io.sockets.sockets.values()];
+			if (sockets.length === 0) return;
+			const credentials = sockets.map(({ data }) => data);
+			for (const position of await findRevoked(db, credentials, clock.now())) {
+				sockets[position].disconnect(true);
+			}
+		},
+
+		/** `io.close()` would also close the HTTP server, under the calls that it is still answering. */
+		close: () => io.engine.close(),
+	};
+}

@@ -1,0 +1,34 @@
+import { MINUTE } from "@passbell/domain/time.js";
+import { listen } from "../database/listen.js";
+import { logFailure } from "../logging.js";
+import { openSockets } from "./sockets.js";
+
+/**
+ * Passes PostgreSQL's notifications on to tablets, whichever process made the change.
+ * @returns {Promise<() => Promise<void>>} a function that stops it
+ */
+export async function startNudges({ databaseUrl, log, ...parts }) {
+	const sockets = openSockets({ ...parts, log });
+	const dropRevoked = () =>
+		sockets
+			.dropRevoked()
+			.catch((error) => logFailure(log, error, "Sockets could not be rechecked"));
+
+	const stopListening = await listen({
+		databaseUrl,
+		channels: { tenant_changed: sockets.nudge, access_ended: dropRevoked },
+		onListening() {
+			sockets.nudgeAll();
+			dropRevoked();
+		},
+		onError: (error) => logFailure(log, error, "Not listening for changes"),
+	});
+	// A login that simply runs out sends no notification.
+	const recheck = setInterval(dropRevoked, MINUTE);
+
+	return async () => {
+		clearInterval(recheck);
+		await stopListening();
+		sockets.close();
+	};
+}

@@ -1,0 +1,40 @@
+import { migrate } from "./database/migrate.js";
+import { openDatabase } from "./database/pool.js";
+import { buildApp } from "./http/app.js";
+import { createTlsCheck } from "./http/tls.js";
+import { startNudges } from "./nudges/start.js";
+import { startPruning } from "./pruning.js";
+
+/**
+ * Applies migrations and serves the API.
+ * @param {object} options
+ * @param {{ cert: string, key: string }} [options.tls] in PEM
+ * @param {string} [options.trustProxy] comma-separated addresses of a proxy that ends TLS
+ * @param {{ now: () => number }} options.clock
+ * @param {boolean | object} options.logger Fastify's `logger` option
+ * @returns {Promise<{ port: number, close: () => Promise<void> }>}
+ */
+export async function startServer({ databaseUrl, host, port, tls, trustProxy, clock, logger }) {
+	const cameOverTls = createTlsCheck(trustProxy);
+	const db = openDatabase(databaseUrl);
+	const app = buildApp({ db, clock, tls, trustProxy, cameOverTls, logger });
+	const { log, server: httpServer } = app;
+
+	for (const migration of await migrate(databaseUrl)) log.info({ migration }, "Migration applied");
+
+	const stopNudges = await startNudges({ databaseUrl, httpServer, db, clock, cameOverTls, log });
+	const stopPruning = startPruning({ db, clock, log });
+	app.addHook("preClose", stopNudges);
+	app.addHook("onClose", async () => {
+		await stopPruning();
+		await db.close();
+	});
+
+	try {
+		await app.listen({ host, port });
+	} catch (error) {
+		await app.close();
+		throw error;
+	}
+	return { port: httpServer.address().port, close: () => app.close() };
+}

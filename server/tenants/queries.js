@@ -1,0 +1,74 @@
+import { tenantAt } from "@passbell/domain/ordering.js";
+
+/** The columns that `restaurantOf` reads. */
+export const RESTAURANT_COLUMNS = `
+	tenants.id, name, timezone, currency, locale, paused, paused_until, busy_extra_minutes,
+	busy_until, workflow, watched_at, change_number, drafts_revision, reservations_revision,
+	settings_revision`;
+
+const WITH_SETTINGS = `
+	SELECT ${RESTAURANT_COLUMNS}, opening_hours, print_rules, last_order_number
+	FROM tenants WHERE id = $1`;
+const WITH_SETTINGS_LOCKED = `${WITH_SETTINGS} FOR NO KEY UPDATE`;
+
+/** A "restaurant" is the API's tenant together with what only the server needs to know of it. */
+export function restaurantOf(row, now) {
+	const tenant = {
+		id: row.id,
+		name: row.name,
+		timezone: row.timezone,
+		currency: row.currency,
+		locale: row.locale,
+		paused: row.paused,
+		pausedUntil: isoOrNull(row.paused_until),
+		busyExtraMinutes: row.busy_extra_minutes,
+		busyUntil: isoOrNull(row.busy_until),
+		workflow: row.workflow,
+	};
+	return {
+		tenant: tenantAt(tenant, now),
+		watchedAt: isoOrNull(row.watched_at),
+		changeNumber: Number(row.change_number),
+		revisions: {
+			drafts: row.drafts_revision,
+			reservations: row.reservations_revision,
+			settings: row.settings_revision,
+		},
+	};
+}
+
+export async function readRestaurant(db, tenantId, now) {
+	const [row] = await db.query(WITH_SETTINGS, [tenantId]);
+	return withSettings(row, now);
+}
+
+export async function lockRestaurant(tx, tenantId, now) {
+	const [row] = await tx.query(WITH_SETTINGS_LOCKED, [tenantId]);
+	return withSettings(row, now);
+}
+
+export async function savePauseAndBusy(tx, tenant) {
+	await tx.query(
+		`UPDATE tenants SET paused = $2, paused_until = $3, busy_extra_minutes = $4, busy_until = $5
+		WHERE id = $1`,
+		[tenant.id, tenant.paused, tenant.pausedUntil, tenant.busyExtraMinutes, tenant.busyUntil],
+	);
+	return tenant;
+}
+
+export async function recordWatched(db, tenantId, now) {
+	await db.query("UPDATE tenants SET watched_at = $2 WHERE id = $1", [tenantId, new Date(now)]);
+}
+
+function withSettings(row, now) {
+	return {
+		...restaurantOf(row, now),
+		hours: row.opening_hours,
+		rules: row.print_rules,
+		nextOrderNumber: String(Number(row.last_order_number) + 1),
+	};
+}
+
+function isoOrNull(date) {
+	return date?.toISOString() ?? null;
+}
