@@ -1,0 +1,57 @@
+import { randomBytes } from "node:crypto";
+import pg from "pg";
+import { connectionTo } from "../server/database/connection.js";
+
+const LOCAL_POSTGRES_URL = "postgres://127.0.0.1:5432/postgres";
+const CONNECT_TIMEOUT = 10_000;
+
+/** The address of a database on the PostgreSQL server that development tools use. */
+export function databaseUrlOf(name) {
+	const url = new URL(postgresUrl());
+	url.pathname = `/${name}`;
+	return url.href;
+}
+
+/** Creates the database unless it exists, and returns its address. */
+export async function createDatabase(name) {
+	await withPostgres(async (client) => {
+		const { rowCount } = await client.query("SELECT FROM pg_database WHERE datname = $1", [name]);
+		if (rowCount === 0) await client.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+	});
+	return databaseUrlOf(name);
+}
+
+export async function dropDatabase(name) {
+	await withPostgres((client) =>
+		client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`),
+	);
+}
+
+/** @returns {Promise<{ name: string, url: string, drop: () => Promise<void> }>} */
+export async function createThrowAwayDatabase() {
+	const name = `passbell_tmp_${randomBytes(6).toString("hex")}`;
+	return { name, url: await createDatabase(name), drop: () => dropDatabase(name) };
+}
+
+function postgresUrl() {
+	return process.env.DEV_POSTGRES_URL || LOCAL_POSTGRES_URL;
+}
+
+async function withPostgres(work) {
+	const client = new pg.Client({
+		...connectionTo(postgresUrl()),
+		connectionTimeoutMillis: CONNECT_TIMEOUT,
+	});
+	await client.connect().catch((error) => {
+		throw new Error(
+			`Can't use PostgreSQL at ${client.host}:${client.port}: ${error.message || error.code}\n` +
+				"Install and start PostgreSQL, or set DEV_POSTGRES_URL to a server where you may create " +
+				"databases, such as postgres://user:password@localhost:5432/postgres",
+		);
+	});
+	try {
+		await work(client);
+	} finally {
+		await client.end();
+	}
+}

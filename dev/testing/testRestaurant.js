@@ -1,0 +1,58 @@
+import { randomBytes } from "node:crypto";
+import { HOUR, toIso } from "@passbell/domain/time.js";
+import { aBookingRequest, aDraftRequest, anOrderRequest, withKey } from "./requests.js";
+import { apiClient } from "./serverNetwork.js";
+
+const DEFAULTS = {
+	name: "The Copper Pot",
+	timezone: "Europe/London",
+	currency: "GBP",
+	locale: "en-GB",
+};
+
+/** A new tenant with a staff and an admin login, and the two clients that the platform would run. */
+export async function addRestaurant(server, overrides) {
+	const details = { ...DEFAULTS, ...overrides };
+	const { id, storefrontKey } = await server.ask("addTenant", details);
+	const [staff, admin] = await Promise.all([
+		addLogin(server, "staff", [id]),
+		addLogin(server, "admin", [id]),
+	]);
+	const storefront = apiClient(server, { token: storefrontKey });
+	const create = async (url, body) => (await storefront.post(url, body, withKey())).data;
+
+	return {
+		...details,
+		id,
+		storefrontKey,
+		logins: { staff, admin },
+		storefront,
+		webAdmin: apiClient(server, { token: await tokenFor(server, admin), tenantId: id }),
+		placeOrder: (order) => create("/storefront/orders", anOrderRequest(order)),
+		placeDraft: (draft) => create("/storefront/drafts", aDraftRequest(draft)),
+		async placeBooking(booking) {
+			const time = toIso((await server.clock.now()) + HOUR);
+			const reply = await create("/storefront/bookings", aBookingRequest({ time, ...booking }));
+			return reply.reservation;
+		},
+	};
+}
+
+export function addOperator(server, restaurants) {
+	const tenantIds = restaurants.map(({ id }) => id);
+	return addLogin(server, "operator", tenantIds);
+}
+
+export async function tokenFor(server, login) {
+	const { data } = await apiClient(server).post("/sign-in", login);
+	return data.token;
+}
+
+async function addLogin(server, role, tenantIds) {
+	const login = {
+		email: `${role}-${randomBytes(6).toString("hex")}@example.test`,
+		password: "a test password",
+	};
+	await server.ask("addUser", { ...login, role, tenantIds });
+	return login;
+}
