@@ -1,0 +1,63 @@
+import { HOUR, MINUTE } from "../time.js";
+import { isInKitchen, isOpen } from "./status.js";
+
+/** The board's lanes, left to right, each with the statuses that it holds. */
+export const LANES = {
+	new: ["new"],
+	accepted: ["accepted"],
+	preparing: ["preparing"],
+	ready: ["ready"],
+	out: ["out_for_delivery", "collected"],
+};
+
+/** "today" also keeps earlier orders that are still open, so these filters hide nothing. */
+export const NO_FILTERS = { type: "all", period: "today" };
+
+export function passesFilters(order, { type, period }, now) {
+	if (type !== "all" && order.type !== type) return false;
+	return period === "today" || now - Date.parse(order.createdAt) <= 2 * HOUR;
+}
+
+/** Numbers count up, so they also settle two orders placed in the same millisecond. */
+export function oldestFirst(a, b) {
+	return Number(a.number) - Number(b.number);
+}
+
+export function wasPlacedSince(order, instant) {
+	return Date.parse(order.createdAt) >= instant;
+}
+
+/** An earlier day's order is kept for an hour after it ends, as a slip may still have to print. */
+export function isWorthKeeping(order, todayStart, now) {
+	return (
+		isOpen(order) || wasPlacedSince(order, todayStart) || now - Date.parse(order.updatedAt) < HOUR
+	);
+}
+
+/** Whole minutes from accepted to ready over today's orders, or null before the first is ready. */
+export function averagePrepMinutes(orders, todayStart) {
+	const prepTimes = orders
+		.filter((order) => order.readyAt && wasPlacedSince(order, todayStart))
+		.map((order) => Date.parse(order.readyAt) - Date.parse(order.acceptedAt));
+	if (prepTimes.length === 0) return null;
+	return Math.round(prepTimes.reduce((sum, time) => sum + time) / prepTimes.length / MINUTE);
+}
+
+export function firstName(order) {
+	return order.customerName.trim().split(/\s+/)[0];
+}
+
+export function itemCount({ items }) {
+	return items.reduce((count, item) => count + item.qty, 0);
+}
+
+/** `{name, qty}` for each dish that the kitchen has yet to finish, the most wanted first. */
+export function itemsToCook(orders) {
+	const dishes = new Map();
+	for (const { name, qty } of orders.filter(isInKitchen).flatMap((order) => order.items)) {
+		const key = name.normalize("NFC").toLowerCase();
+		const dish = dishes.get(key) ?? { name, qty: 0 };
+		dishes.set(key, { ...dish, qty: dish.qty + qty });
+	}
+	return [...dishes.values()].sort((a, b) => b.qty - a.qty || (a.name < b.name ? -1 : 1));
+}

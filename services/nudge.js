@@ -1,0 +1,34 @@
+import { SECOND } from "@passbell/domain/time.js";
+
+const RETRY_AFTER_REFUSAL = 5 * SECOND;
+
+/**
+ * Listens for the server's word that something has changed. Returns a function that hangs up.
+ * Losing this socket costs only speed: the poll goes on, and it alone decides what is offline.
+ */
+export function listenForNudges({ device, apiUrl, token, tenantId, onNudge, onReconnect }) {
+	const { origin, pathname } = new URL(`${apiUrl}/socket.io`);
+	const socket = device.openSocket(origin, {
+		path: pathname,
+		transports: ["websocket"],
+		auth: { token, tenantId },
+		forceNew: true,
+	});
+
+	socket.on("changed", onNudge);
+	socket.once("connect", () => {
+		// Something may have changed between the first poll and now.
+		onNudge();
+		socket.on("connect", onReconnect);
+	});
+
+	// socket.io redials a dropped line by itself, but not one that the server refused or closed.
+	const stopRedialling = device.clock.every(RETRY_AFTER_REFUSAL, () => {
+		if (!socket.active) socket.connect();
+	});
+
+	return function hangUp() {
+		stopRedialling();
+		socket.disconnect();
+	};
+}
