@@ -1,0 +1,3 @@
+export function wireAlerts() {
+	return { async start() {} };
+}

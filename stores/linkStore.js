@@ -1,0 +1,22 @@
+import { MINUTE } from "@passbell/domain/time.js";
+import * as v from "valibot";
+import { createStore } from "zustand/vanilla";
+
+export const LINK_CACHE = {
+	shape: v.object({ lastUpdateAt: v.nullable(v.number()) }),
+	toSaved: ({ lastUpdateAt }) => ({ lastUpdateAt }),
+};
+
+/** Whether the server is in reach, and the minute (on its clock) when it last answered. */
+export function createLinkStore(watch) {
+	const store = createStore(() => ({ isOffline: false, lastUpdateAt: null }));
+
+	watch.on("failure", () => store.setState({ isOffline: true }));
+	watch.on("update", ({ serverTime }) => {
+		// Only the minute is shown, and anything finer would rewrite the cache on every poll.
+		const lastUpdateAt = Math.floor(Date.parse(serverTime) / MINUTE) * MINUTE;
+		store.setState({ isOffline: false, lastUpdateAt });
+	});
+
+	return store;
+}

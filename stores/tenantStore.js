@@ -1,0 +1,22 @@
+import isEqual from "fast-deep-equal";
+import * as v from "valibot";
+import { createStore } from "zustand/vanilla";
+import { tenantShape } from "../services/api/shapes.js";
+
+export const TENANT_CACHE = {
+	shape: v.object({ tenant: tenantShape }),
+	toSaved: (state) => state,
+};
+
+/** The restaurant with its pause, busy spell and workflow, as every poll reports them. */
+export function createTenantStore({ watch, initialTenant }) {
+	const store = createStore(() => ({ tenant: initialTenant }));
+
+	function receive(tenant) {
+		if (!isEqual(tenant, store.getState().tenant)) store.setState({ tenant });
+	}
+
+	watch.on("update", (update) => receive(update.tenant));
+
+	return { ...store, receive };
+}
