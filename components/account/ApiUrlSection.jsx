@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { showMessage } from "react-native-flash-message";
+import { useSession, useTablet } from "../../hooks/useTablet.js";
+import { Card, ConfirmDialog, Heading, Page, Text } from "../ui/index.js";
+import ApiUrlForm from "./ApiUrlForm.jsx";
+
+export default function ApiUrlSection() {
+	const { session } = useTablet();
+	const savedUrl = useSession((state) => state.apiUrl);
+	const [newUrl, setNewUrl] = useState(null);
+
+	function propose(apiUrl) {
+		if (apiUrl === savedUrl)
+			showMessage({ type: "success", message: "Already using this address" });
+		else setNewUrl(apiUrl);
+	}
+
+	return (
+		<Page>
+			<Heading title="API URL" />
+			<Card gap="lg">
+				<Text tone="muted">
+					Where this tablet gets its orders. Changing the address signs the tablet out.
+				</Text>
+				<ApiUrlForm saveLabel="Save address" onSave={propose} />
+			</Card>
+			{newUrl && (
+				<ConfirmDialog
+					title="Change the API URL?"
+					message={`This tablet will sign out, and you will sign in again at ${newUrl}.`}
+					confirmLabel="Change and sign out"
+					onConfirm={() => session.changeApiUrl(newUrl)}
+					onClose={() => setNewUrl(null)}
+				/>
+			)}
+		</Page>
+	);
+}

@@ -1,0 +1,2 @@
+export { default as AlertsOffBanner } from "./AlertsOffBanner.jsx";
+export { default as AlertsSection } from "./AlertsSection.jsx";

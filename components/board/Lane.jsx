@@ -1,0 +1,56 @@
+import { useCallback } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { LANE_LOOKS } from "../../constants/orderLabels.js";
+import { useLaneOrderIds } from "../../hooks/useBoard.js";
+import { useScrollToHighlight } from "../../hooks/useScrollToHighlight.js";
+import { useSlideGuard } from "../../hooks/useSlideGuard.js";
+import { useStyles, useTheme } from "../../hooks/useTheme.js";
+import { Caption, Chip, Row } from "../ui/index.js";
+import OrderCard from "./OrderCard.jsx";
+
+const keyOf = (id) => id;
+
+export default function Lane({ lane, onOpenOrder, onReveal }) {
+	const { colors } = useTheme();
+	const styles = useStyles(createStyles);
+	const { label, tone } = LANE_LOOKS[lane];
+	const ids = useLaneOrderIds(lane);
+	const allowsTapOn = useSlideGuard(ids);
+	const scrollProps = useScrollToHighlight(ids, onReveal);
+
+	const renderCard = useCallback(
+		({ item }) => <OrderCard orderId={item} allowsTapOn={allowsTapOn} onOpen={onOpenOrder} />,
+		[allowsTapOn, onOpenOrder],
+	);
+
+	return (
+		<View role="region" aria-label={`${label} lane`} style={styles.lane}>
+			<Row style={styles.header}>
+				<View style={[styles.dot, { backgroundColor: colors[tone] }]} />
+				<Caption role="heading" tone="text" numberOfLines={1} style={styles.name}>
+					{label}
+				</Caption>
+				<Chip label={ids.length} tone={tone} />
+			</Row>
+			<FlatList
+				{...scrollProps}
+				data={ids}
+				keyExtractor={keyOf}
+				renderItem={renderCard}
+				initialNumToRender={6}
+				windowSize={3}
+				strictMode
+				contentContainerStyle={styles.cards}
+			/>
+		</View>
+	);
+}
+
+const createStyles = ({ space }) =>
+	StyleSheet.create({
+		lane: { flex: 1 },
+		header: { padding: space.xs },
+		dot: { width: 8, height: 8, borderRadius: 4 },
+		name: { flex: 1 },
+		cards: { padding: space.xs, paddingBottom: space.lg, gap: space.sm },
+	});

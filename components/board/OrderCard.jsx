@@ -1,0 +1,75 @@
+import { punctuality } from "@passbell/domain/orders/promise.js";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { STATUS_LOOKS } from "../../constants/orderLabels.js";
+import { useShownOrder } from "../../hooks/useBoard.js";
+import { useStyles, useTheme } from "../../hooks/useTheme.js";
+import { useServerTime, useWorkspace } from "../../hooks/useWorkspace.js";
+import { NextStepButton, UndoButton } from "../orders/index.js";
+import { Row, Tappable } from "../ui/index.js";
+import OrderSummary from "./OrderSummary.jsx";
+import Pulse from "./Pulse.jsx";
+
+function OrderCard({ orderId, allowsTapOn, onOpen }) {
+	const { colors } = useTheme();
+	const styles = useStyles(createStyles);
+	const { board } = useWorkspace();
+	const order = useShownOrder(orderId);
+	const timing = useServerTime((now) => order && punctuality(order, now));
+	const isHighlighted = useStore(board, ({ highlight }) => highlight?.orderId === orderId);
+	if (!order) return null;
+
+	function takesTap() {
+		if (isHighlighted) board.clearHighlight();
+		return allowsTapOn(orderId);
+	}
+
+	const isNew = order.status === "new";
+	const outline = [
+		(isNew || timing === "dueSoon") && styles.amber,
+		timing === "late" && styles.late,
+		isHighlighted && styles.highlighted,
+	];
+
+	return (
+		<View>
+			{isNew && <Pulse />}
+			<View style={[styles.card, outline]}>
+				<View style={[styles.bar, { backgroundColor: colors[STATUS_LOOKS[order.status].tone] }]} />
+				<Tappable
+					accessibilityHint="Opens the order"
+					aria-selected={isHighlighted}
+					onPress={() => takesTap() && onOpen(orderId)}
+					style={styles.summary}
+				>
+					<OrderSummary order={order} timing={timing} />
+				</Tappable>
+				<Row gap="xs" style={styles.actions}>
+					<NextStepButton order={order} takesTap={takesTap} style={styles.nextStep} />
+					<UndoButton order={order} takesTap={takesTap} iconOnly />
+				</Row>
+			</View>
+		</View>
+	);
+}
+
+export default memo(OrderCard);
+
+const createStyles = ({ colors, radius, space }) =>
+	StyleSheet.create({
+		card: {
+			borderRadius: radius.lg,
+			borderWidth: 1,
+			borderColor: colors.line,
+			backgroundColor: colors.card,
+			overflow: "hidden",
+		},
+		amber: { borderColor: colors.brand },
+		late: { borderColor: colors.danger },
+		highlighted: { borderWidth: 3, borderColor: colors.text, backgroundColor: colors.raised },
+		bar: { height: 3 },
+		summary: { paddingHorizontal: space.md, paddingVertical: space.sm },
+		actions: { paddingHorizontal: space.md, paddingBottom: space.md },
+		nextStep: { flex: 1, paddingHorizontal: space.xs },
+	});

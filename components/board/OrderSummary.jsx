@@ -1,0 +1,64 @@
+import { firstName, itemCount } from "@passbell/domain/orders/board.js";
+import { formatElapsed, formatStopwatch, HOUR } from "@passbell/domain/time.js";
+import { StyleSheet } from "react-native";
+import { TYPE_LOOKS } from "../../constants/orderLabels.js";
+import { counted, dotted } from "../../constants/wording.js";
+import { useIsOffline, useMoney, useOrders, useServerTime } from "../../hooks/useWorkspace.js";
+import { PromiseChip } from "../orders/index.js";
+import { TicketChip } from "../printers/index.js";
+import { Chip, Column, Icon, Row, Text } from "../ui/index.js";
+
+const AGE_TONES = { onTime: "muted", dueSoon: "brand", late: "danger" };
+
+/** What a card says about its order. */
+export default function OrderSummary({ order, timing }) {
+	const money = useMoney();
+	const isOffline = useIsOffline();
+	const isUnconfirmed = useOrders(({ pending }) => isOffline && pending.has(order.id));
+	const type = TYPE_LOOKS[order.type];
+
+	return (
+		<Column gap="xs">
+			<Row spread wrap style={styles.line}>
+				<Text size="xl" weight="bold">
+					#{order.number}
+				</Text>
+				<Age order={order} tone={order.status === "new" ? "brand" : AGE_TONES[timing]} />
+			</Row>
+			<Row gap="xs">
+				<Icon name={type.icon} size="sm" tone="muted" />
+				<Text numberOfLines={1}>{dotted(type.label, order.tableLabel ?? firstName(order))}</Text>
+			</Row>
+			<Row spread wrap style={styles.line}>
+				<Text tone="muted">{counted(itemCount(order), "item")}</Text>
+				<Text weight="bold">{money(order.total)}</Text>
+			</Row>
+			<Row gap="xs" wrap>
+				{order.allergyNote && <Chip label="Allergy" icon="warning" tone="danger" />}
+				{order.paymentStatus === "unpaid" && <Chip label="Unpaid" tone="brand" />}
+				{isUnconfirmed && <Chip label="Not confirmed" icon="cloud-offline" tone="brand" />}
+				<PromiseChip order={order} />
+				<TicketChip order={order} />
+			</Row>
+		</Column>
+	);
+}
+
+/** Seconds matter only while an order waits to be accepted. */
+function Age({ order, tone }) {
+	const age = useServerTime((now) => {
+		const elapsed = now - Date.parse(order.createdAt);
+		const showsSeconds = order.status === "new" && elapsed < HOUR;
+		return showsSeconds ? formatStopwatch(elapsed) : formatElapsed(elapsed);
+	});
+
+	return (
+		<Text weight="semibold" tone={tone}>
+			{age}
+		</Text>
+	);
+}
+
+const styles = StyleSheet.create({
+	line: { rowGap: 0, columnGap: 4 },
+});

@@ -1,0 +1,3 @@
+export { default as BoardToolbar } from "./BoardToolbar.jsx";
+export { default as EmptyBoard } from "./EmptyBoard.jsx";
+export { default as Lanes } from "./Lanes.jsx";

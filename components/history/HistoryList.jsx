@@ -1,0 +1,45 @@
+import { FlatList } from "react-native";
+import { useStore } from "zustand";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { Loading, Notice } from "../ui/index.js";
+import HistoryRow from "./HistoryRow.jsx";
+
+export default function HistoryList({ onOpen }) {
+	const { history } = useWorkspace();
+	const { query, orders, isLoading, error } = useStore(history);
+	const progress = (isLoading || error) && (
+		<Loading what="orders" error={error} onRetry={history.retry} />
+	);
+
+	if (orders.length > 0) {
+		return (
+			<FlatList
+				aria-label="Finished orders"
+				data={orders}
+				renderItem={({ item }) => <HistoryRow pastOrder={item} onOpen={onOpen} />}
+				onEndReached={history.loadMore}
+				ListFooterComponent={progress}
+				windowSize={5}
+				keyboardDismissMode="on-drag"
+				keyboardShouldPersistTaps="handled"
+			/>
+		);
+	}
+	if (progress) return progress;
+	if (query) {
+		return (
+			<Notice
+				icon="search"
+				title="No finished order matches"
+				message="Check the number, name or phone. Open orders are on the board."
+			/>
+		);
+	}
+	return (
+		<Notice
+			icon="time-outline"
+			title="No finished orders yet"
+			message="Completed, rejected and cancelled orders are kept here."
+		/>
+	);
+}

@@ -1,0 +1,1 @@
+export { default as HoursSection } from "./HoursSection.jsx";

@@ -1,0 +1,3 @@
+export default function LockGate({ children }) {
+	return children;
+}

@@ -1,0 +1,2 @@
+export { default as BiometricSection } from "./BiometricSection.jsx";
+export { default as LockGate } from "./LockGate.jsx";

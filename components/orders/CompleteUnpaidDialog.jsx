@@ -1,0 +1,23 @@
+import { useAction } from "../../hooks/useAction.js";
+import { useCanChangeOrder } from "../../hooks/useBoard.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { Button } from "../ui/index.js";
+import MarkPaidDialog from "./MarkPaidDialog.jsx";
+
+/** Asks about payment before an unpaid order leaves the board. */
+export default function CompleteUnpaidDialog({ order, onClose }) {
+	const { orderActions } = useWorkspace();
+	const canChange = useCanChangeOrder(order.id);
+	const [completeUnpaid] = useAction(() => orderActions.move(order, { status: "completed" }));
+
+	return (
+		<MarkPaidDialog
+			title={`Has #${order.number} been paid?`}
+			order={order}
+			confirmLabel="Mark paid and complete"
+			actions={<Button label="Complete unpaid" disabled={!canChange} onPress={completeUnpaid} />}
+			onConfirm={(method) => orderActions.payAndComplete(order, method)}
+			onClose={onClose}
+		/>
+	);
+}

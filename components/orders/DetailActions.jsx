@@ -1,0 +1,94 @@
+import { canStaffCancel, isCalledOff } from "@passbell/domain/orders/status.js";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useCanChangeOrder } from "../../hooks/useBoard.js";
+import { useSlideGuard } from "../../hooks/useSlideGuard.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { ReprintButton } from "../printers/index.js";
+import { Button, Row } from "../ui/index.js";
+import MarkPaidDialog from "./MarkPaidDialog.jsx";
+import NextStepButton from "./NextStepButton.jsx";
+import ReasonDialog from "./ReasonDialog.jsx";
+import UndoButton from "./UndoButton.jsx";
+
+const REJECT_REASONS = ["Too busy", "Item sold out", "Closing soon", "Outside our delivery area"];
+const CANCEL_REASONS = [
+	"Customer asked to cancel",
+	"Item sold out",
+	"No driver",
+	"Duplicate order",
+];
+
+export default function DetailActions({ order, prepMinutes }) {
+	const { orderActions } = useWorkspace();
+	const disabled = !useCanChangeOrder(order.id);
+	const [dialog, setDialog] = useState(null);
+	const close = () => setDialog(null);
+	// The next step's button takes the place of the one just tapped.
+	const allowsTapOn = useSlideGuard([order.status]);
+	const takesTap = () => allowsTapOn(order.status);
+	const stopProps = { icon: "close-circle-outline", tone: "danger", disabled };
+
+	return (
+		<>
+			<Row wrap style={styles.lesser}>
+				{order.status === "new" && (
+					<Button label="Reject" onPress={() => setDialog("reject")} {...stopProps} />
+				)}
+				{canStaffCancel(order) && (
+					<Button label="Cancel order" onPress={() => setDialog("cancel")} {...stopProps} />
+				)}
+				<ReprintButton order={order} />
+				{order.paymentStatus === "unpaid" && !isCalledOff(order) && (
+					<Button
+						label="Mark paid"
+						icon="wallet-outline"
+						disabled={disabled}
+						onPress={() => setDialog("pay")}
+					/>
+				)}
+				<UndoButton order={order} takesTap={takesTap} />
+			</Row>
+			<NextStepButton
+				primary
+				order={order}
+				prepMinutes={prepMinutes}
+				takesTap={takesTap}
+				style={styles.main}
+			/>
+
+			{dialog === "reject" && (
+				<ReasonDialog
+					title={`Reject #${order.number}`}
+					order={order}
+					quickReasons={REJECT_REASONS}
+					onConfirm={(reason) => orderActions.reject(order, reason)}
+					onClose={close}
+				/>
+			)}
+			{dialog === "cancel" && (
+				<ReasonDialog
+					title={`Cancel #${order.number}`}
+					order={order}
+					quickReasons={CANCEL_REASONS}
+					onConfirm={(reason) => orderActions.cancel(order, reason)}
+					onClose={close}
+				/>
+			)}
+			{dialog === "pay" && (
+				<MarkPaidDialog
+					title={`Payment for #${order.number}`}
+					order={order}
+					confirmLabel="Mark paid"
+					onConfirm={(method) => orderActions.markPaid(order, method)}
+					onClose={close}
+				/>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	lesser: { flexGrow: 1, maxWidth: "100%" },
+	main: { minWidth: "30%" },
+});

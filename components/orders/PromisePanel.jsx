@@ -1,0 +1,74 @@
+import {
+	currentPrepMinutes,
+	DELAY_MINUTES,
+	MAX_PREP_MINUTES,
+	MIN_PREP_MINUTES,
+} from "@passbell/domain/orders/promise.js";
+import { isInKitchen } from "@passbell/domain/orders/status.js";
+import { localTime } from "@passbell/domain/time.js";
+import { StyleSheet } from "react-native";
+import { useAction } from "../../hooks/useAction.js";
+import { useCanChangeOrder } from "../../hooks/useBoard.js";
+import { useServerTime, useTenant, useTimezone, useWorkspace } from "../../hooks/useWorkspace.js";
+import { Button, Card, Row, Stepper, Text } from "../ui/index.js";
+import PromiseChip from "./PromiseChip.jsx";
+
+/** Sets the prep time before Accept, and puts the promised time back while the order is cooking. */
+export default function PromisePanel({ order, prepMinutes, onChange }) {
+	if (order.status === "new") return <PrepTime chosenMinutes={prepMinutes} onChange={onChange} />;
+	if (isInKitchen(order) && order.promisedAt) return <PromisedTime order={order} />;
+	return null;
+}
+
+function PrepTime({ chosenMinutes, onChange }) {
+	const tenant = useTenant((current) => current);
+	const defaultMinutes = useServerTime((now) => currentPrepMinutes(tenant, now));
+
+	return (
+		<Card raised caption="Prep time">
+			<Stepper
+				label="prep time"
+				unit="min"
+				step={5}
+				min={MIN_PREP_MINUTES}
+				max={MAX_PREP_MINUTES}
+				value={chosenMinutes ?? defaultMinutes}
+				onChange={onChange}
+			/>
+		</Card>
+	);
+}
+
+function PromisedTime({ order }) {
+	const { orderActions } = useWorkspace();
+	const timezone = useTimezone();
+	const canChange = useCanChangeOrder(order.id);
+	const [delay] = useAction((minutes) => orderActions.delay(order, minutes));
+
+	return (
+		<Card raised caption="Promised for">
+			<Row wrap>
+				<Text size="lg" weight="bold">
+					{localTime(order.promisedAt, timezone)}
+				</Text>
+				<PromiseChip order={order} />
+			</Row>
+			<Row wrap>
+				{DELAY_MINUTES.map((minutes) => (
+					<Button
+						key={minutes}
+						label={`+${minutes} min`}
+						aria-label={`Delay by ${minutes} minutes`}
+						disabled={!canChange}
+						onPress={() => delay(minutes)}
+						style={styles.delay}
+					/>
+				))}
+			</Row>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	delay: { flexGrow: 1, paddingHorizontal: 4 },
+});

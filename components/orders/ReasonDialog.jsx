@@ -1,0 +1,53 @@
+import { storefrontCancelSchema as reasonSchema } from "@passbell/domain/orders/schemas.js";
+import { useWatch } from "react-hook-form";
+import { useCanChangeOrder } from "../../hooks/useBoard.js";
+import { useMoney } from "../../hooks/useWorkspace.js";
+import { useYupForm } from "../../hooks/useYupForm.js";
+import { Banner, Choices, FormDialog, TextField } from "../ui/index.js";
+
+/** Asks why an order is rejected or cancelled. Confirm stays disabled until there is a reason. */
+export default function ReasonDialog({ title, order, quickReasons, onConfirm, onClose }) {
+	const money = useMoney();
+	const canChange = useCanChangeOrder(order.id);
+	const form = useYupForm({
+		schema: reasonSchema,
+		defaultValues: { reason: "" },
+		async onSubmit(values) {
+			await onConfirm(values.reason);
+			onClose();
+		},
+	});
+	const reason = useWatch({ control: form.control, name: "reason" });
+
+	return (
+		<FormDialog
+			title={title}
+			tone="danger"
+			form={form}
+			submitLabel="Confirm"
+			disabled={reason.trim() === "" || !canChange}
+			onClose={onClose}
+		>
+			<Choices
+				label="Quick reasons"
+				options={quickReasons.map((words) => ({ value: words, label: words }))}
+				value={reason}
+				onChange={(words) => form.setValue("reason", words, { shouldValidate: true })}
+			/>
+			<TextField
+				control={form.control}
+				name="reason"
+				label="Reason"
+				placeholder="Choose one above, or type your own"
+				hint="The customer can see this."
+			/>
+			{order.paymentStatus === "paid" && (
+				<Banner
+					inset
+					icon="return-up-back"
+					message={`Already paid: a refund of ${money(order.total)} will be due.`}
+				/>
+			)}
+		</FormDialog>
+	);
+}

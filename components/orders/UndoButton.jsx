@@ -1,0 +1,26 @@
+import { canUndo } from "@passbell/domain/orders/status.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useCanChangeOrder } from "../../hooks/useBoard.js";
+import { useServerTime, useWorkspace } from "../../hooks/useWorkspace.js";
+import { Button } from "../ui/index.js";
+
+/** Shows for as long as the order's last move can be taken back. */
+export default function UndoButton({ order, takesTap, iconOnly }) {
+	const { orderActions } = useWorkspace();
+	const isOffered = useServerTime((now) => canUndo(order, now));
+	const canChange = useCanChangeOrder(order.id);
+	const [undo] = useAction(() => orderActions.undo(order));
+	if (!isOffered) return null;
+
+	return (
+		<Button
+			label="Undo"
+			aria-label={`Undo the last move of order ${order.number}`}
+			icon="arrow-undo"
+			iconOnly={iconOnly}
+			tone={iconOnly ? "muted" : "text"}
+			disabled={!canChange}
+			onPress={() => takesTap() && undo()}
+		/>
+	);
+}

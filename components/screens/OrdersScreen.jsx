@@ -1,0 +1,21 @@
+import { useState } from "react";
+import { useOrders } from "../../hooks/useWorkspace.js";
+import { AlertsOffBanner } from "../alerts/index.js";
+import { BoardToolbar, EmptyBoard, Lanes } from "../board/index.js";
+import { OrderDetail } from "../orders/index.js";
+import { PrintTroubleBanner } from "../printers/index.js";
+
+export default function OrdersScreen() {
+	const hasOpenOrders = useOrders(({ open }) => open.length > 0);
+	const [openedId, setOpenedId] = useState(null);
+
+	return (
+		<>
+			<AlertsOffBanner />
+			<PrintTroubleBanner />
+			<BoardToolbar />
+			{hasOpenOrders ? <Lanes onOpenOrder={setOpenedId} /> : <EmptyBoard />}
+			{openedId && <OrderDetail orderId={openedId} onClose={() => setOpenedId(null)} />}
+		</>
+	);
+}

@@ -1,0 +1,23 @@
+import { useSession } from "../../hooks/useTablet.js";
+import { SignInForm, WelcomePage } from "../account/index.js";
+import { Banner, Button, Row, Text } from "../ui/index.js";
+
+export default function SignInScreen({ navigation }) {
+	const apiUrl = useSession((session) => session.apiUrl);
+	const hasExpired = useSession((session) => session.hasExpired);
+
+	return (
+		<WelcomePage title="Sign in" message="Use the same account as in the web admin.">
+			{hasExpired && (
+				<Banner inset icon="warning" message="This tablet was signed out. Sign in to get orders." />
+			)}
+			<SignInForm />
+			<Row spread gap="md">
+				<Text size="xs" tone="muted" numberOfLines={2}>
+					{apiUrl}
+				</Text>
+				<Button label="Change API URL" onPress={() => navigation.navigate("Setup")} />
+			</Row>
+		</WelcomePage>
+	);
+}

@@ -1,0 +1,11 @@
+export { default as AwaitingPaymentScreen } from "./AwaitingPaymentScreen.jsx";
+export { default as CrashScreen } from "./CrashScreen.jsx";
+export { default as OrdersScreen } from "./OrdersScreen.jsx";
+export { default as ReservationsScreen } from "./ReservationsScreen.jsx";
+export { default as SalesScreen } from "./SalesScreen.jsx";
+export { default as SettingsScreen } from "./SettingsScreen.jsx";
+export { default as SetupScreen } from "./SetupScreen.jsx";
+export { default as SignInScreen } from "./SignInScreen.jsx";
+export { default as TabletRequiredScreen } from "./TabletRequiredScreen.jsx";
+export { default as TenantPickerScreen } from "./TenantPickerScreen.jsx";
+export { default as ZonesScreen } from "./ZonesScreen.jsx";

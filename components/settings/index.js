@@ -1,0 +1,2 @@
+export { default as AppearanceSection } from "./AppearanceSection.jsx";
+export { default as WorkflowSection } from "./WorkflowSection.jsx";

@@ -1,0 +1,35 @@
+import { StyleSheet } from "react-native";
+import { useStyles, useTheme } from "../../hooks/useTheme.js";
+import Icon from "./Icon.jsx";
+import Row from "./Row.jsx";
+import Text from "./Text.jsx";
+
+/** A message across the screen or, with `inset`, inside a form or card. Children are buttons. */
+export default function Banner({
+	message,
+	icon,
+	tone = "brand",
+	inset = false,
+	children,
+	...textProps
+}) {
+	const { tints } = useTheme();
+	const styles = useStyles(createStyles);
+
+	return (
+		<Row style={[styles.banner, inset && styles.inset, { backgroundColor: tints[tone] }]}>
+			<Icon name={icon} tone={tone} />
+			<Text role="alert" weight="semibold" tone={tone} style={styles.message} {...textProps}>
+				{message}
+			</Text>
+			{children}
+		</Row>
+	);
+}
+
+const createStyles = ({ radius, space }) =>
+	StyleSheet.create({
+		banner: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+		inset: { paddingHorizontal: space.md, borderRadius: radius.md },
+		message: { flex: 1, paddingVertical: space.sm },
+	});

@@ -1,0 +1,94 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useIsKeyboardUp } from "../../hooks/useIsKeyboardUp.js";
+import { useStyles, useTheme } from "../../hooks/useTheme.js";
+import Button from "./Button.jsx";
+import Overlay from "./Overlay.jsx";
+import Row from "./Row.jsx";
+import Text from "./Text.jsx";
+
+/**
+ * A centred card, open for as long as it is mounted.
+ * @param props.chips shown beside the title
+ * @param props.actions the buttons at its foot
+ * @param props.holdsList takes the full height and leaves scrolling to a list inside
+ */
+export default function Dialog({
+	title,
+	chips,
+	tone = "brand",
+	width = 520,
+	holdsList = false,
+	actions,
+	onClose,
+	children,
+}) {
+	const { colors, scaled } = useTheme();
+	const styles = useStyles(createStyles);
+	// The keyboard takes half of a landscape tablet, so the buttons then scroll with the fields.
+	const isKeyboardUp = useIsKeyboardUp();
+	const footer = actions && (
+		<Row wrap style={styles.footer}>
+			{actions}
+		</Row>
+	);
+
+	return (
+		<Overlay onDismiss={onClose}>
+			<View
+				role="dialog"
+				aria-label={title}
+				onAccessibilityEscape={onClose}
+				style={[styles.card, { maxWidth: scaled(width) }, holdsList && styles.tall]}
+			>
+				<View style={[styles.statusBar, { backgroundColor: colors[tone] }]} />
+				<Row style={styles.header}>
+					<Row grow wrap>
+						<Text role="heading" size="xl" weight="bold" numberOfLines={2}>
+							{title}
+						</Text>
+						{chips}
+					</Row>
+					<Button iconOnly icon="close" label="Close" onPress={onClose} />
+				</Row>
+				{holdsList ? (
+					<View style={[styles.body, styles.tall]}>{children}</View>
+				) : (
+					<ScrollView keyboardShouldPersistTaps="handled" persistentScrollbar>
+						<View style={styles.body}>{children}</View>
+						{isKeyboardUp && footer}
+					</ScrollView>
+				)}
+				{!isKeyboardUp && footer}
+			</View>
+		</Overlay>
+	);
+}
+
+const createStyles = ({ colors, radius, space }) =>
+	StyleSheet.create({
+		card: {
+			width: "100%",
+			maxHeight: "100%",
+			borderRadius: radius.xl,
+			borderWidth: 1,
+			borderColor: colors.line,
+			backgroundColor: colors.card,
+			overflow: "hidden",
+		},
+		tall: { flex: 1, maxHeight: 760 },
+		statusBar: { height: 3 },
+		header: {
+			paddingHorizontal: space.xl,
+			paddingVertical: space.md,
+			borderBottomWidth: 1,
+			borderColor: colors.line,
+		},
+		body: { padding: space.xl, gap: space.lg },
+		footer: {
+			justifyContent: "flex-end",
+			paddingHorizontal: space.xl,
+			paddingVertical: space.md,
+			borderTopWidth: 1,
+			borderColor: colors.line,
+		},
+	});

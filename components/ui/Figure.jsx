@@ -1,0 +1,16 @@
+import { View } from "react-native";
+import Text from "./Text.jsx";
+
+/** A number to take in at a glance, over its name. */
+export default function Figure({ value, label, tone = "text" }) {
+	return (
+		<View accessible aria-label={`${label}: ${value}`}>
+			<Text size="xl" weight="bold" tone={tone}>
+				{value}
+			</Text>
+			<Text size="xs" tone="muted">
+				{label}
+			</Text>
+		</View>
+	);
+}

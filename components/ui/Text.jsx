@@ -1,0 +1,28 @@
+import { Text as NativeText, StyleSheet } from "react-native";
+import { FONT_FAMILIES } from "../../constants/fonts.js";
+import { useTheme } from "../../hooks/useTheme.js";
+
+// The system's text size adds to the app's own, and past this the lanes no longer hold a card.
+export const MAX_SYSTEM_SCALE = 1.15;
+
+export default function Text({ size = "sm", weight = "regular", tone = "text", style, ...props }) {
+	const theme = useTheme();
+	const look = {
+		color: theme.colors[tone],
+		fontFamily: FONT_FAMILIES[weight],
+		fontSize: theme.fontSize[size],
+		lineHeight: Math.round(theme.fontSize[size] * 1.3),
+	};
+
+	return (
+		<NativeText
+			maxFontSizeMultiplier={MAX_SYSTEM_SCALE}
+			style={[styles.text, look, style]}
+			{...props}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	text: { flexShrink: 1, fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,100 @@
+import {
+	averagePrepMinutes,
+	LANES,
+	oldestFirst,
+	passesFilters,
+	wasPlacedSince,
+} from "@passbell/domain/orders/board.js";
+import { punctuality } from "@passbell/domain/orders/promise.js";
+import { dayBounds, MINUTE } from "@passbell/domain/time.js";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { newOrders, shownStatus } from "../stores/ordersStore.js";
+import {
+	useIsOffline,
+	useOrders,
+	useServerTime,
+	useTenant,
+	useTimezone,
+	useToday,
+	useWorkspace,
+} from "./useWorkspace.js";
+
+function useFilter() {
+	const filters = useStore(useWorkspace().board, (board) => board.filters);
+	// Only the two-hour filter depends on the time, and once a minute is often enough for it.
+	const now = useServerTime((time) => (filters.period === "today" ? 0 : time - (time % MINUTE)));
+	return (order) => passesFilters(order, filters, now);
+}
+
+function useTodayStart() {
+	const today = useToday();
+	const timezone = useTimezone();
+	return useMemo(() => dayBounds(today, timezone).start, [today, timezone]);
+}
+
+/** With the Preparing step off, its lane stays until it is empty. */
+export function useLaneNames() {
+	const usePreparing = useTenant((tenant) => tenant.workflow.usePreparing);
+	const isInUse = useOrders(({ open }) => open.some((order) => order.status === "preparing"));
+	return Object.keys(LANES).filter((lane) => lane !== "preparing" || usePreparing || isInUse);
+}
+
+/** Only ids, so that a lane re-renders when an order joins or leaves it and at no other change. */
+export function useLaneOrderIds(lane) {
+	const passes = useFilter();
+	return useOrders(
+		useShallow((state) =>
+			state.open
+				.filter((order) => LANES[lane].includes(shownStatus(state, order)) && passes(order))
+				.sort(oldestFirst)
+				.map((order) => order.id),
+		),
+	);
+}
+
+/** The order as staff should see it, or undefined if this tablet does not hold it. */
+export function useShownOrder(id) {
+	const order = useOrders(({ byId }) => byId.get(id));
+	const status = useOrders((state) => order && shownStatus(state, order));
+	return useMemo(() => order && { ...order, status }, [order, status]);
+}
+
+/** An order takes no action while the tablet is offline, or before its last one has an outcome. */
+export function useCanChangeOrder(id) {
+	const isOffline = useIsOffline();
+	const isPending = useOrders(({ pending }) => pending.has(id));
+	return !isOffline && !isPending;
+}
+
+export function useNewOrderCount() {
+	return useOrders((state) => newOrders(state).length);
+}
+
+export function useHiddenOrderCount() {
+	const passes = useFilter();
+	return useOrders(({ open }) => open.filter((order) => !passes(order)).length);
+}
+
+export function useLateOrderCount() {
+	const open = useOrders((state) => state.open);
+	return useServerTime((now) => open.filter((order) => punctuality(order, now) === "late").length);
+}
+
+/** Null until the server has answered, as the cache lacks the finished orders. */
+export function useAveragePrepMinutes() {
+	const todayStart = useTodayStart();
+	const byId = useOrders((state) => (state.source === "server" ? state.byId : null));
+	return useMemo(
+		() => byId && averagePrepMinutes([...byId.values()], todayStart),
+		[byId, todayStart],
+	);
+}
+
+export function useHasOrdersToday() {
+	const todayStart = useTodayStart();
+	return useOrders(({ byId }) =>
+		[...byId.values()].some((order) => wasPlacedSince(order, todayStart)),
+	);
+}

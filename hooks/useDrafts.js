@@ -1,0 +1,3 @@
+export function useDraftCount() {
+	return 0;
+}

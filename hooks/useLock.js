@@ -1,0 +1,3 @@
+export function useCanUseBiometrics() {
+	return false;
+}

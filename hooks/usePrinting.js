@@ -1,0 +1,3 @@
+export function usePrinterReadiness() {
+	return { isReady: true, summary: "No printers on this tablet" };
+}

@@ -1,0 +1,39 @@
+import { useCallback, useLayoutEffect, useRef } from "react";
+import { useTablet } from "./useTablet.js";
+
+const STEADY_FOR = 500;
+
+/**
+ * Keeps a repeated tap from landing on something that has just taken another thing's place.
+ * Give it the keys of what is on screen, in order. It returns `allowsTapOn(key)`, which is false
+ * for a key that took over a place, until half a second passes without a tap on it.
+ */
+export function useSlideGuard(keys) {
+	const { clock } = useTablet().device;
+	const lastKeys = useRef(keys);
+	const slide = useRef({ keys: [], at: 0 });
+
+	// The absolute value keeps the buttons alive if the tablet's clock is set back.
+	const isSteady = useCallback(
+		() => Math.abs(clock.now() - slide.current.at) >= STEADY_FOR,
+		[clock],
+	);
+
+	useLayoutEffect(() => {
+		const before = lastKeys.current;
+		lastKeys.current = keys;
+		const slid = keys.filter((key, place) => place < before.length && before[place] !== key);
+		if (slid.length === 0) return;
+		const stillSettling = isSteady() ? [] : slide.current.keys;
+		slide.current = { keys: [...new Set([...stillSettling, ...slid])], at: clock.now() };
+	}, [keys, clock, isSteady]);
+
+	return useCallback(
+		(key) => {
+			if (isSteady() || !slide.current.keys.includes(key)) return true;
+			slide.current.at = clock.now();
+			return false;
+		},
+		[clock, isSteady],
+	);
+}

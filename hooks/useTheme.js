@@ -1,0 +1,25 @@
+import { useWindowDimensions } from "react-native";
+import { useStore } from "zustand";
+import { themeFor } from "../constants/theme.js";
+import { useTablet } from "./useTablet.js";
+
+export function useTheme() {
+	return useStore(useTablet().preferences, themeFor);
+}
+
+const sheetsByTheme = new Map();
+
+/** The StyleSheet that `createStyles(theme)` returns, built once and shared by all instances. */
+export function useStyles(createStyles) {
+	const theme = useTheme();
+	if (!sheetsByTheme.has(theme)) sheetsByTheme.set(theme, new Map());
+	const sheets = sheetsByTheme.get(theme);
+	if (!sheets.has(createStyles)) sheets.set(createStyles, createStyles(theme));
+	return sheets.get(createStyles);
+}
+
+/** Whether the window has room for a layout that needs this width at the standard text size. */
+export function useHasRoom(width) {
+	const theme = useTheme();
+	return useWindowDimensions().width >= theme.scaled(width);
+}

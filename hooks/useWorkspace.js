@@ -1,0 +1,63 @@
+import { moneyFormatter } from "@passbell/domain/money.js";
+import { formatDate, localDate, localTime } from "@passbell/domain/time.js";
+import { createContext, use } from "react";
+import { useStore } from "zustand";
+
+export const WorkspaceContext = createContext(null);
+
+/** The services and stores of the chosen tenant; null until one is chosen. */
+export function useWorkspace() {
+	return use(WorkspaceContext);
+}
+
+export function useTenant(select) {
+	return useStore(useWorkspace().tenant, ({ tenant }) => select(tenant));
+}
+
+export function useTimezone() {
+	return useTenant((tenant) => tenant.timezone);
+}
+
+export function useOrders(select) {
+	return useStore(useWorkspace().orders, select);
+}
+
+export function useIsOffline() {
+	return useStore(useWorkspace().link, (link) => link.isOffline);
+}
+
+/** Works something out from the server's time each second, and re-renders only if it changes. */
+export function useServerTime(select) {
+	return useStore(useWorkspace().serverClock, ({ shownTime }) => select(shownTime));
+}
+
+/** The restaurant's date, which turns over at its own midnight. */
+export function useToday() {
+	const timezone = useTimezone();
+	return useServerTime((now) => localDate(now, timezone));
+}
+
+/** A function that shows an instant as "19:42" today, and as "6 Jan 19:42" on any other day. */
+export function useWhen() {
+	const timezone = useTimezone();
+	const today = useToday();
+
+	return (instant) => {
+		const date = localDate(instant, timezone);
+		const time = localTime(instant, timezone);
+		if (date === today) return time;
+		const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+		return `${formatDate(date, isThisYear ? "D MMM" : "D MMM YYYY")} ${time}`;
+	};
+}
+
+const formatters = new Map();
+
+/** A function that shows minor units as the tenant's money. */
+export function useMoney() {
+	return useTenant(({ currency, locale }) => {
+		const key = `${currency} ${locale}`;
+		if (!formatters.has(key)) formatters.set(key, moneyFormatter({ currency, locale }));
+		return formatters.get(key);
+	});
+}
