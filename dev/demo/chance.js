@@ -1,0 +1,17 @@
+/** @param {() => number} random gives 0 up to, but without, 1, as Math.random does */
+export function createChance(random) {
+	const between = (min, max) => min + Math.floor(random() * (max - min + 1));
+
+	return {
+		between,
+		oneIn: (count) => between(1, count) === 1,
+		oneOf: (choices) => choices[between(0, choices.length - 1)],
+
+		/** Up to `count` different choices. */
+		some(choices, count) {
+			const drawn = choices.map((choice) => ({ choice, place: random() }));
+			drawn.sort((first, second) => first.place - second.place);
+			return drawn.slice(0, count).map(({ choice }) => choice);
+		},
+	};
+}

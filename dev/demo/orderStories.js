@@ -1,0 +1,84 @@
+// A story is an order's request, when it was placed, and its moves as [status, minutes after that].
+import { nextStatus } from "@passbell/domain/orders/status.js";
+import { addDays, instantAt, localDate, MINUTE, weekday } from "@passbell/domain/time.js";
+import { someOrder } from "./customers.js";
+import { seededChance } from "./seededChance.js";
+
+/** No story runs longer than this, and none on the live board began earlier. */
+export const LONGEST_STORY = 60 * MINUTE;
+
+/** How busy each day is, Sunday first. */
+const WEEKDAY_TRADE = [1.1, 0.6, 0.7, 0.85, 1, 1.45, 1.55];
+
+/** An hour is listed once for each share of the day's orders that it brings. */
+const ORDERING_HOURS = [11, 12, 12, 12, 13, 13, 14, 16, 17, 18, 18, 18, 19, 19, 19, 19, 20, 20, 21];
+
+const LIVE_BOARD = [
+	{ minutesAgo: 38, type: "delivery", status: "out_for_delivery" },
+	{ minutesAgo: 27, type: "delivery", status: "ready" },
+	{ minutesAgo: 25, type: "delivery", status: "preparing" },
+	{ minutesAgo: 19, type: "pickup", status: "ready", paymentStatus: "unpaid" },
+	{ minutesAgo: 13, type: "dinein", status: "preparing" },
+	{ minutesAgo: 9, type: "pickup", status: "preparing" },
+	{ minutesAgo: 6, type: "dinein", status: "accepted" },
+	{ minutesAgo: 3, type: "pickup", status: "accepted" },
+	{ minutesAgo: 1.5, type: "delivery", status: "new", allergyNote: "Severe nut allergy" },
+	{ minutesAgo: 0.1, type: "pickup", status: "new", paymentStatus: "unpaid" },
+];
+
+/** The finished orders placed after `start` and up to `end`, oldest first. */
+export function finishedStories(restaurant, { start, end }) {
+	const stories = [];
+	const lastDate = localDate(end, restaurant.timezone);
+	for (
+		let date = localDate(start, restaurant.timezone);
+		date <= lastDate;
+		date = addDays(date, 1)
+	) {
+		stories.push(...storiesOfDay(restaurant, date));
+	}
+	return stories
+		.filter(({ placedAt }) => start < placedAt && placedAt <= end)
+		.sort((first, second) => first.placedAt - second.placedAt);
+}
+
+/** A service in full swing: something in every lane, one order late and one with an allergy. */
+export function liveStories(restaurant, now) {
+	const chance = seededChance(`${restaurant.name} board`);
+	return LIVE_BOARD.map(({ minutesAgo, type, status, ...details }) => {
+		const moves = movesToCompleted(type, 16);
+		return {
+			request: { ...someOrder(restaurant, chance, type), allergyNote: null, ...details },
+			placedAt: now - minutesAgo * MINUTE,
+			moves: moves.slice(0, moves.findIndex(([reached]) => reached === status) + 1),
+		};
+	});
+}
+
+function storiesOfDay(restaurant, date) {
+	const chance = seededChance(`${restaurant.name} ${date}`);
+	const noon = instantAt(date, "12:00", restaurant.timezone);
+	const trade = (WEEKDAY_TRADE[weekday(date)] * chance.between(85, 115)) / 100;
+
+	return Array.from({ length: Math.round(restaurant.ordersADay * trade) }, () => {
+		const request = someOrder(restaurant, chance);
+		const minutesAfterNoon = (chance.oneOf(ORDERING_HOURS) - 12) * 60 + chance.between(0, 59);
+		return {
+			request,
+			placedAt: noon + minutesAfterNoon * MINUTE,
+			moves: chance.oneIn(40)
+				? [["rejected", 2]]
+				: movesToCompleted(request.type, chance.between(11, 23)),
+		};
+	});
+}
+
+function movesToCompleted(type, minutesToReady) {
+	return [
+		["accepted", 1],
+		["preparing", 4],
+		["ready", minutesToReady],
+		[nextStatus({ type, status: "ready" }, {}), minutesToReady + 5],
+		["completed", minutesToReady + 25],
+	];
+}

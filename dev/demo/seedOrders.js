@@ -1,0 +1,74 @@
+import { randomUUID } from "node:crypto";
+import { openDraft } from "@passbell/domain/drafts.js";
+import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
+import { moveOrder } from "@passbell/domain/orders/lifecycle.js";
+import { placeOrder } from "@passbell/domain/orders/placing.js";
+import { newDraftSchema, newOrderSchema } from "@passbell/domain/orders/schemas.js";
+import { recordOutcome } from "@passbell/domain/orders/tickets.js";
+import { DAY, MINUTE } from "@passbell/domain/time.js";
+import { parse } from "@passbell/domain/validation.js";
+import { draftsAwaitingPayment, saveDraft } from "../../server/drafts/queries.js";
+import { insertOrder } from "../../server/orders/queries.js";
+import { someDraft } from "./customers.js";
+import { finishedStories, liveStories, LONGEST_STORY } from "./orderStories.js";
+import { DEMO_LOGINS } from "./restaurants.js";
+import { seededChance } from "./seededChance.js";
+
+const HISTORY_LENGTH = 30 * DAY;
+const PRINTED = { deviceId: "demo", state: "printed", reprint: true };
+const DRAFTS = [
+	{ minutesAgo: 12, type: "dinein" },
+	{ minutesAgo: 3, type: "pickup" },
+];
+
+/** Fills the time since the restaurant's last order, and its board if that has long been empty. */
+export async function seedOrders(restaurant, context) {
+	const { tx, tenant, now } = context;
+	const [{ latest, hasOpenOrders }] = await tx.query(
+		`SELECT max(created_at) AS latest, bool_or(is_open) AS "hasOpenOrders"
+		FROM orders WHERE tenant_id = $1`,
+		[tenant.id],
+	);
+	const gap = { start: Math.max(latest ?? 0, now - HISTORY_LENGTH), end: now - LONGEST_STORY };
+	if (gap.start >= gap.end) return;
+
+	const live = hasOpenOrders ? [] : liveStories(restaurant, now);
+	for (const [index, story] of [...finishedStories(restaurant, gap), ...live].entries()) {
+		const number = String(Number(context.nextOrderNumber) + index);
+		const changeNumber = context.changeNumber + index;
+		await insertOrder({ tx, changeNumber }, orderFrom(story, number, context));
+	}
+	await seedDrafts(restaurant, context);
+}
+
+function orderFrom({ request, placedAt, moves }, number, { tenant, rules }) {
+	const contextAt = (minutes) => ({
+		// Stories follow the default workflow, whatever the restaurant has been set to since.
+		tenant: { ...tenant, workflow: DEFAULT_WORKFLOW },
+		rules,
+		who: DEMO_LOGINS.staff.email,
+		now: placedAt + minutes * MINUTE,
+	});
+	const parsed = { ...parse(newOrderSchema, request), id: randomUUID(), number };
+	let order = withTicketsPrinted(placeOrder(parsed, contextAt(0)));
+	for (const [status, minutes] of moves) {
+		const move = { version: order.version, status, rejectReason: "Item out of stock" };
+		order = withTicketsPrinted(moveOrder(order, move, contextAt(minutes)));
+	}
+	return order;
+}
+
+function withTicketsPrinted(order) {
+	const now = Date.parse(order.updatedAt);
+	return order.tickets.reduce((soFar, { id }) => recordOutcome(soFar, id, PRINTED, now), order);
+}
+
+async function seedDrafts(restaurant, { tx, tenant, now }) {
+	if ((await draftsAwaitingPayment(tx, tenant.id)).length > 0) return;
+	const chance = seededChance(`${restaurant.name} drafts`);
+	for (const { minutesAgo, type } of DRAFTS) {
+		const request = parse(newDraftSchema, someDraft(restaurant, chance, type));
+		const context = { tenant, now: now - minutesAgo * MINUTE };
+		await saveDraft(tx, openDraft({ ...request, id: randomUUID() }, context));
+	}
+}
