@@ -48,13 +48,14 @@ export function weekday(date) {
 	return moment.utc(date).day();
 }
 
+/** Years stop at 2999, well short of where adding a day would need a fifth digit. */
 export function isDate(text) {
-	return moment.utc(text, DATE, true).isValid();
+	return /^[12]/.test(text) && moment.utc(text, DATE, true).isValid();
 }
 
 /** An ISO 8601 time with its offset. Without one, it would mean another moment in each zone. */
 export function isInstant(text) {
-	const hasOffset = /^[12]\d{3}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/.test(text);
+	const hasOffset = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/.test(text);
 	return hasOffset && isDate(text.slice(0, DATE.length)) && !Number.isNaN(Date.parse(text));
 }
 

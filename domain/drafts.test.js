@@ -1,0 +1,44 @@
+import { aDraftRequest } from "../dev/testing/requests.js";
+import { aContext, refusalOf } from "../dev/testing/ruleFixtures.js";
+import { openDraft, payDraft, voidDraft } from "./drafts.js";
+import { newDraftSchema } from "./orders/schemas.js";
+import { parse } from "./validation.js";
+
+const aDraft = (overrides) =>
+	openDraft({ ...parse(newDraftSchema, aDraftRequest(overrides)), id: "draft-1" }, aContext());
+const pay = (draft, method = "cash") =>
+	payDraft(draft, { method, orderId: "order-1", orderNumber: "41" }, aContext());
+
+test("a draft with no type is dine-in at its label", () => {
+	expect(aDraft({ label: "T4" })).toMatchObject({ type: "dinein", tableLabel: "T4" });
+});
+
+test("a paid draft hands its order everything the kitchen needs", () => {
+	const details = {
+		type: "delivery",
+		address: "12 Mill Lane",
+		allergyNote: "Nuts",
+		deliveryFee: 250,
+	};
+
+	expect(pay(aDraft(details)).order).toMatchObject({ ...details, tableLabel: null, total: 2150 });
+});
+
+test("the order is accepted by whoever took the payment", () => {
+	expect(pay(aDraft()).order.timeline.at(-1)).toMatchObject({
+		what: "accepted",
+		who: "sam@example.test",
+	});
+});
+
+test("an order with no customer name goes by the draft's label", () => {
+	expect(pay(aDraft({ label: "T4" })).order.customerName).toBe("T4");
+});
+
+test.each([
+	["paying a paid draft another way", () => pay(pay(aDraft()).draft, "card_terminal")],
+	["paying a void draft", () => pay(voidDraft(aDraft()))],
+	["voiding a paid draft", () => voidDraft(pay(aDraft()).draft)],
+])("%s is refused", (_action, action) => {
+	expect(refusalOf(action).code).toBe("not_allowed");
+});

@@ -1,0 +1,43 @@
+import { aTenant, NOW } from "../dev/testing/ruleFixtures.js";
+import { isPaused, pauseOrdering, setBusy, storefrontStatus, tenantAt } from "./ordering.js";
+import { ALWAYS_OPEN } from "./settings/hours.js";
+import { DAY, MINUTE, toIso } from "./time.js";
+
+const pausedFor = (minutes, tenant = aTenant()) => pauseOrdering(tenant, { minutes }, NOW);
+const busy = (tenant) => setBusy(tenant, { extraMinutes: 10, minutes: 30 }, NOW);
+const needsWatching = aTenant({ workflow: { pauseWhenUnwatched: true } });
+
+function reasonToRefuse(tenant, minutesSincePoll) {
+	const watchedAt = toIso(NOW - minutesSincePoll * MINUTE);
+	return storefrontStatus({ tenant, hours: ALWAYS_OPEN, watchedAt }, NOW).reason;
+}
+
+test("a 15-minute pause ends after 15 minutes", () => {
+	expect(isPaused(pausedFor(15), NOW + 15 * MINUTE - 1)).toBe(true);
+	expect(isPaused(pausedFor(15), NOW + 15 * MINUTE)).toBe(false);
+});
+
+test("a pause until resumed doesn't end by itself", () => {
+	expect(isPaused(pausedFor(null), NOW + 365 * DAY)).toBe(true);
+});
+
+test("a pause and a busy spell that have ended leave no trace", () => {
+	expect(tenantAt(busy(pausedFor(15)), NOW + 30 * MINUTE)).toEqual(aTenant());
+});
+
+test("0 extra minutes ends busy mode", () => {
+	expect(setBusy(busy(aTenant()), { extraMinutes: 0 }, NOW)).toEqual(aTenant());
+});
+
+test("by default, orders are taken with no tablet watching", () => {
+	expect(reasonToRefuse(aTenant(), 60)).toBeNull();
+});
+
+test("with the unwatched switch on, orders stop 5 minutes after the last poll", () => {
+	expect(reasonToRefuse(needsWatching, 4)).toBeNull();
+	expect(reasonToRefuse(needsWatching, 5)).toBe("unwatched");
+});
+
+test("a tablet that returns doesn't lift a manual pause", () => {
+	expect(reasonToRefuse(pausedFor(null, needsWatching), 0)).toBe("paused");
+});

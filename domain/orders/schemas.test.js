@@ -1,0 +1,57 @@
+import { anOrderRequest } from "../../dev/testing/requests.js";
+import { faultsIn } from "../../dev/testing/ruleFixtures.js";
+import { parse } from "../validation.js";
+import { moveSchema, newOrderSchema } from "./schemas.js";
+
+const anItem = (overrides) => ({ name: "Soup", qty: 1, unitPrice: 500, ...overrides });
+const withItem = (overrides) => ({ items: [anItem(overrides)] });
+const parsed = (overrides) => parse(newOrderSchema, anOrderRequest(overrides));
+
+test.each([
+	["padding", "  no onions\n", "no onions"],
+	["a NUL", "no\0 onions", "no onions"],
+	["half of an emoji", "thanks 🙏\ud83d", "thanks 🙏"],
+	["a combining accent", "Cre\u0300me", "Crème"],
+	["only spaces", "   ", null],
+])("a note with %s is tidied, and the order kept", (_flaw, note, expected) => {
+	expect(parsed({ note }).note).toBe(expected);
+});
+
+test.each([undefined, null])("an item whose modifiers are %s has none", (modifiers) => {
+	expect(parsed(withItem({ modifiers })).items[0].modifiers).toEqual([]);
+});
+
+test("fields that the API doesn't know are dropped", () => {
+	expect(parsed({ total: 1, status: "completed", constructor: "x" })).toEqual(parsed());
+});
+
+test("an order at every limit is taken", () => {
+	const item = anItem({ name: "🍕".repeat(200), qty: 999, modifiers: Array(30).fill("Hot") });
+	const order = anOrderRequest({ items: Array(200).fill(item), note: "n".repeat(1000) });
+
+	expect(faultsIn(newOrderSchema, order)).toEqual({});
+});
+
+test.each([
+	["no items", { items: [] }, "items"],
+	["201 items", { items: Array(201).fill(anItem()) }, "items"],
+	["a quantity of 0", withItem({ qty: 0 }), "items[0].qty"],
+	["a quantity of 1000", withItem({ qty: 1000 }), "items[0].qty"],
+	["a quantity of '1 2'", withItem({ qty: "1 2" }), "items[0].qty"],
+	["a price in major units", withItem({ unitPrice: 9.5 }), "items[0].unitPrice"],
+	["a price of 1e21", withItem({ unitPrice: 1e21 }), "items[0].unitPrice"],
+	["31 modifiers", withItem({ modifiers: Array(31).fill("Hot") }), "items[0].modifiers"],
+	["a negative fee", { deliveryFee: -1 }, "deliveryFee"],
+	["a name of 201 letters", { customerName: "n".repeat(201) }, "customerName"],
+	["an object for a name", { customerName: { toString: 1 } }, "customerName"],
+	["a note of 1001 letters", { note: "n".repeat(1001) }, "note"],
+	["a delivery to nowhere", { type: "delivery", address: " " }, "address"],
+])("an order with %s is refused, naming the field", (_flaw, overrides, field) => {
+	expect(Object.keys(faultsIn(newOrderSchema, anOrderRequest(overrides)))).toEqual([field]);
+});
+
+test("rejecting needs a reason", () => {
+	const move = { status: "rejected", version: 1, rejectReason: "  " };
+
+	expect(faultsIn(moveSchema, move)).toEqual({ rejectReason: "A reason is required" });
+});

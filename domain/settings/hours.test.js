@@ -1,0 +1,73 @@
+import { faultsIn } from "../../dev/testing/ruleFixtures.js";
+import { parse } from "../validation.js";
+import { isOpenAt, isOvernight, splitOvernight, wholeWeek } from "./hours.js";
+import { openingHoursSchema } from "./schemas.js";
+
+function interval(span) {
+	const [open, close] = span.split("–");
+	return { open, close };
+}
+
+const on = (day, ...spans) => ({ day, intervals: spans.map(interval) });
+const monday = (...spans) => ({ days: [on(1, ...spans)] });
+
+test.each([
+	["2026-06-05T17:59:59+02:00", false],
+	["2026-06-05T18:00:00+02:00", true],
+	["2026-06-05T23:59:30+02:00", true],
+	["2026-06-06T00:00:00+02:00", true],
+	["2026-06-06T02:00:00+02:00", false],
+])("open Friday 18:00–24:00 and Saturday 00:00–02:00, %s is open: %s", (instant, expected) => {
+	const days = [on(5, "18:00–24:00"), on(6, "00:00–02:00")];
+
+	expect(isOpenAt(days, instant, "Europe/Paris")).toBe(expected);
+});
+
+test.each([
+	["11:00–15:00", "15:00–22:00"],
+	["15:00–22:00", "11:00–15:00"],
+])("%s and %s only touch, and are valid", (first, second) => {
+	expect(faultsIn(openingHoursSchema, monday(first, second))).toEqual({});
+});
+
+test.each([
+	[["11:00–15:00", "14:59–22:00"], "intervals[1].open", "Intervals may not overlap"],
+	[["18:00–02:00"], "intervals[0].close", "Close must be after open"],
+	[["18:00–18:00"], "intervals[0].close", "Close must be after open"],
+	[["18:00–24:30"], "intervals[0].close", "Closing time must be a 24-hour time, such as 18:30"],
+	[["1–2", "3–4", "5–6", "7–8"], "intervals", "A day can have at most 3 entries"],
+])("%j is refused at %s", (spans, field, message) => {
+	expect(faultsIn(openingHoursSchema, monday(...spans))).toEqual({ [`days[0].${field}`]: message });
+});
+
+test("a day can't be listed twice", () => {
+	expect(faultsIn(openingHoursSchema, { days: [on(1), on(1)] })).toEqual({
+		"days[1].day": "This day is listed twice",
+	});
+});
+
+test.each(["9:30", " 09:30 ", "9.30", "930", "9h30"])("%j reads as 09:30", (typed) => {
+	expect(parse(openingHoursSchema, monday(`${typed}–17`))).toEqual(monday("09:30–17:00"));
+});
+
+test("the week is kept in order, with the days that were left out closed", () => {
+	const week = wholeWeek([on(1, "18:00–22:00", "11:00–15:00")]);
+
+	expect(week).toEqual([
+		on(0),
+		on(1, "11:00–15:00", "18:00–22:00"),
+		on(2),
+		on(3),
+		on(4),
+		on(5),
+		on(6),
+	]);
+});
+
+test.each([
+	["18:00–02:00", interval("00:00–02:00")],
+	["18:00–00:00", null],
+])("overnight %s splits at midnight", (span, nextDay) => {
+	expect(isOvernight(interval(span))).toBe(true);
+	expect(splitOvernight(interval(span))).toEqual({ sameDay: interval("18:00–24:00"), nextDay });
+});
