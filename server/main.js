@@ -19,6 +19,6 @@ try {
 
 /** Calls under way get their answers, but a peer that has gone silent can't hold up the exit. */
 function stop(server) {
-	setTimeout(() => process.exit(), STOP_DEADLINE).unref();
+	setTimeout(() => process.exit(1), STOP_DEADLINE).unref();
 	return server.close();
 }

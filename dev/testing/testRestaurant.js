@@ -18,16 +18,19 @@ export async function addRestaurant(server, overrides) {
 		addLogin(server, "staff", [id]),
 		addLogin(server, "admin", [id]),
 	]);
+	return withPlatformClients(server, { ...details, id, storefrontKey, logins: { staff, admin } });
+}
+
+/** Adds a storefront and a signed-in web admin to a restaurant that exists. */
+export async function withPlatformClients(server, restaurant) {
+	const { id, storefrontKey, logins } = restaurant;
 	const storefront = apiClient(server, { token: storefrontKey });
 	const create = async (url, body) => (await storefront.post(url, body, withKey())).data;
 
 	return {
-		...details,
-		id,
-		storefrontKey,
-		logins: { staff, admin },
+		...restaurant,
 		storefront,
-		webAdmin: apiClient(server, { token: await tokenFor(server, admin), tenantId: id }),
+		webAdmin: apiClient(server, { token: await tokenFor(server, logins.admin), tenantId: id }),
 		placeOrder: (order) => create("/storefront/orders", anOrderRequest(order)),
 		placeDraft: (draft) => create("/storefront/drafts", aDraftRequest(draft)),
 		async placeBooking(booking) {

@@ -15,7 +15,7 @@ export function setUpTestServer() {
 		Object.assign(server, await startServerProcess({ databaseUrl: database.url }));
 	});
 
-	beforeEach(() => server.clock.reset());
+	afterEach(() => server.clock.reset());
 
 	afterAll(async () => {
 		await server.kill?.();

@@ -19,14 +19,20 @@ export function createSignIn({ db, clock }) {
 		duration: FAILURE_WINDOW_SECONDS,
 	});
 
+	/** A try is counted before it is judged, so that guesses sent all at once are limited too. */
+	async function countAttempt(key) {
+		try {
+			await spendAllowance(attempts, key, "Too many failed sign-ins. Try again in 15 minutes.");
+		} catch (error) {
+			// It was never judged, so it is no failure: a burst of right passwords must not lock anyone out.
+			if (error.code === "rate_limited") await attempts.reward(key);
+			throw error;
+		}
+	}
+
 	return async function signIn({ email, password }, address) {
-		// Every try is counted before it is judged, so that guesses sent all at once are limited too.
 		const attemptKey = sha256(`${address} ${email}`).toString("hex");
-		await spendAllowance(
-			attempts,
-			attemptKey,
-			"Too many failed sign-ins. Try again in 15 minutes.",
-		);
+		await countAttempt(attemptKey);
 		const user = await userWithPassword(db, email, password);
 		if (!user) throw invalidCredentials();
 		await attempts.reward(attemptKey);

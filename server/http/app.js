@@ -35,8 +35,20 @@ export function buildApp({ db, clock, tls, trustProxy, cameOverTls, logger }) {
 	app.addHook("onResponse", logCall);
 	app.setErrorHandler(replyWithError);
 	app.setNotFoundHandler(replyNotFound);
+	endConnectionsWhenStopping(app);
 	readInput(app);
 	guardRoutes(app, { db, clock });
 	app.register(routes, { db, clock });
 	return app;
+}
+
+/** Closing ends only idle connections. A busy one would be kept alive, and hold up the stop. */
+function endConnectionsWhenStopping(app) {
+	let isStopping = false;
+	app.addHook("preClose", async () => {
+		isStopping = true;
+	});
+	app.addHook("onSend", async (_request, reply) => {
+		if (isStopping) reply.header("connection", "close");
+	});
 }

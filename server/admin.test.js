@@ -1,0 +1,127 @@
+import { spawnSync } from "node:child_process";
+import { createThrowAwayDatabase } from "../dev/database.js";
+import { dataOf, outcomeOf } from "../dev/testing/apiChecks.js";
+import { apiClient } from "../dev/testing/serverNetwork.js";
+import { setUpTestServer } from "../dev/testing/testServer.js";
+
+const server = setUpTestServer();
+
+const ADD_TENANT = "add-tenant --name Léon --timezone europe/paris --currency eur --locale fr_fr";
+
+let restaurant;
+let login;
+
+beforeEach(async () => {
+	restaurant = await server.addRestaurant();
+	login = restaurant.logins.staff;
+});
+
+function admin(commandLine, { input, databaseUrl = server.databaseUrl } = {}) {
+	const args = [require.resolve("./admin.js"), ...commandLine.split(" ")];
+	const env = { ...process.env, DATABASE_URL: databaseUrl };
+	return spawnSync(process.execPath, args, { env, input, encoding: "utf8" });
+}
+
+const signIn = (credentials) => apiClient(server).post("/sign-in", credentials);
+const tryKey = (token) => outcomeOf(apiClient(server, { token }).get("/storefront/status"));
+
+test("add-tenant works on an empty database, and prints only JSON", async () => {
+	const database = await createThrowAwayDatabase();
+
+	const { stdout } = admin(ADD_TENANT, { databaseUrl: database.url });
+	await database.drop();
+
+	expect(JSON.parse(stdout)).toEqual({ id: expect.any(String), storefrontKey: expect.any(String) });
+});
+
+test("add-user lets someone sign in to a new tenant, however loosely it was all typed", async () => {
+	const { id } = JSON.parse(admin(ADD_TENANT).stdout);
+
+	admin(`add-user --email Ana@Example.test --role admin --tenant ${id}`, {
+		input: "open sesame\r\n",
+	});
+
+	expect(
+		await dataOf(signIn({ email: "ana@example.test", password: "open sesame" })),
+	).toMatchObject({
+		role: "admin",
+		tenants: [{ name: "Léon", timezone: "Europe/Paris", currency: "EUR", locale: "fr-FR" }],
+	});
+});
+
+test("add-user with one unknown tenant adds nobody", async () => {
+	const newcomer = { email: "ben@example.test", password: "open sesame" };
+	const command = `add-user --email ${newcomer.email} --role operator --tenant ${restaurant.id} --tenant 7`;
+
+	const result = admin(command, { input: newcomer.password });
+
+	expect(result).toMatchObject({
+		status: 1,
+		stdout: "",
+		stderr: "There is no tenant with the id 7\n",
+	});
+	expect(await outcomeOf(signIn(newcomer))).toBe("401 invalid_credentials");
+});
+
+test("grant gives a user another tenant", async () => {
+	const other = await server.addRestaurant();
+
+	admin(`grant --email ${login.email} --tenant ${other.id}`);
+
+	expect((await dataOf(signIn(login))).tenants).toHaveLength(2);
+});
+
+test("set-password replaces the password", async () => {
+	admin(`set-password --email ${login.email}`, { input: "a new password" });
+
+	expect(await outcomeOf(signIn(login))).toBe("401 invalid_credentials");
+	expect(await outcomeOf(signIn({ ...login, password: "a new password" }))).toBe("ok");
+});
+
+test("remove-user stops them signing in", async () => {
+	admin(`remove-user --email ${login.email}`);
+
+	expect(await outcomeOf(signIn(login))).toBe("401 invalid_credentials");
+});
+
+test("rotate-key replaces the storefront key at once", async () => {
+	const { storefrontKey } = JSON.parse(admin(`rotate-key --tenant ${restaurant.id}`).stdout);
+
+	expect(await tryKey(restaurant.storefrontKey)).toBe("401 unauthenticated");
+	expect(await tryKey(storefrontKey)).toBe("ok");
+});
+
+test("admin-login turns signing in off and on", async () => {
+	admin(`admin-login --tenant ${restaurant.id} off`);
+	expect(await outcomeOf(signIn(login))).toBe("403 admin_login_disabled");
+
+	admin(`admin-login --tenant ${restaurant.id} on`);
+	expect(await outcomeOf(signIn(login))).toBe("ok");
+});
+
+test("an unknown command fails with the usage", () => {
+	expect(admin("add-restaurant")).toMatchObject({
+		status: 1,
+		stderr: expect.stringContaining("add-tenant --name"),
+	});
+});
+
+test.each([
+	[{ timezone: "Paris" }, '"Paris" is not a time zone'],
+	[{ currency: "euro" }, '"euro" is not a currency code'],
+	[{ locale: "fr FR" }, '"fr FR" is not a locale'],
+	[{ locale: "french" }, '"french" is not a locale'],
+])("a tenant with %j is refused", async (details, message) => {
+	await expect(server.addRestaurant(details)).rejects.toThrow(message);
+});
+
+test.each([
+	[{}, "There is already a user"],
+	[{ email: "ana" }, "Email must look like"],
+	[{ password: "short" }, "Password needs at least 8 characters"],
+	[{ role: "owner" }, "Role must be one of: staff, admin, operator"],
+])("a copy of a user, changed by %j, is refused", async (changes, message) => {
+	const user = { ...login, role: "staff", tenantIds: [restaurant.id], ...changes };
+
+	await expect(server.ask("addUser", user)).rejects.toThrow(message);
+});
