@@ -12,7 +12,7 @@ export default function Select({ label, options, value, onChange, ...fieldProps 
 	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
 
-	// The picker turns values into strings on iOS, so the choice is read back by its position.
+	// The native pickers cannot carry a value such as null, so the choice is read by its position.
 	return (
 		<Field label={label} {...fieldProps}>
 			<View style={styles.frame}>

@@ -1,0 +1,17 @@
+import { configure } from "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup.js";
+import { resizeScreen } from "./screenSize.js";
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock.js"));
+jest.mock(
+	"react-native-safe-area-context",
+	() => require("react-native-safe-area-context/jest/mock.tsx").default,
+);
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => {
+	// The order watch updates the screen from outside React, so no act() can wrap it.
+	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+	resizeScreen({ width: 1280, height: 800 });
+});

@@ -1,0 +1,23 @@
+// What someone does in the web admin while a tablet watches.
+
+/** Moves an order through each status in turn, and returns it. */
+export async function moveElsewhere({ webAdmin }, { id }, ...statuses) {
+	let { data: order } = await webAdmin.get(`/orders/${id}`);
+	for (const status of statuses) {
+		order = (await webAdmin.patch(`/orders/${id}`, { status, version: order.version })).data;
+	}
+	return order;
+}
+
+export async function cancelElsewhere({ webAdmin }, { id }, reason = "Customer asked to cancel") {
+	const { data: order } = await webAdmin.get(`/orders/${id}`);
+	await webAdmin.post(`/orders/${id}/cancel`, { reason, version: order.version });
+}
+
+export async function changeWorkflow({ webAdmin }, change) {
+	const { data: workflow } = await webAdmin.get("/workflow");
+	await webAdmin.put("/workflow", { ...workflow, ...change });
+}
+
+export const TO_READY = ["accepted", "preparing", "ready"];
+export const TO_COMPLETED = [...TO_READY, "collected", "completed"];
