@@ -40,7 +40,6 @@ function Entry({ name, icon, isChosen, onPress }) {
 	return (
 		<Tappable
 			role="tab"
-			aria-label={name}
 			aria-selected={isChosen}
 			onPress={onPress}
 			style={[styles.entry, isChosen && styles.chosen]}

@@ -1,0 +1,68 @@
+import { screen } from "@testing-library/react-native";
+import { fill, lane, openApp, showApp, tap } from "../../dev/testing/testApp.jsx";
+import { setUpTestServer } from "../../dev/testing/testServer.js";
+import { aVenue, installTablet, signedInTablet, until } from "../../dev/testing/testTablet.js";
+
+const server = setUpTestServer();
+
+test("check 1, bad URL: an http address is rejected", async () => {
+	showApp(installTablet(await aVenue({ server })));
+
+	await fill("API URL", "http://x.test");
+	await tap("Continue");
+
+	expect(await screen.findByText("HTTPS required")).toBeVisible();
+});
+
+test("check 2, bad credentials: a wrong password stays on Sign in", async () => {
+	const { restaurant } = showApp(installTablet(await aVenue({ server })));
+	await fill("API URL", server.apiUrl);
+	await tap("Continue");
+
+	await fill("Email", restaurant.logins.staff.email);
+	await fill("Password", "not the password");
+	await tap("Sign in");
+
+	expect(await screen.findByText("Invalid credentials")).toBeVisible();
+	expect(screen.getByRole("heading", { name: "Sign in" })).toBeVisible();
+});
+
+test("check 4, accept: the card moves at once and the web admin shows accepted", async () => {
+	const { restaurant, network } = await openApp({ venue: await aVenue({ server }) });
+	const order = await restaurant.placeOrder();
+	const reply = network.holdNextWrite();
+
+	await tap("Accept order 1");
+	await reply.held;
+
+	expect(lane("Accepted").getByText("#1")).toBeVisible();
+	expect((await restaurant.webAdmin.get(`/orders/${order.id}`)).data.status).toBe("accepted");
+});
+
+test("check 5, reject needs a reason: Confirm waits for one, and the order is then final", async () => {
+	const { restaurant, workspace } = await openApp({ venue: await aVenue({ server }) });
+	const order = await restaurant.placeOrder();
+	await tap(/#1/);
+	await tap("Reject");
+	expect(await screen.findByRole("button", { name: "Confirm" })).toBeDisabled();
+
+	await fill("Reason", "The oven is down");
+	await tap("Confirm");
+	await until(workspace.orders, ({ open }) => open.length === 0);
+
+	const { data } = await restaurant.webAdmin.get(`/orders/${order.id}`);
+	expect(data).toMatchObject({ status: "rejected", rejectReason: "The oven is down" });
+});
+
+test("when two tablets accept one order, the second shows Updated elsewhere", async () => {
+	const venue = await aVenue({ server });
+	const { network } = await openApp({ venue, orders: [{}] });
+	const { workspace: other } = await signedInTablet(venue);
+	network.dropNudges();
+	await other.orderActions.move(other.orders.getState().open[0], { status: "accepted" });
+
+	await tap("Accept order 1");
+
+	expect(await screen.findByText("Updated elsewhere")).toBeOnTheScreen();
+	expect(lane("Accepted").getByText("#1")).toBeVisible();
+});

@@ -1,0 +1,220 @@
+import { DAY, MINUTE, SECOND } from "@passbell/domain/time.js";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fill, killApp, openApp, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
+import { aVenue } from "../../dev/testing/testTablet.js";
+import {
+	cancelElsewhere,
+	moveElsewhere,
+	TO_COMPLETED,
+	TO_READY,
+} from "../../dev/testing/webAdmin.js";
+
+async function placeAndMove({ restaurant }, details, statuses) {
+	return moveElsewhere(restaurant, await restaurant.placeOrder(details), ...statuses);
+}
+
+describe("Order detail", () => {
+	async function openDetailOf(details, venue) {
+		const rig = await openApp({ venue, orders: [details] });
+		await tap("#1");
+		return rig;
+	}
+
+	test("lists each item with its modifiers and note", async () => {
+		const item = { name: "Lamb flatbread", qty: 2, unitPrice: 1250 };
+		await openDetailOf({
+			items: [{ ...item, modifiers: ["Pickles", "Mild"], note: "Cut in half" }],
+		});
+
+		for (const fact of ["2×", "Lamb flatbread", "Pickles · Mild", "Cut in half"]) {
+			expect(await screen.findByText(fact)).toBeVisible();
+		}
+	});
+
+	test("spells out an allergy", async () => {
+		await openDetailOf({ allergyNote: "peanuts" });
+
+		expect(await screen.findByRole("alert", { name: "Allergy: peanuts" })).toBeVisible();
+	});
+
+	test("shows the address and the first name, but not the surname", async () => {
+		await openDetailOf({ type: "delivery", customerName: "Priya Nair", address: "14 Example Row" });
+
+		expect(await screen.findByText("14 Example Row")).toBeVisible();
+		expect(screen.getByText("Priya")).toBeVisible();
+		expect(screen.queryByText(/Nair/)).toBeNull();
+	});
+
+	test("shows times on the restaurant's clock", async () => {
+		await openDetailOf({}, await aVenue({ now: "2026-04-11T11:38Z", timezone: "Europe/Paris" }));
+
+		expect(await screen.findByText("13:38")).toBeVisible();
+	});
+
+	test("names who made each change", async () => {
+		const { restaurant } = await openDetailOf({});
+
+		await tap("Accept order 1");
+
+		expect(await screen.findByText(restaurant.logins.admin.email)).toBeVisible();
+	});
+
+	test("keeps an undone move in the timeline", async () => {
+		await placeAndMove(await openApp(), {}, TO_READY);
+		await tap(/^Undo/);
+
+		await tap("#1");
+
+		expect(await screen.findByText("Ready undone")).toBeVisible();
+	});
+
+	test("Android's back button closes only the topmost dialog", async () => {
+		const { device } = await openDetailOf({});
+		await tap("Reject");
+		await screen.findByText("Reject #1");
+
+		device.backButton.press();
+
+		expect(await screen.findByText("Timeline")).toBeVisible();
+	});
+
+	test("a typed reason is not thrown away without a question", async () => {
+		await openDetailOf({});
+		await tap("Reject");
+		await fill("Reason", "The oven is down");
+
+		await tap("Close");
+		await tap("Keep editing");
+
+		expect(await screen.findByDisplayValue("The oven is down")).toBeVisible();
+	});
+});
+
+describe("a cancellation from elsewhere", () => {
+	const NOTICE = /^Order #1 was cancelled/;
+
+	async function openAppAndCancel() {
+		const rig = await openApp();
+		await cancelElsewhere(rig.restaurant, await placeAndMove(rig, {}, ["accepted"]));
+		await screen.findByText(NOTICE);
+		return rig;
+	}
+
+	test("stays on every screen until it is acknowledged", async () => {
+		await openAppAndCancel();
+		await openTab("Settings");
+
+		await tap(/^Got it/);
+
+		expect(screen.queryByText(NOTICE)).toBeNull();
+	});
+
+	test("is still there after a restart", async () => {
+		const rig = await openAppAndCancel();
+		await rig.clock.advance(2 * SECOND);
+
+		showApp(killApp(rig));
+
+		expect(await screen.findByText(NOTICE)).toBeVisible();
+	});
+
+	test("does not come back once acknowledged", async () => {
+		const { workspace } = await openAppAndCancel();
+		await tap(/^Got it/);
+
+		await workspace.watch.loadAfresh();
+
+		expect(workspace.cancellations.getState().notices).toEqual([]);
+	});
+
+	test("shows even if it happened offline, to an order from before midnight", async () => {
+		const rig = await openApp({ venue: await aVenue({ now: "2026-06-05T23:59+01:00" }) });
+		const order = await placeAndMove(rig, {}, ["accepted"]);
+		await screen.findByText("#1");
+		rig.network.cut();
+		await cancelElsewhere(rig.restaurant, order);
+		await rig.clock.advance(2 * MINUTE);
+
+		rig.network.restore();
+		await rig.clock.advance(3 * SECOND);
+
+		expect(await screen.findByText(NOTICE)).toBeVisible();
+	});
+
+	test("is not raised for this tablet's own cancellation", async () => {
+		await placeAndMove(await openApp(), {}, ["accepted"]);
+		await tap("#1");
+		await tap("Cancel order");
+		await tap("No driver", "radio");
+		await tap("Confirm");
+
+		await tap("Close");
+
+		expect(await screen.findByText("All caught up")).toBeVisible();
+		expect(screen.queryByText(NOTICE)).toBeNull();
+	});
+});
+
+describe("History", () => {
+	async function openHistoryOf(names) {
+		const venue = await aVenue();
+		for (const customerName of names) await placeAndMove(venue, { customerName }, TO_COMPLETED);
+		await venue.clock.advance(3 * DAY);
+		const rig = await openApp({ venue });
+		await tap("History");
+		await rig.clock.advance(SECOND);
+		return rig;
+	}
+
+	async function search({ clock }, text) {
+		await fill("Search by number, name or phone", text);
+		await clock.advance(SECOND);
+	}
+
+	test("finds a finished order by name", async () => {
+		const rig = await openHistoryOf(["Zoë Hart", "Marek Novak"]);
+
+		await search(rig, "zoe");
+
+		await waitFor(() => expect(screen.queryByText("#2 · Marek")).toBeNull());
+		expect(screen.getByText("#1 · Zoë")).toBeVisible();
+	});
+
+	test("opens the detail of an order from an earlier day, with Reprint", async () => {
+		await openHistoryOf(["Zoë Hart"]);
+
+		await tap("#1 · Zoë");
+
+		expect(await screen.findByText("Margherita")).toBeVisible();
+		expect(screen.getByRole("button", { name: /^Reprint/ })).toBeVisible();
+	});
+
+	test("fetches the next page at the end of the list", async () => {
+		const { workspace } = await openHistoryOf(Array.from({ length: 60 }, () => "Ana"));
+
+		fireEvent(await screen.findByLabelText("Finished orders"), "endReached");
+
+		await waitFor(() => expect(workspace.history.getState().orders).toHaveLength(60));
+	});
+
+	test("offers to try again when a search fails", async () => {
+		const rig = await openHistoryOf(["Zoë Hart"]);
+		rig.network.cut();
+		await search(rig, "zoe");
+		rig.network.restore();
+
+		await tap("Try again");
+
+		expect(await screen.findByText("#1 · Zoë")).toBeVisible();
+	});
+});
+
+test("All day counts each dish that is still to cook", async () => {
+	const rig = await openApp();
+	await placeAndMove(rig, {}, ["accepted"]);
+	await placeAndMove(rig, {}, ["accepted", "preparing"]);
+
+	await tap("All day");
+
+	expect(await screen.findByLabelText("4 Margherita")).toBeVisible();
+});

@@ -1,0 +1,167 @@
+import { Refusal } from "@passbell/domain/refusal.js";
+import { SECOND } from "@passbell/domain/time.js";
+import { createManualClock } from "../dev/standIns/manualClock.js";
+import { settle } from "../dev/testing/testTablet.js";
+import { NoReply } from "./api/client.js";
+import { createOrderWatch } from "./orderWatch.js";
+
+/** A started watch, each of whose `polls` waits for the test to answer it. */
+function aWatch({ openOrderIds = [], fetchOrder } = {}) {
+	const clock = createManualClock(0);
+	const socket = { hangUp: jest.fn() };
+	const polls = [];
+	const fetchFeed = (since) =>
+		new Promise((resolve, reject) => {
+			polls.push({
+				since,
+				async answer(page) {
+					resolve({ orders: [], cursor: "1", hasMore: false, ...page });
+					await settle();
+				},
+				async fail(error = new NoReply()) {
+					reject(error);
+					await settle();
+				},
+			});
+		});
+	const watch = createOrderWatch({
+		api: { fetchFeed, fetchOrder },
+		listen: (listeners) => Object.assign(socket, listeners).hangUp,
+		openOrderIds: () => openOrderIds,
+		clock,
+	});
+	const updates = [];
+	const failures = [];
+	watch.on("update", (update) => updates.push(update));
+	watch.on("failure", (error) => failures.push(error));
+	watch.start();
+	return { watch, clock, socket, polls, updates, failures };
+}
+
+/** A watch that has loaded up to cursor "1". */
+async function aLoadedWatch() {
+	const rig = aWatch();
+	await rig.polls.pop().answer();
+	rig.updates.pop();
+	return rig;
+}
+
+test("every three seconds it asks for what has changed since its cursor", async () => {
+	const { clock, polls } = await aLoadedWatch();
+
+	await clock.advance(3 * SECOND);
+
+	expect(polls).toMatchObject([{ since: "1" }]);
+});
+
+test("a nudge polls without waiting for the timer", async () => {
+	const { socket, polls } = await aLoadedWatch();
+
+	socket.onNudge();
+
+	expect(polls).toHaveLength(1);
+});
+
+test("nudges during a poll cost one more poll, sent after its reply", async () => {
+	const { socket, polls } = await aLoadedWatch();
+	socket.onNudge();
+	socket.onNudge();
+	socket.onNudge();
+
+	await polls[0].answer({ cursor: "2" });
+
+	expect(polls).toMatchObject([{ since: "1" }, { since: "2" }]);
+});
+
+test("a whole list is announced once, after its last page", async () => {
+	const { polls, updates } = aWatch();
+
+	await polls[0].answer({ orders: [{ id: "a" }], hasMore: true });
+	await polls[1].answer({ orders: [{ id: "b" }] });
+
+	expect(updates).toEqual([{ isWholeList: true, orders: [{ id: "a" }, { id: "b" }] }]);
+});
+
+test("a stalled poll does not hold back the next", async () => {
+	const { clock, polls, updates } = await aLoadedWatch();
+
+	await clock.advance(6 * SECOND);
+	await polls[1].answer({ orders: [{ id: "a" }] });
+
+	expect(updates).toMatchObject([{ orders: [{ id: "a" }] }]);
+});
+
+test("a poll that a later one overtook does not count as a failure", async () => {
+	const { clock, polls, failures } = await aLoadedWatch();
+	await clock.advance(6 * SECOND);
+	await polls[1].answer();
+
+	await polls[0].fail();
+
+	expect(failures).toEqual([]);
+});
+
+test("after a failure it loads afresh", async () => {
+	const { clock, polls } = await aLoadedWatch();
+	await clock.advance(3 * SECOND);
+	await polls[0].fail();
+
+	await clock.advance(3 * SECOND);
+
+	expect(polls[1].since).toBeUndefined();
+});
+
+test("when its socket reconnects it loads afresh", async () => {
+	const { socket, polls } = await aLoadedWatch();
+
+	socket.onReconnect();
+
+	expect(polls).toMatchObject([{ since: undefined }]);
+});
+
+test("a cursor that the server refuses is dropped without going offline", async () => {
+	const { socket, polls, failures } = await aLoadedWatch();
+	socket.onNudge();
+
+	await polls[0].fail(new Refusal("invalid", "Unknown cursor"));
+
+	expect(polls[1].since).toBeUndefined();
+	expect(failures).toEqual([]);
+});
+
+test("an open order that the whole list leaves out is fetched by itself", async () => {
+	const fetchOrder = async (id) => ({ id, status: "cancelled" });
+	const { polls, updates } = aWatch({ openOrderIds: ["a"], fetchOrder });
+
+	await polls[0].answer();
+
+	expect(updates[0].orders).toEqual([{ id: "a", status: "cancelled" }]);
+});
+
+test("an open order that the server no longer has does not fail the load", async () => {
+	const fetchOrder = () => Promise.reject(new Refusal("not_found", "No such order"));
+	const { polls, updates } = aWatch({ openOrderIds: ["a"], fetchOrder });
+
+	await polls[0].answer();
+
+	expect(updates).toEqual([{ isWholeList: true, orders: [] }]);
+});
+
+test("a reply that arrives after the watch has stopped is discarded", async () => {
+	const { watch, polls, updates } = aWatch();
+	watch.stop();
+
+	await polls[0].answer();
+
+	expect(updates).toEqual([]);
+});
+
+test("a stopped watch hangs up and polls no more", async () => {
+	const { watch, clock, socket, polls } = await aLoadedWatch();
+
+	watch.stop();
+	await clock.advance(10 * SECOND);
+
+	expect(socket.hangUp).toHaveBeenCalled();
+	expect(polls).toEqual([]);
+});
