@@ -1,0 +1,57 @@
+import { MINUTE } from "@passbell/domain/time.js";
+import * as v from "valibot";
+import { createStore } from "zustand/vanilla";
+import { salesShape } from "../services/api/salesApi.js";
+
+export const SALES_CACHE = {
+	shape: v.object({ summary: v.nullable(salesShape), updatedAt: v.nullable(v.number()) }),
+	toSaved: ({ summary, updatedAt }) => ({ summary, updatedAt }),
+};
+
+const minuteOf = (time) => Math.floor(time / MINUTE);
+
+/** The sales of one range. The server sums them on request, so they are fetched only if followed. */
+export function createSalesStore({ watch, serverClock, fetch }) {
+	const store = createStore(() => ({ summary: null, updatedAt: null, error: null }));
+	let isFetching = false;
+	let isOutdated = false;
+
+	/** A burst of orders costs one more request, sent when the one under way is answered. */
+	async function refresh() {
+		isOutdated = true;
+		if (isFetching) return;
+		isFetching = true;
+		while (isOutdated) {
+			isOutdated = false;
+			await load();
+		}
+		isFetching = false;
+	}
+
+	async function load() {
+		const updatedAt = serverClock.now();
+		const outcome = await fetch().then(
+			(summary) => ({ summary, updatedAt, error: null }),
+			(error) => ({ error }),
+		);
+		store.setState(outcome);
+	}
+
+	function refreshIfDue({ orders }) {
+		const { updatedAt, error } = store.getState();
+		// Midnight changes the figures without changing any order.
+		const isNewMinute = minuteOf(serverClock.now()) !== minuteOf(updatedAt);
+		if (orders.length > 0 || error || isNewMinute) refresh();
+	}
+
+	return {
+		...store,
+		refresh,
+
+		/** Fetches now, and keeps up with the orders until the returned function is called. */
+		follow() {
+			refresh();
+			return watch.on("update", refreshIfDue);
+		},
+	};
+}
