@@ -1,3 +1,22 @@
+import { StyleSheet } from "react-native";
+import { useStyles } from "../../hooks/useTheme.js";
+import { Chip, Column, Heading } from "../ui/index.js";
+import { ZoneList } from "../zones/index.js";
+
 export default function ZonesScreen() {
-	return null;
+	const styles = useStyles(createStyles);
+
+	return (
+		<Column gap="md" grow style={styles.screen}>
+			<Heading title="Delivery zones">
+				<Chip icon="lock-closed" label="Set in the web admin" />
+			</Heading>
+			<ZoneList />
+		</Column>
+	);
 }
+
+const createStyles = ({ space }) =>
+	StyleSheet.create({
+		screen: { padding: space.xl, paddingBottom: 0 },
+	});

@@ -1,0 +1,53 @@
+import { ORDER_TYPES } from "@passbell/domain/orders/status.js";
+import { StyleSheet, View } from "react-native";
+import { TYPE_LOOKS } from "../../constants/orderLabels.js";
+import { counted, dotted } from "../../constants/wording.js";
+import { useStyles, useTheme } from "../../hooks/useTheme.js";
+import { useMoney } from "../../hooks/useWorkspace.js";
+import { Card, Column, Row, Text } from "../ui/index.js";
+
+const BAR_COLORS = { delivery: "brandFill", pickup: "info", dinein: "progress" };
+
+export default function TypeSplit({ summary, style }) {
+	return (
+		<Card caption="By order type" gap="xl" style={style}>
+			{ORDER_TYPES.map((type) => (
+				<TypeShare key={type} type={type} {...summary.byType[type]} allGross={summary.gross} />
+			))}
+		</Card>
+	);
+}
+
+function TypeShare({ type, gross, count, allGross }) {
+	const { colors } = useTheme();
+	const styles = useStyles(createStyles);
+	const money = useMoney();
+	const { label } = TYPE_LOOKS[type];
+	const share = `${allGross === 0 ? 0 : Math.round((100 * gross) / allGross)}%`;
+	const orders = counted(count, "order");
+
+	return (
+		<Column accessible aria-label={`${label}: ${money(gross)}, ${share}, ${orders}`} gap="xs">
+			<Row spread wrap gap="xs">
+				<Text size="md" weight="bold">
+					{label}
+				</Text>
+				<Text size="md" weight="bold">
+					{money(gross)}
+				</Text>
+			</Row>
+			<View style={styles.track}>
+				<View style={[styles.bar, { width: share, backgroundColor: colors[BAR_COLORS[type]] }]} />
+			</View>
+			<Text size="xs" tone="muted">
+				{dotted(share, orders)}
+			</Text>
+		</Column>
+	);
+}
+
+const createStyles = ({ radius, tints }) =>
+	StyleSheet.create({
+		track: { borderRadius: radius.sm, backgroundColor: tints.muted, overflow: "hidden" },
+		bar: { height: 10, borderRadius: radius.sm },
+	});

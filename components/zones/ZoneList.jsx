@@ -1,0 +1,35 @@
+import { FlatList, StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { useStyles } from "../../hooks/useTheme.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { Loading, Notice } from "../ui/index.js";
+import ZoneRow from "./ZoneRow.jsx";
+
+export default function ZoneList() {
+	const styles = useStyles(createStyles);
+	const { zones } = useWorkspace();
+	const { data, error } = useStore(zones);
+
+	if (!data) return <Loading what="delivery zones" error={error} onRetry={zones.refresh} />;
+	if (data.zones.length === 0) {
+		return (
+			<Notice
+				icon="bicycle-outline"
+				title="No delivery zones"
+				message="Add a zone in the web admin, and it will appear here."
+			/>
+		);
+	}
+	return (
+		<FlatList
+			data={data.zones}
+			renderItem={({ item }) => <ZoneRow zone={item} />}
+			contentContainerStyle={styles.list}
+		/>
+	);
+}
+
+const createStyles = ({ space }) =>
+	StyleSheet.create({
+		list: { gap: space.md, paddingBottom: space.xl },
+	});
