@@ -1,0 +1,74 @@
+import { isOpenAt } from "@passbell/domain/settings/hours.js";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+import { MONDAY_FIRST } from "../../constants/weekdays.js";
+import { useHoursForm } from "../../hooks/useHoursForm.js";
+import { useIsKeyboardUp } from "../../hooks/useIsKeyboardUp.js";
+import { useIsOffline, useServerTime, useTimezone } from "../../hooks/useWorkspace.js";
+import { Chip, Column, ConfirmDialog, Heading, Page, Text } from "../ui/index.js";
+import CopyHoursDialog from "./CopyHoursDialog.jsx";
+import DayHours from "./DayHours.jsx";
+import SaveBar from "./SaveBar.jsx";
+
+export default function HoursEditor({ savedWeek }) {
+	const form = useHoursForm(savedWeek);
+	const timezone = useTimezone();
+	const isOpenNow = useServerTime((now) => isOpenAt(savedWeek, now, timezone));
+	const isOffline = useIsOffline();
+	const [copiedDay, setCopiedDay] = useState(null);
+	const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+	// The keyboard takes half of a landscape tablet, so the bar then scrolls with the days.
+	const isKeyboardUp = useIsKeyboardUp();
+	const saveBar = form.hasEdits && (
+		<SaveBar form={form} onDiscard={() => setIsAskingToDiscard(true)} />
+	);
+
+	function startCopying(day) {
+		Keyboard.dismiss();
+		setCopiedDay(day);
+	}
+
+	return (
+		<>
+			<Page>
+				<Heading title="Opening hours" detail={`${timezone.replace(/_/g, " ")} time`}>
+					{isOpenNow ? <Chip label="Open now" tone="success" /> : <Chip label="Closed now" />}
+				</Heading>
+				<Text tone="muted">
+					The storefront takes orders only in these hours. Type 930 for 09:30, and 24 to close at
+					midnight.
+				</Text>
+				<Column>
+					{MONDAY_FIRST.map((day) => (
+						<DayHours
+							key={day}
+							form={form}
+							day={day}
+							disabled={isOffline || form.isSaving}
+							onCopy={() => startCopying(day)}
+						/>
+					))}
+				</Column>
+				{isKeyboardUp && saveBar}
+			</Page>
+			{!isKeyboardUp && saveBar}
+			{copiedDay !== null && (
+				<CopyHoursDialog
+					source={form.week[copiedDay]}
+					onCopy={form.changeDays}
+					onClose={() => setCopiedDay(null)}
+				/>
+			)}
+			{isAskingToDiscard && (
+				<ConfirmDialog
+					title="Discard changes?"
+					message="The week goes back to the hours that are saved."
+					confirmLabel="Discard"
+					cancelLabel="Keep editing"
+					onConfirm={form.discard}
+					onClose={() => setIsAskingToDiscard(false)}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,79 @@
+import { useRef } from "react";
+import { StyleSheet } from "react-native";
+import { useStyles } from "../../hooks/useTheme.js";
+import { Column, Icon, Input, Row, Tappable, Text } from "../ui/index.js";
+
+/** An opening and a closing time, with what is wrong under them. Children offer a way to mend it. */
+export default function IntervalFields({
+	name,
+	interval,
+	faults,
+	disabled,
+	onType,
+	onLeave,
+	onRemove,
+	children,
+}) {
+	const styles = useStyles(createStyles);
+	const closeInput = useRef(null);
+	const fault = faults.open ?? faults.close;
+
+	const propsFor = (end) => ({
+		value: interval[end],
+		isInvalid: Boolean(faults[end]),
+		readOnly: disabled,
+		inputMode: "decimal",
+		autoCorrect: false,
+		selectTextOnFocus: true,
+		onChangeText: (text) => onType({ ...interval, [end]: text }),
+		onBlur: onLeave,
+		style: [styles.time, disabled && styles.disabledTime],
+	});
+
+	return (
+		<Column gap="xs" style={styles.interval}>
+			<Row gap="xs">
+				<Input
+					{...propsFor("open")}
+					aria-label={`${name} opens`}
+					placeholder="Opens"
+					enterKeyHint="next"
+					submitBehavior="submit"
+					onSubmitEditing={() => closeInput.current.focus()}
+				/>
+				<Text aria-hidden tone="muted">
+					–
+				</Text>
+				<Input
+					{...propsFor("close")}
+					ref={closeInput}
+					aria-label={`${name} closes`}
+					placeholder="Closes"
+					enterKeyHint="done"
+				/>
+				<Tappable
+					aria-label={`Remove ${name} hours`}
+					disabled={disabled}
+					onPress={onRemove}
+					style={styles.remove}
+				>
+					<Icon name="close" tone="muted" />
+				</Tappable>
+			</Row>
+			{fault && (
+				<Text role="alert" size="xs" weight="semibold" tone="danger">
+					{fault}
+				</Text>
+			)}
+			{children}
+		</Column>
+	);
+}
+
+const createStyles = ({ colors, scaled, space, touch }) =>
+	StyleSheet.create({
+		interval: { width: scaled(196) + touch },
+		time: { flex: 1, minWidth: 0, paddingHorizontal: space.xs, textAlign: "center" },
+		disabledTime: { color: colors.muted, borderColor: colors.line },
+		remove: { width: touch, height: touch, alignItems: "center", justifyContent: "center" },
+	});

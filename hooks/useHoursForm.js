@@ -1,0 +1,54 @@
+import { withDays } from "@passbell/domain/settings/hoursEditing.js";
+import { openingHoursSchema } from "@passbell/domain/settings/schemas.js";
+import isEqual from "fast-deep-equal";
+import { useController } from "react-hook-form";
+import { showMessage } from "react-native-flash-message";
+import { useWorkspace } from "./useWorkspace.js";
+import { useYupForm } from "./useYupForm.js";
+
+/**
+ * The form holds only the days that were edited. The others keep following `savedWeek`, so a change
+ * made elsewhere shows at once, and neither erases an edit nor is undone by saving.
+ */
+export function useHoursForm(savedWeek) {
+	const { hours } = useWorkspace();
+	const form = useYupForm({
+		schema: openingHoursSchema,
+		mode: "onChange",
+		defaultValues: { days: [] },
+		async onSubmit({ days }) {
+			await hours.saveDays(days);
+			form.reset();
+			showMessage({ type: "success", message: "Opening hours saved" });
+		},
+	});
+	const { field } = useController({ control: form.control, name: "days" });
+	const { errors, isSubmitted } = form.formState;
+	const editedDays = field.value;
+	const week = withDays(savedWeek, editedDays);
+	const errorsOn = (day) => errors.days?.[editedDays.findIndex((edited) => edited.day === day)];
+
+	return {
+		week,
+		hasEdits: editedDays.length > 0,
+		isSaving: form.isSaving,
+		saveError: form.formError,
+		/** The days that have held back a save. */
+		faultyDays: isSubmitted ? editedDays.map(({ day }) => day).filter(errorsOn) : [],
+		save: form.submit,
+		discard: () => form.reset(),
+
+		/** @param {{day: number, intervals: object[]}[]} days */
+		changeDays(days) {
+			field.onChange(withDays(week, days).filter((entry) => !isEqual(entry, savedWeek[entry.day])));
+		},
+
+		/** What is wrong with an interval's `open` and `close`. A blank time is no fault until Save. */
+		faultsIn(day, position) {
+			const faults = errorsOn(day)?.intervals?.[position];
+			const typed = week[day].intervals[position];
+			const faultOf = (end) => (typed[end] || isSubmitted ? faults?.[end]?.message : undefined);
+			return { open: faultOf("open"), close: faultOf("close") };
+		},
+	};
+}
