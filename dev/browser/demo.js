@@ -10,8 +10,8 @@ import { platformPage } from "../platformPage/plugin.js";
 import { exportPreview } from "../preview/expo.js";
 import { startRelay } from "../preview/relay.js";
 import { startServerProcess } from "../testing/serverProcess.js";
+import { withPlatformClients } from "../testing/testRestaurant.js";
 import { launchChromium, openPage } from "./chromium.js";
-import { withPlatformClients } from "./clients.js";
 
 /**
  * All that `npm run dev` runs, and Chromium, on a throw-away database and ports the system picks.
