@@ -1,3 +1,36 @@
-export default function TenantPickerScreen() {
-	return null;
+import { useAction } from "../../hooks/useAction.js";
+import { useSession, useTablet } from "../../hooks/useTablet.js";
+import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
+import { TenantPicker } from "../tenants/index.js";
+import { Button } from "../ui/index.js";
+
+export default function TenantPickerScreen({ navigation }) {
+	const workspace = useWorkspace();
+	return workspace ? <FromHeader onBack={navigation.goBack} /> : <AfterSignIn />;
+}
+
+function FromHeader({ onBack }) {
+	const isOffline = useIsOffline();
+
+	return (
+		<TenantPicker
+			title="Switch restaurant"
+			message="This tablet rings and prints only for the restaurant that it shows."
+			exit={<Button label="Go back" icon="arrow-back" onPress={onBack} />}
+			isOffline={isOffline}
+		/>
+	);
+}
+
+function AfterSignIn() {
+	const email = useSession((session) => session.email);
+	const [signOut] = useAction(useTablet().session.signOut);
+
+	return (
+		<TenantPicker
+			title="Choose a restaurant"
+			message={`Signed in as ${email}. To switch later, tap the restaurant’s name in the top bar.`}
+			exit={<Button label="Sign out" icon="log-out-outline" onPress={signOut} />}
+		/>
+	);
 }

@@ -1,0 +1,1 @@
+export { default as TenantPicker } from "./TenantPicker.jsx";
