@@ -10,6 +10,7 @@ const MAX_AMOUNT = 1_000_000_000;
 
 // PostgreSQL can store neither a NUL nor half of an emoji. With the u flag, whole pairs don't match.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/gu;
+const NO_BREAK_SPACE = /[\u00A0\u202F]/g;
 
 /** Returns the tidied input, or throws an `invalid` refusal that names each field at fault. */
 export function parse(schema, input) {
@@ -27,6 +28,11 @@ export function invalidField(field, message) {
 	return new Refusal("invalid", message, { [field]: message });
 }
 
+/** A yup transform that changes text, and leaves anything else for the type check to refuse. */
+export function ifText(change) {
+	return (value) => (typeof value === "string" ? change(value) : value);
+}
+
 /** Text exactly as it was sent. */
 export function rawText(label) {
 	return mixed((value) => typeof value === "string").typeError(`${label} must be text`);
@@ -35,7 +41,7 @@ export function rawText(label) {
 /** Trimmed text; blank or absent text becomes null. */
 export function optionalText(label, maxLength = MAX_NAME_LENGTH) {
 	return rawText(label)
-		.transform((value) => (typeof value === "string" ? tidy(value) || null : value))
+		.transform(ifText((text) => tidy(text) || null))
 		.nullable()
 		.default(null)
 		.test({
@@ -74,8 +80,10 @@ export function flag(label) {
 	return boolean().strict().typeError(message).required(message);
 }
 
+/** One of `values`, which are lower-case words or numbers. Case and padding don't matter. */
 export function choice(label, values) {
 	return mixed()
+		.transform(ifText((text) => text.trim().toLowerCase()))
 		.oneOf(values, `${label} must be one of: ${values.join(", ")}`)
 		.required(`${label} is required`);
 }
@@ -103,5 +111,5 @@ export function record(fields) {
 }
 
 function tidy(text) {
-	return text.replace(UNSTORABLE, "").normalize("NFC").trim();
+	return text.replace(UNSTORABLE, "").replace(NO_BREAK_SPACE, " ").normalize("NFC").trim();
 }

@@ -131,6 +131,17 @@ describe("a process whose link to the database fails", () => {
 		);
 	});
 
+	test("lets a socket that comes during an outage keep trying until it is over", async () => {
+		link.cut();
+		const options = { transports: ["websocket"], auth, reconnectionDelay: 50 };
+		const socket = distant.network.openSocket(distant.apiUrl, options);
+		await nextEvent(socket.io, "reconnect_attempt");
+
+		link.restore();
+
+		await eventually(() => expect(socket.connected).toBe(true)).finally(() => socket.close());
+	});
+
 	test("notices a silent stall, and nudges its tablets about what it missed", async () => {
 		const nudge = nextEvent(await connectSocket(distant, auth), "changed");
 

@@ -12,6 +12,7 @@ test.each([
 	["a NUL", "no\0 onions", "no onions"],
 	["half of an emoji", "thanks 🙏\ud83d", "thanks 🙏"],
 	["a combining accent", "Cre\u0300me", "Crème"],
+	["a no-break space", "no\u00A0onions", "no onions"],
 	["only spaces", "   ", null],
 ])("a note with %s is tidied, and the order kept", (_flaw, note, expected) => {
 	expect(parsed({ note }).note).toBe(expected);
@@ -19,6 +20,10 @@ test.each([
 
 test.each([undefined, null])("an item whose modifiers are %s has none", (modifiers) => {
 	expect(parsed(withItem({ modifiers })).items[0].modifiers).toEqual([]);
+});
+
+test("an order type is read whatever its case and padding", () => {
+	expect(parsed({ type: " Pickup " }).type).toBe("pickup");
 });
 
 test("fields that the API doesn't know are dropped", () => {

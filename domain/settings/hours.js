@@ -41,10 +41,15 @@ export function splitOvernight({ open, close }) {
 	};
 }
 
-/** Reads "9", "930", "9.30" and "9h30" as "HH:MM". Other text comes back as it is. */
+/** Reads "9", "930", "9.30", "9h30" and "9:30 pm" as "HH:MM". Other text comes back as it is. */
 export function tidyClockTime(text) {
-	const match = /^(\d{1,2})\s*[:.h]?\s*(\d\d)?$/i.exec(text.trim());
-	return match ? `${match[1].padStart(2, "0")}:${match[2] ?? "00"}` : text;
+	const typed = text.normalize("NFKC").toLowerCase().trim().replace(/\s+/g, " ");
+	const match = /^(\d{1,2}) ?[:.,h]? ?(\d\d)? ?(?:([ap])\.?m?\.?)?$/.exec(typed);
+	if (!match) return text;
+	const [, typedHour, minutes = "00", half] = match;
+	if (half && Number(typedHour) > 12) return text;
+	const hour = half ? (Number(typedHour) % 12) + (half === "p" ? 12 : 0) : typedHour;
+	return `${String(hour).padStart(2, "0")}:${minutes}`;
 }
 
 export function isClockTime(text) {

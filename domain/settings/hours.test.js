@@ -1,6 +1,6 @@
 import { faultsIn } from "../../dev/testing/ruleFixtures.js";
 import { parse } from "../validation.js";
-import { isOpenAt, isOvernight, splitOvernight, wholeWeek } from "./hours.js";
+import { isOpenAt, isOvernight, splitOvernight, tidyClockTime, wholeWeek } from "./hours.js";
 import { openingHoursSchema } from "./schemas.js";
 
 function interval(span) {
@@ -46,8 +46,20 @@ test("a day can't be listed twice", () => {
 	});
 });
 
-test.each(["9:30", " 09:30 ", "9.30", "930", "9h30"])("%j reads as 09:30", (typed) => {
-	expect(parse(openingHoursSchema, monday(`${typed}–17`))).toEqual(monday("09:30–17:00"));
+test.each(["9:30", " 09:30 ", "9.30", "930", "9h30", "9,30", "９：３０"])(
+	"%j reads as 09:30",
+	(typed) => {
+		expect(parse(openingHoursSchema, monday(`${typed}–17`))).toEqual(monday("09:30–17:00"));
+	},
+);
+
+test.each([
+	["5pm", "17:00"],
+	["5:30 P.M.", "17:30"],
+	["12am", "00:00"],
+	["13pm", "13pm"],
+])("the 12-hour time %j reads as %j", (typed, time) => {
+	expect(tidyClockTime(typed)).toBe(time);
 });
 
 test("the week is kept in order, with the days that were left out closed", () => {

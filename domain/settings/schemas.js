@@ -6,6 +6,7 @@ import {
 	amount,
 	choice,
 	flag,
+	ifText,
 	list,
 	optionalText,
 	record,
@@ -103,7 +104,7 @@ export const busySchema = record({
 
 function clockTime(label) {
 	return requiredText(label)
-		.transform((value) => (typeof value === "string" ? tidyClockTime(value) : value))
+		.transform(ifText(tidyClockTime))
 		.test("clockTime", `${label} must be a 24-hour time, such as 18:30`, isClockTime);
 }
 
@@ -115,10 +116,7 @@ function listWithIds(label, maxLength, fields) {
 /** A list's test that no two entries share a value in `field`. Text is compared by `keyOf`. */
 function unique(field, message, keyOf = String) {
 	return (entries, { path, createError }) => {
-		const keys = entries.map((entry) => {
-			const value = entry?.[field] ?? null;
-			return typeof value === "string" ? keyOf(value) : value;
-		});
+		const keys = entries.map((entry) => entry?.[field] ?? null).map(ifText(keyOf));
 		const index = indexOfClash(keys, (first, second) => first !== null && first === second);
 		return index === -1 || createError({ path: `${path}[${index}].${field}`, message });
 	};

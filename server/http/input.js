@@ -11,8 +11,8 @@ export function readInput(app) {
 		if (bytes.length === 0) return undefined;
 		try {
 			return JSON.parse(utf8.decode(bytes));
-		} catch {
-			throw invalidField("body", "The request's body must be JSON, in UTF-8");
+		} catch (error) {
+			throw invalidField("body", `The body must be JSON in UTF-8: ${error.message}`);
 		}
 	});
 
