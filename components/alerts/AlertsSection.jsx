@@ -1,3 +1,56 @@
+import { useStore } from "zustand";
+import { useAction } from "../../hooks/useAction.js";
+import { useHasAdminRights, useTablet } from "../../hooks/useTablet.js";
+import { Banner, Button, Heading, ListRow, Page, SwitchRow } from "../ui/index.js";
+import ReadyForService from "./ReadyForService.jsx";
+
 export default function AlertsSection() {
-	return null;
+	const { alerts, device } = useTablet();
+	const [playTest, isPlaying] = useAction(() => alerts.playTest());
+
+	return (
+		<Page>
+			<Heading title="Alerts" />
+			{!device.backgroundWork.keepsWatching && (
+				<Banner
+					inset
+					tone="info"
+					icon="information-circle"
+					message="Keep Passbell open during service. An iPad can’t ring for new orders in the background."
+				/>
+			)}
+			<SoundSetting />
+			<ListRow
+				icon="megaphone-outline"
+				title="Check the volume"
+				detail="Rings in the app, then as a notification. You should hear both."
+			>
+				<Button primary label="Test alert" icon="play" busy={isPlaying} onPress={playTest} />
+			</ListRow>
+			<ReadyForService />
+		</Page>
+	);
+}
+
+function SoundSetting() {
+	const { preferences } = useTablet();
+	const hasAdminRights = useHasAdminRights();
+	const isSoundOn = useStore(preferences, (chosen) => chosen.isSoundOn);
+	const [setSoundOn] = useAction((isOn) => preferences.change({ isSoundOn: isOn }));
+
+	if (hasAdminRights) {
+		return (
+			<SwitchRow
+				icon={isSoundOn ? "volume-high-outline" : "volume-mute-outline"}
+				title="Sound"
+				detail={
+					isSoundOn ? "Rings until every new order is answered" : "New orders arrive in silence"
+				}
+				value={isSoundOn}
+				onChange={setSoundOn}
+			/>
+		);
+	}
+	if (isSoundOn) return null;
+	return <Banner inset icon="volume-mute" message="Sound is off. An admin can turn it on." />;
 }

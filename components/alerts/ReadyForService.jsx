@@ -1,0 +1,91 @@
+import { useNavigation } from "@react-navigation/native";
+import { showMessage } from "react-native-flash-message";
+import { useAction } from "../../hooks/useAction.js";
+import { useAlertSetup } from "../../hooks/useAlerts.js";
+import { usePrinterReadiness } from "../../hooks/usePrinting.js";
+import { useHasAdminRights, useTablet } from "../../hooks/useTablet.js";
+import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
+import { Button, Heading } from "../ui/index.js";
+import OpenSettingsButton from "./OpenSettingsButton.jsx";
+import ReadinessRow from "./ReadinessRow.jsx";
+
+export default function ReadyForService() {
+	return (
+		<>
+			<Heading title="Ready for service" size="lg" />
+			<NotificationsCheck />
+			<BatteryCheck />
+			<ConnectionCheck />
+			<PrintersCheck />
+		</>
+	);
+}
+
+function NotificationsCheck() {
+	const isReady = useAlertSetup((setup) => setup.areNotificationsOn);
+	const detail = isReady
+		? "Allowed, with sound"
+		: "Off or muted, so nothing rings once Passbell leaves the screen";
+
+	return (
+		<ReadinessRow
+			icon="notifications-outline"
+			title="Notifications"
+			detail={detail}
+			isReady={isReady}
+		>
+			<OpenSettingsButton />
+		</ReadinessRow>
+	);
+}
+
+function BatteryCheck() {
+	const { battery, backgroundWork } = useTablet().device;
+	const isReady = useAlertSetup((setup) => !setup.isBatteryOptimised);
+	const [askForExemption] = useAction(() => battery.askForExemption());
+	if (!backgroundWork.keepsWatching) return null;
+
+	const detail = isReady
+		? "Off for Passbell, so it keeps watching with the screen off"
+		: "Android may stop Passbell while the screen is off";
+
+	return (
+		<ReadinessRow
+			icon="battery-charging-outline"
+			title="Battery optimisation"
+			detail={detail}
+			isReady={isReady}
+		>
+			<Button label="Keep Passbell running" onPress={askForExemption} />
+		</ReadinessRow>
+	);
+}
+
+function ConnectionCheck() {
+	const { watch } = useWorkspace();
+	const isReady = !useIsOffline();
+	const [reconnect, isReconnecting] = useAction(async () => {
+		const wasAnswered = await watch.check();
+		if (!wasAnswered) showMessage({ type: "danger", message: "Still can’t reach the server" });
+	});
+	const detail = isReady ? "The server is answering" : "Can’t reach the server. Check the Wi-Fi.";
+
+	return (
+		<ReadinessRow icon="wifi" title="Connection" detail={detail} isReady={isReady}>
+			<Button label="Try again" busy={isReconnecting} onPress={reconnect} />
+		</ReadinessRow>
+	);
+}
+
+function PrintersCheck() {
+	const navigation = useNavigation();
+	const hasAdminRights = useHasAdminRights();
+	const { isReady, summary } = usePrinterReadiness();
+	const openPrinters = () => navigation.navigate("Settings", { section: "Printers" });
+
+	return (
+		<ReadinessRow icon="print-outline" title="Printers" detail={summary} isReady={isReady}>
+			{hasAdminRights && <Button label="Open Printers" onPress={openPrinters} />}
+		</ReadinessRow>
+	);
+}

@@ -1,0 +1,55 @@
+// Every notification that Passbell shows: `{id, kind, title, body?, data?}`. The kind picks the
+// sound. None names a customer, because a locked tablet shows them too.
+
+const ORDER_PREFIX = "order/";
+
+export function isAboutAnOrder(notificationId) {
+	return notificationId.startsWith(ORDER_PREFIX);
+}
+
+export function arrivalMessage({ id, number, status, tenantId }) {
+	const isWaiting = status === "new";
+	return {
+		id: `${ORDER_PREFIX}${id}`,
+		kind: isWaiting ? "newOrder" : "autoAccepted",
+		title: `New order #${number} — ${isWaiting ? "open app to accept" : "accepted automatically"}`,
+		data: { tenantId, orderId: id },
+	};
+}
+
+export function cancellationMessage({ orderId, number }) {
+	return {
+		id: `${ORDER_PREFIX}${orderId}/cancelled`,
+		kind: "cancelled",
+		title: `Order #${number} was cancelled`,
+		body: "Tell the kitchen to stop.",
+	};
+}
+
+export const NOT_WATCHING = {
+	id: "not-watching",
+	kind: "warning",
+	title: "This tablet is not getting orders",
+	body: "Open Passbell and check the connection.",
+};
+
+export const LEFT_THE_APP = {
+	id: "left-the-app",
+	kind: "warning",
+	title: "Keep Passbell open",
+	body: "This iPad can’t ring for new orders while Passbell is in the background.",
+};
+
+export const SIGNED_OUT = {
+	id: "signed-out",
+	kind: "warning",
+	title: "This tablet is signed out",
+	body: "Open Passbell and sign in to get orders.",
+};
+
+export const TEST_ALERT = {
+	id: "test",
+	kind: "newOrder",
+	title: "Test alert",
+	body: "A new order rings like this while Passbell is in the background.",
+};

@@ -1,0 +1,29 @@
+/** The system's notifications, under the sound switch. */
+export function createNotifier({ device: { notifications }, inTurn, isSoundOn }) {
+	const withSoundChoice = (message) => ({ isSilent: !isSoundOn(), ...message });
+
+	return {
+		show: (message) => inTurn(() => notifications.show(withSoundChoice(message))),
+		dismiss: (id) => inTurn(() => notifications.dismiss(id)),
+
+		/** The system shows it after each `interval`, even if the app has died. A second call postpones it. */
+		repeat(message, interval) {
+			inTurn(() => notifications.repeat(withSoundChoice(message), interval));
+		},
+
+		stopRepeating(id) {
+			inTurn(() => notifications.stopRepeating(id));
+			inTurn(() => notifications.dismiss(id));
+		},
+
+		/** Asks the system what is showing, which includes what an earlier run left there. */
+		dismissWhere(isOutdated) {
+			inTurn(async () => {
+				const outdatedIds = (await notifications.shownIds()).filter(isOutdated);
+				await Promise.all(outdatedIds.map((id) => notifications.dismiss(id)));
+			});
+		},
+
+		clear: () => inTurn(notifications.clear),
+	};
+}

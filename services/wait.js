@@ -1,0 +1,3 @@
+export function wait(clock, milliseconds) {
+	return new Promise((resolve) => clock.after(milliseconds, resolve));
+}
