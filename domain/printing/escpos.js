@@ -1,0 +1,63 @@
+// The few ESC/POS commands that a ticket needs. Text reaches the printer only through `byteTable`.
+import { byteTable, CHARACTER_SETS } from "./characterSets.js";
+import { printable, wrap } from "./text.js";
+
+export const PAPER_WIDTHS = [58, 80];
+
+const COLUMNS = { 58: 32, 80: 48 };
+
+const LF = 0x0a;
+const ESC = 0x1b;
+const FS = 0x1c;
+const GS = 0x1d;
+
+const RESET = [ESC, 0x40];
+const LEAVE_CHINESE_MODE = [FS, 0x2e];
+const USE_US_SYMBOLS = [ESC, 0x52, 0];
+const FEED_PAST_BLADE = [ESC, 0x64, 4];
+const CUT = [GS, 0x56, 0x42, 0];
+const selectCodePage = (page) => [ESC, 0x74, page];
+const setCentred = (isOn) => [ESC, 0x61, isOn ? 1 : 0];
+const setBold = (isOn) => [ESC, 0x45, isOn ? 1 : 0];
+const setInverted = (isOn) => [GS, 0x42, isOn ? 1 : 0];
+const setSize = (width, height) => [GS, 0x21, (width - 1) * 16 + (height - 1)];
+
+/** A block that draws a line across the paper. */
+export const RULE = Symbol("rule");
+
+/**
+ * The bytes of one piece of paper, from the reset to the cut.
+ *
+ * A block is `RULE` or `{text, lead?, width?, height?, bold?, centred?, inverted?}`. The `lead`
+ * starts its first line, and the other lines hang under the text. Sizes are multiples of normal.
+ */
+export function paperBytes(blocks, { widthMm, characterSet }) {
+	const columns = COLUMNS[widthMm];
+	const rule = { text: "-".repeat(columns) };
+	return Uint8Array.from([
+		...RESET,
+		...LEAVE_CHINESE_MODE,
+		...USE_US_SYMBOLS,
+		...selectCodePage(CHARACTER_SETS[characterSet].page),
+		...blocks.flatMap((block) => blockBytes(block === RULE ? rule : block, columns, characterSet)),
+		...FEED_PAST_BLADE,
+		...CUT,
+	]);
+}
+
+function blockBytes({ text, lead = "", width = 1, height = 1, ...style }, columns, characterSet) {
+	const table = byteTable(characterSet);
+	const room = Math.floor(columns / width) - lead.length;
+	const lines = text
+		.split("\n")
+		.flatMap((paragraph) => wrap(printable(paragraph, characterSet), room))
+		.map((line, index) => (index === 0 ? lead : " ".repeat(lead.length)) + line);
+
+	return [
+		...setCentred(style.centred),
+		...setBold(style.bold),
+		...setInverted(style.inverted),
+		...setSize(width, height),
+		...lines.flatMap((line) => [...Array.from(line, (character) => table.get(character)), LF]),
+	];
+}

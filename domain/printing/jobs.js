@@ -1,0 +1,100 @@
+// A print job is one ticket, or one reprint, on its way to one of this tablet's printers.
+// It holds no customer's details, so it can outlast a sign-out.
+import { isCalledOff, isOpen } from "../orders/status.js";
+import { CLAIM_LENGTH } from "../orders/tickets.js";
+import { DAY, SECOND } from "../time.js";
+
+const RETRY_DELAYS = [5 * SECOND, 15 * SECOND, 45 * SECOND];
+const RENEW_CLAIM_AFTER = 30 * SECOND;
+// Nothing starts printing so late that another tablet could take over in the middle of it.
+const CLAIM_MARGIN = 10 * SECOND;
+
+/** @param [options.ticket] the server's ticket that this job settles; a reprint may have none */
+export function newJob({ id, order, ticket, printerId, now, ...marks }) {
+	return {
+		id,
+		orderId: order.id,
+		orderNumber: order.number,
+		ticketId: ticket?.id ?? null,
+		station: ticket?.remotePrinterId ?? null,
+		copies: ticket?.copies ?? 1,
+		printerId,
+		createdAt: now,
+		isForOpenOrder: isOpen(order),
+		state: "queued",
+		attempts: 0,
+		lastError: null,
+		isOnBackup: false,
+		isReprint: false,
+		mayHavePrinted: false,
+		claimedUntil: 0,
+		isReported: false,
+		...marks,
+	};
+}
+
+export function isSettled(ticket) {
+	return ticket.state === "printed" || ticket.state === "withdrawn";
+}
+
+export function isUnclaimed({ state, claimedUntil }, now) {
+	return state === "due" || (state === "claimed" && Date.parse(claimedUntil) <= now);
+}
+
+/** A reprint needs no claim, as it is always marked. */
+export function mayPrint(job, now) {
+	return job.state === "queued" && (job.isReprint || now < job.claimedUntil - CLAIM_MARGIN);
+}
+
+export function owesOutcome(job) {
+	return job.ticketId !== null && !job.isReported;
+}
+
+/** Whether to ask for the claim, for the first time or to renew it. */
+export function needsClaim(job, now) {
+	return !job.isReprint && now >= job.claimedUntil - CLAIM_LENGTH + RENEW_CLAIM_AFTER;
+}
+
+/** What to tell the server about one ticket's jobs, or null while any of them is still queued. */
+export function outcomeOf(jobs) {
+	if (jobs.some((job) => job.state === "queued")) return null;
+	const sent = jobs.filter((job) => job.state === "sent");
+	if (sent.length === 0) return { state: "failed" };
+	return { state: "printed", reprint: sent.some((job) => job.isReprint) };
+}
+
+/** How long a queued job rests after its last attempt. */
+export function retryDelay(job) {
+	return RETRY_DELAYS[job.attempts - 1];
+}
+
+/** Once its retries are used up a job moves to the backup printer, and from there nowhere. */
+export function afterFailedAttempt(job, lastError, backupId) {
+	const attempts = job.attempts + 1;
+	if (attempts <= RETRY_DELAYS.length) return { ...job, attempts, lastError };
+	if (!backupId || job.isOnBackup) return { ...job, attempts, lastError, state: "failed" };
+	return { ...job, printerId: backupId, isOnBackup: true, attempts: 0, lastError: null };
+}
+
+/**
+ * The job in the light of its order's latest copy, or null when there is no more use for it.
+ * @param [order] absent when this tablet doesn't hold it
+ */
+export function reviewed(job, order, now) {
+	if (job.state === "sent") return owesOutcome(job) ? job : null;
+
+	const ticket = order?.tickets.find(({ id }) => id === job.ticketId);
+	if (ticket?.state === "withdrawn" && job.mayHavePrinted && isCalledOff(order)) {
+		// The kitchen may hold this ticket, and reporting it as printed brings a CANCELLED slip.
+		return { ...job, state: "sent", isReported: false };
+	}
+	return isStillWanted(job, order, ticket, now) ? job : null;
+}
+
+function isStillWanted(job, order, ticket, now) {
+	// A reported failure is kept only to say why the ticket failed.
+	if (job.isReported) return ticket?.state === "failed";
+	if (job.ticketId) return !ticket || !isSettled(ticket);
+	const hasOrderEnded = job.isForOpenOrder && order && !isOpen(order);
+	return !hasOrderEnded && now - job.createdAt < DAY;
+}

@@ -1,0 +1,88 @@
+// How far an order's paper has got, from this tablet's jobs and from what the server says of the
+// other tablets. A `view` is `{jobs, mappings, printers, now}`.
+import { MINUTE } from "../time.js";
+import { printersForTicket } from "./mappings.js";
+
+const OVERDUE_AFTER = 2 * MINUTE;
+
+const TROUBLES = ["failed", "overdue", "retrying"];
+const WORST_FIRST = [...TROUBLES, "printing", "printed"];
+
+/** The order's printout that most needs attention, or undefined if it has none. */
+export function worstPrintout(order, view) {
+	const rank = (printout) => WORST_FIRST.indexOf(printout.progress);
+	return printoutsOf(order, view).sort((a, b) => rank(a) - rank(b))[0];
+}
+
+/** Every printout that is in trouble, oldest order first. */
+export function troublesIn(ordersById, view) {
+	const offTheBoard = view.jobs.filter((job) => !ordersById.has(job.orderId));
+	return [
+		...[...ordersById.values()].flatMap((order) => printoutsOf(order, view)),
+		...offTheBoard.map((job) => printoutOfJob(job, undefined, view.now)),
+	]
+		.filter(isTrouble)
+		.sort((a, b) => Number(a.orderNumber) - Number(b.orderNumber));
+}
+
+/**
+ * What a reprint from an order's detail stands in for, so that no unmarked copy follows it: what
+ * that printer still owes, or else what another printer has trouble with.
+ */
+export function printoutReplacedBy(printerId, order, view) {
+	const owed = printoutsOf(order, view).filter(({ progress }) => progress !== "printed");
+	const isOwnTicket = (ticket) =>
+		printersForTicket(ticket, view).some(({ id }) => id === printerId);
+	const isOwn = ({ job, ticket }) => (job ? job.printerId === printerId : isOwnTicket(ticket));
+	return owed.find(isOwn) ?? owed.find(isTrouble);
+}
+
+function isTrouble({ progress }) {
+	return TROUBLES.includes(progress);
+}
+
+/** `{id, orderId, orderNumber, progress, job?, ticket?}` for each job, and each ticket without one. */
+function printoutsOf(order, view) {
+	const jobs = view.jobs.filter((job) => job.orderId === order.id);
+	const ticketOf = (job) => order.tickets.find(({ id }) => id === job.ticketId);
+	const ticketsElsewhere = order.tickets.filter(
+		(ticket) => isExpected(ticket, view) && !jobs.some((job) => job.ticketId === ticket.id),
+	);
+	return [
+		...jobs.map((job) => printoutOfJob(job, ticketOf(job), view.now)),
+		...ticketsElsewhere.map((ticket) => ({
+			id: ticket.id,
+			orderId: order.id,
+			orderNumber: order.number,
+			progress: progressOfTicket(ticket, view.now),
+			ticket,
+		})),
+	];
+}
+
+/** A ticket that no tablet has claimed and this one doesn't serve belongs to a skipped rule. */
+function isExpected(ticket, view) {
+	if (ticket.state === "due") return printersForTicket(ticket, view).length > 0;
+	return ticket.state !== "withdrawn";
+}
+
+function printoutOfJob(job, ticket, now) {
+	const { id, orderId, orderNumber } = job;
+	return { id, orderId, orderNumber, progress: progressOfJob(job, ticket, now), job, ticket };
+}
+
+function progressOfJob(job, ticket, now) {
+	if (job.state === "sent") return "printed";
+	if (job.state === "failed") return "failed";
+	if (ticket && !job.isReprint && isOverdue(ticket, now)) return "overdue";
+	return job.lastError ? "retrying" : "printing";
+}
+
+function progressOfTicket(ticket, now) {
+	if (ticket.state === "printed" || ticket.state === "failed") return ticket.state;
+	return isOverdue(ticket, now) ? "overdue" : "printing";
+}
+
+function isOverdue(ticket, now) {
+	return now - Date.parse(ticket.dueAt) >= OVERDUE_AFTER;
+}
