@@ -1,3 +1,20 @@
-export function createPrintingStandIns() {
-	return {};
+import { clock } from "../../device/clock.js";
+import { createTcpTransport } from "../../services/printing/tcpTransport.js";
+import { BLUETOOTH_PRINTER, createPretendBluetooth } from "../printer/pretendBluetooth.js";
+import { createRelaySockets } from "./relaySockets.js";
+
+/** The app's own transports, with the relay's virtual printers at their far end. */
+export function createPrintingStandIns({ relayUrl }) {
+	const tcp = createTcpTransport(createRelaySockets(relayUrl));
+	const bluetooth = createPretendBluetooth({
+		openPrinter: (listeners) => tcp.open({ host: BLUETOOTH_PRINTER.id }, listeners),
+		clock,
+		log: console,
+	});
+
+	return {
+		printerTransports: { tcp, bluetooth: bluetooth.transport },
+		scanForPrinters: bluetooth.scan,
+		openAppSettings: async () => bluetooth.radio.setState({ isAllowed: true }),
+	};
 }

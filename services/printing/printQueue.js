@@ -1,0 +1,102 @@
+import { afterFailedAttempt, mayPrint, retryDelay } from "@passbell/domain/printing/jobs.js";
+import { ticketBytes } from "@passbell/domain/printing/ticket.js";
+import { PrinterFault } from "./PrinterFault.js";
+
+/** Sends queued jobs to their printers: oldest first, and one line for each printer. */
+export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, serverClock }) {
+	const { clock, log } = device;
+	const busyPrinterIds = new Set();
+	const retryTimers = new Map();
+	let isStopped = false;
+
+	const isReady = (job) => !retryTimers.has(job.id) && mayPrint(job, serverClock.now());
+	const lineAt = (printerId) => jobs.all().filter((job) => job.printerId === printerId);
+
+	function advance() {
+		const job = jobs.all().find((next) => isReady(next) && !busyPrinterIds.has(next.printerId));
+		if (!job || isStopped) return;
+		busyPrinterIds.add(job.printerId);
+		attempt(job).finally(() => {
+			busyPrinterIds.delete(job.printerId);
+			advance();
+		});
+		advance();
+	}
+
+	async function attempt({ id, orderId, printerId }) {
+		const printer = setup.findPrinter(printerId);
+		if (!printer) return jobs.update(id, { state: "failed", lastError: "printerDeleted" });
+
+		let bytes = null;
+		try {
+			await orders.load(orderId);
+			await driver.print(printer, async () => {
+				bytes = await commitToPrinting(id, printer);
+				return bytes;
+			});
+			if (bytes) jobs.update(id, { state: "sent", lastError: null });
+			// The printer works again, so older tickets need not sit out their wait.
+			lineAt(printerId).forEach(endRest);
+		} catch (error) {
+			const isPrinterFault = error instanceof PrinterFault;
+			if (!isPrinterFault) log.warn("Ticket not prepared", error);
+			// Letting each job find a dead printer for itself would hold up a long line for minutes.
+			const isShared = isPrinterFault && !bytes;
+			lineAt(printerId)
+				.filter((job) => (job.id === id ? job.state === "queued" : isShared && isReady(job)))
+				.forEach((job) => countFailure(job, isPrinterFault ? error.status : "tabletError"));
+		}
+	}
+
+	/** The job's bytes, or null if it was called off while the printer was being reached. */
+	async function commitToPrinting(id, printer) {
+		const job = jobs.find(id);
+		if (isStopped || !job || !mayPrint(job, serverClock.now())) return null;
+		const bytes = ticketBytes({
+			order: orders.find(job.orderId),
+			tenant: tenant.getState().tenant,
+			printer,
+			station: job.station,
+			copies: job.copies,
+			isReprint: job.isReprint,
+			possibleDuplicate: job.mayHavePrinted || hasTwin(job),
+		});
+		await jobs.noteSending(job);
+		return bytes;
+	}
+
+	/** A backup printer can be handed a ticket that it has printed already. */
+	function hasTwin({ id, ticketId, printerId }) {
+		const isTwin = (other) => other.id !== id && other.ticketId === ticketId;
+		return ticketId !== null && lineAt(printerId).some((job) => isTwin(job) && job.mayHavePrinted);
+	}
+
+	function countFailure(job, status) {
+		const next = afterFailedAttempt(job, status, setup.findPrinter(job.printerId)?.backupId);
+		if (retryDelay(next)) rest(next);
+		jobs.update(job.id, next);
+	}
+
+	function rest(job) {
+		const cancel = clock.after(retryDelay(job), () => {
+			endRest(job);
+			advance();
+		});
+		retryTimers.set(job.id, cancel);
+	}
+
+	function endRest({ id }) {
+		retryTimers.get(id)?.();
+		retryTimers.delete(id);
+	}
+
+	return {
+		advance,
+
+		/** A ticket that is already coming out is left to finish. */
+		stop() {
+			isStopped = true;
+			retryTimers.forEach((cancel) => cancel());
+		},
+	};
+}
