@@ -8,11 +8,11 @@ export function createTestHardware(clock) {
 	return {
 		appVersion: "1.0.0",
 		isTablet: true,
-		log: { warn: jest.fn(), error: jest.fn() },
+		log: console,
 		newId: randomUUID,
 		storage: createMemoryStorage(),
 		secrets: createMemoryStorage(),
-		hapticTick: jest.fn(async () => {}),
+		hapticTick: async () => {},
 		backButton: createBackButton(),
 		...createAlertFakes(clock),
 		...createPrintingFakes(clock),
@@ -21,15 +21,30 @@ export function createTestHardware(clock) {
 
 /** `clock`, with a `stopTimers` that cancels all that was set through it. */
 export function withStoppableTimers(clock) {
+	const cancels = new Set();
 	let isStopped = false;
-	const unlessStopped = (action) => () => isStopped || action();
+
+	const tracked = (method) => (milliseconds, action) => {
+		const cancelTimer = clock[method](milliseconds, () => {
+			if (method === "after") cancels.delete(cancel);
+			action();
+		});
+		function cancel() {
+			cancels.delete(cancel);
+			cancelTimer();
+		}
+		cancels.add(cancel);
+		if (isStopped) cancel();
+		return cancel;
+	};
 
 	return {
 		now: clock.now,
-		after: (milliseconds, action) => clock.after(milliseconds, unlessStopped(action)),
-		every: (milliseconds, action) => clock.every(milliseconds, unlessStopped(action)),
+		after: tracked("after"),
+		every: tracked("every"),
 		stopTimers() {
 			isStopped = true;
+			cancels.forEach((cancel) => cancel());
 		},
 	};
 }

@@ -26,7 +26,8 @@ export async function aVenue({ server, now = NOW, ...details } = {}) {
  * @param parts device parts to use in place of the fakes
  */
 export function installTablet(venue, parts = {}) {
-	const hardware = { ...createTestHardware(venue.clock), ...parts };
+	const log = { warn: jest.fn(), error: jest.fn() };
+	const hardware = { ...createTestHardware(venue.clock), log, ...parts };
 	const network = createFaultyNetwork(venue.server.network);
 	const clock = withStoppableTimers(hardware.clock ?? venue.clock);
 	const { httpAdapter, openSocket } = network;
