@@ -7,3 +7,7 @@ export function counted(count, singular, plural = `${singular}s`) {
 export function dotted(...facts) {
 	return facts.filter(Boolean).join(" · ");
 }
+
+export function timezoneLabel(timezone) {
+	return timezone.replace(/_/g, " ");
+}

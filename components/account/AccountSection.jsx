@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { timezoneLabel } from "../../constants/wording.js";
 import { useSession, useTablet } from "../../hooks/useTablet.js";
 import { useTenant } from "../../hooks/useWorkspace.js";
 import { Button, Chip, ConfirmDialog, Heading, ListRow, Page, Text } from "../ui/index.js";
@@ -31,7 +32,7 @@ export default function AccountSection() {
 			<ListRow
 				icon="storefront-outline"
 				title={name}
-				detail={`Times in ${timezone.replace(/_/g, " ")} · Amounts in ${currency}`}
+				detail={`Times in ${timezoneLabel(timezone)} · Amounts in ${currency}`}
 			/>
 			<Text size="xs" tone="muted">
 				Passbell {device.appVersion}

@@ -1,7 +1,7 @@
 import { Portal } from "@gorhom/portal";
 import { BlurView } from "expo-blur";
 import { use, useEffect, useId } from "react";
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useBackButton } from "../../hooks/useBackButton.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
@@ -16,6 +16,8 @@ export default function Overlay({ onDismiss, children }) {
 
 	useBackButton(onDismiss);
 	useEffect(() => {
+		// Otherwise it would go on typing into the page behind.
+		Keyboard.dismiss();
 		setOpenIds((ids) => [...ids, id]);
 		return () => setOpenIds((ids) => ids.filter((openId) => openId !== id));
 	}, [id, setOpenIds]);

@@ -1,12 +1,12 @@
-import { StyleSheet, Switch, View } from "react-native";
-import { useTheme } from "../../hooks/useTheme.js";
+import { StyleSheet, View } from "react-native";
+import { useStyles } from "../../hooks/useTheme.js";
 import ListRow from "./ListRow.jsx";
 import Tappable from "./Tappable.jsx";
 import Text from "./Text.jsx";
 
 /** A setting that is on or off. The whole row is the target, as the switch alone is too small. */
 export default function SwitchRow({ title, value, onChange, disabled, ...rowProps }) {
-	const { colors } = useTheme();
+	const styles = useStyles(createStyles);
 
 	return (
 		<Tappable
@@ -20,18 +20,23 @@ export default function SwitchRow({ title, value, onChange, disabled, ...rowProp
 				<Text weight="semibold" tone={value ? "brand" : "muted"}>
 					{value ? "On" : "Off"}
 				</Text>
-				<View aria-hidden style={styles.untouchable}>
-					<Switch
-						value={value}
-						thumbColor={colors.onAlarm}
-						trackColor={{ false: colors.outline, true: colors.brandFill }}
-					/>
+				<View style={[styles.track, value && styles.trackOn]}>
+					<View style={[styles.thumb, value && styles.thumbOn]} />
 				</View>
 			</ListRow>
 		</Tappable>
 	);
 }
 
-const styles = StyleSheet.create({
-	untouchable: { pointerEvents: "none" },
-});
+const createStyles = ({ colors, radius, space }) =>
+	StyleSheet.create({
+		track: {
+			width: 56,
+			padding: space.xs,
+			borderRadius: radius.lg,
+			backgroundColor: colors.outline,
+		},
+		trackOn: { alignItems: "flex-end", backgroundColor: colors.brandFill },
+		thumb: { width: 24, height: 24, borderRadius: radius.md, backgroundColor: colors.muted },
+		thumbOn: { backgroundColor: colors.onBrand },
+	});
