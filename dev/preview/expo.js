@@ -1,9 +1,7 @@
 import { execFile, spawn } from "node:child_process";
 import { createRequire } from "node:module";
-import path from "node:path";
 import { promisify } from "node:util";
-
-export const DEV_FOLDER = path.resolve(import.meta.dirname, "..");
+import { DEV_FOLDER } from "../folders.js";
 
 const CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 

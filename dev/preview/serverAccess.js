@@ -5,7 +5,7 @@ import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { networkInterfaces } from "node:os";
 import path from "node:path";
 import { createCertificate } from "../certificate.js";
-import { DEV_FOLDER } from "./expo.js";
+import { DEV_FOLDER } from "../folders.js";
 import { LOOPBACK } from "./relay.js";
 
 const CACHE_FOLDER = path.join(DEV_FOLDER, ".cache");
