@@ -5,14 +5,15 @@ import { createCleanUps } from "./cleanUps.js";
 import { createDatabase, dropDatabase } from "./database.js";
 import { seedDemo } from "./demo/seed.js";
 import { platformPage } from "./platformPage/plugin.js";
+import { portInUseMessage, readPorts } from "./ports.js";
 import { metroPages, startMetro } from "./preview/metro.js";
 import { LOOPBACK, startRelay } from "./preview/relay.js";
 import { lanAccess, loopbackAccess } from "./preview/serverAccess.js";
 import { welcome } from "./preview/welcome.js";
+import { printerPlugin } from "./printer/plugin.js";
 
 const DATABASE = "passbell_dev";
 const FLAGS = { tablet: { type: "boolean" }, reset: { type: "boolean" } };
-const DEFAULT_PORTS = { DEV_PORT: 8080, DEV_API_PORT: 8443 };
 
 const cleanUps = createCleanUps();
 let isStopping = false;
@@ -22,7 +23,7 @@ await start().catch(stop);
 
 async function start() {
 	const { tablet, reset } = parseArgs({ options: FLAGS }).values;
-	const [relayPort, port] = [portFrom("DEV_PORT"), portFrom("DEV_API_PORT")];
+	const { relayPort, apiPort: port, printerPorts } = readPorts();
 
 	if (reset) await dropDatabase(DATABASE);
 	const databaseUrl = await createDatabase(DATABASE);
@@ -47,6 +48,7 @@ async function start() {
 	const pages = [
 		[metroPages, { metroUrl: metro.url }],
 		[platformPage, { apiUrl, restaurants }],
+		[printerPlugin, { ports: printerPorts }],
 	];
 	const relay = await startRelay({ port: relayPort, server: { port, certificate }, pages });
 	cleanUps.add(relay.close);
@@ -58,19 +60,8 @@ async function start() {
 async function stop(error) {
 	if (isStopping) return;
 	isStopping = true;
-	if (error) console.error(explain(error));
+	if (error?.code === "EADDRINUSE") console.error(portInUseMessage(error.port));
+	else if (error) console.error(error.message);
 	await cleanUps.run();
 	process.exit(error ? 1 : 0);
-}
-
-function portFrom(setting) {
-	const port = Number(process.env[setting] || DEFAULT_PORTS[setting]);
-	if (Number.isInteger(port) && port >= 1 && port <= 65535) return port;
-	throw new Error(`${setting} must be a port number from 1 to 65535`);
-}
-
-function explain(error) {
-	if (error.code !== "EADDRINUSE") return error.message;
-	const setting = Object.keys(DEFAULT_PORTS).find((name) => portFrom(name) === error.port);
-	return `Port ${error.port} is in use. Stop what is using it, or set ${setting} to a free port.`;
 }

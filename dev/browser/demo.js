@@ -9,6 +9,7 @@ import { seedDemo } from "../demo/seed.js";
 import { platformPage } from "../platformPage/plugin.js";
 import { exportPreview } from "../preview/expo.js";
 import { startRelay } from "../preview/relay.js";
+import { printerPlugin } from "../printer/plugin.js";
 import { startServerProcess } from "../testing/serverProcess.js";
 import { withPlatformClients } from "../testing/testRestaurant.js";
 import { launchChromium, openPage } from "./chromium.js";
@@ -30,16 +31,17 @@ export async function startDemo({ previewDir, at, onProblem = console.error } = 
 }
 
 async function assemble({ previewDir, at, onProblem, cleanUps }) {
-	const browser = await launchChromium();
-	cleanUps.add(() => browser.close());
 	const root = previewDir ?? (await exportToTemporaryFolder(cleanUps));
 	const { server, restaurants } = await startSeededServer(at, cleanUps);
 	const pages = [
 		[serveFolder, { root }],
+		[printerPlugin, { ports: [0, 0] }],
 		[platformPage, { apiUrl: server.apiUrl, restaurants }],
 	];
 	const relay = await startRelay({ port: 0, server, pages });
 	cleanUps.add(relay.close);
+	const browser = await launchChromium();
+	cleanUps.add(() => browser.close());
 
 	const open = (url, size) => openPage(browser, { ...size, url: relay.url + url, onProblem });
 
@@ -49,6 +51,7 @@ async function assemble({ previewDir, at, onProblem, cleanUps }) {
 		restaurants,
 		restaurant: await withPlatformClients(server, { ...restaurants[0], logins: DEMO_LOGINS }),
 		openPlatformPage: (size) => open("/platform/", size),
+		closePages: () => Promise.all(browser.contexts().map((context) => context.close())),
 		stop: cleanUps.run,
 
 		/** With no `role`, the tablet is a fresh install. `look` takes `mode` and `textSize`. */

@@ -17,7 +17,15 @@ export async function followStartLink(tablet) {
 
 async function signInAs(role, session) {
 	const { apiUrl, logins } = await (await fetch("/platform/demo.json")).json();
+	// Signing in again would end the login of another tab that shows the same tablet.
+	if (session.getState().email === logins[role].email && (await isLoginAlive(session))) return;
+
 	await session.signOut();
 	await session.changeApiUrl(apiUrl);
 	await session.signIn(logins[role]);
+}
+
+async function isLoginAlive(session) {
+	const [check] = await Promise.allSettled([session.refreshTenants()]);
+	return check.status === "fulfilled";
 }

@@ -1,0 +1,53 @@
+import { orderRow } from "./display.js";
+import { button, byId, element, showOutcome } from "./dom.js";
+
+const CANCELLABLE_STATUSES = ["new", "accepted", "preparing", "ready"];
+
+/** Today's orders and all open ones, newest first, kept up from the feed that tablets read. */
+export function createOrderList({ restaurant, storefront, webAdmin }) {
+	const orders = new Map();
+	let cursor = null;
+
+	async function move({ id, number, version }, change) {
+		await webAdmin.patch(`/orders/${id}`, { ...change, version });
+		return `Order #${number} is ${change.status}`;
+	}
+
+	async function cancel({ id, number }) {
+		await storefront.post(`/storefront/orders/${id}/cancel`, { reason: "Ordered by mistake" });
+		return `The customer cancelled order #${number}`;
+	}
+
+	function rowFor(order) {
+		const offer = (label, action) =>
+			button(label, () => showOutcome(byId("orders-outcome"), action));
+		const isNew = order.status === "new";
+		return orderRow(
+			order,
+			restaurant,
+			isNew && offer("Accept", () => move(order, { status: "accepted" })),
+			isNew && offer("Reject", () => move(order, { status: "rejected", rejectReason: "Too busy" })),
+			CANCELLABLE_STATUSES.includes(order.status) &&
+				offer("Cancel as customer", () => cancel(order)),
+		);
+	}
+
+	function draw() {
+		const rows = [...orders.values()]
+			.sort((first, second) => second.number - first.number)
+			.map(rowFor);
+		const empty = element("li", { className: "muted" }, "No orders yet today.");
+		byId("orders").replaceChildren(...(rows.length > 0 ? rows : [empty]));
+	}
+
+	async function refresh() {
+		const feed = await webAdmin.get(cursor === null ? "/orders" : `/orders?since=${cursor}`);
+		if (feed.cursor === cursor) return;
+		cursor = feed.cursor;
+		for (const order of feed.orders) orders.set(order.id, order);
+		draw();
+		if (feed.hasMore) await refresh();
+	}
+
+	return { refresh };
+}

@@ -1,0 +1,53 @@
+import { TYPE_LOOKS } from "../../constants/orderLabels.js";
+import {
+	choiceField,
+	moneyField,
+	numberField,
+	textField,
+	tickField,
+	ticksField,
+} from "./fields.js";
+import { createListEditor } from "./listEditor.js";
+
+/** The settings that a tablet only reads. */
+export function createSettingsEditors({ restaurant, webAdmin }) {
+	const settings = [
+		{
+			title: "Delivery zones",
+			path: "/zones",
+			name: "zones",
+			fields: {
+				name: textField("Name"),
+				fee: moneyField("Fee", restaurant),
+				minOrder: moneyField("Minimum", restaurant),
+				active: tickField("Active"),
+			},
+			newEntry: { name: "", fee: 0, minOrder: 0, active: true },
+		},
+		{
+			title: "Tables",
+			path: "/tables",
+			name: "tables",
+			fields: { label: textField("Label"), seats: numberField("Seats") },
+			newEntry: { label: "", seats: 2 },
+		},
+		{
+			title: "Auto-print rules",
+			path: "/auto-print-rules",
+			name: "rules",
+			fields: {
+				remotePrinterId: textField("Printer ID"),
+				trigger: choiceField("Prints", { on_new: "On new", on_accept: "On accept" }),
+				copies: numberField("Copies"),
+				orderTypes: ticksField(TYPE_LOOKS),
+			},
+			newEntry: {
+				remotePrinterId: "",
+				trigger: "on_accept",
+				copies: 1,
+				orderTypes: Object.keys(TYPE_LOOKS),
+			},
+		},
+	];
+	return Promise.all(settings.map((setting) => createListEditor(webAdmin, setting)));
+}
