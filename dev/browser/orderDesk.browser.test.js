@@ -1,0 +1,100 @@
+import { MINUTE } from "@passbell/domain/time.js";
+import { DEMO_LOGINS } from "../demo/restaurants.js";
+import { eventually } from "../testing/apiChecks.js";
+import { startDemo } from "./demo.js";
+
+// With a cold cache, building the preview takes a while.
+const START_TIMEOUT = 5 * MINUTE;
+jest.setTimeout(2 * MINUTE);
+
+const problems = [];
+let demo;
+
+beforeAll(async () => {
+	demo = await startDemo({ onProblem: (problem) => problems.push(problem) });
+}, START_TIMEOUT);
+
+afterEach(async () => {
+	await demo.closePages();
+	expect(problems.splice(0)).toEqual([]);
+});
+
+afterAll(() => demo?.stop());
+
+const tap = (page, name) => page.getByRole("button", { name, exact: true }).click();
+const region = (page, name) => page.getByRole("region", { name, exact: true });
+
+function expectText(locator, text) {
+	return eventually(async () => expect(await locator.innerText()).toContain(text));
+}
+
+async function orderFrom(shop) {
+	await tap(shop, "Place order");
+	const message = await shop.getByText("Placed order #").innerText();
+	return message.split("#")[1];
+}
+
+async function storedStatus(number) {
+	const sql = "SELECT status FROM orders WHERE tenant_id = $1 AND number = $2";
+	const [{ status }] = await demo.server.ask("query", sql, [demo.restaurant.id, number]);
+	return status;
+}
+
+test("a fresh install reaches the live board through Setup and Sign in", async () => {
+	const tablet = await demo.openTablet();
+
+	await tablet.getByRole("textbox", { name: "API URL" }).fill(demo.server.apiUrl);
+	await tap(tablet, "Continue");
+	await tablet.getByRole("textbox", { name: "Email" }).fill(DEMO_LOGINS.staff.email);
+	await tablet.getByRole("textbox", { name: "Password" }).fill(DEMO_LOGINS.staff.password);
+	await tap(tablet, "Sign in");
+	const number = await orderFrom(await demo.openPlatformPage());
+
+	await expectText(region(tablet, "New lane"), `#${number}`);
+});
+
+test("the storefront and PostgreSQL follow an order from Accept to Complete", async () => {
+	const tablet = await demo.openTablet({ role: "staff" });
+	const shop = await demo.openPlatformPage();
+	const number = await orderFrom(shop);
+
+	for (const [action, shown, stored] of [
+		["Accept", "Accepted", "accepted"],
+		["Start preparing", "Preparing", "preparing"],
+		["Mark ready", "Ready", "ready"],
+		["Send out", "Out for delivery", "out_for_delivery"],
+		["Complete", "Completed", "completed"],
+	]) {
+		await tap(tablet, `${action} order ${number}`);
+
+		await expectText(region(shop, "Your last order"), shown);
+		expect(await storedStatus(number)).toBe(stored);
+	}
+});
+
+test("an accepted order's ticket comes out of the virtual printer", async () => {
+	const tablet = await demo.openTablet({ role: "staff" });
+	const shop = await demo.openPlatformPage();
+	const number = await orderFrom(shop);
+
+	await tap(tablet, `Accept order ${number}`);
+
+	await expectText(shop.frameLocator("iframe").locator("body"), `#${number}`);
+});
+
+test("a reload keeps the login", async () => {
+	const tablet = await demo.openTablet({ role: "staff" });
+
+	await tablet.reload();
+	const { number } = await demo.restaurant.placeOrder();
+
+	await expectText(region(tablet, "New lane"), `#${number}`);
+});
+
+test("markup in a customer's name stays text on the stand-in page", async () => {
+	const shop = await demo.openPlatformPage();
+
+	await demo.restaurant.placeOrder({ customerName: "<b>Bo</b> &amp; co" });
+
+	await expectText(region(shop, "Orders"), "<b>Bo</b> &amp; co");
+});
