@@ -2,12 +2,14 @@ import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { createSavedValue } from "../services/storage/savedValue.js";
 
+const STORAGE_FAILED = "This tablet’s storage isn’t working. Free some space or restart it.";
+
 /**
  * Whether printing has read all that it saved. Until then it claims nothing and saves nothing.
  * `deviceId` is the name under which this tablet claims tickets, made once for all tenants.
  */
 export function createPrintStartStore({ device, setup, jobs }) {
-	const store = createStore(() => ({ deviceId: null, isRestored: false, hasFailed: false }));
+	const store = createStore(() => ({ deviceId: null, isRestored: false, error: null }));
 	const savedId = createSavedValue(device, "deviceId", v.string());
 	let restoring = null;
 
@@ -22,7 +24,7 @@ export function createPrintStartStore({ device, setup, jobs }) {
 		// Printers first: a job that finds its printer missing fails.
 		await setup.restore();
 		await jobs.restore();
-		store.setState({ deviceId, isRestored: true, hasFailed: false });
+		store.setState({ deviceId, isRestored: true, error: null });
 	}
 
 	return {
@@ -30,10 +32,10 @@ export function createPrintStartStore({ device, setup, jobs }) {
 
 		/** Runs once, unless it fails. */
 		restore() {
-			restoring ??= readAll().catch((error) => {
-				device.log.warn("Printers not read", error);
+			restoring ??= readAll().catch((cause) => {
+				device.log.warn("Printers not read", cause);
 				restoring = null;
-				store.setState({ hasFailed: true });
+				store.setState({ error: new Error(STORAGE_FAILED, { cause }) });
 			});
 			return restoring;
 		},

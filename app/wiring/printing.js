@@ -39,7 +39,7 @@ export function wirePrinting(core) {
 
 	jobs.subscribe(moveJobsOn);
 	watch.on("update", () => {
-		if (start.getState().hasFailed) start.restore();
+		if (start.getState().error) start.restore();
 		// Another tablet's claim lapses with no change to its order.
 		takeIn([...board.getState().byId.values()]);
 		moveJobsOn();

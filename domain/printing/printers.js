@@ -4,7 +4,7 @@ import { CHARACTER_SETS, DEFAULT_CHARACTER_SET } from "./characterSets.js";
 import { PAPER_WIDTHS } from "./escpos.js";
 
 export const DEFAULT_PORT = 9100;
-export const MAX_PRINTER_NAME_LENGTH = 40;
+const MAX_PRINTER_NAME_LENGTH = 40;
 
 const MAX_ADDRESS_LENGTH = 270;
 const ADDRESS = /^(?:[a-z]+:\/\/)?(?:\[([0-9a-f:]+)\]|([a-z0-9_.-]+))(?:\s*:\s*(\d+))?\/?$/;

@@ -1,6 +1,7 @@
 // How far an order's paper has got, from this tablet's jobs and from what the server says of the
 // other tablets. A `view` is `{jobs, mappings, printers, now}`.
 import { MINUTE } from "../time.js";
+import { isSettled } from "./jobs.js";
 import { printersForTicket } from "./mappings.js";
 
 const OVERDUE_AFTER = 2 * MINUTE;
@@ -16,9 +17,13 @@ export function worstPrintout(order, view) {
 
 /** Every printout that is in trouble, oldest order first. */
 export function troublesIn(ordersById, view) {
+	const idsWithJobs = new Set(view.jobs.map((job) => job.orderId));
+	const unfinished = [...ordersById.values()].filter(
+		(order) => idsWithJobs.has(order.id) || !order.tickets.every(isSettled),
+	);
 	const offTheBoard = view.jobs.filter((job) => !ordersById.has(job.orderId));
 	return [
-		...[...ordersById.values()].flatMap((order) => printoutsOf(order, view)),
+		...unfinished.flatMap((order) => printoutsOf(order, view)),
 		...offTheBoard.map((job) => printoutOfJob(job, undefined, view.now)),
 	]
 		.filter(isTrouble)

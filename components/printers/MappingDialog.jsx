@@ -1,0 +1,53 @@
+import { printersServing } from "@passbell/domain/printing/mappings.js";
+import { useState } from "react";
+import { useAction } from "../../hooks/useAction.js";
+import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
+import { Button, Column, Dialog, SwitchRow, Text } from "../ui/index.js";
+import { printerLook } from "./wording.js";
+
+export default function MappingDialog({ remotePrinterId, onClose }) {
+	const { setup } = usePrinting();
+	const saved = usePrintSetup();
+	const [chosenIds, setChosenIds] = useState(
+		printersServing(remotePrinterId, saved).map(({ id }) => id),
+	);
+	const [save, isSaving] = useAction(async () => {
+		await setup.map(remotePrinterId, chosenIds);
+		onClose();
+	});
+
+	function choose(id, isChosen) {
+		setChosenIds(isChosen ? [...chosenIds, id] : chosenIds.filter((other) => other !== id));
+	}
+
+	const actions = (
+		<>
+			<Button label="Go back" onPress={onClose} />
+			<Button primary label="Save" busy={isSaving} onPress={save} />
+		</>
+	);
+
+	return (
+		<Dialog
+			title={`Printer ID “${remotePrinterId}”`}
+			width={620}
+			actions={actions}
+			onClose={onClose}
+		>
+			<Text tone="muted">
+				One printer ID is one station. If several tablets map it, only one of them prints each
+				ticket.
+			</Text>
+			<Column>
+				{saved.printers.map((printer) => (
+					<SwitchRow
+						key={printer.id}
+						{...printerLook(printer)}
+						value={chosenIds.includes(printer.id)}
+						onChange={(isChosen) => choose(printer.id, isChosen)}
+					/>
+				))}
+			</Column>
+		</Dialog>
+	);
+}

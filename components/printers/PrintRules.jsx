@@ -1,0 +1,66 @@
+import { printersServing } from "@passbell/domain/printing/mappings.js";
+import { useState } from "react";
+import { useStore } from "zustand";
+import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
+import { Button, Chip, Heading, Icon, ListRow, Loading, Row, Text } from "../ui/index.js";
+import MappingDialog from "./MappingDialog.jsx";
+import { ruleTitle, TRIGGER_LOOKS } from "./wording.js";
+
+/** The web admin's auto-print rules, each with the printers that serve it here. */
+export default function PrintRules() {
+	const { rules } = usePrinting();
+	const { data, error } = useStore(rules);
+	const [mappedId, setMappedId] = useState(null);
+
+	return (
+		<>
+			<Heading title="Auto-print rules" size="lg">
+				<Row gap="xs">
+					<Icon name="lock-closed" size="xs" tone="muted" />
+					<Text size="xs" tone="muted">
+						Set in the web admin
+					</Text>
+				</Row>
+			</Heading>
+			{!data && <Loading what="rules" error={error} onRetry={rules.refresh} />}
+			{data?.rules.length === 0 && (
+				<ListRow
+					icon="flash-off-outline"
+					tone="muted"
+					title="No rules yet"
+					detail="Until one is added in the web admin, tickets print only with Reprint."
+				/>
+			)}
+			{data?.rules.map((rule) => (
+				<RuleRow key={rule.id} rule={rule} onMap={() => setMappedId(rule.remotePrinterId)} />
+			))}
+			{mappedId && <MappingDialog remotePrinterId={mappedId} onClose={() => setMappedId(null)} />}
+		</>
+	);
+}
+
+function RuleRow({ rule, onMap }) {
+	const setup = usePrintSetup();
+	const id = rule.remotePrinterId;
+	const names = printersServing(id, setup)
+		.map(({ name }) => name)
+		.join(" and ");
+	const action = names ? "Change" : "Choose printer";
+
+	return (
+		<ListRow
+			icon={TRIGGER_LOOKS[rule.trigger].icon}
+			title={ruleTitle(rule)}
+			chip={!names && <Chip label="Not mapped" icon="warning" tone="brand" />}
+			detail={
+				names
+					? `Printer ID “${id}” prints on ${names}`
+					: `No printer here has the ID “${id}”, so this rule is skipped.`
+			}
+		>
+			{setup.printers.length > 0 && (
+				<Button label={action} aria-label={`${action} for ${id}`} onPress={onMap} />
+			)}
+		</ListRow>
+	);
+}

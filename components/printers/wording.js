@@ -1,0 +1,55 @@
+import { ORDER_TYPES } from "@passbell/domain/orders/status.js";
+import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
+import { TYPE_LOOKS } from "../../constants/orderLabels.js";
+import { counted, dotted } from "../../constants/wording.js";
+
+export const TRIGGER_LOOKS = {
+	on_new: { label: "On new", icon: "flash-outline" },
+	on_accept: { label: "On accept", icon: "checkmark-circle-outline" },
+};
+
+export const PROGRESS_LOOKS = {
+	printed: { label: "Printed", tone: "muted" },
+	printing: { label: "Printing", tone: "muted" },
+	retrying: { label: "Retrying", tone: "brand" },
+	overdue: { label: "Not printed", tone: "danger" },
+	failed: { label: "Print failed", tone: "danger" },
+};
+
+/** A printer's `icon`, `title` and `detail` in a list. */
+export function printerLook({ name, connection, host, port, widthMm }) {
+	const isNetwork = connection === "tcp";
+	return {
+		icon: isNetwork ? "wifi" : "bluetooth",
+		title: name,
+		detail: dotted(isNetwork ? `${typedHost(host)}:${port}` : "Bluetooth", `${widthMm} mm`),
+	};
+}
+
+/** An IPv6 address is written in brackets. */
+export function typedHost(host) {
+	return host.includes(":") ? `[${host}]` : host;
+}
+
+export function ruleTitle({ trigger, orderTypes, copies }) {
+	const types = ORDER_TYPES.filter((type) => orderTypes.includes(type));
+	const typeNames = types.map((type) => TYPE_LOOKS[type].label.toLowerCase()).join(", ");
+	return dotted(
+		TRIGGER_LOOKS[trigger].label,
+		types.length === ORDER_TYPES.length ? "all orders" : typeNames,
+		counted(copies, "copy", "copies"),
+	);
+}
+
+export function troubleTitle({ orderNumber, ticket }) {
+	return ticket?.kind === "cancellation"
+		? `Cancellation slip for #${orderNumber}`
+		: `Ticket for #${orderNumber}`;
+}
+
+/** Where it should have printed and, if this tablet tried, why it didn't. */
+export function troubleCause({ job, ticket }, printers) {
+	if (!job) return `Printer ID “${ticket.remotePrinterId}”`;
+	const printer = printers.find(({ id }) => id === job.printerId);
+	return [printer?.name, PRINT_STATUSES[job.lastError]?.label].filter(Boolean).join(": ");
+}
