@@ -31,7 +31,7 @@ export const CONDITIONS = {
 
 /** A store of the conditions and of `papers`, each `{lines, isCut}`. */
 export function createPrinterModel() {
-	const store = createStore(() => ({ ...CONDITIONS, papers: [] }));
+	const store = createStore(() => ({ ...CONDITIONS, papers: [], questionsAsked: 0 }));
 	return { ...store, connect: (reply) => startSession(store, reply) };
 }
 
@@ -44,7 +44,6 @@ function startSession(store, reply) {
 	let lines = [];
 
 	const restyle = (change) => (style = { ...style, ...change });
-	const answer = (byte) => store.getState().isMute || reply(Uint8Array.of(byte));
 
 	/** By their first bytes, in hex. Each takes as many further bytes as it has parameters. */
 	const commands = {
@@ -62,6 +61,11 @@ function startSession(store, reply) {
 		"1d 72": (_sensor) => answer(store.getState().isOutOfPaper ? 0x0c : 0),
 		"10 4": (question) => answer(statusByte(question, store.getState())),
 	};
+
+	function answer(byte) {
+		store.setState(({ questionsAsked }) => ({ questionsAsked: questionsAsked + 1 }));
+		if (!store.getState().isMute) reply(Uint8Array.of(byte));
+	}
 
 	function endLine() {
 		const state = store.getState();

@@ -9,12 +9,13 @@ export function createPrintableOrders({ board, jobs, api, onReceived }) {
 	const isOnBoard = (id) => board.getState().byId.has(id);
 	const find = (id) => board.getState().byId.get(id) ?? others.get(id);
 
+	/** Returns the copy to work from, which is the board's if it has one. */
 	function hold(order) {
 		for (const id of others.keys()) {
 			if (!jobs.all().some((job) => job.orderId === id)) others.delete(id);
 		}
 		others.set(order.id, order);
-		return order;
+		return find(order.id);
 	}
 
 	board.onReceived(onReceived);

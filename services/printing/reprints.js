@@ -7,7 +7,8 @@ export function createReprints({ device, jobs, orders, serverClock, setup }) {
 		const ticketId = replaced?.job ? replaced.job.ticketId : replaced?.ticket.id;
 		const ticket = order.tickets.find((owed) => owed.id === ticketId && !isSettled(owed));
 		const now = serverClock.now();
-		const reprint = newJob({ id: device.newId(), order, ticket, printerId, now, isReprint: true });
+		const marks = { isReprint: true, mayHavePrinted: replaced?.job?.mayHavePrinted ?? false };
+		const reprint = newJob({ id: device.newId(), order, ticket, printerId, now, ...marks });
 		jobs.replace(replaced?.job?.id, reprint);
 	}
 

@@ -1,0 +1,187 @@
+import { MINUTE } from "@passbell/domain/time.js";
+import { screen, waitFor } from "@testing-library/react-native";
+import { ticketsOn } from "../../dev/printer/paper.js";
+import {
+	fill,
+	lane,
+	openApp,
+	openSettings,
+	pick,
+	showApp,
+	tap,
+} from "../../dev/testing/testApp.jsx";
+import {
+	addPrinter,
+	aKitchen,
+	ALL_RETRIES,
+	anAcceptedOrder,
+	aPrintingVenue,
+} from "../../dev/testing/testPrinting.js";
+
+const untilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+
+/** Settings of a tablet with no printers, in a restaurant with one rule. */
+async function openEmptyPrinters() {
+	const rig = await openApp({ venue: await aPrintingVenue() });
+	await openSettings("Printers");
+	return rig;
+}
+
+async function openKitchenPrinters(conditions = {}) {
+	const venue = await aKitchen();
+	venue.kitchen.setState(conditions);
+	showApp(venue.rig);
+	await openSettings("Printers");
+	return venue;
+}
+
+describe("Printers", () => {
+	test("a pasted host:port adds a network printer of the chosen width", async () => {
+		await openEmptyPrinters();
+
+		await tap("Add network printer");
+		await fill("Name", "Pass");
+		await fill("Host", " Pass.Test:9101 ");
+		await pick("Paper width", "58 mm");
+		await tap("Save");
+
+		expect(await screen.findByText("pass.test:9101 · 58 mm")).toBeVisible();
+	});
+
+	test("the list shows each printer's status", async () => {
+		await openKitchenPrinters({ isPaperLow: true });
+
+		expect(await screen.findByText("Paper low")).toBeVisible();
+	});
+
+	test("Test print prints a test page", async () => {
+		const { kitchen } = await openKitchenPrinters();
+
+		await tap("Test print on kitchen");
+		await screen.findByText("Test page sent to kitchen");
+
+		expect(ticketsOn(kitchen)).toMatchObject([{ marks: ["TEST PRINT"] }]);
+	});
+
+	test("a failed test print says what to do", async () => {
+		await openKitchenPrinters({ isOutOfPaper: true });
+
+		await tap("Test print on kitchen");
+
+		expect(await screen.findByText("Out of paper. Put in a new roll.")).toBeOnTheScreen();
+	});
+
+	test("deleting a printer leaves its rule with a warning", async () => {
+		await openKitchenPrinters();
+
+		await tap("Edit kitchen");
+		await tap("Delete");
+		await tap("Delete printer");
+
+		expect(await screen.findByText("Not mapped")).toBeVisible();
+	});
+
+	test("choosing a printer maps the rule", async () => {
+		await addPrinter(await openEmptyPrinters(), { host: "pass" });
+
+		await tap("Choose printer for kitchen");
+		await tap("pass", "switch");
+		await tap("Save");
+
+		expect(await screen.findByText("Printer ID “kitchen” prints on pass")).toBeVisible();
+	});
+});
+
+describe("adding a Bluetooth printer", () => {
+	test("the permission is not asked for until then", async () => {
+		const { bluetoothRadio } = (await openEmptyPrinters()).device;
+		expect(bluetoothRadio.getState().timesAsked).toBe(0);
+
+		await tap("Add Bluetooth printer");
+
+		expect(bluetoothRadio.getState().timesAsked).toBe(1);
+	});
+
+	test("a printer picked from the scan is added, and the scan ends", async () => {
+		const { bluetoothRadio } = (await openEmptyPrinters()).device;
+
+		await tap("Add Bluetooth printer");
+		await tap("Add PT-210");
+		await tap("Save");
+
+		expect(await screen.findByText("Bluetooth · 58 mm")).toBeVisible();
+		expect(bluetoothRadio.getState().isScanning).toBe(false);
+	});
+
+	test("a refused permission can be given in system settings", async () => {
+		const { bluetoothRadio } = (await openEmptyPrinters()).device;
+		bluetoothRadio.setState({ isAllowed: false });
+		await tap("Add Bluetooth printer");
+
+		await tap("Open settings");
+		await tap("Try again");
+
+		expect(await screen.findByText("PT-210")).toBeVisible();
+	});
+
+	test("the scan starts by itself once Bluetooth is switched on", async () => {
+		const { bluetoothRadio } = (await openEmptyPrinters()).device;
+		bluetoothRadio.setState({ state: "PoweredOff" });
+		await tap("Add Bluetooth printer");
+		await screen.findByText("Turn on Bluetooth in system settings.");
+
+		bluetoothRadio.setState({ state: "PoweredOn" });
+
+		expect(await screen.findByText("PT-210")).toBeVisible();
+	});
+});
+
+describe("the board", () => {
+	const TWO_FAILED = "2 tickets not printed · kitchen: Printer offline";
+
+	async function openWithTwoFailures() {
+		const venue = await aKitchen();
+		await addPrinter(venue.rig, { host: "bar" });
+		venue.kitchen.setState({ isUnplugged: true });
+		await anAcceptedOrder(venue.restaurant);
+		await anAcceptedOrder(venue.restaurant);
+		await venue.clock.advance(ALL_RETRIES);
+		showApp(venue.rig);
+		await screen.findByText(TWO_FAILED);
+		return venue;
+	}
+
+	test("all failed tickets can be sent to another printer at once", async () => {
+		const { printerAt } = await openWithTwoFailures();
+
+		await tap("Reprint");
+		await tap("bar", "radio");
+		await tap("Reprint all");
+		await waitFor(() => expect(lane("Accepted").getAllByText("Printed")).toHaveLength(2));
+
+		expect(ticketsOn(printerAt("bar"))).toMatchObject([{ number: "1" }, { number: "2" }]);
+	});
+
+	test("dismissed failures leave the banner but stay on their cards", async () => {
+		await openWithTwoFailures();
+
+		await tap("Reprint");
+		await tap("Dismiss");
+		await untilGone(TWO_FAILED);
+
+		expect(await screen.findAllByText("Print failed")).toHaveLength(2);
+	});
+
+	test("a ticket that could not be claimed for two minutes shows Not printed", async () => {
+		const { restaurant, clock, rig } = await aKitchen();
+		rig.network.holdNextWrite();
+		await anAcceptedOrder(restaurant);
+		rig.network.cut();
+		await clock.advance(2 * MINUTE);
+
+		showApp(rig);
+
+		expect(await screen.findByText("Not printed")).toBeVisible();
+		expect(screen.getByRole("button", { name: "Reprint" })).toBeVisible();
+	});
+});

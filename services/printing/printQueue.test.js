@@ -1,0 +1,158 @@
+import { SECOND } from "@passbell/domain/time.js";
+import { ticketsOn } from "../../dev/printer/paper.js";
+import {
+	addPrinter,
+	aKitchen,
+	ALL_RETRIES,
+	anAcceptedOrder,
+	ticketStatesOf,
+	troublesOn,
+} from "../../dev/testing/testPrinting.js";
+
+/** A kitchen whose printer is unplugged and has the printer `bar` as its backup. */
+async function aKitchenWithBackup() {
+	const kitchen = await aKitchen();
+	const { setup } = kitchen.printing;
+	const { id: barId } = await addPrinter(kitchen.rig, { host: "bar", backupId: kitchen.kitchenId });
+	await setup.savePrinter({ ...setup.findPrinter(kitchen.kitchenId), backupId: barId });
+	kitchen.kitchen.setState({ isUnplugged: true });
+	return { ...kitchen, barId, bar: kitchen.printerAt("bar") };
+}
+
+describe("retries", () => {
+	test("a job is tried again after 5, 15 and 45 seconds, and then no more", async () => {
+		const { restaurant, clock, kitchen } = await aKitchen();
+		kitchen.setState({ isUnplugged: true });
+		const start = clock.now();
+
+		await anAcceptedOrder(restaurant);
+		await clock.advance(3 * ALL_RETRIES);
+
+		const seconds = kitchen.connections.map(({ openedAt }) => (openedAt - start) / SECOND);
+		expect(seconds).toEqual([0, 5, 20, 65]);
+	});
+
+	test("a job that has used up its retries is reported as failed", async () => {
+		const { restaurant, clock, kitchen } = await aKitchen();
+		kitchen.setState({ isUnplugged: true });
+
+		const order = await anAcceptedOrder(restaurant);
+		await clock.advance(ALL_RETRIES);
+
+		expect(await ticketStatesOf(restaurant, order)).toEqual(["failed"]);
+	});
+
+	test("a retry is unmarked when no part of the ticket was sent before", async () => {
+		const { restaurant, clock, kitchen } = await aKitchen();
+		kitchen.setState({ isCoverOpen: true });
+		await anAcceptedOrder(restaurant);
+
+		kitchen.setState({ isCoverOpen: false });
+		await clock.advance(5 * SECOND);
+
+		expect(ticketsOn(kitchen)).toMatchObject([{ marks: [] }]);
+	});
+
+	test("a retry after the roll ended mid-ticket is marked POSSIBLE DUPLICATE", async () => {
+		const { restaurant, clock, kitchen } = await aKitchen();
+		kitchen.setState({ isAboutToRunOut: true });
+		await anAcceptedOrder(restaurant);
+
+		kitchen.setState({ isOutOfPaper: false });
+		await clock.advance(5 * SECOND);
+
+		expect(ticketsOn(kitchen)).toMatchObject([
+			{ isCut: false },
+			{ isCut: true, marks: ["POSSIBLE DUPLICATE"] },
+		]);
+	});
+
+	test("once one ticket prints, the others stop waiting for their retry", async () => {
+		const { restaurant, clock, kitchen } = await aKitchen();
+		kitchen.setState({ isUnplugged: true });
+		await anAcceptedOrder(restaurant);
+		await clock.advance(25 * SECOND);
+
+		kitchen.setState({ isUnplugged: false });
+		await anAcceptedOrder(restaurant);
+
+		expect(ticketsOn(kitchen)).toHaveLength(2);
+	});
+
+	test("a long line at a stalled printer fails about as soon as one job would", async () => {
+		const { restaurant, clock, kitchen, rig } = await aKitchen();
+		await anAcceptedOrder(restaurant);
+		kitchen.setState({ isStalled: true });
+
+		for (let count = 0; count < 20; count += 1) await anAcceptedOrder(restaurant);
+		await clock.advance(ALL_RETRIES + 15 * SECOND);
+
+		expect(troublesOn(rig).filter(({ progress }) => progress === "failed")).toHaveLength(20);
+	});
+});
+
+describe("backup printers", () => {
+	test("the backup takes a job that has failed", async () => {
+		const { restaurant, clock, bar } = await aKitchenWithBackup();
+
+		const order = await anAcceptedOrder(restaurant);
+		await clock.advance(ALL_RETRIES);
+
+		expect(ticketsOn(bar)).toMatchObject([{ station: "kitchen", marks: [] }]);
+		expect(await ticketStatesOf(restaurant, order)).toEqual(["printed"]);
+	});
+
+	test("a job that fails on the backup goes no further", async () => {
+		const { restaurant, clock, bar, barId, rig } = await aKitchenWithBackup();
+		bar.setState({ isUnplugged: true });
+
+		await anAcceptedOrder(restaurant);
+		await clock.advance(2 * ALL_RETRIES);
+
+		expect(troublesOn(rig)).toMatchObject([{ progress: "failed", job: { printerId: barId } }]);
+	});
+
+	test("a backup that has printed the ticket itself marks its second copy", async () => {
+		const { restaurant, clock, printing, kitchenId, bar, barId } = await aKitchenWithBackup();
+		await printing.setup.map("kitchen", [kitchenId, barId]);
+
+		await anAcceptedOrder(restaurant);
+		await clock.advance(ALL_RETRIES);
+
+		expect(ticketsOn(bar)).toMatchObject([{ marks: [] }, { marks: ["POSSIBLE DUPLICATE"] }]);
+	});
+});
+
+test("a failure on one of a station's two printers still shows when the other has printed", async () => {
+	const { restaurant, clock, printing, kitchen, kitchenId, rig } = await aKitchen();
+	const bar = await addPrinter(rig, { host: "bar" });
+	await printing.setup.map("kitchen", [kitchenId, bar.id]);
+	kitchen.setState({ isUnplugged: true });
+
+	const order = await anAcceptedOrder(restaurant);
+	await clock.advance(2 * ALL_RETRIES);
+
+	expect(await ticketStatesOf(restaurant, order)).toEqual(["printed"]);
+	expect(troublesOn(rig)).toMatchObject([{ progress: "failed", job: { printerId: kitchenId } }]);
+});
+
+test("a job whose printer is deleted shows as failed", async () => {
+	const { restaurant, clock, printing, kitchen, kitchenId, rig } = await aKitchen();
+	kitchen.setState({ isUnplugged: true });
+	await anAcceptedOrder(restaurant);
+
+	await printing.setup.deletePrinter(kitchenId);
+	await clock.advance(5 * SECOND);
+
+	expect(troublesOn(rig)).toMatchObject([
+		{ progress: "failed", job: { lastError: "printerDeleted" } },
+	]);
+});
+
+test("a job is dropped once the server knows that it printed", async () => {
+	const { restaurant, printing } = await aKitchen();
+
+	await anAcceptedOrder(restaurant);
+
+	expect(printing.jobs.all()).toEqual([]);
+});
