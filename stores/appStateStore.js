@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-/** Holds "active", "background" or, on an iPad under a system prompt or the app switcher, "inactive". */
+/** Holds "active", "background", or "inactive" under an iPad's prompts and app switcher. */
 export function createAppStateStore({ appState }) {
 	const store = createStore(() => appState.currentState);
 	appState.addEventListener("change", (state) => store.setState(state));

@@ -64,7 +64,7 @@ export function createLockStore({ device: { biometrics, log }, session, appState
 			followAppState(appState.getState());
 		},
 
-		/** Turning it on takes a passed prompt, so nobody locks themselves out. Gives whether it changed. */
+		/** Resolves to false if staff fail the prompt that proves they could unlock it. */
 		async setEnabled(isEnabled) {
 			if (isEnabled && !(await passesPrompt("Turn on biometric unlock"))) return false;
 			await session.setBiometricEnabled(isEnabled);

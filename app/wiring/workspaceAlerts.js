@@ -22,7 +22,7 @@ export function startWorkspaceAlerts({ workspace, appState, preferences, outlets
 		notifier.clear,
 	];
 	notifier.dismiss(SIGNED_OUT.id);
-	warnIfSuspended();
+	notifier.dismiss(LEFT_THE_APP.id);
 	orderAlerts.start();
 
 	return () => stops.forEach((stop) => stop());

@@ -24,7 +24,7 @@ export default function LockScreen() {
 			<Column>
 				<Button label="Sign in again" onPress={signOut} />
 				<Text size="xs" tone="muted">
-					This signs the tablet out. It gets no orders until you have signed in.
+					This signs the tablet out, so nothing rings until you sign in.
 				</Text>
 			</Column>
 		</WelcomePage>

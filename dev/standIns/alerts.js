@@ -17,7 +17,12 @@ export function createAlertStandIns() {
 	}));
 	const appState = createAppState();
 	const sound = createNotificationSound();
-	const notifications = createNotificationTray({ clock, appState, onSound: sound.playFor });
+	const notifications = createNotificationTray({
+		clock,
+		appState,
+		areOn: () => system.getState().areNotificationsOn,
+		onSound: sound.playFor,
+	});
 	const goHome = async () => system.setState({ isAtHome: true });
 	const onOpenApp = () => system.setState({ isAtHome: false });
 
@@ -55,7 +60,6 @@ export function createAlertStandIns() {
 		},
 		notifications: {
 			...notifications,
-			areOn: async () => system.getState().areNotificationsOn,
 			async askPermission() {},
 			openSettings: goHome,
 		},

@@ -51,13 +51,12 @@ function createNotifications({ clock, appState }) {
 	}
 
 	const notifications = {
-		...createNotificationTray({ clock, appState, onSound }),
+		...createNotificationTray({ clock, appState, areOn: () => notifications.isAllowed, onSound }),
 		isAllowed: true,
 		timesAsked: 0,
 		/** The title of each notification that arrived with its sound. */
 		sounded: [],
 		titles: () => notifications.tray.getState().shown.map(({ title }) => title),
-		areOn: async () => notifications.isAllowed,
 		openSettings: async () => appState.moveTo("background"),
 
 		async askPermission() {
@@ -71,6 +70,10 @@ function createBackgroundWork() {
 	const backgroundWork = {
 		keepsWatching: true,
 		isRunning: false,
+
+		define(tasks) {
+			backgroundWork.tasks = tasks;
+		},
 
 		async start() {
 			backgroundWork.isRunning = true;

@@ -49,8 +49,11 @@ export const backgroundWork = {
 	},
 
 	async start() {
-		if (HAS_SERVICE && !service.isRunning()) await service.start(untilStopped, SERVICE_OPTIONS);
-		await registerTaskAsync(BACKSTOP_TASK, { minimumInterval: BACKSTOP_MINUTES });
+		try {
+			if (HAS_SERVICE && !service.isRunning()) await service.start(untilStopped, SERVICE_OPTIONS);
+		} finally {
+			await registerTaskAsync(BACKSTOP_TASK, { minimumInterval: BACKSTOP_MINUTES });
+		}
 	},
 
 	async stop() {

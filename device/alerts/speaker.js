@@ -1,11 +1,14 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { SOUND_FILES } from "../../constants/sounds.js";
 
-const loop = createAudioPlayer(SOUND_FILES.newOrder);
+// Otherwise pausing the loop on an iPad can cut off a sound that is just starting.
+const createPlayer = (file) => createAudioPlayer(file, { keepAudioSessionActive: true });
+
+const loop = createPlayer(SOUND_FILES.newOrder);
 loop.loop = true;
 
 const players = Object.fromEntries(
-	Object.entries(SOUND_FILES).map(([kind, file]) => [kind, createAudioPlayer(file)]),
+	Object.entries(SOUND_FILES).map(([kind, file]) => [kind, createPlayer(file)]),
 );
 
 export const speaker = {

@@ -1,3 +1,4 @@
+import isEqual from "fast-deep-equal";
 import * as v from "valibot";
 import { createSavedValue } from "../storage/savedValue.js";
 
@@ -5,15 +6,11 @@ import { createSavedValue } from "../storage/savedValue.js";
 export function createAnnounced(device, tenantId) {
 	const saved = createSavedValue(device, `tenant/${tenantId}/announced`, v.array(v.string()));
 	let ids = new Set();
-	let hasUnsavedIds = false;
+	let lastSaved;
 
 	return {
 		has: (id) => ids.has(id),
-
-		add(id) {
-			ids.add(id);
-			hasUnsavedIds = true;
-		},
+		add: (id) => ids.add(id),
 
 		async load() {
 			try {
@@ -24,13 +21,11 @@ export function createAnnounced(device, tenantId) {
 			}
 		},
 
-		/** Forgets the messages that no longer apply, and saves the rest. */
-		saveOnly(currentIds) {
-			const kept = currentIds.filter((id) => ids.has(id));
-			if (kept.length === ids.size && !hasUnsavedIds) return;
-			ids = new Set(kept);
-			hasUnsavedIds = false;
-			saved.save(kept).catch((error) => device.log.warn("Announced orders not saved", error));
+		replaceWith(currentIds) {
+			ids = new Set(currentIds);
+			if (isEqual(currentIds, lastSaved)) return;
+			lastSaved = currentIds;
+			saved.save(currentIds).catch((error) => device.log.warn("Announced orders not saved", error));
 		},
 	};
 }

@@ -1,5 +1,8 @@
-// Every notification that Passbell shows: `{id, kind, title, body?, data?}`. The kind picks the
+// Every notification that Passbell shows: `{id, kind, title, body, data?}`. The kind picks the
 // sound. None names a customer, because a locked tablet shows them too.
+import { itemCount } from "@passbell/domain/orders/board.js";
+import { TYPE_LOOKS } from "../../constants/orderLabels.js";
+import { counted, dotted } from "../../constants/wording.js";
 
 const ORDER_PREFIX = "order/";
 
@@ -7,12 +10,14 @@ export function isAboutAnOrder(notificationId) {
 	return notificationId.startsWith(ORDER_PREFIX);
 }
 
-export function arrivalMessage({ id, number, status, tenantId }) {
+export function arrivalMessage(order) {
+	const { id, number, status, tenantId, type } = order;
 	const isWaiting = status === "new";
 	return {
 		id: `${ORDER_PREFIX}${id}`,
 		kind: isWaiting ? "newOrder" : "autoAccepted",
 		title: `New order #${number} — ${isWaiting ? "open app to accept" : "accepted automatically"}`,
+		body: dotted(TYPE_LOOKS[type].label, counted(itemCount(order), "item")),
 		data: { tenantId, orderId: id },
 	};
 }

@@ -6,7 +6,7 @@ export function createNotifier({ device: { notifications }, inTurn, isSoundOn })
 		show: (message) => inTurn(() => notifications.show(withSoundChoice(message))),
 		dismiss: (id) => inTurn(() => notifications.dismiss(id)),
 
-		/** The system shows it after each `interval`, even if the app has died. A second call postpones it. */
+		/** The system shows it every `interval`, even if the app dies. A second call postpones it. */
 		repeat(message, interval) {
 			inTurn(() => notifications.repeat(withSoundChoice(message), interval));
 		},

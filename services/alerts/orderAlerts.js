@@ -4,7 +4,10 @@ import { createAnnounced } from "./announced.js";
 import { arrivalMessage, cancellationMessage, isAboutAnOrder } from "./messages.js";
 
 // Android drops an app's next notification once a few dozen are showing.
-const MOST_SHOWN = 20;
+const MOST_ARRIVALS = 15;
+const MOST_CANCELLATIONS = 5;
+
+const idsOf = (...lists) => lists.flat().map((message) => message.id);
 
 /**
  * @typedef {object} OrderAlerts
@@ -53,16 +56,16 @@ export function createOrderAlerts({ tenantId, desk, ...outlets }) {
 		const attention = desk.needingAttention();
 		if (!attention) return;
 		const { waiting, autoAccepted, cancelled } = attention;
-		const arrivals = [...autoAccepted, ...waiting];
+		const arrivals = [...autoAccepted, ...waiting].map(arrivalMessage);
 		const cancellations = cancelled.map(cancellationMessage);
+		const latestArrivals = arrivals.slice(-MOST_ARRIVALS);
+		const latestCancellations = cancellations.slice(-MOST_CANCELLATIONS);
 
+		leaveShowing(isAppOpen() ? [] : idsOf(latestArrivals, latestCancellations));
 		alarm.ringFor(waiting.length > 0 ? arrivalMessage(waiting.at(-1)) : null);
-		arrivals.forEach((order) => onNewOrder(order.id));
-		cancellations.forEach(announceOnce);
-
-		const ids = [...cancellations, ...arrivals.map(arrivalMessage)].map(({ id }) => id);
-		announced.saveOnly(ids);
-		leaveShowing(isAppOpen() ? [] : ids.slice(-MOST_SHOWN));
+		latestArrivals.forEach(({ data }) => onNewOrder(data.orderId));
+		latestCancellations.forEach(announceOnce);
+		announced.replaceWith(idsOf(arrivals, cancellations));
 	}
 
 	return {

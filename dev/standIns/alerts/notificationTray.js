@@ -5,7 +5,7 @@ import { createStore } from "zustand/vanilla";
  * post and remove. `tray` is a store of the messages that are showing.
  * @param options.onSound hears each message that arrives with its sound
  */
-export function createNotificationTray({ clock, appState, onSound }) {
+export function createNotificationTray({ clock, appState, areOn, onSound }) {
 	const tray = createStore(() => ({ shown: [] }));
 	const repeats = new Map();
 	let tapListener = null;
@@ -13,6 +13,7 @@ export function createNotificationTray({ clock, appState, onSound }) {
 	const shownWithout = (id) => tray.getState().shown.filter((message) => message.id !== id);
 
 	async function show(message) {
+		if (!areOn()) return;
 		tray.setState({ shown: [...shownWithout(message.id), message] });
 		if (!message.isSilent) onSound(message);
 	}
@@ -32,6 +33,7 @@ export function createNotificationTray({ clock, appState, onSound }) {
 		dismiss,
 		stopRepeating,
 		shownIds: async () => tray.getState().shown.map(({ id }) => id),
+		areOn: async () => areOn(),
 		async prepare() {},
 
 		async repeat(message, interval) {

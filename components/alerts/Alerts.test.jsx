@@ -1,0 +1,109 @@
+import { SECOND } from "@passbell/domain/time.js";
+import { screen, waitFor, within } from "@testing-library/react-native";
+import { openApp, openSettings, openTab, tap } from "../../dev/testing/testApp.jsx";
+
+const ALERTS_OFF = "Alerts off — enable in system settings";
+
+const check = (title) => within(screen.getByLabelText(`${title} check`));
+
+async function openAlerts(options) {
+	const rig = await openApp(options);
+	await openSettings("Alerts");
+	return rig;
+}
+
+function changeInSystemSettings({ appState }, part, change) {
+	appState.moveTo("background");
+	Object.assign(part, change);
+	appState.moveTo("active");
+}
+
+test("on another tab a new order rings and is counted on Orders", async () => {
+	const { device, restaurant } = await openApp();
+	await openTab("Settings");
+
+	await restaurant.placeOrder();
+
+	expect(await screen.findByRole("tab", { name: "Orders, 1" })).toBeVisible();
+	expect(device.speaker.isRinging).toBe(true);
+});
+
+describe("with notifications refused", () => {
+	async function openWithAlertsOff() {
+		const { device } = await openApp();
+		changeInSystemSettings(device, device.notifications, { isAllowed: false });
+		await screen.findByText(ALERTS_OFF);
+		return device;
+	}
+
+	test("the board's banner opens the system settings", async () => {
+		const { appState } = await openWithAlertsOff();
+
+		await tap("Open system settings");
+
+		expect(appState.currentState).toBe("background");
+	});
+
+	test("the banner clears on return from allowing them", async () => {
+		const device = await openWithAlertsOff();
+
+		changeInSystemSettings(device, device.notifications, { isAllowed: true });
+
+		await waitFor(() => expect(screen.queryByText(ALERTS_OFF)).not.toBeOnTheScreen());
+	});
+
+	test("the tablet is not ready for service", async () => {
+		await openWithAlertsOff();
+
+		await openSettings("Alerts");
+
+		expect(check("Notifications").getByText("Needs attention")).toBeVisible();
+	});
+});
+
+test("the test alert rings in the app and then by notification", async () => {
+	const { device, clock } = await openAlerts({ role: "staff" });
+
+	await tap("Test alert");
+	await clock.advance(3 * SECOND);
+
+	expect(device.speaker.played).toEqual(["newOrder"]);
+	expect(device.notifications.sounded).toEqual(["Test alert"]);
+});
+
+test("an admin can turn the sound off", async () => {
+	const { device } = await openAlerts({ orders: [{}] });
+
+	await tap("Sound", "switch");
+
+	expect(device.speaker.isRinging).toBe(false);
+});
+
+test("staff see that the sound is off, but have no switch", async () => {
+	const { tablet } = await openAlerts({ role: "staff" });
+
+	await tablet.preferences.change({ isSoundOn: false });
+
+	expect(await screen.findByText("Sound is off. An admin can turn it on.")).toBeVisible();
+	expect(screen.queryByRole("switch")).not.toBeOnTheScreen();
+});
+
+test("battery optimisation is fixed with one tap", async () => {
+	const { device } = await openAlerts();
+	changeInSystemSettings(device, device.battery, { isExempt: false });
+
+	await tap("Keep Passbell running");
+
+	expect(await check("Battery optimisation").findByText("Ready")).toBeVisible();
+});
+
+test("a lost connection can be tried again at once", async () => {
+	const { network, clock } = await openAlerts();
+	network.cut();
+	await clock.advance(3 * SECOND);
+	network.restore();
+
+	await tap("Try again");
+
+	expect(await check("Connection").findByText("Ready")).toBeVisible();
+});
