@@ -5,20 +5,15 @@ import { connectionTo } from "../server/database/connection.js";
 const LOCAL_POSTGRES_URL = "postgres://127.0.0.1:5432/postgres";
 const CONNECT_TIMEOUT = 10_000;
 
-/** The address of a database on the PostgreSQL server that development tools use. */
-export function databaseUrlOf(name) {
-	const url = new URL(postgresUrl());
-	url.pathname = `/${name}`;
-	return url.href;
-}
-
 /** Creates the database unless it exists, and returns its address. */
 export async function createDatabase(name) {
 	await withPostgres(async (client) => {
 		const { rowCount } = await client.query("SELECT FROM pg_database WHERE datname = $1", [name]);
 		if (rowCount === 0) await client.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
 	});
-	return databaseUrlOf(name);
+	const url = new URL(postgresUrl());
+	url.pathname = `/${name}`;
+	return url.href;
 }
 
 export async function dropDatabase(name) {

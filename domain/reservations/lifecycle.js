@@ -4,13 +4,6 @@ import { invalidField } from "../validation.js";
 import { isActive, nextStates } from "./states.js";
 import { listedLabel } from "./tables.js";
 
-export const PAST_BOOKING_MESSAGE = "A booking can't be in the past";
-
-/** Times are picked to the minute, so the current minute is still bookable. */
-export function isPastBooking(instant, now) {
-	return new Date(instant).getTime() <= now - MINUTE;
-}
-
 /**
  * @param request a parsed newReservationSchema, with the `id` that storage gives it
  * @param {{ tenant: object, tables: object[], now: number }} context
@@ -60,7 +53,9 @@ export function changeReservation(reservation, request, { tables, now }) {
 }
 
 function bookableTime(time, now) {
-	if (isPastBooking(time, now)) throw invalidField("time", PAST_BOOKING_MESSAGE);
+	// Times are picked to the minute, so the current minute is still bookable.
+	const isPast = Date.parse(time) <= now - MINUTE;
+	if (isPast) throw invalidField("time", "A booking can't be in the past");
 	return toIso(time);
 }
 

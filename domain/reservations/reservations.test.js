@@ -3,7 +3,7 @@ import { SECOND, toIso } from "../time.js";
 import { parse } from "../validation.js";
 import { changeReservation, createReservation } from "./lifecycle.js";
 import { newReservationSchema, reservationChangeSchema } from "./schemas.js";
-import { freeTables, reservationWarnings } from "./tables.js";
+import { reservationWarnings, tableHolder } from "./tables.js";
 
 const TIMEZONE = "Europe/London";
 const TABLES = [{ label: "T1" }, { label: "T2" }];
@@ -24,7 +24,7 @@ const walkIn = () => create({ kind: "walkin", partySize: 4, tableLabel: "T2" });
 const change = (reservation, request, context = aContext()) =>
 	changeReservation(reservation, parse(reservationChangeSchema, request), context);
 const freeAt = (instant, reservations) =>
-	freeTables(TABLES, reservations, Date.parse(instant), TIMEZONE).map(({ label }) => label);
+	["T1", "T2"].filter((label) => !tableHolder(label, reservations, Date.parse(instant), TIMEZONE));
 
 describe("creating", () => {
 	test("a walk-in is seated now", () => {

@@ -10,13 +10,12 @@ import {
 } from "../validation.js";
 import { RESERVATION_STATES } from "./states.js";
 
-export const MIN_PARTY_SIZE = 1;
-export const MAX_PARTY_SIZE = 50;
+const MAX_PARTY_SIZE = 50;
 
 /** The rules of each field, for forms as well as for requests. */
 export const reservationFields = {
 	name: requiredText("Name"),
-	partySize: wholeNumber("Party size", MIN_PARTY_SIZE, MAX_PARTY_SIZE),
+	partySize: wholeNumber("Party size", 1, MAX_PARTY_SIZE),
 	time: requiredText("Time").test({
 		name: "instant",
 		message: "Time must be ISO 8601 with an offset, such as 2030-06-05T19:30:00+01:00",

@@ -20,10 +20,6 @@ export function tableHolder(label, reservations, instant, timezone) {
 	return holders.find(({ state }) => state === "seated") ?? holders[0];
 }
 
-export function freeTables(tables, reservations, instant, timezone) {
-	return tables.filter(({ label }) => !tableHolder(label, reservations, instant, timezone));
-}
-
 /** A table that is held twice earns a warning, never a refusal. */
 export function reservationWarnings(reservation, neighbours, timezone) {
 	const { id, tableLabel } = reservation;
