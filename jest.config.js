@@ -42,6 +42,11 @@ const tablet = (platform) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
 	testMatch: ["**/*.test.jsx"],
+	// Metro takes this from source, as its worklets need; Jest would take the compiled copy.
+	moduleNameMapper: {
+		"^react-native-gesture-handler/ReanimatedSwipeable$":
+			"react-native-gesture-handler/src/components/ReanimatedSwipeable",
+	},
 	setupFilesAfterEnv: ["<rootDir>/dev/testing/screenSetup.js"],
 });
 

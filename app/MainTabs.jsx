@@ -44,7 +44,7 @@ export default function MainTabs({ navigation }) {
 						<TopBar
 							tabs={tabs}
 							currentTab={bar.state.routes[bar.state.index].name}
-							onChangeTab={bar.navigation.navigate}
+							onChangeTab={(name) => bar.navigation.navigate(name, undefined, { merge: true })}
 						/>
 					)}
 				>

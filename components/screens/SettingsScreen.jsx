@@ -30,7 +30,8 @@ export default function SettingsScreen({ navigation, route }) {
 	const canUseBiometrics = useCanUseBiometrics();
 	const chosen = route.params?.section ?? "Account";
 	// A section that was left stays mounted, so that its unsaved changes are there on return.
-	const [left, setLeft] = useState([]);
+	const [visited, setVisited] = useState([chosen]);
+	if (!visited.includes(chosen)) setVisited([...visited, chosen]);
 
 	const isOffered = ({ forStaff, needsSensor }) =>
 		(forStaff || hasAdminRights) && (!needsSensor || canUseBiometrics);
@@ -40,12 +41,8 @@ export default function SettingsScreen({ navigation, route }) {
 	];
 	const mounted = groups
 		.flatMap((group) => group.entries)
-		.filter(({ name }) => name === chosen || left.includes(name));
-
-	function choose(section) {
-		if (!left.includes(chosen)) setLeft([...left, chosen]);
-		navigation.setParams({ section });
-	}
+		.filter(({ name }) => visited.includes(name));
+	const choose = (section) => navigation.setParams({ section });
 
 	return (
 		<View style={styles.screen}>

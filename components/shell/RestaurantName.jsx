@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { useSession } from "../../hooks/useTablet.js";
-import { useStyles } from "../../hooks/useTheme.js";
+import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
 import { useTenant } from "../../hooks/useWorkspace.js";
 import { Icon, IconTile, Row, Tappable, Text } from "../ui/index.js";
+
+const SHORT_NAME = 11;
 
 /** The mark and the restaurant's name. For an operator it opens the tenant picker. */
 export default function RestaurantName() {
@@ -11,13 +13,17 @@ export default function RestaurantName() {
 	const navigation = useNavigation();
 	const name = useTenant((tenant) => tenant.name);
 	const canSwitchTenant = useSession((session) => session.canSwitchTenant);
+	const hasRoomForName = useHasRoom(590);
+	const fitsOneLine = useHasRoom(900) && name.length <= SHORT_NAME && !canSwitchTenant;
 
 	const title = (
 		<Row style={styles.title}>
 			<IconTile name="notifications" />
-			<Text size="xl" weight="display" numberOfLines={1}>
-				{name}
-			</Text>
+			{hasRoomForName && (
+				<Text size={fitsOneLine ? "xl" : "sm"} weight="display" numberOfLines={fitsOneLine ? 1 : 2}>
+					{name}
+				</Text>
+			)}
 			{canSwitchTenant && <Icon name="chevron-down" tone="muted" />}
 		</Row>
 	);

@@ -30,6 +30,6 @@ export default function Banner({
 const createStyles = ({ radius, space }) =>
 	StyleSheet.create({
 		banner: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-		inset: { paddingHorizontal: space.md, borderRadius: radius.md },
+		inset: { width: "100%", paddingHorizontal: space.md, borderRadius: radius.md },
 		message: { flex: 1, paddingVertical: space.sm },
 	});

@@ -1,7 +1,10 @@
 import { PortalProvider } from "@gorhom/portal";
 import { BlurTargetView } from "expo-blur";
-import { createContext, useMemo, useRef, useState } from "react";
+import { createContext, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useTablet } from "../../hooks/useTablet.js";
+
+const DOUBLE_TAP_TIME = 300;
 
 export const DialogLayerContext = createContext(null);
 
@@ -24,9 +27,18 @@ export default function DialogLayer({ children }) {
 						</BlurTargetView>
 					</View>
 				</PortalProvider>
+				<TapShield key={openIds.join()} />
 			</View>
 		</DialogLayerContext>
 	);
+}
+
+/** Briefly takes all taps, so that a double tap can't hit what a dialog has brought or uncovered. */
+function TapShield() {
+	const { clock } = useTablet().device;
+	const [isUp, setIsUp] = useState(true);
+	useEffect(() => clock.after(DOUBLE_TAP_TIME, () => setIsUp(false)), [clock]);
+	return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 const styles = StyleSheet.create({

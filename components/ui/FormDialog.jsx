@@ -22,6 +22,7 @@ export default function FormDialog({
 
 	const allActions = (
 		<>
+			<FormError message={form.formError} />
 			{actions}
 			<Button label="Go back" onPress={requestClose} />
 			<Button
@@ -38,7 +39,6 @@ export default function FormDialog({
 		<>
 			<Dialog {...dialogProps} actions={allActions} onClose={requestClose}>
 				{children}
-				<FormError message={form.formError} />
 			</Dialog>
 			{isAskingToDiscard && (
 				<ConfirmDialog

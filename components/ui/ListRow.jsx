@@ -25,7 +25,11 @@ export default function ListRow({ icon, tone = "brand", title, chip, detail, chi
 						{detail && <Text tone="muted">{detail}</Text>}
 					</Column>
 				</Row>
-				{children && <Row gap="md">{children}</Row>}
+				{children && (
+					<Row gap="md" wrap style={styles.controls}>
+						{children}
+					</Row>
+				)}
 			</Row>
 		</Card>
 	);
@@ -34,4 +38,5 @@ export default function ListRow({ icon, tone = "brand", title, chip, detail, chi
 const createStyles = ({ scaled }) =>
 	StyleSheet.create({
 		subject: { flexGrow: 1, flexBasis: scaled(220) },
+		controls: { maxWidth: "100%" },
 	});

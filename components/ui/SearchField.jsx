@@ -3,7 +3,7 @@ import { useStyles } from "../../hooks/useTheme.js";
 import Icon from "./Icon.jsx";
 import Input from "./Input.jsx";
 
-export default function SearchField({ label, onChangeText }) {
+export default function SearchField({ label, ...inputProps }) {
 	const styles = useStyles(createStyles);
 
 	return (
@@ -11,12 +11,12 @@ export default function SearchField({ label, onChangeText }) {
 			<Input
 				aria-label={label}
 				placeholder={label}
-				onChangeText={onChangeText}
 				autoCapitalize="none"
 				autoCorrect={false}
 				enterKeyHint="search"
 				maxLength={200}
 				style={styles.input}
+				{...inputProps}
 			/>
 			<View style={styles.icon}>
 				<Icon name="search" tone="muted" />

@@ -1,11 +1,15 @@
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import FlashMessage from "react-native-flash-message";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SECOND } from "@passbell/domain/time.js";
 import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import FlashMessage, { hideMessage } from "react-native-flash-message";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTablet } from "../../hooks/useTablet.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import Icon from "./Icon.jsx";
 import Row from "./Row.jsx";
 import Text from "./Text.jsx";
+
+const SHOWN_FOR = 5 * SECOND;
 
 const LOOKS = {
 	success: { tone: "success", icon: "checkmark-circle" },
@@ -18,26 +22,28 @@ export default function Toasts() {
 	const styles = useStyles(createStyles);
 	return (
 		<View style={[StyleSheet.absoluteFill, styles.untouchable]}>
-			<FlashMessage position="bottom" duration={5000} MessageComponent={Toast} />
+			<FlashMessage position="bottom" autoHide={false} MessageComponent={Toast} />
 		</View>
 	);
 }
 
-function Toast({ message: { type, message } }) {
+function Toast({ message: toast }) {
+	const { clock } = useTablet().device;
 	const { colors, space } = useTheme();
 	const styles = useStyles(createStyles);
 	const marginBottom = useSafeAreaInsets().bottom + space.xxl;
-	const { tone, icon } = LOOKS[type];
+	const { tone, icon } = LOOKS[toast.type];
 
 	useEffect(() => {
-		AccessibilityInfo.announceForAccessibility(message);
-	}, [message]);
+		AccessibilityInfo.announceForAccessibility(toast.message);
+		return clock.after(SHOWN_FOR, hideMessage);
+	}, [clock, toast]);
 
 	return (
 		<Row gap="md" style={[styles.toast, { marginBottom, borderColor: colors[tone] }]}>
 			<Icon name={icon} tone={tone} size="xl" />
 			<Text size="md" weight="semibold">
-				{message}
+				{toast.message}
 			</Text>
 		</Row>
 	);
