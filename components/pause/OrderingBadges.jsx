@@ -1,3 +1,20 @@
+import { StyleSheet } from "react-native";
+import { useBusySpell, useIsPaused } from "../../hooks/useOrdering.js";
+import { Chip, Column } from "../ui/index.js";
+
 export default function OrderingBadges() {
-	return null;
+	const isPaused = useIsPaused();
+	const spell = useBusySpell();
+	if (!isPaused && !spell) return null;
+
+	return (
+		<Column gap="xs" style={styles.badges}>
+			{isPaused && <Chip label="Paused" tone="danger" />}
+			{spell && <Chip label={`Busy to ${spell.endsAt}`} tone="brand" />}
+		</Column>
+	);
 }
+
+const styles = StyleSheet.create({
+	badges: { alignItems: "flex-start" },
+});

@@ -1,3 +1,82 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useAction } from "../../hooks/useAction.js";
+import { useBusySpell, useIsPaused } from "../../hooks/useOrdering.js";
+import { useSlideGuard } from "../../hooks/useSlideGuard.js";
+import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
+import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
+import { Button } from "../ui/index.js";
+import BusyDialog from "./BusyDialog.jsx";
+import PauseDialog from "./PauseDialog.jsx";
+
 export default function OrderingControls() {
-	return null;
+	const hasRoomForOneLabel = useHasRoom(900);
+	const hasRoomForBothLabels = useHasRoom(1000);
+	const isOffline = useIsOffline();
+
+	return (
+		<>
+			<BusyButton iconOnly={!hasRoomForBothLabels} disabled={isOffline} />
+			<PauseToggle iconOnly={!hasRoomForOneLabel} disabled={isOffline} />
+		</>
+	);
 }
+
+function BusyButton(buttonProps) {
+	const styles = useStyles(createStyles);
+	const spell = useBusySpell();
+	const [isAsking, setIsAsking] = useState(false);
+
+	return (
+		<>
+			<Button
+				label={spell ? `+${spell.extraMinutes} min` : "Busy"}
+				aria-label={spell ? `Busy, +${spell.extraMinutes} min` : "Busy"}
+				icon={spell ? "flame" : "flame-outline"}
+				tone={spell ? "brand" : "text"}
+				onPress={() => setIsAsking(true)}
+				style={spell && styles.busy}
+				{...buttonProps}
+			/>
+			{isAsking && <BusyDialog onClose={() => setIsAsking(false)} />}
+		</>
+	);
+}
+
+function PauseToggle(buttonProps) {
+	const styles = useStyles(createStyles);
+	const { ordering } = useWorkspace();
+	const isPaused = useIsPaused();
+	const [isAsking, setIsAsking] = useState(false);
+	const [resume, isResuming] = useAction(ordering.resume);
+	// Two people may reach for Pause together, and the slower one must not lift it.
+	const allowsTapOn = useSlideGuard([isPaused ? "resume" : "pause"]);
+	if (isPaused && isAsking) setIsAsking(false);
+
+	if (isPaused) {
+		return (
+			<Button
+				label="Paused"
+				accessibilityHint="Resumes ordering"
+				icon="pause"
+				tone="danger"
+				busy={isResuming}
+				onPress={() => allowsTapOn("resume") && resume()}
+				style={styles.paused}
+				{...buttonProps}
+			/>
+		);
+	}
+	return (
+		<>
+			<Button label="Pause" icon="pause" onPress={() => setIsAsking(true)} {...buttonProps} />
+			{isAsking && <PauseDialog onClose={() => setIsAsking(false)} />}
+		</>
+	);
+}
+
+const createStyles = ({ colors, tints }) =>
+	StyleSheet.create({
+		busy: { borderColor: colors.brand, backgroundColor: tints.brand },
+		paused: { borderColor: colors.danger, backgroundColor: tints.danger },
+	});

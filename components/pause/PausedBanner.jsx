@@ -1,3 +1,86 @@
+import { formatStopwatch, SECOND } from "@passbell/domain/time.js";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useAction } from "../../hooks/useAction.js";
+import { useIsPaused } from "../../hooks/useOrdering.js";
+import { useTablet } from "../../hooks/useTablet.js";
+import { useStyles } from "../../hooks/useTheme.js";
+import {
+	useIsOffline,
+	useServerTime,
+	useTenant,
+	useWhen,
+	useWorkspace,
+} from "../../hooks/useWorkspace.js";
+import { Button, Icon, Row, Text } from "../ui/index.js";
+
+const LINGER = 1.5 * SECOND;
+
 export default function PausedBanner() {
-	return null;
+	const styles = useStyles(createStyles);
+	const { clock } = useTablet().device;
+	const { ordering } = useWorkspace();
+	const isPaused = useIsPaused();
+	const isOffline = useIsOffline();
+	const [hasJustResumed, setHasJustResumed] = useState(false);
+	const [resume, isResuming] = useAction(async () => {
+		await ordering.resume();
+		setHasJustResumed(true);
+		clock.after(LINGER, () => setHasJustResumed(false));
+	});
+
+	if (isPaused) {
+		return (
+			<Row style={[styles.banner, styles.paused]}>
+				<Icon name="pause-circle" tone="onAlarm" />
+				<Countdown />
+				<Button
+					label="Resume"
+					tone="alarmOnWhite"
+					disabled={isOffline || isResuming}
+					onPress={resume}
+					style={styles.resume}
+				/>
+			</Row>
+		);
+	}
+	// The banner keeps its place for a moment, so that nothing slides under a second tap on Resume.
+	if (!isResuming && !hasJustResumed) return null;
+	return (
+		<Row style={[styles.banner, styles.resumed]}>
+			<Icon name="checkmark-circle" tone="success" />
+			<Text role="alert" weight="bold" tone="success">
+				Ordering resumed
+			</Text>
+		</Row>
+	);
 }
+
+/** A screen reader hears the time at which the pause ends, as that does not change each second. */
+function Countdown() {
+	const styles = useStyles(createStyles);
+	const when = useWhen();
+	const endsAt = useTenant((tenant) => tenant.pausedUntil);
+	const timeLeft = useServerTime((now) => endsAt && formatStopwatch(Date.parse(endsAt) - now));
+
+	return (
+		<Text
+			role="alert"
+			aria-label={`Ordering paused until ${endsAt ? when(endsAt) : "resumed"}`}
+			weight="bold"
+			tone="onAlarm"
+			style={styles.message}
+		>
+			{endsAt ? `Ordering paused · resumes in ${timeLeft}` : "Ordering paused until resumed"}
+		</Text>
+	);
+}
+
+const createStyles = ({ colors, space, tints, touch }) =>
+	StyleSheet.create({
+		banner: { minHeight: touch + 2 * space.xs, paddingHorizontal: space.lg },
+		paused: { backgroundColor: colors.alarmFill },
+		resumed: { backgroundColor: tints.success },
+		message: { flex: 1 },
+		resume: { borderWidth: 0, backgroundColor: colors.onAlarm },
+	});

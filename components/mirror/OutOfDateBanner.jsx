@@ -1,0 +1,12 @@
+import { useStore } from "zustand";
+import { useIsOffline } from "../../hooks/useWorkspace.js";
+import { Banner } from "../ui/index.js";
+
+/** Says that a mirror store cannot be refreshed, when the offline banner is not there to say so. */
+export default function OutOfDateBanner({ mirror, what }) {
+	const isOutOfDate = useStore(mirror, ({ data, error }) => data !== null && error !== null);
+	const isOffline = useIsOffline();
+
+	if (!isOutOfDate || isOffline) return null;
+	return <Banner icon="refresh" message={`Couldn’t refresh ${what}. Trying again…`} />;
+}

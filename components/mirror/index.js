@@ -1,0 +1,2 @@
+export { default as NotLoaded } from "./NotLoaded.jsx";
+export { default as OutOfDateBanner } from "./OutOfDateBanner.jsx";

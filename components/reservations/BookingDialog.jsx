@@ -1,0 +1,76 @@
+import {
+	bookingFields,
+	bookingFormSchema,
+	bookingFormValues,
+} from "@passbell/domain/reservations/form.js";
+import { readTypedTime } from "@passbell/domain/reservations/typedTime.js";
+import { instantAt } from "@passbell/domain/time.js";
+import { useController, useWatch } from "react-hook-form";
+import { useReservationSave } from "../../hooks/useReservations.js";
+import { useTableChoice } from "../../hooks/useTables.js";
+import { useIsOffline, useTimezone } from "../../hooks/useWorkspace.js";
+import { useYupForm } from "../../hooks/useYupForm.js";
+import { Field, FormDialog, TextField } from "../ui/index.js";
+import DayButton from "./DayButton.jsx";
+import FieldRow from "./FieldRow.jsx";
+import PartySizeField from "./PartySizeField.jsx";
+import TableField from "./TableField.jsx";
+import TableWarning from "./TableWarning.jsx";
+
+/** @param props.reservation the booking to edit; one with no id is added, on its `date` */
+export default function BookingDialog({ reservation, onSaved, onClose }) {
+	const { id } = reservation;
+	const isOffline = useIsOffline();
+	const timezone = useTimezone();
+	const save = useReservationSave(reservation);
+	const form = useYupForm({
+		schema: bookingFormSchema,
+		defaultValues: bookingFormValues(reservation, timezone),
+		onSubmit: async (values) => onSaved(await save(bookingFields(values, reservation, timezone))),
+	});
+	const { control } = form;
+	const { value: date, onChange: setDate } = useController({ control, name: "date" }).field;
+	const { time } = readTypedTime(useWatch({ control, name: "time" }));
+	const arrival = time && instantAt(date, time, timezone);
+	const { tables, warning } = useTableChoice(control, { id, state: "booked", date, arrival });
+
+	return (
+		<FormDialog
+			title={id ? "Edit booking" : "Add booking"}
+			width={820}
+			form={form}
+			actions={warning && <TableWarning message={warning} />}
+			submitLabel="Save booking"
+			disabled={isOffline}
+			onClose={onClose}
+		>
+			<FieldRow>
+				<Field label="Date">
+					<DayButton isShort date={date} onChange={setDate} />
+				</Field>
+				<TextField
+					control={control}
+					name="time"
+					label="Time"
+					placeholder="19:30 or 7:30 pm"
+					keyboardType="numbers-and-punctuation"
+					autoCapitalize="none"
+					autoCorrect={false}
+				/>
+				<TextField
+					control={control}
+					name="name"
+					label="Name"
+					autoCapitalize="words"
+					autoCorrect={false}
+				/>
+			</FieldRow>
+			<PartySizeField control={control} />
+			<FieldRow>
+				<TextField control={control} name="phone" label="Phone (optional)" inputMode="tel" />
+				<TextField control={control} name="note" label="Note (optional)" />
+			</FieldRow>
+			<TableField control={control} tables={tables} />
+		</FormDialog>
+	);
+}

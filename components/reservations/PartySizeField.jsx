@@ -1,0 +1,47 @@
+import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { useStyles } from "../../hooks/useTheme.js";
+import { Choices, Field, Input, Row } from "../ui/index.js";
+
+const COMMON_SIZES = ["1", "2", "3", "4", "5", "6", "7", "8"].map((size) => ({
+	value: size,
+	label: size,
+}));
+
+/** One tap for most parties, and a box to type in for a larger one. */
+export default function PartySizeField({ control }) {
+	const styles = useStyles(createStyles);
+	const {
+		field: { ref, value, onChange, onBlur },
+		fieldState: { error },
+	} = useController({ control, name: "partySize" });
+
+	return (
+		<Field label="Party size" error={error?.message}>
+			<Row wrap>
+				<Input
+					ref={ref}
+					aria-label="Party size"
+					inputMode="numeric"
+					selectTextOnFocus
+					value={value}
+					onChangeText={onChange}
+					onBlur={onBlur}
+					isInvalid={Boolean(error)}
+					style={styles.box}
+				/>
+				<Choices
+					label="Common party sizes"
+					options={COMMON_SIZES}
+					value={value}
+					onChange={onChange}
+				/>
+			</Row>
+		</Field>
+	);
+}
+
+const createStyles = ({ scaled, space }) =>
+	StyleSheet.create({
+		box: { width: scaled(88), marginRight: space.sm },
+	});

@@ -1,0 +1,77 @@
+import { isActive, nextStates } from "@passbell/domain/reservations/states.js";
+import isEqual from "fast-deep-equal";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { MOVE_LOOKS, partyName } from "../../constants/reservationLabels.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useReservationMove } from "../../hooks/useReservations.js";
+import { useStyles } from "../../hooks/useTheme.js";
+import { useIsOffline } from "../../hooks/useWorkspace.js";
+import { Button, Row, Tappable } from "../ui/index.js";
+import ReservationSummary from "./ReservationSummary.jsx";
+import SwipeMoves from "./SwipeMoves.jsx";
+
+function ReservationRow({ reservation, isLaterDay, allowsTapOn, onOpen }) {
+	const styles = useStyles(createStyles);
+	const isOffline = useIsOffline();
+	const [move, isMoving] = useAction(useReservationMove(reservation));
+	const [firstState, ...otherStates] = nextStates(reservation);
+	// Seating cannot be taken back, so no stray tap or swipe may seat next week's booking.
+	const usualState = isLaterDay ? undefined : firstState;
+	const canMove = isActive(reservation) && !isOffline && !isMoving;
+	const name = partyName(reservation);
+
+	function renderContent(isAtRest) {
+		const open = () => isAtRest && onOpen(reservation.id);
+		return (
+			<Row style={styles.content}>
+				<Tappable accessibilityHint="Opens the reservation" onPress={open} style={styles.summary}>
+					<ReservationSummary reservation={reservation} />
+				</Tappable>
+				{usualState && (
+					<Button
+						label={MOVE_LOOKS[usualState].label}
+						aria-label={`${MOVE_LOOKS[usualState].label} ${name}`}
+						primary={usualState === "seated"}
+						disabled={!canMove}
+						onPress={() => isAtRest && allowsTapOn(reservation) && move(usualState)}
+						style={styles.usualMove}
+					/>
+				)}
+				<Button iconOnly icon="ellipsis-vertical" label={`More for ${name}`} onPress={open} />
+			</Row>
+		);
+	}
+
+	return (
+		<View style={styles.card}>
+			{/* The key closes a row that was left open when another tablet moved it. */}
+			<SwipeMoves
+				key={reservation.state}
+				usualState={usualState}
+				otherStates={otherStates}
+				disabled={!canMove}
+				onMove={move}
+			>
+				{renderContent}
+			</SwipeMoves>
+		</View>
+	);
+}
+
+// Every fetch makes new objects of the whole day.
+export default memo(ReservationRow, isEqual);
+
+const createStyles = ({ colors, radius, scaled, space }) =>
+	StyleSheet.create({
+		card: {
+			marginBottom: space.sm,
+			borderRadius: radius.lg,
+			borderWidth: 1,
+			borderColor: colors.line,
+			overflow: "hidden",
+		},
+		content: { padding: space.md, backgroundColor: colors.card },
+		summary: { flex: 1 },
+		usualMove: { minWidth: scaled(100), paddingHorizontal: space.sm },
+	});

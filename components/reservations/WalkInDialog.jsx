@@ -1,0 +1,52 @@
+import { walkInFormSchema, walkInFormValues } from "@passbell/domain/reservations/form.js";
+import { useReservationSave } from "../../hooks/useReservations.js";
+import { useInstantOn, useTableChoice } from "../../hooks/useTables.js";
+import { useIsOffline, useToday } from "../../hooks/useWorkspace.js";
+import { useYupForm } from "../../hooks/useYupForm.js";
+import { FormDialog, TextField } from "../ui/index.js";
+import FieldRow from "./FieldRow.jsx";
+import PartySizeField from "./PartySizeField.jsx";
+import TableField from "./TableField.jsx";
+import TableWarning from "./TableWarning.jsx";
+
+/** @param props.reservation the walk-in to edit; one with no id is added */
+export default function WalkInDialog({ reservation, onSaved, onClose }) {
+	const { id } = reservation;
+	const isOffline = useIsOffline();
+	const save = useReservationSave(reservation);
+	const form = useYupForm({
+		schema: walkInFormSchema,
+		defaultValues: walkInFormValues(reservation),
+		onSubmit: async (values) => onSaved(await save({ ...values, kind: "walkin" })),
+	});
+	const { control } = form;
+	const date = useToday();
+	const arrival = useInstantOn(date);
+	const { tables, warning } = useTableChoice(control, { id, state: "seated", date, arrival });
+
+	return (
+		<FormDialog
+			title={id ? "Edit walk-in" : "Add walk-in"}
+			tone="info"
+			width={680}
+			form={form}
+			actions={warning && <TableWarning message={warning} />}
+			submitLabel={id ? "Save walk-in" : "Seat party"}
+			disabled={isOffline}
+			onClose={onClose}
+		>
+			<PartySizeField control={control} />
+			<TableField onlyFree control={control} tables={tables} />
+			<FieldRow>
+				<TextField
+					control={control}
+					name="name"
+					label="Name (optional)"
+					autoCapitalize="words"
+					autoCorrect={false}
+				/>
+				<TextField control={control} name="note" label="Note (optional)" />
+			</FieldRow>
+		</FormDialog>
+	);
+}

@@ -1,0 +1,33 @@
+import { formatDate } from "@passbell/domain/time.js";
+
+export const STATE_LOOKS = {
+	booked: { label: "Booked", tone: "brand" },
+	seated: { label: "Seated", tone: "info" },
+	completed: { label: "Completed", tone: "muted" },
+	cancelled: { label: "Cancelled", tone: "danger" },
+	no_show: { label: "No-show", tone: "danger" },
+};
+
+/** The button or swipe that moves a reservation to each state. */
+export const MOVE_LOOKS = {
+	seated: { label: "Seat", icon: "restaurant", tone: "info" },
+	completed: { label: "Complete", icon: "checkmark-done", tone: "success" },
+	cancelled: { label: "Cancel booking", icon: "close-circle", tone: "danger" },
+	no_show: { label: "No-show", icon: "person-remove", tone: "brand" },
+};
+
+export const KIND_LOOKS = {
+	booking: { title: "Bookings", empty: "No bookings" },
+	walkin: { title: "Walk-ins", empty: "No walk-ins" },
+};
+
+export function partyName({ name, partySize }) {
+	return name ?? `Party of ${partySize}`;
+}
+
+/** "Today, Friday 8 January" or, when short, "Today, 8 Jan". Another year is named. */
+export function dayName(date, today, isShort = false) {
+	if (date === today) return `Today, ${formatDate(date, isShort ? "D MMM" : "dddd D MMMM")}`;
+	const year = date.slice(0, 4) === today.slice(0, 4) ? "" : " YYYY";
+	return formatDate(date, (isShort ? "ddd D MMM" : "dddd D MMMM") + year);
+}
