@@ -1,11 +1,12 @@
 import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
 import { useState } from "react";
-import { ScrollView } from "react-native";
+import { ActivityIndicator, ScrollView } from "react-native";
 import { useAction } from "../../hooks/useAction.js";
 import { useBluetoothScan } from "../../hooks/useBluetoothScan.js";
 import { usePrintSetup } from "../../hooks/usePrinting.js";
 import { useTablet } from "../../hooks/useTablet.js";
-import { Button, Chip, Column, Dialog, ListRow, Loading, Notice, Row, Text } from "../ui/index.js";
+import { useTheme } from "../../hooks/useTheme.js";
+import { Button, Chip, Column, Dialog, ListRow, Notice, Row, Text } from "../ui/index.js";
 
 export default function ScanDialog({ onPick, onClose }) {
 	const [attempt, setAttempt] = useState(0);
@@ -18,6 +19,7 @@ export default function ScanDialog({ onPick, onClose }) {
 }
 
 function Scan({ onPick, onRetry }) {
+	const { colors } = useTheme();
 	const { devices, fault } = useBluetoothScan();
 	const { printers } = usePrintSetup();
 	if (fault) return <ScanFault fault={fault} onRetry={onRetry} />;
@@ -47,7 +49,10 @@ function Scan({ onPick, onRetry }) {
 						)}
 					</ListRow>
 				))}
-				<Loading what="nearby devices" />
+				<Row>
+					<ActivityIndicator color={colors.brand} aria-label="Scanning" />
+					<Text tone="muted">Looking for printers…</Text>
+				</Row>
 			</Column>
 		</ScrollView>
 	);

@@ -54,6 +54,14 @@ describe("Printers", () => {
 		expect(await screen.findByText("Paper low")).toBeVisible();
 	});
 
+	test("a printer with a fault is not ready for service", async () => {
+		await openKitchenPrinters({ isCoverOpen: true });
+
+		await openSettings("Alerts");
+
+		expect(await screen.findByText(/kitchen: Cover open/)).toBeVisible();
+	});
+
 	test("Test print prints a test page", async () => {
 		const { kitchen } = await openKitchenPrinters();
 

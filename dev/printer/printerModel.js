@@ -58,13 +58,17 @@ function startSession(store, reply) {
 		"1d 42": (isOn) => restyle({ inverted: isOn === 1 }),
 		"1d 21": (size) => restyle({ width: (size >> 4) + 1, height: (size & 0x0f) + 1 }),
 		"1d 56": (_mode, _feed) => endPaper({ isCut: !hasStopped(store.getState()) }),
-		"1d 72": (_sensor) => answer(store.getState().isOutOfPaper ? 0x0c : 0),
+		"1d 72": (_sensor) => confirm(store.getState()),
 		"10 4": (question) => answer(statusByte(question, store.getState())),
 	};
 
 	function answer(byte) {
 		store.setState(({ questionsAsked }) => ({ questionsAsked: questionsAsked + 1 }));
 		if (!store.getState().isMute) reply(Uint8Array.of(byte));
+	}
+
+	function confirm({ isCoverOpen, isOutOfPaper }) {
+		if (!isCoverOpen) answer(isOutOfPaper ? 0x0c : 0);
 	}
 
 	function endLine() {

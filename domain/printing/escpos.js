@@ -34,30 +34,40 @@ export const RULE = Symbol("rule");
 export function paperBytes(blocks, { widthMm, characterSet }) {
 	const columns = COLUMNS[widthMm];
 	const rule = { text: "-".repeat(columns) };
-	return Uint8Array.from([
-		...RESET,
-		...LEAVE_CHINESE_MODE,
-		...USE_US_SYMBOLS,
-		...selectCodePage(CHARACTER_SETS[characterSet].page),
-		...blocks.flatMap((block) => blockBytes(block === RULE ? rule : block, columns, characterSet)),
-		...FEED_PAST_BLADE,
-		...CUT,
+	return joinBytes([
+		RESET,
+		LEAVE_CHINESE_MODE,
+		USE_US_SYMBOLS,
+		selectCodePage(CHARACTER_SETS[characterSet].page),
+		...blocks.flatMap((block) => blockParts(block === RULE ? rule : block, columns, characterSet)),
+		FEED_PAST_BLADE,
+		CUT,
 	]);
 }
 
-function blockBytes({ text, lead = "", width = 1, height = 1, ...style }, columns, characterSet) {
+export function joinBytes(parts) {
+	const joined = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+	let offset = 0;
+	for (const part of parts) {
+		joined.set(part, offset);
+		offset += part.length;
+	}
+	return joined;
+}
+
+function blockParts({ text, lead = "", width = 1, height = 1, ...style }, columns, characterSet) {
 	const table = byteTable(characterSet);
 	const room = Math.floor(columns / width) - lead.length;
-	const lines = text
-		.split("\n")
-		.flatMap((paragraph) => wrap(printable(paragraph, characterSet), room))
-		.map((line, index) => (index === 0 ? lead : " ".repeat(lead.length)) + line);
+	const wrapped = text.split("\n").flatMap((part) => wrap(printable(part, characterSet), room));
+	// An item must keep its line even if nothing in its name can be printed.
+	const [first = "?", ...others] = wrapped;
+	const lines = [lead + first, ...others.map((line) => " ".repeat(lead.length) + line)];
 
 	return [
-		...setCentred(style.centred),
-		...setBold(style.bold),
-		...setInverted(style.inverted),
-		...setSize(width, height),
-		...lines.flatMap((line) => [...Array.from(line, (character) => table.get(character)), LF]),
+		setCentred(style.centred),
+		setBold(style.bold),
+		setInverted(style.inverted),
+		setSize(width, height),
+		...lines.map((line) => [...line].map((character) => table.get(character)).concat(LF)),
 	];
 }

@@ -63,7 +63,7 @@ export function outcomeOf(jobs) {
 	return { state: "printed", reprint: sent.some((job) => job.isReprint) };
 }
 
-/** How long a queued job rests after its last attempt. */
+/** How long a job rests after its last attempt; undefined before the first and after the last. */
 export function retryDelay(job) {
 	return RETRY_DELAYS[job.attempts - 1];
 }

@@ -2,7 +2,7 @@ import { firstName } from "../orders/board.js";
 import { isCalledOff } from "../orders/status.js";
 import { formatDate, localDate, localTime } from "../time.js";
 import { CHARACTER_SETS } from "./characterSets.js";
-import { paperBytes, RULE } from "./escpos.js";
+import { joinBytes, paperBytes, RULE } from "./escpos.js";
 
 const TYPE_HEADINGS = { delivery: "DELIVERY", pickup: "PICKUP", dinein: "DINE-IN" };
 
@@ -20,22 +20,16 @@ const MARK = { ...STRONG, centred: true, inverted: true };
  */
 export function ticketBytes({ order, tenant, printer, station, copies = 1, ...marks }) {
 	const blocks = [
-		...markBlocks(order, marks),
-		...headingBlocks(order),
-		RULE,
-		...timeBlocks(order, tenant.timezone),
-		...allergyBlocks(order),
-		RULE,
-		...order.items.flatMap(itemBlocks),
-		RULE,
-		...customerBlocks(order),
+		marks.isReprint && { text: "REPRINT", ...MARK, width: 2 },
+		marks.possibleDuplicate && { text: "POSSIBLE DUPLICATE", ...MARK },
+		...(isCalledOff(order) ? slipBlocks(order) : orderBlocks(order, tenant)),
 		station && { text: station, lead: "Station: " },
 	];
 	const papers = Array.from({ length: copies }, (_, index) => {
 		const copy = copies > 1 && { text: `COPY ${index + 1} OF ${copies}`, ...MARK, height: 1 };
 		return paperBytes([copy, ...blocks].filter(Boolean), printer);
 	});
-	return Uint8Array.from(papers.flatMap((paper) => [...paper]));
+	return joinBytes(papers);
 }
 
 export function testPageBytes(printer) {
@@ -51,27 +45,39 @@ export function testPageBytes(printer) {
 	return paperBytes(blocks, printer);
 }
 
-function markBlocks(order, { isReprint, possibleDuplicate }) {
-	const reason = order.cancelReason ?? order.rejectReason;
-	const slip = [
-		{ text: "CANCELLED", ...MARK, width: 3, height: 3 },
-		{ text: "Do not make this order", ...STRONG, centred: true },
-		reason && { text: reason, lead: "Reason: " },
-	];
+function orderBlocks(order, { timezone }) {
 	return [
-		isReprint && { text: "REPRINT", ...MARK, width: 2 },
-		possibleDuplicate && { text: "POSSIBLE DUPLICATE", ...MARK },
-		...(isCalledOff(order) ? slip : []),
+		...headingBlocks(order),
+		order.paymentStatus === "unpaid" && { text: "UNPAID", ...MARK, width: 2 },
+		RULE,
+		...timeBlocks(order, timezone),
+		...allergyBlocks(order),
+		RULE,
+		...order.items.flatMap(itemBlocks),
+		RULE,
+		...customerBlocks(order),
+	];
+}
+
+/** The items are in small print, so that a slip doesn't look like something to cook. */
+function slipBlocks(order) {
+	const reason = order.cancelReason ?? order.rejectReason;
+	return [
+		{ text: "CANCELLED", ...MARK, width: 3, height: 3 },
+		...headingBlocks(order),
+		RULE,
+		{ text: "Do not make:", ...STRONG },
+		...order.items.map(({ qty, name }) => ({ text: name, lead: `${qty} x ` })),
+		RULE,
+		reason && { text: reason, lead: "Reason: " },
 	];
 }
 
 function headingBlocks(order) {
-	const isOwed = order.paymentStatus === "unpaid" && !isCalledOff(order);
 	return [
 		{ text: `#${order.number}`, ...HEADING, width: 3, height: 3 },
 		{ text: TYPE_HEADINGS[order.type], ...HEADING },
 		order.tableLabel && { text: order.tableLabel, ...HEADING },
-		isOwed && { text: "UNPAID", ...MARK, width: 2 },
 	];
 }
 

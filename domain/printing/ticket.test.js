@@ -130,6 +130,10 @@ describe("customers' text", () => {
 		expect(printedNote(note, characterSet)).toBe(printed);
 	});
 
+	test("an item whose name is invisible keeps its line", () => {
+		expect(ticketOf({ items: [anItem({ name: "\u200B", qty: 3 })] }).text).toContain("3 x ?");
+	});
+
 	test("the one cut comes after a feed that takes the last line past the blade", () => {
 		const bytes = bytesOf({ note: "\x1dVB\x00" });
 

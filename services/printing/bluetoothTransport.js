@@ -7,7 +7,10 @@ import { PrinterFault } from "./PrinterFault.js";
 const MAX_CHUNK = 100;
 const PACKET_HEADER = 3;
 const SMALLEST_MTU = 23;
+
+// For writes that are not acknowledged, which may still be on their way when the call returns.
 const PAUSE_BETWEEN_CHUNKS = 20;
+const PAUSE_BEFORE_CLOSING = 500;
 
 /** The characteristics that printers are known to take tickets on, the most usual first. */
 const KNOWN_INLETS = [
@@ -22,6 +25,8 @@ const STANDARD_SERVICE = /^000018[0-5]/;
 
 /** @param getManager gives react-native-ble-plx's BleManager */
 export function createBluetoothTransport({ getManager, clock }) {
+	const pause = (milliseconds) => new Promise((resolve) => clock.after(milliseconds, resolve));
+
 	function open({ btAddress }, { onData, onLost }) {
 		const manager = getManager();
 		let disconnections, inlet, chunkSize;
@@ -47,7 +52,7 @@ export function createBluetoothTransport({ getManager, clock }) {
 		async function writeChunk(chunk) {
 			if (inlet.isWritableWithResponse) return inlet.writeWithResponse(fromByteArray(chunk));
 			await inlet.writeWithoutResponse(fromByteArray(chunk));
-			await new Promise((resolve) => clock.after(PAUSE_BETWEEN_CHUNKS, resolve));
+			await pause(PAUSE_BETWEEN_CHUNKS);
 		}
 
 		return {
@@ -62,6 +67,7 @@ export function createBluetoothTransport({ getManager, clock }) {
 			async close() {
 				isClosed = true;
 				disconnections?.remove();
+				if (inlet && !inlet.isWritableWithResponse) await pause(PAUSE_BEFORE_CLOSING);
 				// This also calls off an attempt that is still under way.
 				await manager.cancelDeviceConnection(btAddress);
 			},

@@ -11,8 +11,8 @@ import { SECOND } from "@passbell/domain/time.js";
 import { PrinterFault } from "./PrinterFault.js";
 import { timeToPrint } from "./printerLink.js";
 
-const WAIT_IF_EXPECTED = 3 * SECOND;
-const WAIT_IF_UNSURE = SECOND;
+const LONG_WAIT = 3 * SECOND;
+const SHORT_WAIT = SECOND;
 
 /**
  * What is said to a printer over one open link.
@@ -29,10 +29,10 @@ export function createConversation(link, { answersStatus, confirmsTickets }, onL
 		onLearned({ [ability]: isAble });
 	}
 
-	async function requireNoFault() {
+	async function requireNoFault(patience) {
 		if (abilities.answersStatus === false) return;
 		const isExpected = abilities.answersStatus;
-		const answer = await link.ask(WHY_STOPPED, isExpected ? WAIT_IF_EXPECTED : WAIT_IF_UNSURE);
+		const answer = await link.ask(WHY_STOPPED, isExpected ? patience : SHORT_WAIT);
 		if (answer === null && isExpected) throw new PrinterFault("noAnswer");
 		if (answer === null) return;
 		learn("answersStatus", true);
@@ -41,20 +41,20 @@ export function createConversation(link, { answersStatus, confirmsTickets }, onL
 
 	/** "ready" or "paperLow". */
 	async function requirePaper() {
-		const answer = abilities.answersStatus ? await link.ask(PAPER_LEVEL, WAIT_IF_UNSURE) : null;
+		const answer = abilities.answersStatus ? await link.ask(PAPER_LEVEL, SHORT_WAIT) : null;
 		const status = answer === null ? "ready" : paperStatusIn(answer);
 		if (!canPrintWith(status)) throw new PrinterFault(status);
 		return status;
 	}
 
-	async function checkStatus() {
-		await requireNoFault();
+	async function checkStatus(patience = LONG_WAIT) {
+		await requireNoFault(patience);
 		return requirePaper();
 	}
 
 	async function isConfirmed(bytes) {
 		if (abilities.confirmsTickets === false) return false;
-		const patience = abilities.confirmsTickets ? timeToPrint(bytes) : WAIT_IF_EXPECTED;
+		const patience = abilities.confirmsTickets ? timeToPrint(bytes) : LONG_WAIT;
 		const answer = await link.ask(FINISHED, patience);
 		if (answer === null) return false;
 		learn("confirmsTickets", true);
@@ -66,7 +66,7 @@ export function createConversation(link, { answersStatus, confirmsTickets }, onL
 		await link.send(bytes);
 		if (await isConfirmed(bytes)) return;
 		// A printer that stops in the middle confirms nothing, but still says why it stopped.
-		await checkStatus();
+		await checkStatus(timeToPrint(bytes));
 		if (abilities.confirmsTickets) throw new PrinterFault("noAnswer");
 	}
 

@@ -42,9 +42,10 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 			if (!isPrinterFault) log.warn("Ticket not prepared", error);
 			// Letting each job find a dead printer for itself would hold up a long line for minutes.
 			const isShared = isPrinterFault && !bytes;
-			lineAt(printerId)
-				.filter((job) => (job.id === id ? job.state === "queued" : isShared && isReady(job)))
-				.forEach((job) => countFailure(job, isPrinterFault ? error.status : "tabletError"));
+			const failed = lineAt(printerId).filter((job) =>
+				job.id === id ? job.state === "queued" : isShared && isReady(job),
+			);
+			countFailure(new Set(failed), isPrinterFault ? error.status : "tabletError");
 		}
 	}
 
@@ -71,10 +72,13 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 		return ticketId !== null && lineAt(printerId).some((job) => isTwin(job) && job.mayHavePrinted);
 	}
 
-	function countFailure(job, status) {
-		const next = afterFailedAttempt(job, status, setup.findPrinter(job.printerId)?.backupId);
-		if (retryDelay(next)) rest(next);
-		jobs.update(job.id, next);
+	function countFailure(failed, status) {
+		jobs.revise((job) => {
+			if (!failed.has(job)) return job;
+			const next = afterFailedAttempt(job, status, setup.findPrinter(job.printerId)?.backupId);
+			if (retryDelay(next)) rest(next);
+			return next;
+		});
 	}
 
 	function rest(job) {

@@ -23,6 +23,7 @@ export function createPrinterDriver({ device, setup }) {
 		try {
 			await link.connect();
 			const status = await conversation.checkStatus();
+			link.requireOpen();
 			await whenReady?.(conversation);
 			setup.noteStatus(printer.id, status);
 			return status;

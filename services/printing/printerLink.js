@@ -48,12 +48,17 @@ export function openPrinterLink({ transport, printer, clock }) {
 		if ((await within(milliseconds, work)) === null) throw new PrinterFault("unreachable");
 	}
 
+	function requireOpen() {
+		if (isLost) throw new PrinterFault("unreachable");
+	}
+
 	return {
+		requireOpen,
 		connect: () => complete(transport.connectDeadline, connection.ready),
 
 		async send(bytes) {
 			// On Android, writing to a socket that has closed crashes the app.
-			if (isLost) throw new PrinterFault("unreachable");
+			requireOpen();
 			await complete(timeToPrint(bytes), connection.write(bytes));
 		},
 

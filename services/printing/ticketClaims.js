@@ -14,16 +14,16 @@ import { printersForTicket } from "@passbell/domain/printing/mappings.js";
  */
 export function createTicketClaims({ device, api, jobs, orders, serverClock, setup }) {
 	const askingAbout = new Set();
-	const jobsOf = (ticketId) => jobs.all().filter((job) => job.ticketId === ticketId);
 	const review = (job) => reviewed(job, orders.find(job.orderId), serverClock.now());
 
 	/** Jobs are queued before the claim is sent, so that a lost reply can't lose the ticket. */
 	function takeIn(receivedOrders) {
 		const now = serverClock.now();
 		jobs.revise(review);
+		const inHand = byTicket(jobs.all());
 		const added = receivedOrders.flatMap((order) =>
 			order.tickets
-				.filter((ticket) => isUnclaimed(ticket, now) && jobsOf(ticket.id).length === 0)
+				.filter((ticket) => isUnclaimed(ticket, now) && !inHand.has(ticket.id))
 				.flatMap((ticket) => jobsFor(ticket, order, now)),
 		);
 		jobs.add(added);
@@ -75,9 +75,8 @@ export function createTicketClaims({ device, api, jobs, orders, serverClock, set
 
 	function tellServer() {
 		const now = serverClock.now();
-		for (const { ticketId } of jobs.all().filter(owesOutcome)) {
+		for (const [ticketId, owing] of byTicket(jobs.all().filter(owesOutcome))) {
 			if (askingAbout.has(ticketId)) continue;
-			const owing = jobsOf(ticketId).filter(owesOutcome);
 			const outcome = outcomeOf(owing);
 			if (outcome) ask(ticketId, () => report(ticketId, outcome, owing));
 			else if (owing.some((job) => needsClaim(job, now))) ask(ticketId, () => claim(ticketId));
@@ -85,4 +84,10 @@ export function createTicketClaims({ device, api, jobs, orders, serverClock, set
 	}
 
 	return { takeIn, tellServer };
+}
+
+function byTicket(jobs) {
+	const groups = new Map();
+	for (const job of jobs) groups.set(job.ticketId, [...(groups.get(job.ticketId) ?? []), job]);
+	return groups;
 }

@@ -1,4 +1,4 @@
-import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
+import { CLAIM_LENGTH, claimTicket } from "@passbell/domain/orders/tickets.js";
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
 import {
@@ -169,6 +169,20 @@ describe("a poor network", () => {
 
 		expect(await ticketStatesOf(restaurant, order)).toEqual(["printed"]);
 		expect(ticketsOn(kitchen)).toHaveLength(1);
+	});
+});
+
+describe("a server restored from a backup", () => {
+	test("a ticket that has become due again is marked", async () => {
+		const { restaurant, clock, kitchen, rig } = await aKitchen();
+		const restored = { ...(await anAcceptedOrder(restaurant)), changeNumber: 100 };
+		const data = claimTicket(restored, restored.tickets[0].id, { deviceId: "a" }, clock.now());
+		rig.network.once(isClaim, (config) => ({ config, status: 200, data }));
+
+		rig.workspace.orders.merge([restored]);
+		await settle();
+
+		expect(ticketsOn(kitchen)).toMatchObject([{ marks: [] }, { marks: ["POSSIBLE DUPLICATE"] }]);
 	});
 
 	test("a job is dropped when the server no longer has its order", async () => {

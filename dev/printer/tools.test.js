@@ -1,0 +1,53 @@
+import { spawnSync } from "node:child_process";
+import Fastify from "fastify";
+import { aPlacedOrder, aTenant } from "../testing/ruleFixtures.js";
+import { papersFrom, readPaper } from "./paper.js";
+import { printerPlugin } from "./plugin.js";
+import { startVirtualPrinter } from "./virtualPrinter.js";
+
+describe("the ticket command", () => {
+	const run = (input, ...flags) =>
+		spawnSync(process.execPath, ["dev/ticket.js", ...flags], { input: JSON.stringify(input) });
+
+	test("it writes a ticket for the chosen paper", () => {
+		const { stdout } = run({ order: aPlacedOrder(), tenant: aTenant() }, "--width", "58");
+
+		expect(readPaper(papersFrom(stdout)[0]).text).toMatch(/^#41\nPICKUP\n-{32}\n/);
+	});
+
+	test("it fails, naming what its input lacks", () => {
+		const { status, stderr } = run({ order: aPlacedOrder(), tenant: {} });
+
+		expect(status).toBe(1);
+		expect(String(stderr)).toContain("tenant.timezone");
+	});
+});
+
+describe("the preview's bridge", () => {
+	let app, stranger;
+
+	beforeAll(async () => {
+		stranger = await startVirtualPrinter();
+		app = Fastify({ forceCloseConnections: true }).register(printerPlugin, { ports: [0, 0] });
+		await app.listen({ host: "127.0.0.1", port: 0 });
+	});
+
+	afterAll(() => Promise.all([app.close(), stranger.close()]));
+
+	async function firstEventFrom({ host, port }) {
+		const response = await fetch(
+			`${app.listeningOrigin}/printers/sockets/1?host=${host}&port=${port}`,
+		);
+		for await (const chunk of response.body) return Buffer.from(chunk).toString();
+	}
+
+	test("it connects to its own printers", async () => {
+		const [own] = (await app.inject("/printers/all")).json();
+
+		expect(await firstEventFrom(own)).toContain("event: connect");
+	});
+
+	test("it refuses any other port", async () => {
+		expect(await firstEventFrom(stranger)).toContain("only its virtual printers");
+	});
+});
