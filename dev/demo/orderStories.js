@@ -26,20 +26,17 @@ const LIVE_BOARD = [
 	{ minutesAgo: 0.1, type: "pickup", status: "new", paymentStatus: "unpaid" },
 ];
 
-/** The finished orders placed after `start` and up to `end`, oldest first. */
-export function finishedStories(restaurant, { start, end }) {
-	const stories = [];
-	const lastDate = localDate(end, restaurant.timezone);
-	for (
-		let date = localDate(start, restaurant.timezone);
-		date <= lastDate;
-		date = addDays(date, 1)
-	) {
-		stories.push(...storiesOfDay(restaurant, date));
+/**
+ * The finished orders placed after `start` and up to `end`, oldest first. They are made a day at a
+ * time, because a transaction that waits for a whole month of them can time out.
+ */
+export function* finishedStories(restaurant, { start, end }) {
+	const dateOf = (instant) => localDate(instant, restaurant.timezone);
+	for (let date = dateOf(start); date <= dateOf(end); date = addDays(date, 1)) {
+		yield* storiesOfDay(restaurant, date)
+			.filter(({ placedAt }) => start < placedAt && placedAt <= end)
+			.sort((first, second) => first.placedAt - second.placedAt);
 	}
-	return stories
-		.filter(({ placedAt }) => start < placedAt && placedAt <= end)
-		.sort((first, second) => first.placedAt - second.placedAt);
 }
 
 /** A service in full swing: something in every lane, one order late and one with an allergy. */

@@ -32,12 +32,15 @@ export async function seedOrders(restaurant, context) {
 	const gap = { start: Math.max(latest ?? 0, now - HISTORY_LENGTH), end: now - LONGEST_STORY };
 	if (gap.start >= gap.end) return;
 
-	const live = hasOpenOrders ? [] : liveStories(restaurant, now);
-	for (const [index, story] of [...finishedStories(restaurant, gap), ...live].entries()) {
-		const number = String(Number(context.nextOrderNumber) + index);
-		const changeNumber = context.changeNumber + index;
-		await insertOrder({ tx, changeNumber }, orderFrom(story, number, context));
+	let added = 0;
+	async function add(story) {
+		const order = orderFrom(story, String(Number(context.nextOrderNumber) + added), context);
+		await insertOrder({ tx, changeNumber: context.changeNumber + added }, order);
+		added += 1;
 	}
+
+	for (const story of finishedStories(restaurant, gap)) await add(story);
+	if (!hasOpenOrders) for (const story of liveStories(restaurant, now)) await add(story);
 	await seedDrafts(restaurant, context);
 }
 
