@@ -13,6 +13,8 @@ Passbell is running. Ctrl-C stops it.
   API URL, for Setup        ${apiUrl}
   Logins                    ${emails.join(", ")}
   Password                  ${DEMO_LOGINS.admin.password}
+
+The tablet is silent until you click in it. Alt+H leaves the app, to try notifications and the lock.
 ${lan ? realTablet(lan, new URL(apiUrl).port) : ""}`;
 }
 
