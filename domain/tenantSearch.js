@@ -6,8 +6,8 @@ import { searchWords } from "./search.js";
  */
 export function tenantSearch(tenants) {
 	const entries = tenants
-		.map((tenant) => ({ tenant, name: searchWords(tenant.name).join(" ") }))
-		.sort((first, second) => (first.name < second.name ? -1 : 1));
+		.map(entryFor)
+		.sort((first, second) => (first.rank < second.rank ? -1 : 1));
 
 	return (query) => {
 		const words = searchWords(query);
@@ -15,4 +15,11 @@ export function tenantSearch(tenants) {
 			.filter(({ name }) => words.every((word) => name.includes(word)))
 			.map(({ tenant }) => tenant);
 	};
+}
+
+function entryFor(tenant) {
+	const name = searchWords(tenant.name).join(" ");
+	// The padding puts "Branch 2" before "Branch 10".
+	const rank = name.replace(/\d+/g, (digits) => digits.padStart(10, "0"));
+	return { tenant, name, rank };
 }

@@ -11,8 +11,9 @@ export const SALES_CACHE = {
 const minuteOf = (time) => Math.floor(time / MINUTE);
 
 /** The sales of one range. The server sums them on request, so they are fetched only if followed. */
-export function createSalesStore({ watch, serverClock, fetch }) {
+export function createSalesStore({ watch, serverClock, appState, fetch }) {
 	const store = createStore(() => ({ summary: null, updatedAt: null, error: null }));
+	let askedAt = null;
 	let isFetching = false;
 	let isOutdated = false;
 
@@ -29,19 +30,19 @@ export function createSalesStore({ watch, serverClock, fetch }) {
 	}
 
 	async function load() {
-		const updatedAt = serverClock.now();
+		askedAt = serverClock.now();
 		const outcome = await fetch().then(
-			(summary) => ({ summary, updatedAt, error: null }),
+			(summary) => ({ summary, updatedAt: askedAt, error: null }),
 			(error) => ({ error }),
 		);
 		store.setState(outcome);
 	}
 
 	function refreshIfDue({ orders }) {
-		const { updatedAt, error } = store.getState();
 		// Midnight changes the figures without changing any order.
-		const isNewMinute = minuteOf(serverClock.now()) !== minuteOf(updatedAt);
-		if (orders.length > 0 || error || isNewMinute) refresh();
+		const isNewMinute = minuteOf(serverClock.now()) !== minuteOf(askedAt);
+		if (orders.length > 0 || store.getState().error || isNewMinute) isOutdated = true;
+		if (isOutdated && appState.currentState !== "background") refresh();
 	}
 
 	return {

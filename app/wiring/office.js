@@ -8,7 +8,8 @@ import { createSalesStore, SALES_CACHE } from "../../stores/salesStore.js";
 import { createWorkflowStore } from "../../stores/workflowStore.js";
 
 /** Sales, zones, opening hours and workflow. Staff get none of these stores, so ask for none. */
-export function wireOffice({ role, request, cache, beforeStart, watch, serverClock, tenant }) {
+export function wireOffice(core) {
+	const { role, request, cache, beforeStart, watch, tenant } = core;
 	if (!hasAdminRights(role)) return {};
 
 	const api = createSettingsApi(request);
@@ -17,13 +18,18 @@ export function wireOffice({ role, request, cache, beforeStart, watch, serverClo
 	beforeStart(cache.keep("zones", zones, mirrorCache(zonesShape)));
 	beforeStart(cache.keep("hours", hours, mirrorCache(hoursShape)));
 
-	const { fetchSummary } = createSalesApi(request);
+	const workflow = createWorkflowStore({ api, tenant, watch });
+	return { zones, hours, workflow, salesByRange: wireSales(core) };
+}
+
+/** A store for each range, so that a late reply can't show under another range's heading. */
+function wireSales({ device: { appState }, request, cache, beforeStart, watch, serverClock }) {
+	const api = createSalesApi(request);
 	const salesByRange = {};
 	for (const { value: range } of SALES_RANGES) {
-		const sales = createSalesStore({ watch, serverClock, fetch: () => fetchSummary(range) });
-		beforeStart(cache.keep(`sales/${range}`, sales, SALES_CACHE));
-		salesByRange[range] = sales;
+		const fetch = () => api.fetchSummary(range);
+		salesByRange[range] = createSalesStore({ watch, serverClock, appState, fetch });
+		beforeStart(cache.keep(`sales/${range}`, salesByRange[range], SALES_CACHE));
 	}
-
-	return { zones, hours, salesByRange, workflow: createWorkflowStore({ api, tenant, watch }) };
+	return salesByRange;
 }

@@ -32,7 +32,8 @@ const createStyles = ({ scaled, space, touch }) =>
 			flexDirection: "row",
 			alignItems: "center",
 			gap: space.sm,
-			minWidth: scaled(150),
+			width: scaled(150),
+			flexShrink: 1,
 			minHeight: touch,
 		},
 	});

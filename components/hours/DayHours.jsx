@@ -18,8 +18,12 @@ export default function DayHours({ form, day, disabled, onCopy }) {
 	const name = DAY_NAMES[day];
 	const isOpen = intervals.length > 0;
 	const change = (changed) => form.changeDays([{ day, intervals: changed }]);
-	const times = isOpen && (
+	const times = isOpen ? (
 		<DayIntervals form={form} day={day} disabled={disabled} onChange={change} />
+	) : (
+		<Text size="md" tone="muted">
+			Closed
+		</Text>
 	);
 
 	function close() {
@@ -39,11 +43,6 @@ export default function DayHours({ form, day, disabled, onCopy }) {
 				/>
 				<Column grow style={styles.middle}>
 					{isOneRow && times}
-					{!isOpen && (
-						<Text size="md" tone="muted">
-							Closed
-						</Text>
-					)}
 				</Column>
 				<Button
 					iconOnly

@@ -1,7 +1,7 @@
 import { isOpenAt } from "@passbell/domain/settings/hours.js";
 import { useState } from "react";
-import { Keyboard } from "react-native";
 import { MONDAY_FIRST } from "../../constants/weekdays.js";
+import { timezoneLabel } from "../../constants/wording.js";
 import { useHoursForm } from "../../hooks/useHoursForm.js";
 import { useIsKeyboardUp } from "../../hooks/useIsKeyboardUp.js";
 import { useIsOffline, useServerTime, useTimezone } from "../../hooks/useWorkspace.js";
@@ -23,15 +23,10 @@ export default function HoursEditor({ savedWeek }) {
 		<SaveBar form={form} onDiscard={() => setIsAskingToDiscard(true)} />
 	);
 
-	function startCopying(day) {
-		Keyboard.dismiss();
-		setCopiedDay(day);
-	}
-
 	return (
 		<>
 			<Page>
-				<Heading title="Opening hours" detail={`${timezone.replace(/_/g, " ")} time`}>
+				<Heading title="Opening hours" detail={`${timezoneLabel(timezone)} time`}>
 					{isOpenNow ? <Chip label="Open now" tone="success" /> : <Chip label="Closed now" />}
 				</Heading>
 				<Text tone="muted">
@@ -45,7 +40,7 @@ export default function HoursEditor({ savedWeek }) {
 							form={form}
 							day={day}
 							disabled={isOffline || form.isSaving}
-							onCopy={() => startCopying(day)}
+							onCopy={() => setCopiedDay(day)}
 						/>
 					))}
 				</Column>

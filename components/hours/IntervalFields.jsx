@@ -21,7 +21,7 @@ export default function IntervalFields({
 	const propsFor = (end) => ({
 		value: interval[end],
 		isInvalid: Boolean(faults[end]),
-		readOnly: disabled,
+		editable: !disabled,
 		inputMode: "decimal",
 		autoCorrect: false,
 		selectTextOnFocus: true,

@@ -22,18 +22,20 @@ export default function SaveBar({ form, onDiscard }) {
 	return (
 		<Column style={styles.bar}>
 			<FormError message={faultyDays ? `Check the times on ${faultyDays}` : form.saveError} />
-			<Row wrap>
-				<Text weight="semibold" tone="brand" style={styles.status}>
+			<Row spread wrap>
+				<Text weight="semibold" tone="brand">
 					Unsaved changes
 				</Text>
-				<Button label="Discard" disabled={form.isSaving} onPress={onDiscard} />
-				<Button
-					primary
-					label="Save hours"
-					busy={form.isSaving}
-					disabled={isOffline}
-					onPress={save}
-				/>
+				<Row>
+					<Button label="Discard" disabled={form.isSaving} onPress={onDiscard} />
+					<Button
+						primary
+						label="Save hours"
+						busy={form.isSaving}
+						disabled={isOffline}
+						onPress={save}
+					/>
+				</Row>
 			</Row>
 		</Column>
 	);
@@ -48,5 +50,4 @@ const createStyles = ({ colors, space }) =>
 			borderColor: colors.line,
 			backgroundColor: colors.card,
 		},
-		status: { flexGrow: 1 },
 	});

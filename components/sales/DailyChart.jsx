@@ -32,7 +32,6 @@ export default function DailyChart({ days, chosen, onChoose }) {
 		<Tappable
 			role="img"
 			aria-label="Daily gross chart"
-			disabled={!chart}
 			onLayout={measure}
 			onPressIn={({ nativeEvent }) => (touchedX.current = nativeEvent.locationX)}
 			onPress={() => onChoose(barAt(chart, touchedX.current))}

@@ -17,7 +17,7 @@ export default function AppearanceSection() {
 
 	return (
 		<Page>
-			<Heading title="Appearance" detail="On this tablet only" />
+			<Heading title="Appearance" detail="For this tablet only" />
 			<SampleChoices
 				title="Theme"
 				labels={MODE_LABELS}

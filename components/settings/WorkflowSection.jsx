@@ -18,14 +18,11 @@ export default function WorkflowSection() {
 	return (
 		<>
 			<Page>
-				<Heading
-					title="Workflow"
-					detail={pending ? "Saving…" : "Every tablet follows a change at once"}
-				/>
+				<Heading title="Workflow" detail={pending ? "Saving…" : "For every tablet"} />
 				<SwitchRow
 					icon="flash-outline"
 					title="Auto-accept"
-					detail="New orders go straight to Accepted and print. The tablet chimes once instead of ringing."
+					detail="New orders go straight to Accepted, with one chime instead of the alarm."
 					{...controlOf("autoAccept")}
 				/>
 				<ListRow

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { dotted } from "../../constants/wording.js";
+import { dotted, timezoneLabel } from "../../constants/wording.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useSession, useTablet } from "../../hooks/useTablet.js";
 import { Chip, Icon, ListRow, Tappable } from "../ui/index.js";
@@ -22,7 +22,7 @@ function TenantRow({ tenant: { id, name, timezone, currency }, canSwitch }) {
 				icon="storefront-outline"
 				title={name}
 				chip={isCurrent && <Chip label="Current" icon="checkmark" tone="success" />}
-				detail={dotted(timezone.replace(/_/g, " "), currency)}
+				detail={dotted(timezoneLabel(timezone), currency)}
 			>
 				<Icon name="chevron-forward" tone="muted" />
 			</ListRow>

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { useStyles } from "../../hooks/useTheme.js";
+import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
 import { Chip, Figure, ListRow } from "../ui/index.js";
 
 export default function ZoneRow({ zone: { name, fee, minOrder, active } }) {
 	const styles = useStyles(createStyles);
 	const money = useMoney();
+	const column = useHasRoom(900) ? styles.wideColumn : styles.column;
 	const tone = active ? "text" : "muted";
 
 	return (
@@ -15,10 +16,10 @@ export default function ZoneRow({ zone: { name, fee, minOrder, active } }) {
 			title={name}
 			chip={active ? <Chip label="Active" tone="success" /> : <Chip label="Inactive" />}
 		>
-			<View style={styles.column}>
+			<View style={column}>
 				<Figure label="Delivery fee" value={fee === 0 ? "Free" : money(fee)} tone={tone} />
 			</View>
-			<View style={styles.column}>
+			<View style={column}>
 				<Figure
 					label="Minimum order"
 					value={minOrder === 0 ? "None" : money(minOrder)}
@@ -29,7 +30,8 @@ export default function ZoneRow({ zone: { name, fee, minOrder, active } }) {
 	);
 }
 
-const createStyles = ({ scaled }) =>
+const createStyles = ({ scaled, space }) =>
 	StyleSheet.create({
-		column: { minWidth: scaled(130) },
+		column: { minWidth: scaled(130), paddingRight: space.md },
+		wideColumn: { minWidth: scaled(190), paddingRight: space.md },
 	});
