@@ -1,0 +1,67 @@
+import { SECOND } from "@passbell/domain/time.js";
+import { savedWorkflow } from "../dev/testing/office.js";
+import { aVenue, settle, signedInTablet } from "../dev/testing/testTablet.js";
+import { changeWorkflow } from "../dev/testing/webAdmin.js";
+
+const anAdminTablet = async () => signedInTablet(await aVenue());
+
+test("two switches flipped in quick succession are both saved", async () => {
+	const { restaurant, workspace } = await anAdminTablet();
+
+	workspace.workflow.change({ autoAccept: true });
+	workspace.workflow.change({ usePreparing: false });
+	await settle();
+
+	expect(await savedWorkflow(restaurant)).toMatchObject({ autoAccept: true, usePreparing: false });
+});
+
+test("a switch flipped back during its save ends as it was last set", async () => {
+	const { restaurant, workspace, network } = await anAdminTablet();
+	const reply = network.holdNextWrite();
+	workspace.workflow.change({ autoAccept: true });
+	await reply.held;
+
+	workspace.workflow.change({ autoAccept: false });
+	reply.release();
+	await settle();
+
+	expect(await savedWorkflow(restaurant)).toMatchObject({ autoAccept: false });
+});
+
+test("a save keeps a change from elsewhere that this tablet hasn't heard of", async () => {
+	const { restaurant, workspace, network } = await anAdminTablet();
+	network.dropNudges();
+	await changeWorkflow(restaurant, { defaultPrepMinutes: 45 });
+
+	await workspace.workflow.change({ autoAccept: true });
+
+	expect(await savedWorkflow(restaurant)).toMatchObject({
+		autoAccept: true,
+		defaultPrepMinutes: 45,
+	});
+});
+
+test("a poll sent before a save and answered after it doesn't bring the old workflow back", async () => {
+	const { workspace, network, clock } = await anAdminTablet();
+	network.dropNudges();
+	const poll = network.holdNextPoll();
+	await clock.advance(3 * SECOND);
+	await workspace.workflow.change({ autoAccept: true });
+
+	poll.release();
+	await settle();
+
+	expect(workspace.tenant.getState().tenant.workflow.autoAccept).toBe(true);
+});
+
+test("a save whose reply was lost stops counting as failed once the feed shows it", async () => {
+	const { workspace, network, clock } = await anAdminTablet();
+	network.dropNudges();
+	network.loseNextWriteReply();
+	await workspace.workflow.change({ autoAccept: true });
+	expect(workspace.workflow.getState().failure).not.toBeNull();
+
+	await clock.advance(3 * SECOND);
+
+	expect(workspace.workflow.getState().failure).toBeNull();
+});
