@@ -1,0 +1,67 @@
+import { isCalledOff } from "@passbell/domain/orders/status.js";
+import countBy from "lodash/countBy.js";
+import groupBy from "lodash/groupBy.js";
+import uniqBy from "lodash/uniqBy.js";
+import { copyLabelOf } from "./copies.js";
+
+export function checkTickets({ orders, tablets, papers }) {
+	const wholePapers = papers.filter((paper) => paper.isCut);
+	const papersByNumber = groupBy(wholePapers, "number");
+	const showsAsFailed = ({ id }) => tablets.every((tablet) => tablet.failedTicketIds.includes(id));
+
+	function problemsWith(order) {
+		const ownPapers = papersByNumber[order.number] ?? [];
+		const lost = ticketsOwed(order).filter(
+			(ticket) => !isOnPaper(ticket, ownPapers) && !showsAsFailed(ticket),
+		);
+		return [
+			...lost.map(
+				({ kind, remotePrinterId, state }) =>
+					`#${order.number} has no ${kind} paper for ${remotePrinterId}; its ticket is ${state}`,
+			),
+			...papersLeftStanding(order, ownPapers).map(
+				({ station }) => `#${order.number} is ${order.status}, and no slip was due for ${station}`,
+			),
+		];
+	}
+
+	const tickets = orders.flatMap((order) => order.tickets);
+	return {
+		promise: "Every due ticket printed or shows as failed",
+		problems: orders.flatMap(problemsWith),
+		counts: {
+			...countBy(tickets, "state"),
+			"taken over from another tablet": tickets.filter(wasTakenOver).length,
+			"papers from the other station's printer": wholePapers.filter(wasDiverted).length,
+			"papers broken off": papers.length - wholePapers.length,
+		},
+	};
+}
+
+/** An order that is called off is owed only its slips. */
+function ticketsOwed(order) {
+	return order.tickets.filter(({ kind }) => kind === "cancellation" || !isCalledOff(order));
+}
+
+/** The paper decides, whatever the server was told. */
+function isOnPaper({ kind, remotePrinterId, copies }, papers) {
+	const matching = papers.filter(
+		(paper) => paper.kind === kind && paper.station === remotePrinterId,
+	);
+	return uniqBy(matching, copyLabelOf).length === copies;
+}
+
+/** Papers that a station would go on cooking from, as no slip takes them back. */
+function papersLeftStanding(order, papers) {
+	if (!isCalledOff(order)) return [];
+	const stationsTold = ticketsOwed(order).map((slip) => slip.remotePrinterId);
+	return papers.filter(({ kind, station }) => kind === "order" && !stationsTold.includes(station));
+}
+
+function wasTakenOver({ claimedBy }) {
+	return claimedBy.length > 1;
+}
+
+function wasDiverted({ station, printer }) {
+	return station !== printer;
+}

@@ -1,0 +1,71 @@
+// A fault strikes one of the venue's parts once in `every` stretch of the run, and `lasts` between
+// two lengths. `strike` resolves once the part is broken, and `mend` once it works again.
+import { setTimeout as sleep } from "node:timers/promises";
+import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
+import { MINUTE, SECOND } from "@passbell/domain/time.js";
+import { CONDITIONS } from "../printer/printerModel.js";
+
+export const ROUND = 40 * SECOND;
+
+// Some outlast the tablet's 10 s wait for a reply.
+const BRIEF = { every: ROUND, lasts: [SECOND, 12 * SECOND] };
+const PAST_ALL_RETRIES = { every: 4 * MINUTE, lasts: [70 * SECOND, 80 * SECOND] };
+const PAST_A_CLAIM = {
+	every: 4 * MINUTE,
+	lasts: [CLAIM_LENGTH + 5 * SECOND, CLAIM_LENGTH + 15 * SECOND],
+};
+
+// A fault that waits for a ticket strikes anyway if none comes.
+const LONGEST_WAIT_FOR_A_TICKET = 5 * SECOND;
+
+const killed = { strike: (part) => part.kill(), mend: (part) => part.start() };
+const killedAfterPrinting = { ...killed, strike: crashAfterNextTicket };
+const onLink = (strike) => ({
+	strike: ({ link }) => strike(link),
+	mend: ({ link }) => link.restore(),
+});
+const cut = onLink((link) => link.cut());
+const stalled = onLink((link) => link.blackOut());
+const delayed = onLink((link) => link.hold());
+const losingReplies = onLink((link) => link.loseReplies());
+const onPrinter = (strike) => ({ strike, mend: (printer) => printer.setState(CONDITIONS) });
+const unplugged = onPrinter(unplugAfterNextTicket);
+const runningOut = onPrinter((printer) => printer.setState({ isAboutToRunOut: true }));
+
+export const FAULTS = [
+	{ name: "server killed", hits: "servers", ...killed, ...BRIEF },
+	{ name: "database link cut", hits: "servers", ...cut, ...BRIEF },
+	{ name: "database link stalled", hits: "servers", ...stalled, ...BRIEF },
+	{ name: "storefront replies lost", hits: "storefrontLines", ...losingReplies, ...BRIEF },
+	{ name: "storefront link delayed", hits: "storefrontLines", ...delayed, ...BRIEF },
+	{ name: "tablet link cut", hits: "tablets", ...cut, ...BRIEF },
+	{ name: "tablet link stalled", hits: "tablets", ...stalled, ...BRIEF },
+	{ name: "tablet link delayed", hits: "tablets", ...delayed, ...BRIEF },
+	{ name: "tablet replies lost", hits: "tablets", ...losingReplies, ...BRIEF },
+	{ name: "tablet killed", hits: "tablets", ...killed, ...BRIEF },
+	{ name: "tablet killed as it prints", hits: "tablets", ...killedAfterPrinting, ...BRIEF },
+	{ name: "tablet off past its claim", hits: "tablets", ...killedAfterPrinting, ...PAST_A_CLAIM },
+	{ name: "printer unplugged", hits: "printers", ...unplugged, ...BRIEF },
+	{ name: "printer out of paper", hits: "printers", ...runningOut, ...BRIEF },
+	{ name: "printer off past all retries", hits: "printers", ...unplugged, ...PAST_ALL_RETRIES },
+];
+
+async function crashAfterNextTicket(tablet) {
+	await Promise.race([tablet.crashAfterNextTicket(), sleep(LONGEST_WAIT_FOR_A_TICKET)]);
+	await tablet.kill();
+}
+
+/** The paper is out, but the tablet is never told so. */
+function unplugAfterNextTicket(printer) {
+	return new Promise((resolve) => {
+		const timer = setTimeout(unplug, LONGEST_WAIT_FOR_A_TICKET);
+		const unsubscribe = printer.subscribe(unplug);
+
+		function unplug() {
+			clearTimeout(timer);
+			unsubscribe();
+			printer.setState({ isUnplugged: true });
+			resolve();
+		}
+	});
+}

@@ -1,0 +1,60 @@
+import { fork } from "node:child_process";
+import { EventEmitter, once } from "node:events";
+
+const CHILD = new URL("tabletChild.js", import.meta.url);
+
+/**
+ * The app in a process of its own, so that a crash is a real one: nothing is saved or sent after it.
+ * It reaches `server` through its own faulty `link`.
+ */
+export async function startKillableTablet({ name, server, settings }) {
+	const link = await server.openLink();
+	const messages = new EventEmitter();
+	const firstShownAt = new Map();
+	const tapOutcomes = [];
+	let child;
+	let exited;
+
+	messages.on("shown", ({ id, at }) => {
+		if (!firstShownAt.has(id)) firstShownAt.set(id, at);
+	});
+	messages.on("tapped", (outcome) => tapOutcomes.push(outcome));
+
+	async function start() {
+		child = fork(CHILD, [JSON.stringify({ ...settings, name, apiUrl: link.apiUrl })]);
+		child.on("message", ({ type, body }) => messages.emit(type, body));
+		exited = once(child, "exit");
+		child.on("exit", (exitCode) => {
+			if (exitCode !== null) throw new Error(`The app on ${name} has crashed by itself`);
+		});
+		await once(messages, "started");
+	}
+
+	async function kill() {
+		child.kill("SIGKILL");
+		await exited;
+	}
+
+	await start();
+	return {
+		name,
+		link,
+		start,
+		kill,
+		close: kill,
+		sendStaffHome: () => child.send("sendStaffHome"),
+
+		/** Resolves once the app is dead. */
+		crashAfterNextTicket() {
+			child.send("crashAfterNextTicket");
+			return exited;
+		},
+
+		/** `path` names the parts that must all work for an order to reach this tablet. */
+		async readRecord() {
+			child.send("describeBoard");
+			const [board] = await once(messages, "board");
+			return { name, path: [name, server.name], firstShownAt, tapOutcomes, ...board };
+		},
+	};
+}

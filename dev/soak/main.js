@@ -1,0 +1,43 @@
+// `npm run soak`: a busy restaurant under faults, then five checks of its records.
+import { randomInt } from "node:crypto";
+import { parseArgs } from "node:util";
+import { createCleanUps } from "../cleanUps.js";
+import { runChecks } from "./checks/index.js";
+import { runService } from "./service.js";
+import { startVenue } from "./venue.js";
+import { hasPassed, verdict } from "./verdict.js";
+
+const FLAGS = {
+	orders: { type: "string", default: "5000" },
+	seed: { type: "string", default: String(randomInt(1_000_000)) },
+};
+
+const cleanUps = createCleanUps();
+let isStopping = false;
+
+for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => stop(1));
+// Whatever breaks, the database and the child processes must not be left behind.
+process.on("uncaughtException", (error) => {
+	if (!isStopping) console.error(error);
+	stop(1);
+});
+
+const { orders, seed } = parseArgs({ options: FLAGS }).values;
+if (!/^[1-9]\d*$/.test(orders)) {
+	console.error(`--orders takes a whole number such as 5000, not "${orders}"`);
+	process.exit(1);
+}
+
+console.log(`npm run soak -- --orders ${orders} --seed ${seed}`);
+const venue = await startVenue({ seed, cleanUps });
+const records = await runService(venue, { orderCount: Number(orders), seed });
+const results = runChecks(records);
+console.log(verdict(records, results));
+await stop(results.every(hasPassed) ? 0 : 1);
+
+async function stop(exitCode) {
+	if (isStopping) return;
+	isStopping = true;
+	await cleanUps.run().catch(console.error);
+	process.exit(exitCode);
+}

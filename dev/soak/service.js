@@ -1,0 +1,70 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { isDeepStrictEqual } from "node:util";
+import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
+import { MINUTE, SECOND, todayBounds } from "@passbell/domain/time.js";
+import { seededChance } from "../demo/seededChance.js";
+import { readPaper } from "../printer/paper.js";
+import { SHOW_WITHIN } from "./checks/arrivals.js";
+import { inflict, planFaults } from "./faultPlan.js";
+import { FAULTS, ROUND } from "./faults.js";
+import { runStorefront } from "./storefront.js";
+
+const ORDERS_A_SECOND = 10;
+const LONGEST_WIND_DOWN = CLAIM_LENGTH + MINUTE;
+
+/** Takes orders under faults, lets the restaurant come to rest, and resolves to the records. */
+export async function runService(venue, { orderCount, seed }) {
+	const { parts, storefrontAccess, readOrders, timezone } = venue;
+	const papers = collectPapers(parts.printers);
+	// A few orders come more slowly, so that they still meet a whole round of faults.
+	const runLength = Math.max(ROUND, (orderCount / ORDERS_A_SECOND) * SECOND);
+	const plan = planFaults({ faults: FAULTS, parts, runLength, chance: seededChance(seed) });
+
+	const [outages, receipts] = await Promise.all([
+		inflict(plan),
+		runStorefront({
+			...storefrontAccess,
+			lines: parts.storefrontLines,
+			orderCount,
+			runLength,
+			chance: seededChance(`${seed} customers`),
+		}),
+	]);
+
+	// They leave the last orders open, so that the boards to compare are not empty.
+	for (const tablet of parts.tablets) tablet.sendStaffHome();
+	const orders = await ordersAtRest(readOrders);
+	const tablets = await Promise.all(parts.tablets.map((tablet) => tablet.readRecord()));
+	const endedAt = Date.now();
+	const todayStart = todayBounds(endedAt, timezone).start;
+	return { receipts, orders, tablets, papers, outages, endedAt, todayStart };
+}
+
+/** One list for all printers, which grows in the order that the paper comes out. */
+function collectPapers(printers) {
+	const collected = [];
+	for (const printer of printers) {
+		printer.subscribe(({ papers }, before) => {
+			const fresh = papers.slice(before.papers.length);
+			collected.push(...fresh.map((paper) => ({ ...readPaper(paper), printer: printer.name })));
+		});
+	}
+	return collected;
+}
+
+/** Waits until no ticket is on its way and the tablets have had time to hear the last change. */
+async function ordersAtRest(readOrders) {
+	const deadline = Date.now() + LONGEST_WIND_DOWN;
+	let orders = await readOrders();
+	while (Date.now() < deadline) {
+		const before = orders;
+		await sleep(SHOW_WITHIN);
+		orders = await readOrders();
+		if (isDeepStrictEqual(orders, before) && !orders.some(hasTicketOnItsWay)) break;
+	}
+	return orders;
+}
+
+function hasTicketOnItsWay({ tickets }) {
+	return tickets.some(({ state }) => state === "due" || state === "claimed");
+}

@@ -1,0 +1,69 @@
+import { nextStatus } from "@passbell/domain/orders/status.js";
+import { troublesIn } from "@passbell/domain/printing/progress.js";
+import { SECOND } from "@passbell/domain/time.js";
+import { NoReply } from "../../services/api/client.js";
+
+const GLANCE_INTERVAL = SECOND / 10;
+const NOTICED_ONE_IN = 25;
+const MOST_TAPS_UNDER_WAY = 8;
+
+// By the order's number, so that the staff at every tablet agree.
+const isToBeRejected = (number) => number % 20 === 0;
+const isToBeCancelled = (number) => number % 20 === 10;
+const isLeftFailed = (number) => number % 5 === 1;
+
+/** What the board shows as failed, with its Reprint prompt. */
+export function failedPrintouts({ orders, printing, serverClock }) {
+	const view = { ...printing.setup.getState(), jobs: printing.jobs.all(), now: serverClock.now() };
+	return troublesIn(orders.getState().byId, view).filter(({ progress }) => progress === "failed");
+}
+
+/**
+ * Works one tablet's board, with no regard for the other tablets. Returns a function that stops it.
+ * @param onTap hears how each tap on an order ended
+ */
+export function startStaff({ workspace, clock, chance, onTap }) {
+	const { orders, orderActions, printing, tenant, link } = workspace;
+	const noticed = (things) => things.filter(() => chance.oneIn(NOTICED_ONE_IN));
+
+	function tap(order) {
+		const { status, number } = order;
+		if (status === "new" && isToBeRejected(number)) return orderActions.reject(order, "Too busy");
+		if (status !== "new" && isToBeCancelled(number)) return orderActions.cancel(order, "Sold out");
+		const { workflow } = tenant.getState().tenant;
+		return orderActions.move(order, { status: nextStatus(order, workflow) });
+	}
+
+	function reprintSomeFailures() {
+		const wanted = failedPrintouts(workspace).filter((failed) => !isLeftFailed(failed.orderNumber));
+		const printer = chance.oneOf(printing.setup.getState().printers);
+		printing.reprintTroubles(chance.some(wanted, MOST_TAPS_UNDER_WAY), printer.id);
+	}
+
+	return clock.every(GLANCE_INTERVAL, () => {
+		// The app disables its buttons while offline.
+		if (link.getState().isOffline) return;
+		const { open, pending } = orders.getState();
+		const waiting = open.filter((order) => !pending.has(order.id) && !awaitsPaper(order));
+		const tapped = noticed(waiting).slice(0, MOST_TAPS_UNDER_WAY - pending.size);
+		for (const order of tapped) outcomeOf(tap(order)).then(onTap);
+		if (chance.oneIn(NOTICED_ONE_IN)) reprintSomeFailures();
+	});
+}
+
+/** Cooks work from paper. Completing the order would withdraw a lost ticket, and so hide it. */
+function awaitsPaper({ status, number, tickets }) {
+	const isToBeCooked = status === "accepted" && !isToBeCancelled(number);
+	return isToBeCooked && tickets.some((ticket) => ticket.state !== "printed");
+}
+
+async function outcomeOf(tap) {
+	try {
+		await tap;
+		return "done";
+	} catch (error) {
+		if (error instanceof NoReply) return "told to try again";
+		if (error.code === "stale_version") return "updated elsewhere";
+		throw error;
+	}
+}

@@ -1,0 +1,59 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { SECOND } from "@passbell/domain/time.js";
+import pLimit from "p-limit";
+import { someOrder } from "../demo/customers.js";
+import { DEMO_RESTAURANTS } from "../demo/restaurants.js";
+import { withKey } from "../testing/requests.js";
+import { apiClient, networkTrusting } from "../testing/serverNetwork.js";
+
+const CHECKOUTS_AT_ONCE = 30;
+const REPLY_TIMEOUT = 3 * SECOND;
+const RETRY_DELAY = SECOND / 2;
+const MOST_TRIES = 100;
+
+/**
+ * Places orders at a steady pace, and resolves to a receipt for each. An order carries its
+ * `reference` as its note, which is how a doubled one is recognised.
+ */
+export async function runStorefront({ lines, key, ca, orderCount, runLength, chance }) {
+	const network = networkTrusting(ca);
+	const clients = lines.map(({ link: { apiUrl } }) =>
+		apiClient({ apiUrl, network }, { token: key }),
+	);
+
+	/** Each retry goes to the other server. */
+	async function place(position, basket) {
+		const reference = `Checkout ${position}`;
+		const body = { ...basket, note: reference };
+		for (let retries = 0; retries < MOST_TRIES; retries++) {
+			const sentAt = Date.now();
+			const order = await tryToPlace(clients[(position + retries) % clients.length], body);
+			if (order) {
+				const wasPlacedAlready = Date.parse(order.createdAt) < sentAt;
+				return { reference, orderId: order.id, retries, wasPlacedAlready };
+			}
+			await sleep(RETRY_DELAY);
+		}
+		throw new Error(`No server took "${reference}" in ${MOST_TRIES} tries`);
+	}
+
+	const inTurn = pLimit(CHECKOUTS_AT_ONCE);
+	const receipts = [];
+	for (let position = 1; position <= orderCount; position++) {
+		receipts.push(inTurn(place, position, someOrder(DEMO_RESTAURANTS[0], chance)));
+		await sleep(runLength / orderCount);
+	}
+	return Promise.all(receipts);
+}
+
+/** The order, or null after no reply or a 503. No fault excuses any other refusal. */
+async function tryToPlace(client, body) {
+	const options = { ...withKey(body.note), signal: AbortSignal.timeout(REPLY_TIMEOUT) };
+	try {
+		return (await client.post("/storefront/orders", body, options)).data;
+	} catch (error) {
+		const status = error.response?.status;
+		if (status >= 400 && status !== 503) throw new Error(`"${body.note}" was answered ${status}`);
+		return null;
+	}
+}

@@ -1,0 +1,86 @@
+// One tablet and its staff, in a process that killableTablet.js steers by messages.
+import net from "node:net";
+import path from "node:path";
+import { newPrinter } from "@passbell/domain/printing/printers.js";
+import { clock } from "../../device/clock.js";
+import { createTcpTransport } from "../../services/printing/tcpTransport.js";
+import { shownStatus } from "../../stores/ordersStore.js";
+import { seededChance } from "../demo/seededChance.js";
+import { startHeadlessTablet } from "../testing/headlessTablet.js";
+import { networkTrusting } from "../testing/serverNetwork.js";
+import { createTestHardware } from "../testing/testDevice.js";
+import { openFileStorage } from "./fileStorage.js";
+import { failedPrintouts, startStaff } from "./staff.js";
+
+const { name, apiUrl, ca, login, printers, folder, seed } = JSON.parse(process.argv[2]);
+const tell = (type, body) => process.send({ type, body });
+
+// Never outlive the process that started this one.
+process.on("disconnect", () => process.exit());
+
+const hardware = {
+	...createTestHardware(clock),
+	storage: await openFileStorage(path.join(folder, name, "storage")),
+	secrets: await openFileStorage(path.join(folder, name, "secrets")),
+	printerTransports: { tcp: createTcpTransport(net) },
+	// Each call that meets a fault is a warning, and there are thousands.
+	log: { warn() {}, error: console.error },
+};
+const network = networkTrusting(ca);
+const { workspace } = await startHeadlessTablet({ apiUrl, network, login, hardware });
+const { orders, printing } = workspace;
+
+reportShownOrders();
+if (printing.setup.getState().printers.length === 0) await setUpPrinters();
+const sendStaffHome = startStaff({
+	workspace,
+	clock,
+	chance: seededChance(`${seed} ${name}`),
+	onTap: (outcome) => tell("tapped", outcome),
+});
+
+const commands = { sendStaffHome, crashAfterNextTicket, describeBoard };
+process.on("message", (command) => commands[command]());
+tell("started");
+
+function reportShownOrders() {
+	const reported = new Set();
+	orders.onReceived((received) => {
+		const at = clock.now();
+		for (const { id } of received) {
+			if (!reported.has(id)) tell("shown", { id, at });
+			reported.add(id);
+		}
+	});
+}
+
+async function setUpPrinters() {
+	const [kitchen, packing] = printers;
+	const backupId = await addPrinter(packing);
+	await addPrinter({ ...kitchen, backupId });
+}
+
+async function addPrinter(details) {
+	const id = await printing.setup.savePrinter(newPrinter(details));
+	await printing.setup.map(details.name, [id]);
+	await printing.driver.testPrint(printing.setup.findPrinter(id));
+	return id;
+}
+
+/** The worst moment: the paper is out, and neither the storage nor the server knows. */
+function crashAfterNextTicket() {
+	const isSent = (job) => job.state === "sent";
+	printing.jobs.subscribe(({ jobs }, before) => {
+		const hasJustPrinted = jobs.filter(isSent).length > before.jobs.filter(isSent).length;
+		if (hasJustPrinted) process.kill(process.pid, "SIGKILL");
+	});
+}
+
+function describeBoard() {
+	const state = orders.getState();
+	const asShown = (order) => ({ ...order, status: shownStatus(state, order) });
+	tell("board", {
+		orders: [...state.byId.values()].map(asShown),
+		failedTicketIds: failedPrintouts(workspace).map(({ ticket }) => ticket?.id),
+	});
+}
