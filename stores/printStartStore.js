@@ -5,7 +5,7 @@ import { createSavedValue } from "../services/storage/savedValue.js";
 const STORAGE_FAILED = "This tablet’s storage isn’t working. Free some space or restart it.";
 
 /**
- * Whether printing has read all that it saved. Until then it claims nothing and saves nothing.
+ * Whether printing has read all that it saved. Until then it claims no tickets.
  * `deviceId` is the name under which this tablet claims tickets, made once for all tenants.
  */
 export function createPrintStartStore({ device, setup, jobs }) {

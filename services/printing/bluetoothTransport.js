@@ -1,5 +1,6 @@
 import { SECOND } from "@passbell/domain/time.js";
 import { fromByteArray, toByteArray } from "base64-js";
+import { wait } from "../wait.js";
 import { requireRadio } from "./bluetoothRadio.js";
 import { PrinterFault } from "./PrinterFault.js";
 
@@ -25,8 +26,6 @@ const STANDARD_SERVICE = /^000018[0-5]/;
 
 /** @param getManager gives react-native-ble-plx's BleManager */
 export function createBluetoothTransport({ getManager, clock }) {
-	const pause = (milliseconds) => new Promise((resolve) => clock.after(milliseconds, resolve));
-
 	function open({ btAddress }, { onData, onLost }) {
 		const manager = getManager();
 		let disconnections, inlet, chunkSize;
@@ -52,7 +51,7 @@ export function createBluetoothTransport({ getManager, clock }) {
 		async function writeChunk(chunk) {
 			if (inlet.isWritableWithResponse) return inlet.writeWithResponse(fromByteArray(chunk));
 			await inlet.writeWithoutResponse(fromByteArray(chunk));
-			await pause(PAUSE_BETWEEN_CHUNKS);
+			await wait(clock, PAUSE_BETWEEN_CHUNKS);
 		}
 
 		return {
@@ -67,7 +66,7 @@ export function createBluetoothTransport({ getManager, clock }) {
 			async close() {
 				isClosed = true;
 				disconnections?.remove();
-				if (inlet && !inlet.isWritableWithResponse) await pause(PAUSE_BEFORE_CLOSING);
+				if (inlet && !inlet.isWritableWithResponse) await wait(clock, PAUSE_BEFORE_CLOSING);
 				// This also calls off an attempt that is still under way.
 				await manager.cancelDeviceConnection(btAddress);
 			},

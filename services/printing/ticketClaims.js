@@ -64,10 +64,11 @@ export function createTicketClaims({ device, api, jobs, orders, serverClock, set
 		try {
 			await call();
 		} catch (error) {
+			device.log.warn("The server was not told of a ticket", error.message);
 			// A restored backup may not have the order any more.
-			if (error.code === "not_found")
+			if (error.code === "not_found") {
 				jobs.revise((job) => (job.ticketId === ticketId ? null : job));
-			else device.log.warn("The server was not told of a ticket", error.message);
+			}
 		} finally {
 			askingAbout.delete(ticketId);
 		}
