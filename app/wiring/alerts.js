@@ -37,9 +37,8 @@ export function wireAlerts({ device, session, preferences, current }) {
 		if (session.getState().hasExpired) notifier.show(SIGNED_OUT);
 	}
 
-	function openTappedOrder({ tenantId, orderId }) {
-		const { workspace } = current.getState();
-		if (orderId && tenantId === workspace?.tenantId) workspace.board.highlight(orderId);
+	function openTappedOrder({ orderId }) {
+		if (orderId) current.getState().workspace?.board.highlight(orderId);
 	}
 
 	function followCurrent({ workspace, isStarted }, before) {

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { alertingTablet } from "../../dev/testing/alertingTablet.js";
 import { aVenue, settle } from "../../dev/testing/testTablet.js";
+import { wait } from "../../services/wait.js";
 
 describe("while signed in", () => {
 	test("the screen stays awake and the background work runs", async () => {
@@ -70,6 +71,23 @@ test("signing out stops everything", async () => {
 		backgroundWork: { isRunning: false },
 		display: { isKeptAwake: false },
 	});
+});
+
+test("a sign-out while storage is still being read leaves nothing to ring", async () => {
+	const { signOut, placeOrder, pass, tablet, restaurant, clock, storage, speaker } =
+		await alertingTablet();
+	await signOut();
+	storage.getItem = async (key) => {
+		if (key.endsWith("/announced")) await wait(clock, SECOND);
+		return null;
+	};
+	await tablet.session.signIn(restaurant.logins.staff);
+	await placeOrder();
+
+	await signOut();
+	await pass(SECOND);
+
+	expect(speaker.isRinging).toBe(false);
 });
 
 test("a tablet that starts signed out clears what its last run left repeating", async () => {

@@ -97,6 +97,16 @@ test("battery optimisation is fixed with one tap", async () => {
 	expect(await check("Battery optimisation").findByText("Ready")).toBeVisible();
 });
 
+test("an iPad is told to stay open, in place of the battery check", async () => {
+	const { device } = await openApp();
+	device.backgroundWork.keepsWatching = false;
+
+	await openSettings("Alerts");
+
+	expect(screen.getByText(/Keep Passbell open during service/)).toBeVisible();
+	expect(screen.queryByText("Battery optimisation")).not.toBeOnTheScreen();
+});
+
 test("a lost connection can be tried again at once", async () => {
 	const { network, clock } = await openAlerts();
 	network.cut();

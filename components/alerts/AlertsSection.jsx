@@ -23,7 +23,7 @@ export default function AlertsSection() {
 			<ListRow
 				icon="megaphone-outline"
 				title="Check the volume"
-				detail="Rings in the app, then as a notification. You should hear both."
+				detail="With the sound on, you should hear the app and then a notification"
 			>
 				<Button primary label="Test alert" icon="play" busy={isPlaying} onPress={playTest} />
 			</ListRow>

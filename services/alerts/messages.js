@@ -11,14 +11,14 @@ export function isAboutAnOrder(notificationId) {
 }
 
 export function arrivalMessage(order) {
-	const { id, number, status, tenantId, type } = order;
+	const { id, number, status, type } = order;
 	const isWaiting = status === "new";
 	return {
 		id: `${ORDER_PREFIX}${id}`,
 		kind: isWaiting ? "newOrder" : "autoAccepted",
 		title: `New order #${number} — ${isWaiting ? "open app to accept" : "accepted automatically"}`,
 		body: dotted(TYPE_LOOKS[type].label, counted(itemCount(order), "item")),
-		data: { tenantId, orderId: id },
+		data: { orderId: id },
 	};
 }
 

@@ -34,6 +34,7 @@ export function createOrderAlerts({ tenantId, desk, ...outlets }) {
 		if (announced.has(message.id)) return;
 		announced.add(message.id);
 
+		// Orders that wait in New share the alarm.
 		const hasOwnSound = message.kind !== "newOrder";
 		if (isAppOpen()) {
 			if (hasOwnSound) sounds.playOnce(message.kind);
