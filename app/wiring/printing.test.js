@@ -2,6 +2,7 @@ import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
 import {
+	addPrinter,
 	aKitchen,
 	ALL_RETRIES,
 	anAcceptedOrder,
@@ -76,6 +77,18 @@ describe("after a restart", () => {
 		expect(ticketsOn(kitchen)).toEqual([]);
 	});
 
+	test("a waiting job does not print until the server confirms its claim", async () => {
+		const { clock, kitchen, rig } = await aWaitingJob();
+		await clock.advance(2 * SECOND);
+		const next = rig.reboot();
+		next.network.cut();
+
+		await next.tablet.start();
+		await clock.advance(ALL_RETRIES);
+
+		expect(ticketsOn(kitchen)).toEqual([]);
+	});
+
 	test("a ticket whose claim was never answered prints", async () => {
 		const { restaurant, kitchen, rig } = await aKitchen();
 		rig.network.holdNextWrite();
@@ -131,6 +144,17 @@ describe("logins and tenants", () => {
 		await restart(rig);
 
 		expect(ticketsOn(kitchen)).toMatchObject([UNMARKED, MARKED]);
+	});
+
+	test("a print that ends after a sign-out saves nothing over the next login's printers", async () => {
+		const { restaurant, clock, rig } = await aTicketComingOut();
+		await signInAgain(rig, restaurant.logins.admin);
+		await addPrinter(rig, { host: "bar" });
+
+		await clock.advance(ALL_RETRIES);
+		const { workspace } = await restart(rig);
+
+		expect(workspace.printing.setup.getState().printers).toHaveLength(2);
 	});
 
 	async function switchToAnotherTenant({ server, restaurant, rig }) {
