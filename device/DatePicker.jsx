@@ -27,7 +27,9 @@ function SystemDialog({ date, onPick, onClose }) {
 	useEffect(() => {
 		open();
 		return () => {
-			DateTimePickerAndroid.dismiss("date");
+			DateTimePickerAndroid.dismiss("date").catch((error) =>
+				console.warn("The calendar did not close", error),
+			);
 		};
 	}, []);
 

@@ -51,6 +51,7 @@ function PauseToggle(buttonProps) {
 	const [resume, isResuming] = useAction(ordering.resume);
 	// Two people may reach for Pause together, and the slower one must not lift it.
 	const allowsTapOn = useSlideGuard([isPaused ? "resume" : "pause"]);
+	// A pause from elsewhere answers the question, which must not come back when that pause ends.
 	if (isPaused && isAsking) setIsAsking(false);
 
 	if (isPaused) {

@@ -4,7 +4,7 @@ import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
-import { Chip, Column, Icon, Row, Tappable, Text } from "../ui/index.js";
+import { Card, Chip, Column, Icon, Row, Tappable, Text } from "../ui/index.js";
 import DraftAge from "./DraftAge.jsx";
 
 const DISHES_NAMED = 5;
@@ -16,43 +16,39 @@ export default function DraftCard({ draft, onPress }) {
 	const dishes = draft.items.slice(0, DISHES_NAMED).map(({ qty, name }) => `${qty}× ${name}`);
 
 	return (
-		<Tappable accessibilityHint="Opens the draft" onPress={onPress} style={styles.card}>
-			<View style={styles.bar} />
-			<Column style={styles.content}>
-				<Row spread>
-					<Text size="xl" weight="bold" numberOfLines={1}>
-						{draft.label}
+		<Tappable accessibilityHint="Opens the draft" onPress={onPress}>
+			<Card style={styles.card}>
+				<View style={styles.bar} />
+				<Column style={styles.content}>
+					<Row spread>
+						<Text size="xl" weight="bold" numberOfLines={1}>
+							{draft.label}
+						</Text>
+						<DraftAge draft={draft} />
+					</Row>
+					<Row gap="xs">
+						<Icon name={type.icon} size="sm" tone="muted" />
+						<Text numberOfLines={1}>{dotted(type.label, counted(itemCount(draft), "item"))}</Text>
+					</Row>
+					<Text tone="muted" numberOfLines={1}>
+						{dishes.join(", ")}
 					</Text>
-					<DraftAge draft={draft} />
+				</Column>
+				<Row style={styles.foot}>
+					<Text size="xl" weight="bold" style={styles.total}>
+						{money(draft.total)}
+					</Text>
+					{draft.allergyNote && <Chip label="Allergy" icon="warning" tone="danger" />}
+					<Icon name="chevron-forward" tone="muted" />
 				</Row>
-				<Row gap="xs">
-					<Icon name={type.icon} size="sm" tone="muted" />
-					<Text numberOfLines={1}>{dotted(type.label, counted(itemCount(draft), "item"))}</Text>
-				</Row>
-				<Text tone="muted" numberOfLines={1}>
-					{dishes.join(", ")}
-				</Text>
-			</Column>
-			<Row style={styles.foot}>
-				<Text size="xl" weight="bold" style={styles.total}>
-					{money(draft.total)}
-				</Text>
-				{draft.allergyNote && <Chip label="Allergy" icon="warning" tone="danger" />}
-				<Icon name="chevron-forward" tone="muted" />
-			</Row>
+			</Card>
 		</Tappable>
 	);
 }
 
-const createStyles = ({ colors, radius, space }) =>
+const createStyles = ({ colors, space }) =>
 	StyleSheet.create({
-		card: {
-			borderRadius: radius.lg,
-			borderWidth: 1,
-			borderColor: colors.line,
-			backgroundColor: colors.card,
-			overflow: "hidden",
-		},
+		card: { padding: 0, gap: 0, overflow: "hidden" },
 		bar: { height: 3, backgroundColor: colors.brand },
 		content: { paddingHorizontal: space.lg, paddingVertical: space.md },
 		foot: {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { useDraftPayment } from "../../hooks/useDrafts.js";
 import { useHasAdminRights } from "../../hooks/useTablet.js";
-import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
+import { useStyles } from "../../hooks/useTheme.js";
 import { useIsOffline, useMoney } from "../../hooks/useWorkspace.js";
 import { Basket, PaymentMethodSelect } from "../orders/index.js";
 import { Button, Card, Chip, Column, Dialog, Figure, FormError, Text } from "../ui/index.js";
@@ -13,7 +13,6 @@ import VoidDraftButton from "./VoidDraftButton.jsx";
 /** Stays open when its draft is settled elsewhere, since staff may be about to take the money. */
 export default function DraftDialog({ draft, onClose }) {
 	const styles = useStyles(createStyles);
-	const isSideBySide = useHasRoom(680);
 	const money = useMoney();
 	const isOffline = useIsOffline();
 	const hasAdminRights = useHasAdminRights();
@@ -44,8 +43,8 @@ export default function DraftDialog({ draft, onClose }) {
 	return (
 		<Dialog title={draft.label} chips={chips} width={820} actions={actions} onClose={onClose}>
 			<FormError message={problem} />
-			<View style={[styles.parts, isSideBySide && styles.sideBySide]}>
-				<Column gap="md" style={isSideBySide && styles.aside}>
+			<View style={styles.parts}>
+				<Column gap="md" style={styles.payment}>
 					<Card raised gap="md">
 						<Figure label="To pay" value={money(draft.total)} />
 						<PaymentMethodSelect value={method} onChange={setMethod} />
@@ -56,7 +55,7 @@ export default function DraftDialog({ draft, onClose }) {
 						</Card>
 					)}
 				</Column>
-				<Column grow={isSideBySide}>
+				<Column style={styles.basket}>
 					<Basket basket={draft} />
 				</Column>
 			</View>
@@ -64,9 +63,10 @@ export default function DraftDialog({ draft, onClose }) {
 	);
 }
 
-const createStyles = ({ space }) =>
+const createStyles = ({ scaled, space }) =>
 	StyleSheet.create({
-		parts: { gap: space.xxl },
-		sideBySide: { flexDirection: "row-reverse" },
-		aside: { width: "36%" },
+		// The payment stands to the right of the items or, with no room there, above them.
+		parts: { flexDirection: "row-reverse", flexWrap: "wrap", gap: space.xxl },
+		payment: { flexGrow: 1, flexBasis: scaled(240) },
+		basket: { flexGrow: 3, flexBasis: scaled(340) },
 	});

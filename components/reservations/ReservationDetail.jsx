@@ -3,6 +3,7 @@ import { useState } from "react";
 import { MOVE_LOOKS, partyName, STATE_LOOKS } from "../../constants/reservationLabels.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useReservationMove } from "../../hooks/useReservations.js";
+import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useIsOffline, useWhen } from "../../hooks/useWorkspace.js";
 import { Banner, Button, Card, ConfirmDialog, Dialog, Figure, Row, Text } from "../ui/index.js";
 import StateChips from "./StateChips.jsx";
@@ -13,7 +14,7 @@ const QUESTIONS = {
 };
 
 /** All that is known of a reservation, with a button for each thing that can be done to it. */
-export default function ReservationDetail({ reservation, takesTap, onEdit, onClose }) {
+export default function ReservationDetail({ reservation, onEdit, onClose }) {
 	const when = useWhen();
 	const isOffline = useIsOffline();
 	const moveTo = useReservationMove(reservation);
@@ -22,6 +23,7 @@ export default function ReservationDetail({ reservation, takesTap, onEdit, onClo
 	const [stateToConfirm, setStateToConfirm] = useState(null);
 	const [usualState, ...otherStates] = nextStates(reservation);
 	const { state, time, partySize, tableLabel, seatedAt, phone, note } = reservation;
+	const allowsTapOn = useSlideGuard([state]);
 
 	const actions = isActive(reservation) && (
 		<>
@@ -40,7 +42,7 @@ export default function ReservationDetail({ reservation, takesTap, onEdit, onClo
 				label={MOVE_LOOKS[usualState].label}
 				busy={isMoving}
 				disabled={isOffline}
-				onPress={() => takesTap() && move(usualState)}
+				onPress={() => allowsTapOn(state) && move(usualState)}
 			/>
 		</>
 	);

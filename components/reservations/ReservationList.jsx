@@ -8,13 +8,9 @@ import ReservationRow from "./ReservationRow.jsx";
 // The state is part of it, since Complete appears just where Seat was.
 const buttonKey = ({ id, state }) => `${id} ${state}`;
 
-/** @param props.isCovered by a dialog, whose last tap must not fall through as it closes */
-export default function ReservationList({ kind, reservations, isLaterDay, isCovered, onOpen }) {
+export default function ReservationList({ kind, reservations, isLaterDay, onOpen }) {
 	const { title, empty } = KIND_LOOKS[kind];
-	const keys = useMemo(
-		() => reservations.map(isCovered ? () => "dialog" : buttonKey),
-		[reservations, isCovered],
-	);
+	const keys = useMemo(() => reservations.map(buttonKey), [reservations]);
 	const allowsTapOnKey = useSlideGuard(keys);
 	const allowsTapOn = useCallback(
 		(reservation) => allowsTapOnKey(buttonKey(reservation)),

@@ -20,7 +20,9 @@ function ReservationRow({ reservation, isLaterDay, allowsTapOn, onOpen }) {
 	const usualState = isLaterDay ? undefined : firstState;
 	const canMove = isActive(reservation) && !isOffline && !isMoving;
 	const name = partyName(reservation);
+	const moveIfSteady = (state) => allowsTapOn(reservation) && move(state);
 
+	// The finger that lifts at the end of a swipe is not a tap.
 	function renderContent(isAtRest) {
 		const open = () => isAtRest && onOpen(reservation.id);
 		return (
@@ -34,7 +36,7 @@ function ReservationRow({ reservation, isLaterDay, allowsTapOn, onOpen }) {
 						aria-label={`${MOVE_LOOKS[usualState].label} ${name}`}
 						primary={usualState === "seated"}
 						disabled={!canMove}
-						onPress={() => isAtRest && allowsTapOn(reservation) && move(usualState)}
+						onPress={() => isAtRest && moveIfSteady(usualState)}
 						style={styles.usualMove}
 					/>
 				)}
@@ -48,10 +50,11 @@ function ReservationRow({ reservation, isLaterDay, allowsTapOn, onOpen }) {
 			{/* The key closes a row that was left open when another tablet moved it. */}
 			<SwipeMoves
 				key={reservation.state}
+				name={name}
 				usualState={usualState}
 				otherStates={otherStates}
 				disabled={!canMove}
-				onMove={move}
+				onMove={moveIfSteady}
 			>
 				{renderContent}
 			</SwipeMoves>

@@ -5,14 +5,14 @@ import { MOVE_LOOKS } from "../../constants/reservationLabels.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { Icon, Tappable, Text } from "../ui/index.js";
 
-const MOVE_WIDTH = 112;
+const MOVE_WIDTH = 120;
 
 /**
  * A swipe to the right makes the usual move. One to the left uncovers the others, which lose the
  * booking and so take a tap as well. Screen readers get the same moves as buttons instead.
  * @param {(isAtRest: boolean) => unknown} props.children
  */
-export default function SwipeMoves({ usualState, otherStates, disabled, onMove, children }) {
+export default function SwipeMoves({ name, usualState, otherStates, disabled, onMove, children }) {
 	const swipeable = useRef(null);
 	const [isAtRest, setIsAtRest] = useState(true);
 
@@ -30,7 +30,7 @@ export default function SwipeMoves({ usualState, otherStates, disabled, onMove, 
 	const renderOtherMoves = () =>
 		otherStates.map((state) => (
 			<Tappable key={state} aria-hidden disabled={disabled} onPress={() => move(state)}>
-				<Move state={state} />
+				<Move state={state} name={name} />
 			</Tappable>
 		));
 
@@ -52,7 +52,8 @@ export default function SwipeMoves({ usualState, otherStates, disabled, onMove, 
 	);
 }
 
-function Move({ state }) {
+/** @param props.name the party's, for when its row has slid out of sight */
+function Move({ state, name }) {
 	const { tints } = useTheme();
 	const styles = useStyles(createStyles);
 	const { label, icon, tone } = MOVE_LOOKS[state];
@@ -63,16 +64,21 @@ function Move({ state }) {
 			<Text size="xs" weight="bold" tone={tone}>
 				{label}
 			</Text>
+			{name && (
+				<Text size="xs" numberOfLines={1}>
+					{name}
+				</Text>
+			)}
 		</View>
 	);
 }
 
-const createStyles = ({ space }) =>
+const createStyles = ({ scaled, space }) =>
 	StyleSheet.create({
 		move: {
 			flexGrow: 1,
-			minWidth: MOVE_WIDTH,
-			paddingHorizontal: space.md,
+			width: scaled(MOVE_WIDTH),
+			paddingHorizontal: space.xs,
 			alignItems: "center",
 			justifyContent: "center",
 		},

@@ -1,7 +1,6 @@
 import { localDate } from "@passbell/domain/time.js";
 import { useState } from "react";
 import { useReservationsOn, useShownDate } from "../../hooks/useReservations.js";
-import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useTimezone, useToday } from "../../hooks/useWorkspace.js";
 import { BookingDialog, DayView, ReservationDetail, WalkInDialog } from "../reservations/index.js";
 
@@ -14,7 +13,6 @@ export default function ReservationsScreen() {
 	const [edited, setEdited] = useState(null);
 	const reservations = useReservationsOn(date);
 	const opened = reservations?.find(({ id }) => id === openedId);
-	const allowsTapOn = useSlideGuard([opened?.state]);
 	const Form = edited?.kind === "walkin" ? WalkInDialog : BookingDialog;
 
 	// It has moved to another day, and must not spring open when that day is shown.
@@ -37,7 +35,7 @@ export default function ReservationsScreen() {
 				date={date}
 				reservations={reservations}
 				shownKind={shownKind}
-				isCovered={Boolean(opened || edited)}
+
 				onShowDate={showDate}
 				onShowKind={showKind}
 				onAdd={(start) => setEdited({ ...start, date: date < today ? today : date })}
@@ -46,7 +44,7 @@ export default function ReservationsScreen() {
 			{opened && (
 				<ReservationDetail
 					reservation={opened}
-					takesTap={() => allowsTapOn(opened.state)}
+
 					onEdit={editOpened}
 					onClose={() => setOpenedId(null)}
 				/>
