@@ -28,11 +28,14 @@ test("polls that bring nothing cost no sales query", async () => {
 });
 
 test("orders that come during a query cost one more, which counts them all", async () => {
-	const { restaurant, network, summary, timesAsked } = await followToday();
+	const { restaurant, network, sales, summary, timesAsked } = await followToday();
 	const reply = network.holdNextReply(isSalesRequest);
-	for (const total of [10_00, 20_00, 30_00]) await sell(restaurant, total);
+	sales.refresh();
+	await reply.held;
 	const askedBefore = timesAsked();
 
+	for (const total of [10_00, 20_00, 30_00]) await sell(restaurant, total);
+	await settle();
 	reply.release();
 	await settle();
 

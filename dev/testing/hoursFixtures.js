@@ -5,7 +5,7 @@ export function on(day, ...spans) {
 	return { day, intervals: spans.map(interval) };
 }
 
-export function interval(span) {
+function interval(span) {
 	const [open, close] = span.split("–");
 	return { open, close };
 }
