@@ -1,4 +1,5 @@
 import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
+import pLimit from "p-limit";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
@@ -42,12 +43,21 @@ export function createPrintJobsStore({ device, tenantId }) {
 	const saved = createSavedValue(device, `tenant/${tenantId}/printJobs`, queueShape);
 	const all = () => store.getState().jobs;
 	const warnNotSaved = (error) => device.log.warn("Print jobs not saved", error);
-	let saving;
+	const inTurn = pLimit(1);
+	let nextSave = null;
+
+	/** Changes made during a write share the next one, or a long line would swamp the storage. */
+	function save() {
+		nextSave ??= inTurn(() => {
+			nextSave = null;
+			return saved.save(store.getState());
+		});
+		return nextSave;
+	}
 
 	function change(state) {
 		store.setState(state);
-		saving = saved.save(store.getState());
-		saving.catch(warnNotSaved);
+		save().catch(warnNotSaved);
 	}
 
 	/** @param revised gives each job back, changed or as it is, or null to drop it */
@@ -91,7 +101,7 @@ export function createPrintJobsStore({ device, tenantId }) {
 			update(id, { mayHavePrinted: true });
 			if (isReprint) return;
 			try {
-				await saving;
+				await save();
 			} catch (error) {
 				update(id, { mayHavePrinted });
 				throw error;

@@ -11,7 +11,7 @@ import { createPrintStartStore } from "../../stores/printStartStore.js";
 
 /** A ticket's road: order watch → claims → jobs → queue → driver → printer. */
 export function wirePrinting(core) {
-	const { tenantId, watch, serverClock, tenant, orders: board } = core;
+	const { tenantId, watch, link, serverClock, tenant, orders: board } = core;
 	let isClosed = false;
 	const device = savingUnless(() => isClosed, core.device);
 	const setup = createPrintSetupStore({ device, tenantId, serverClock });
@@ -21,7 +21,7 @@ export function wirePrinting(core) {
 	const rules = createMirrorStore({ watch, revision: "settings", fetch: api.fetchRules });
 	const orders = createPrintableOrders({ board, jobs, api: core.ordersApi, onReceived: takeIn });
 	const driver = createPrinterDriver({ device, setup });
-	const parts = { device, api, setup, jobs, orders, driver, tenant, serverClock };
+	const parts = { device, api, setup, jobs, orders, driver, tenant, link, serverClock };
 	const claims = createTicketClaims(parts);
 	const queue = createPrintQueue(parts);
 

@@ -63,7 +63,8 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 			possibleDuplicate: job.mayHavePrinted || hasTwin(job),
 		});
 		await jobs.noteSending(job);
-		return bytes;
+		// Nothing is saved once the workspace has closed, so the next one might not know of this copy.
+		return isStopped ? null : bytes;
 	}
 
 	/** A backup printer can be handed a ticket that it has printed already. */

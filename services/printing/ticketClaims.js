@@ -7,13 +7,18 @@ import {
 	reviewed,
 } from "@passbell/domain/printing/jobs.js";
 import { printersForTicket } from "@passbell/domain/printing/mappings.js";
+import pLimit from "p-limit";
+
+// A backlog of tickets must not crowd out the polls and staff's taps, here or on the server.
+const CALLS_AT_ONCE = 3;
 
 /**
  * Keeps this tablet's jobs in step with the server's tickets: queues jobs for those it serves,
  * claims them, renews the claims, and reports each outcome until the server has it.
  */
-export function createTicketClaims({ device, api, jobs, orders, serverClock, setup }) {
+export function createTicketClaims({ device, api, jobs, link, orders, serverClock, setup }) {
 	const askingAbout = new Set();
+	const inTurn = pLimit(CALLS_AT_ONCE);
 	const review = (job) => reviewed(job, orders.find(job.orderId), serverClock.now());
 
 	/** Jobs are queued before the claim is sent, so that a lost reply can't lose the ticket. */
@@ -58,11 +63,21 @@ export function createTicketClaims({ device, api, jobs, orders, serverClock, set
 		jobs.revise((job) => (owing.includes(job) ? review({ ...job, isReported: true }) : job));
 	}
 
+	/** The call that a ticket's jobs need now, or null. */
+	function callFor(ticketId, owing) {
+		if (link.getState().isOffline || owing.length === 0) return null;
+		const outcome = outcomeOf(owing);
+		if (outcome) return () => report(ticketId, outcome, owing);
+		return owing.some((job) => needsClaim(job, serverClock.now())) ? () => claim(ticketId) : null;
+	}
+
 	/** A call that fails is made again after the next poll. */
-	async function ask(ticketId, call) {
-		askingAbout.add(ticketId);
+	async function ask(ticketId) {
+		// The jobs may have moved on while this ticket waited for its turn.
+		const owing = jobs.all().filter((job) => job.ticketId === ticketId && owesOutcome(job));
+		const call = callFor(ticketId, owing);
 		try {
-			await call();
+			await call?.();
 		} catch (error) {
 			device.log.warn("The server was not told of a ticket", error.message);
 			// A restored backup may not have the order any more.
@@ -75,12 +90,10 @@ export function createTicketClaims({ device, api, jobs, orders, serverClock, set
 	}
 
 	function tellServer() {
-		const now = serverClock.now();
 		for (const [ticketId, owing] of byTicket(jobs.all().filter(owesOutcome))) {
-			if (askingAbout.has(ticketId)) continue;
-			const outcome = outcomeOf(owing);
-			if (outcome) ask(ticketId, () => report(ticketId, outcome, owing));
-			else if (owing.some((job) => needsClaim(job, now))) ask(ticketId, () => claim(ticketId));
+			if (askingAbout.has(ticketId) || !callFor(ticketId, owing)) continue;
+			askingAbout.add(ticketId);
+			inTurn(ask, ticketId);
 		}
 	}
 

@@ -1,0 +1,80 @@
+import { SECOND } from "@passbell/domain/time.js";
+import { ticketsOn } from "../../dev/printer/paper.js";
+import { times } from "../../dev/testing/apiChecks.js";
+import { aKitchen, anAcceptedOrder } from "../../dev/testing/testPrinting.js";
+import { settle } from "../../dev/testing/testTablet.js";
+import { wait } from "../wait.js";
+
+const NEXT_POLL = 3 * SECOND;
+
+const isTicketCall = ({ url }) => url.startsWith("/tickets/");
+
+/** A kitchen whose tablet will find 20 tickets due at its next poll. */
+async function aBacklog() {
+	const venue = await aKitchen();
+	venue.rig.network.dropNudges();
+	await Promise.all(times(20, () => anAcceptedOrder(venue.restaurant)));
+	return venue;
+}
+
+/** Each write takes a second. */
+function slowStorage({ device: { storage }, clock }) {
+	const { setItem } = storage;
+	return jest.spyOn(storage, "setItem").mockImplementation(async (key, value) => {
+		await setItem(key, value);
+		await wait(clock, SECOND);
+	});
+}
+
+test("a backlog prints without waiting for another poll", async () => {
+	const { clock, kitchen } = await aBacklog();
+
+	await clock.advance(NEXT_POLL);
+
+	expect(ticketsOn(kitchen)).toHaveLength(20);
+});
+
+test("a backlog is claimed three tickets at a time", async () => {
+	const { clock, rig } = await aBacklog();
+	times(20, () => rig.network.holdNextReply(isTicketCall));
+
+	await clock.advance(NEXT_POLL);
+
+	expect(rig.network.requests.filter(isTicketCall)).toHaveLength(3);
+});
+
+test("a backlog that prints while offline is not reported until a poll is answered", async () => {
+	const { clock, kitchen, rig } = await aBacklog();
+	kitchen.setState({ isUnplugged: true });
+	await clock.advance(NEXT_POLL);
+	const claims = rig.network.requests.filter(isTicketCall);
+	rig.network.cut();
+
+	kitchen.setState({ isUnplugged: false });
+	await clock.advance(5 * SECOND);
+
+	expect(ticketsOn(kitchen)).toHaveLength(20);
+	expect(rig.network.requests.filter(isTicketCall)).toHaveLength(claims.length);
+});
+
+test("changes made while the jobs are being saved share the next write", async () => {
+	const { clock, rig } = await aBacklog();
+	const setItem = slowStorage(rig);
+
+	await clock.advance(NEXT_POLL + SECOND);
+
+	expect(setItem.mock.calls.filter(([key]) => key.endsWith("/printJobs"))).toHaveLength(2);
+});
+
+test("a ticket that is still waiting to be saved at sign-out is not sent", async () => {
+	const { restaurant, clock, kitchen, rig } = await aKitchen();
+	slowStorage(rig);
+	await anAcceptedOrder(restaurant);
+
+	const signingOut = rig.tablet.session.signOut();
+	await settle();
+	await clock.advance(5 * SECOND);
+	await signingOut;
+
+	expect(ticketsOn(kitchen)).toEqual([]);
+});
