@@ -16,7 +16,7 @@ const PAST_A_CLAIM = {
 };
 
 // A fault that waits for a ticket strikes anyway if none comes.
-const LONGEST_WAIT_FOR_A_TICKET = 5 * SECOND;
+const LONGEST_WAIT_FOR_A_TICKET = 10 * SECOND;
 
 const killed = { strike: (part) => part.kill(), mend: (part) => part.start() };
 const killedAfterPrinting = { ...killed, strike: crashAfterNextTicket };
@@ -30,7 +30,7 @@ const delayed = onLink((link) => link.hold());
 const losingReplies = onLink((link) => link.loseReplies());
 const onPrinter = (strike) => ({ strike, mend: (printer) => printer.setState(CONDITIONS) });
 const unplugged = onPrinter(unplugAfterNextTicket);
-const runningOut = onPrinter((printer) => printer.setState({ isAboutToRunOut: true }));
+const runningOut = onPrinter(runOutDuringNextTicket);
 
 export const FAULTS = [
 	{ name: "server killed", hits: "servers", ...killed, ...BRIEF },
@@ -57,14 +57,24 @@ async function crashAfterNextTicket(tablet) {
 
 /** The paper is out, but the tablet is never told so. */
 function unplugAfterNextTicket(printer) {
-	return new Promise((resolve) => {
-		const timer = setTimeout(unplug, LONGEST_WAIT_FOR_A_TICKET);
-		const unsubscribe = printer.subscribe(unplug);
+	return breakAtNextChange(printer, { isUnplugged: true });
+}
 
-		function unplug() {
+function runOutDuringNextTicket(printer) {
+	printer.setState({ isAboutToRunOut: true });
+	return breakAtNextChange(printer, { isOutOfPaper: true });
+}
+
+/** Within that very change, before the printer can answer anything more. */
+function breakAtNextChange(printer, condition) {
+	return new Promise((resolve) => {
+		const timer = setTimeout(breakNow, LONGEST_WAIT_FOR_A_TICKET);
+		const unsubscribe = printer.subscribe(breakNow);
+
+		function breakNow() {
 			clearTimeout(timer);
 			unsubscribe();
-			printer.setState({ isUnplugged: true });
+			printer.setState(condition);
 			resolve();
 		}
 	});
