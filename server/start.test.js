@@ -1,4 +1,5 @@
 import { DAY } from "@passbell/domain/time.js";
+import pg from "pg";
 import { createThrowAwayDatabase } from "../dev/database.js";
 import { dataOf, eventually, outcomeOf, times } from "../dev/testing/apiChecks.js";
 import { openFaultyLink } from "../dev/testing/faultyLink.js";
@@ -8,10 +9,13 @@ import { startServerProcess } from "../dev/testing/serverProcess.js";
 import { tokenFor } from "../dev/testing/testRestaurant.js";
 import { setUpTestServer } from "../dev/testing/testServer.js";
 import { nextEvent, setUpSockets } from "../dev/testing/testSockets.js";
+import { connectionTo } from "./database/connection.js";
 
 const server = setUpTestServer();
 const connectSocket = setUpSockets();
 
+const placeOrder = ({ storefront }) =>
+	storefront.post("/storefront/orders", anOrderRequest(), withKey());
 const health = (target) => outcomeOf(apiClient(target).get("/health"));
 
 test("health names the service", async () => {
@@ -28,6 +32,13 @@ test("replies may be neither cached nor read by another site's page", async () =
 
 	expect(headers["cache-control"]).toBe("no-store");
 	expect(headers["access-control-allow-origin"]).toBeUndefined();
+});
+
+test("replies carry the usual security headers", async () => {
+	const { headers } = await apiClient(server).get("/health");
+
+	expect(headers["strict-transport-security"]).toContain("max-age=");
+	expect(headers["x-content-type-options"]).toBe("nosniff");
 });
 
 test("two processes can start together on an empty database", async () => {
@@ -100,6 +111,22 @@ test("the log names routes, and holds no secret, email or search", async () => {
 	const log = await server.ask("log");
 	const secrets = [token, storefrontKey, logins.staff.email, logins.staff.password, "Xanthe"];
 	expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
+});
+
+test("writes that wait for their tenant's lock leave connections for polls", async () => {
+	const restaurant = await server.addRestaurant();
+	const holder = new pg.Client(connectionTo(server.databaseUrl));
+	await holder.connect();
+	await holder.query("BEGIN");
+	await holder.query("SELECT FROM tenants WHERE id = $1 FOR UPDATE", [restaurant.id]);
+	const placed = Promise.all(times(30, () => outcomeOf(placeOrder(restaurant))));
+
+	const neighbour = await server.addRestaurant();
+	const poll = await outcomeOf(neighbour.webAdmin.get("/orders"));
+	await holder.end();
+	await placed;
+
+	expect(poll).toBe("ok");
 });
 
 describe("a process whose link to the database fails", () => {

@@ -1,7 +1,7 @@
-import helmet from "@fastify/helmet";
 import { Refusal } from "@passbell/domain/refusal.js";
 import { SECOND } from "@passbell/domain/time.js";
 import Fastify, { LogController } from "fastify";
+import helmet from "helmet";
 import { logCall } from "../logging.js";
 import { routes } from "../routes.js";
 import { guardRoutes } from "./access.js";
@@ -24,7 +24,11 @@ export function buildApp({ db, clock, tls, trustProxy, cameOverTls, logger }) {
 		frameworkErrors: (_error, request, reply) => replyNotFound(request, reply),
 	});
 
-	app.register(helmet);
+	// Fastify's own helmet plugin builds this anew for every call, which costs time and memory.
+	const setSecurityHeaders = helmet();
+	app.addHook("onRequest", (request, reply, done) =>
+		setSecurityHeaders(request.raw, reply.raw, done),
+	);
 	app.addHook("onRequest", async (request, reply) => {
 		reply.header("cache-control", "no-store");
 		// A load balancer checks health from inside, without TLS.

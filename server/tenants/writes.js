@@ -3,6 +3,7 @@ import { DAY } from "@passbell/domain/time.js";
 import { invalidField } from "@passbell/domain/validation.js";
 import { sha256 } from "../secrets.js";
 import { lockRestaurant } from "./queries.js";
+import { createWriteLines } from "./writeLines.js";
 
 const KEY_LIFETIME = 30 * DAY;
 const PRUNE_BATCH = 5000;
@@ -13,7 +14,10 @@ const PRUNE_BATCH = 5000;
  * the restaurant's fields, which the domain's rules take, with `tx`, `now` and `who`.
  */
 export function createWrites({ db, clock }) {
-	function write(request, work) {
+	const inLine = createWriteLines();
+	const write = (request, work) => inLine(request.tenantId, () => writeLocked(request, work));
+
+	function writeLocked(request, work) {
 		return db.transaction(async (tx) => {
 			const restaurant = await lockRestaurant(tx, request.tenantId, clock.now());
 			// Read the clock again: waiting for the lock must not put a timeline out of order.
