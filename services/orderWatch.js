@@ -1,7 +1,7 @@
 import { SECOND } from "@passbell/domain/time.js";
 import { EventEmitter } from "eventemitter3";
 
-const POLL_INTERVAL = 3 * SECOND;
+export const POLL_INTERVAL = 3 * SECOND;
 
 /**
  * Follows one tenant's order feed. The board, the alerts and the print queue all listen to it.
@@ -9,6 +9,7 @@ const POLL_INTERVAL = 3 * SECOND;
  * Events:
  * - "loading": the next update will be a whole list.
  * - "update": `{orders, isWholeList, serverTime, tenant, revisions}`, after every good poll.
+ * - "lastPage": the update just heard left nothing more to fetch.
  * - "failure": the error of a poll that failed.
  *
  * @param listen starts the nudges, given `{onNudge, onReconnect}`, and returns their stop function
@@ -70,6 +71,7 @@ export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 			position = { cursor };
 			events.emit("update", { ...update, isWholeList: Boolean(loaded) });
 		}
+		if (!hasMore) events.emit("lastPage");
 		if (hasMore || wasNudged) nudge();
 	}
 
@@ -92,6 +94,10 @@ export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 		if (!position) return;
 		rewind();
 		poll();
+	}
+
+	function endOfFeed() {
+		return new Promise((resolve) => events.once("lastPage", resolve));
 	}
 
 	function on(event, listener) {
@@ -126,10 +132,19 @@ export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 			});
 		},
 
+		/** Resolves once the listeners have heard of every change so far, however long that takes. */
+		async catchUp() {
+			nudge();
+			await endOfFeed();
+			// That page may have been asked for before this call.
+			nudge();
+			await endOfFeed();
+		},
+
 		/** Resolves once a whole list asked for from now on has arrived, however long that takes. */
 		loadAfresh() {
 			reload();
-			return new Promise((resolve) => events.once("update", resolve));
+			return endOfFeed();
 		},
 	};
 }

@@ -147,6 +147,36 @@ test("an open order that the server no longer has does not fail the load", async
 	expect(updates).toEqual([{ isWholeList: true, orders: [] }]);
 });
 
+test("catching up lets a load that is under way finish", async () => {
+	const { watch, polls, updates } = aWatch();
+
+	watch.catchUp();
+	await polls[0].answer({ orders: [{ id: "a" }] });
+
+	expect(updates).toMatchObject([{ orders: [{ id: "a" }] }]);
+});
+
+test("catching up waits for a poll that was sent after it began", async () => {
+	const { watch, polls, updates } = aWatch();
+	const updatesHeard = watch.catchUp().then(() => updates.length);
+
+	await polls[0].answer();
+	await polls[1].answer();
+
+	expect(await updatesHeard).toBe(2);
+});
+
+test("catching up waits for the last of several pages", async () => {
+	const { watch, polls, updates } = aWatch();
+	const updatesHeard = watch.catchUp().then(() => updates.length);
+
+	await polls[0].answer();
+	await polls[1].answer({ hasMore: true });
+	await polls[2].answer();
+
+	expect(await updatesHeard).toBe(3);
+});
+
 test("a reply that arrives after the watch has stopped is discarded", async () => {
 	const { watch, polls, updates } = aWatch();
 	watch.stop();

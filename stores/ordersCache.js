@@ -1,6 +1,7 @@
 import { oldestFirst } from "@passbell/domain/orders/board.js";
 import * as v from "valibot";
 import { orderShape } from "../services/api/shapes.js";
+import { asManyAsFit } from "./cacheLimit.js";
 import { indexed } from "./ordersStore.js";
 
 // Android cannot read back a row of more than 2 MB, and a character can take three bytes.
@@ -10,17 +11,7 @@ const MAX_CHARACTERS = 600_000;
 export const ORDERS_CACHE = {
 	shape: v.array(orderShape),
 
-	toSaved({ open }) {
-		const newestFirst = [...open].sort(oldestFirst).reverse();
-		const saved = [];
-		let characters = 0;
-		for (const order of newestFirst) {
-			characters += JSON.stringify(order).length;
-			if (characters > MAX_CHARACTERS) break;
-			saved.push(order);
-		}
-		return saved;
-	},
+	toSaved: ({ open }) => asManyAsFit([...open].sort(oldestFirst).reverse(), MAX_CHARACTERS),
 
 	fromSaved: (orders) => ({
 		...indexed(new Map(orders.map((order) => [order.id, order]))),
