@@ -35,7 +35,6 @@ export default function ReservationsScreen() {
 				date={date}
 				reservations={reservations}
 				shownKind={shownKind}
-
 				onShowDate={showDate}
 				onShowKind={showKind}
 				onAdd={(start) => setEdited({ ...start, date: date < today ? today : date })}
@@ -44,7 +43,6 @@ export default function ReservationsScreen() {
 			{opened && (
 				<ReservationDetail
 					reservation={opened}
-
 					onEdit={editOpened}
 					onClose={() => setOpenedId(null)}
 				/>
