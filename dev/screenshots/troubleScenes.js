@@ -1,0 +1,109 @@
+// Empty, loading, error and offline states, and awkward content.
+import { anAwkwardOrder } from "../demo/customers.js";
+import { seededChance } from "../demo/seededChance.js";
+import { moveElsewhere, TO_READY } from "../testing/webAdmin.js";
+
+const empty =
+	(...tabs) =>
+	({ openEmpty }) =>
+		openEmpty(...tabs);
+
+const offline =
+	(...tabs) =>
+	async ({ open, goOffline }) => {
+		await open(...tabs);
+		await goOffline();
+	};
+
+const salesAnsweredBy =
+	(handler) =>
+	async ({ open, openTabs, page }) => {
+		await open();
+		await page().route("**/sales?*", handler);
+		await openTabs("Sales");
+	};
+
+export const TROUBLE_SCENES = {
+	"empty-board": empty(),
+	"empty-drafts": empty("Awaiting Payment"),
+	"empty-reservations": empty("Reservations"),
+	"empty-sales": empty("Sales"),
+	"empty-zones": empty("Zones"),
+	"empty-print-rules": empty("Settings", "Printers"),
+
+	"offline-board": offline(),
+	"offline-reservations": offline("Reservations"),
+	"offline-workflow": offline("Settings", "Workflow"),
+
+	loading: salesAnsweredBy(() => {}),
+	"loading-failed": salesAnsweredBy((route) => route.fulfill({ status: 502 })),
+
+	async "sign-in-refused"({ signIn, see }) {
+		await signIn({ email: "staff@example.test", password: "a wrong password" });
+		await see("Invalid credentials");
+	},
+
+	async locked({ open, tap, page }) {
+		await open("Settings", "Biometric unlock");
+		await tap("Unlock with", "switch");
+		await tap("Right finger");
+		await page().keyboard.press("Alt+H");
+		await tap("Open Passbell");
+		await tap("Wrong finger");
+	},
+
+	async "booking-with-errors"({ open, tap, fill }) {
+		await open("Reservations");
+		await tap("Add booking");
+		await fill("Time", "25:00");
+		await tap("Save booking");
+	},
+
+	async "hours-overnight"({ open, tap, fill }) {
+		await open("Settings", "Opening hours");
+		await fill("Monday opens", "18:00");
+		await fill("Monday closes", "02:00");
+		await tap("Save hours");
+	},
+
+	// These change the demo restaurant, so they come last.
+
+	async "order-complete-unpaid"({ demo: { restaurant }, open, tap }) {
+		const order = await restaurant.placeOrder({ paymentStatus: "unpaid" });
+		await moveElsewhere(restaurant, order, ...TO_READY, "collected");
+		await open();
+		await tap(`Complete order ${order.number}`);
+	},
+
+	async "order-of-40-items"({ demo: { restaurant }, open, tap }) {
+		const order = await restaurant.placeOrder(anAwkwardOrder(restaurant, seededChance(1)));
+		await open();
+		await tap(`#${order.number}`);
+	},
+
+	async "ticket-not-printed"({ demo, open, tap }) {
+		await fetch(`${demo.url}/printers/0`, {
+			method: "PATCH",
+			headers: { "Content-Type": "application/json" },
+			body: JSON.stringify({ isOutOfPaper: true }),
+		});
+		await open();
+		await tap("Accept order");
+		await tap("Reprint");
+	},
+
+	async "board-cancellation"({ demo: { restaurant }, open, see }) {
+		await open();
+		const { id } = await restaurant.placeOrder();
+		await restaurant.storefront.post(`/storefront/orders/${id}/cancel`, {
+			reason: "Ordered twice",
+		});
+		await see("was cancelled");
+	},
+
+	async "board-paused-and-busy"({ demo: { restaurant }, open }) {
+		await restaurant.webAdmin.post("/busy", { extraMinutes: 10, minutes: 60 });
+		await restaurant.webAdmin.post("/pause", { minutes: 15 });
+		await open();
+	},
+};
