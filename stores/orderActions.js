@@ -20,7 +20,7 @@ export function createOrderActions({ api, orders, watch }) {
 	}
 
 	async function confirmByPolling(before, what) {
-		await watch.loadAfresh();
+		await watch.catchUp();
 		const after = orders.getState().byId.get(before.id) ?? before;
 		const newEntries = after.timeline.slice(before.timeline.length);
 		if (newEntries.some((entry) => entry.what === what)) return;
