@@ -57,19 +57,22 @@ async function crashAfterNextTicket(tablet) {
 
 /** The paper is out, but the tablet is never told so. */
 function unplugAfterNextTicket(printer) {
-	return breakAtNextChange(printer, { isUnplugged: true });
+	const hasNewPaper = ({ papers }, before) => papers.length > before.papers.length;
+	return breakWhen(hasNewPaper, printer, { isUnplugged: true });
 }
 
 function runOutDuringNextTicket(printer) {
 	printer.setState({ isAboutToRunOut: true });
-	return breakAtNextChange(printer, { isOutOfPaper: true });
+	return breakWhen(({ isOutOfPaper }) => isOutOfPaper, printer, { isOutOfPaper: true });
 }
 
 /** Within that very change, before the printer can answer anything more. */
-function breakAtNextChange(printer, condition) {
+function breakWhen(isTheMoment, printer, condition) {
 	return new Promise((resolve) => {
 		const timer = setTimeout(breakNow, LONGEST_WAIT_FOR_A_TICKET);
-		const unsubscribe = printer.subscribe(breakNow);
+		const unsubscribe = printer.subscribe((state, before) => {
+			if (isTheMoment(state, before)) breakNow();
+		});
 
 		function breakNow() {
 			clearTimeout(timer);
