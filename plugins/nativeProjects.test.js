@@ -91,6 +91,10 @@ describe("the Android project", () => {
 describe("the iOS project", () => {
 	const readInfo = () => readPlist("ios/Passbell/Info.plist");
 
+	test("adopts scenes, without which iPadOS 27 refuses to launch it", async () => {
+		expect(await readInfo()).toHaveProperty("UIApplicationSceneManifest.UISceneConfigurations");
+	});
+
 	/** A build setting's values, for Debug and then Release. */
 	async function readBuildSetting(name) {
 		const project = await readText("ios/Passbell.xcodeproj/project.pbxproj");

@@ -7,6 +7,8 @@ const BACKSTOP_LENGTH = 20 * SECOND;
 
 /** What the system may run with no screen. An entry calls this at module scope, before any render. */
 export function defineBackgroundWork({ device, current, start }) {
+	let restartedWatch = null;
+
 	function untilOffDuty() {
 		return new Promise((resolve) => {
 			if (!current.getState().workspace) resolve();
@@ -18,11 +20,14 @@ export function defineBackgroundWork({ device, current, start }) {
 		async onBackstop() {
 			await start();
 			await wait(device.clock, BACKSTOP_LENGTH);
+			// With no screen open, Expo ends all JavaScript after this task, a restarted service's too.
+			await restartedWatch;
 		},
 
 		async onServiceRestart() {
 			await start();
-			await untilOffDuty();
+			restartedWatch = untilOffDuty();
+			await restartedWatch;
 		},
 	});
 }

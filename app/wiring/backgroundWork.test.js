@@ -71,3 +71,14 @@ test("a restarted service runs until sign-out", async () => {
 	await settle();
 	expect(onEnd).toHaveBeenCalled();
 });
+
+test("a backstop does not end under a restarted service", async () => {
+	const { restartService, runBackstop, clock } = await launchedBySystem();
+	const onEnd = jest.fn();
+	restartService();
+
+	runBackstop().then(onEnd);
+	await clock.advance(60 * SECOND);
+
+	expect(onEnd).not.toHaveBeenCalled();
+});
