@@ -1,5 +1,5 @@
 import { pricedBasket } from "./orders/basket.js";
-import { placeAcceptedOrder } from "./orders/placing.js";
+import { placeAcceptedOrder, placeOrder } from "./orders/placing.js";
 import { Refusal } from "./refusal.js";
 import { toIso } from "./time.js";
 
@@ -15,6 +15,7 @@ export function openDraft(request, { tenant, now }) {
 		...pricedBasket({ ...request, type, tableLabel }),
 		paidMethod: null,
 		paidAt: null,
+		tillId: null,
 		orderId: null,
 		createdAt: toIso(now),
 	};
@@ -22,12 +23,13 @@ export function openDraft(request, { tenant, now }) {
 
 /**
  * Staff took the money, so the draft becomes one paid and accepted order. A repeat of the same
- * call gives the draft as it is, and a null order.
- * @param {{ method: string, orderId: string, orderNumber: string }} payment
+ * call gives the draft as it is, and a null order; the same call from another till is refused.
+ * @param {{ method: string, tillId: string | null, orderId: string, orderNumber: string }} payment
  * @param {{ tenant: object, rules: object[], now: number, who: string }} context
  */
-export function payDraft(draft, { method, orderId, orderNumber }, context) {
-	if (draft.state === "paid" && draft.paidMethod === method) return { draft, order: null };
+export function payDraft(draft, { method, tillId, orderId, orderNumber }, context) {
+	const isRepeat = draft.paidMethod === method && draft.tillId === tillId;
+	if (isRepeat) return { draft, order: null };
 	assertAwaitingPayment(draft);
 	const request = {
 		...draft,
@@ -35,15 +37,30 @@ export function payDraft(draft, { method, orderId, orderNumber }, context) {
 		number: orderNumber,
 		draftId: draft.id,
 		customerName: draft.customerName ?? draft.label,
+		// Only a first name is ever shown, which would cut "Buzzer 12" short.
+		tableLabel: draft.tableLabel ?? (draft.customerName ? null : draft.label),
 		paymentStatus: "paid",
 		paidMethod: method,
 	};
 	const order = placeAcceptedOrder(request, context);
+	return { draft: { ...closeDraft(draft, order), tillId }, order };
+}
+
+/** The customer checked out online instead. What the order leaves out is kept from the draft. */
+export function checkOutDraft(draft, request, context) {
+	const filledIn = {
+		...request,
+		allergyNote: request.allergyNote ?? draft.allergyNote,
+		note: request.note ?? draft.note,
+		customerPhone: request.customerPhone ?? draft.customerPhone,
+		tableLabel: request.tableLabel ?? (request.type === draft.type ? draft.tableLabel : null),
+	};
+	const order = placeOrder(filledIn, context);
 	return { draft: closeDraft(draft, order), order };
 }
 
 /** The order takes the draft's place, whether it was paid at the till or online. */
-export function closeDraft(draft, order) {
+function closeDraft(draft, order) {
 	assertAwaitingPayment(draft);
 	return {
 		...draft,

@@ -1,13 +1,13 @@
-import { aDraftRequest } from "../dev/testing/requests.js";
+import { aDraftRequest, anOrderRequest } from "../dev/testing/requests.js";
 import { aContext, refusalOf } from "../dev/testing/ruleFixtures.js";
-import { openDraft, payDraft, voidDraft } from "./drafts.js";
-import { newDraftSchema } from "./orders/schemas.js";
+import { checkOutDraft, openDraft, payDraft, voidDraft } from "./drafts.js";
+import { newDraftSchema, newOrderSchema } from "./orders/schemas.js";
 import { parse } from "./validation.js";
 
 const aDraft = (overrides) =>
 	openDraft({ ...parse(newDraftSchema, aDraftRequest(overrides)), id: "draft-1" }, aContext());
-const pay = (draft, method = "cash") =>
-	payDraft(draft, { method, orderId: "order-1", orderNumber: "41" }, aContext());
+const pay = (draft, method = "cash", tillId = "front") =>
+	payDraft(draft, { method, tillId, orderId: "order-1", orderNumber: "41" }, aContext());
 
 test("a draft with no type is dine-in at its label", () => {
 	expect(aDraft({ label: "T4" })).toMatchObject({ type: "dinein", tableLabel: "T4" });
@@ -16,6 +16,7 @@ test("a draft with no type is dine-in at its label", () => {
 test("a paid draft hands its order everything the kitchen needs", () => {
 	const details = {
 		type: "delivery",
+		customerName: "Ana Silva",
 		address: "12 Mill Lane",
 		allergyNote: "Nuts",
 		deliveryFee: 250,
@@ -35,7 +36,20 @@ test("an order with no customer name goes by the draft's label", () => {
 	expect(pay(aDraft({ label: "T4" })).order.customerName).toBe("T4");
 });
 
+test("a pickup with no customer name keeps its whole label", () => {
+	expect(pay(aDraft({ type: "pickup", label: "Buzzer 12" })).order.tableLabel).toBe("Buzzer 12");
+});
+
+test("an online order keeps the allergy and the table that only its draft gave", () => {
+	const request = parse(newOrderSchema, anOrderRequest({ type: "dinein", draftId: "draft-1" }));
+
+	const { order } = checkOutDraft(aDraft({ allergyNote: "Peanuts" }), request, aContext());
+
+	expect(order).toMatchObject({ allergyNote: "Peanuts", tableLabel: "T4" });
+});
+
 test.each([
+	["paying a paid draft at another till", () => pay(pay(aDraft()).draft, "cash", "bar")],
 	["paying a paid draft another way", () => pay(pay(aDraft()).draft, "card_terminal")],
 	["paying a void draft", () => pay(voidDraft(aDraft()))],
 	["voiding a paid draft", () => voidDraft(pay(aDraft()).draft)],

@@ -12,7 +12,7 @@ export function wireFrontOfHouse(core) {
 	const { device, request, cache, beforeStart, watch, serverClock, tenant } = core;
 	const reservationsApi = createReservationsApi(request);
 
-	const drafts = createDraftsStore({ api: createDraftsApi(request), watch });
+	const drafts = createDraftsStore({ api: createDraftsApi(request, device.newId()), watch });
 	const ordering = createOrderingActions({ api: createOrderingApi(request), tenant, watch });
 	const tables = createMirrorStore({
 		watch,

@@ -1,6 +1,6 @@
 // No tablet makes these calls. They are how a test gives the tablet something to show.
 import { randomUUID } from "node:crypto";
-import { closeDraft, openDraft } from "@passbell/domain/drafts.js";
+import { checkOutDraft, openDraft } from "@passbell/domain/drafts.js";
 import { assertAccepting } from "@passbell/domain/ordering.js";
 import { cancelFromStorefront } from "@passbell/domain/orders/lifecycle.js";
 import { placeOrder, storefrontView } from "@passbell/domain/orders/placing.js";
@@ -25,8 +25,10 @@ export const storefrontRoutes = [
 
 function takeOrder({ restaurant: { orders, drafts }, input, context }) {
 	assertAccepting(context, context.now);
-	const order = placeOrder({ ...input, id: randomUUID(), number: orders.nextNumber() }, context);
-	if (input.draftId !== null) drafts.save(closeDraft(drafts.find(input.draftId), order));
+	const request = { ...input, id: randomUUID(), number: orders.nextNumber() };
+	if (!input.draftId) return storefrontView(orders.save(placeOrder(request, context)));
+	const { draft, order } = checkOutDraft(drafts.find(input.draftId), request, context);
+	drafts.save(draft);
 	return storefrontView(orders.save(order));
 }
 

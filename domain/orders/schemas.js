@@ -77,7 +77,7 @@ export const delaySchema = record({ version, minutes: choice("Delay", DELAY_MINU
 export const cancelSchema = record({ version, reason });
 export const undoSchema = record({ version });
 export const storefrontCancelSchema = record({ reason });
-export const payDraftSchema = record({ method });
+export const payDraftSchema = record({ method, tillId: optionalText("Till ID") });
 
 export const claimSchema = record({ deviceId });
 export const outcomeSchema = record({

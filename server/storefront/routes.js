@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { closeDraft, openDraft } from "@passbell/domain/drafts.js";
+import { checkOutDraft, openDraft } from "@passbell/domain/drafts.js";
 import { assertAccepting, storefrontStatus } from "@passbell/domain/ordering.js";
 import { cancelFromStorefront } from "@passbell/domain/orders/lifecycle.js";
 import { placeOrder, storefrontView } from "@passbell/domain/orders/placing.js";
@@ -48,13 +48,17 @@ export async function storefrontRoutes(app, { db, clock, write, writeOnce }) {
 }
 
 async function takeOrder(context, body) {
-	const { tx, tenant, nextOrderNumber, now } = context;
-	assertAccepting(context, now);
-	const order = placeOrder({ ...body, id: randomUUID(), number: nextOrderNumber }, context);
-	if (body.draftId !== null) {
-		await saveDraft(tx, closeDraft(await findDraft(tx, tenant.id, body.draftId), order));
-	}
+	assertAccepting(context, context.now);
+	const request = { ...body, id: randomUUID(), number: context.nextOrderNumber };
+	const order = body.draftId ? await replaceDraft(context, request) : placeOrder(request, context);
 	return storefrontView(await insertOrder(context, order));
+}
+
+async function replaceDraft(context, request) {
+	const stored = await findDraft(context.tx, context.tenant.id, request.draftId);
+	const { draft, order } = checkOutDraft(stored, request, context);
+	await saveDraft(context.tx, draft);
+	return order;
 }
 
 async function takeDraft(context, body) {

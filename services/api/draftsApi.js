@@ -18,14 +18,17 @@ export const draftShape = v.object({
 
 const draftsShape = v.object({ drafts: v.array(draftShape) });
 
-/** Both writes are safe to repeat: the server answers with the draft as the first one left it. */
-export function createDraftsApi(request) {
+/**
+ * Both writes are safe to repeat: the server answers with the draft as the first one left it.
+ * @param tillId tells this tablet's repeat from a second tablet taking the money again
+ */
+export function createDraftsApi(request, tillId) {
 	const post = (url, data) => request({ method: "post", url, data, shape: draftShape });
 
 	return {
 		/** The drafts that await payment, oldest first. */
 		fetchDrafts: async () => (await request({ url: "/drafts", shape: draftsShape })).drafts,
-		markPaid: (id, method) => post(`/drafts/${id}/mark-paid`, { method }),
+		markPaid: (id, method) => post(`/drafts/${id}/mark-paid`, { method, tillId }),
 		void: (id) => post(`/drafts/${id}/void`, {}),
 	};
 }
