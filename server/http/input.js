@@ -1,7 +1,7 @@
 import { Refusal } from "@passbell/domain/refusal.js";
 import { invalidField, parse } from "@passbell/domain/validation.js";
 
-const utf8 = new TextDecoder();
+const utf8 = new TextDecoder("utf-8", { fatal: true });
 
 /** Reads every body as JSON, and checks a route's input against its yup schemas. */
 export function readInput(app) {

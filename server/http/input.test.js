@@ -108,6 +108,12 @@ describe("on one restaurant", () => {
 			input: Buffer.from(text),
 		});
 
+	test("an order in Latin-1 is refused, not stored with its allergy garbled", async () => {
+		const order = JSON.stringify(anOrderRequest({ allergyNote: "céleri, sésame" }));
+
+		expect(await outcomeOf(postOrder(Buffer.from(order, "latin1")))).toBe("400 invalid");
+	});
+
 	test.each([
 		["is missing", "", "400 invalid"],
 		["is cut short", '{"version":', "400 invalid"],
