@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
+import { coalesced } from "../services/coalesced.js";
 
 /** How a mirror is cached, given the shape of its data. */
 export function mirrorCache(dataShape) {
@@ -30,10 +31,11 @@ export function createMirrorStore({ watch, revision, fetch }) {
 		store.setState(outcome);
 	}
 
+	const refreshInTurn = coalesced(refresh);
 	watch.on("update", ({ revisions, isWholeList }) => {
 		if (!isWholeList && !store.getState().error && revisions[revision] === fetchedRevision) return;
 		fetchedRevision = revisions[revision];
-		refresh();
+		refreshInTurn();
 	});
 
 	return {

@@ -2,6 +2,7 @@ import { MINUTE } from "@passbell/domain/time.js";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { salesShape } from "../services/api/salesApi.js";
+import { coalesced } from "../services/coalesced.js";
 
 export const SALES_CACHE = {
 	shape: v.object({ summary: v.nullable(salesShape), updatedAt: v.nullable(v.number()) }),
@@ -14,22 +15,12 @@ const minuteOf = (time) => Math.floor(time / MINUTE);
 export function createSalesStore({ watch, serverClock, appState, fetch }) {
 	const store = createStore(() => ({ summary: null, updatedAt: null, error: null }));
 	let askedAt = null;
-	let isFetching = false;
 	let isOutdated = false;
 
-	/** A burst of orders costs one more request, sent when the one under way is answered. */
-	async function refresh() {
-		isOutdated = true;
-		if (isFetching) return;
-		isFetching = true;
-		while (isOutdated) {
-			isOutdated = false;
-			await load();
-		}
-		isFetching = false;
-	}
+	const refresh = coalesced(load);
 
 	async function load() {
+		isOutdated = false;
 		askedAt = serverClock.now();
 		const outcome = await fetch().then(
 			(summary) => ({ summary, updatedAt: askedAt, error: null }),
