@@ -1,4 +1,4 @@
-import { HISTORY_PAGE_SIZE, matchesSearch, searchTerms } from "@passbell/domain/orders/history.js";
+import { HISTORY_PAGE_SIZE, searchKeys, searchTerms } from "@passbell/domain/orders/history.js";
 import * as lifecycle from "@passbell/domain/orders/lifecycle.js";
 import * as schemas from "@passbell/domain/orders/schemas.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
@@ -61,4 +61,13 @@ function claim({ restaurant: { orders }, id, input, context }) {
 function settleTicket({ restaurant: { orders }, id, input, context }) {
 	const order = recordOutcome(orders.find(orderIdOfTicket(id)), id, input, context.now);
 	return { order: orders.save(order) };
+}
+
+function matchesSearch(order, { number, phone, words }) {
+	const keys = searchKeys(order);
+	return (
+		order.number === number ||
+		(phone !== null && keys.phone.includes(phone)) ||
+		(words !== null && words.every((word) => keys.name.includes(word)))
+	);
 }

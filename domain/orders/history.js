@@ -32,15 +32,6 @@ export function searchKeys(order) {
 	};
 }
 
-export function matchesSearch(order, { number, phone, words }) {
-	const keys = searchKeys(order);
-	return (
-		order.number === number ||
-		(phone !== null && keys.phone.includes(phone)) ||
-		(words !== null && words.every((word) => keys.name.includes(word)))
-	);
-}
-
 function phoneTerm(digits) {
 	if (digits.length < MIN_PHONE_DIGITS) return null;
 	// The 0 that starts a national number is missing from its international form.

@@ -106,7 +106,7 @@ function previousStatus(order) {
 function notAllowed(order, action) {
 	return new Refusal(
 		"not_allowed",
-		`This order is ${inWords(order.status)}, so it can't be ${action}`,
+		`This order is ${inWords(order.status)}, so it can’t be ${action}`,
 	);
 }
 

@@ -42,7 +42,7 @@ export function changeReservation(reservation, request, { tables, now }) {
 		: isActive(reservation);
 	if (!isAllowed) {
 		const state = reservation.state === "no_show" ? "a no-show" : reservation.state;
-		throw new Refusal("not_allowed", `This reservation is ${state}, so that change can't be made`);
+		throw new Refusal("not_allowed", `This reservation is ${state}, so that change can’t be made`);
 	}
 	if (changes.name === null && reservation.kind === "booking") {
 		throw invalidField("name", "Name is required");
@@ -55,7 +55,7 @@ export function changeReservation(reservation, request, { tables, now }) {
 function bookableTime(time, now) {
 	// Times are picked to the minute, so the current minute is still bookable.
 	const isPast = Date.parse(time) <= now - MINUTE;
-	if (isPast) throw invalidField("time", "A booking can't be in the past");
+	if (isPast) throw invalidField("time", "A booking can’t be in the past");
 	return toIso(time);
 }
 
