@@ -20,7 +20,7 @@ export function failedPrintouts({ orders, printing, serverClock }) {
 
 /**
  * Works one tablet's board, with no regard for the other tablets. Returns a function that stops it.
- * @param onTap hears how each tap on an order ended
+ * @param onTap hears how each tap ended
  */
 export function startStaff({ workspace, clock, chance, onTap }) {
 	const { orders, orderActions, printing, tenant, link } = workspace;
@@ -36,8 +36,10 @@ export function startStaff({ workspace, clock, chance, onTap }) {
 
 	function reprintSomeFailures() {
 		const wanted = failedPrintouts(workspace).filter((failed) => !isLeftFailed(failed.orderNumber));
+		if (wanted.length === 0) return;
+		const chosen = chance.some(wanted, MOST_TAPS_UNDER_WAY);
 		const printer = chance.oneOf(printing.setup.getState().printers);
-		printing.reprintTroubles(chance.some(wanted, MOST_TAPS_UNDER_WAY), printer.id);
+		outcomeOf(printing.reprintTroubles(chosen, printer.id)).then(onTap);
 	}
 
 	return clock.every(GLANCE_INTERVAL, () => {
