@@ -4,7 +4,7 @@ import { createStore } from "zustand/vanilla";
 import { newOrders } from "./ordersStore.js";
 
 /** The workspace as the order alerts see it. A change in one of `settings` also wakes them. */
-export function createAlertDesk({ watch, orders, cancellations }, settings) {
+export function createAlertDesk({ watch, orders, cancellations, printing }, settings) {
 	// The cached board may be hours old, so it counts only once the server has had its chance.
 	const hasPolled = createStore(() => false);
 	watch.on("update", () => hasPolled.setState(true));
@@ -19,11 +19,12 @@ export function createAlertDesk({ watch, orders, cancellations }, settings) {
 				waiting: newOrders(orders.getState()).sort(oldestFirst),
 				autoAccepted: orders.getState().open.filter(isUntouchedSinceAutoAccept).sort(oldestFirst),
 				cancelled: cancellations.getState().notices,
+				unprinted: printing.jobs.all().filter((job) => job.state === "failed"),
 			};
 		},
 
 		subscribe(listener) {
-			const stores = [hasPolled, orders, cancellations, ...settings];
+			const stores = [hasPolled, orders, cancellations, printing.jobs, ...settings];
 			const unsubscribes = stores.map((store) => store.subscribe(listener));
 			return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
 		},

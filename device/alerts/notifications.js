@@ -10,7 +10,7 @@ const CHANNELS = {
 	newOrder: { id: "new-orders", name: "New orders", sound: "long_ring.wav" },
 	autoAccepted: { id: "auto-accepted", name: "Orders accepted automatically", sound: "chime.wav" },
 	cancelled: { id: "cancellations", name: "Cancelled orders", sound: "cancelled.wav" },
-	warning: { id: "warnings", name: "Not getting orders", sound: "warning.wav" },
+	warning: { id: "warnings", name: "Warnings", sound: "warning.wav" },
 };
 
 function schedule({ id, kind, isSilent, ...content }, trigger) {

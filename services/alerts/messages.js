@@ -31,6 +31,15 @@ export function cancellationMessage({ orderId, number }) {
 	};
 }
 
+export function unprintedMessage({ id, orderId, orderNumber }) {
+	return {
+		id: `${ORDER_PREFIX}${orderId}/unprinted/${id}`,
+		kind: "warning",
+		title: `The ticket for #${orderNumber} did not print`,
+		body: "Check the printer, then open Passbell and tap Reprint.",
+	};
+}
+
 export const NOT_WATCHING = {
 	id: "not-watching",
 	kind: "warning",

@@ -1,11 +1,16 @@
 import isEqual from "fast-deep-equal";
 import { createAlarm } from "./alarm.js";
 import { createAnnounced } from "./announced.js";
-import { arrivalMessage, cancellationMessage, isAboutAnOrder } from "./messages.js";
+import {
+	arrivalMessage,
+	cancellationMessage,
+	isAboutAnOrder,
+	unprintedMessage,
+} from "./messages.js";
 
 // Android drops an app's next notification once a few dozen are showing.
 const MOST_ARRIVALS = 15;
-const MOST_CANCELLATIONS = 5;
+const MOST_PROBLEMS = 5;
 
 const idsOf = (...lists) => lists.flat().map((message) => message.id);
 
@@ -56,17 +61,17 @@ export function createOrderAlerts({ tenantId, desk, ...outlets }) {
 	function followDesk() {
 		const attention = desk.needingAttention();
 		if (!attention) return;
-		const { waiting, autoAccepted, cancelled } = attention;
+		const { waiting, autoAccepted, cancelled, unprinted } = attention;
 		const arrivals = [...autoAccepted, ...waiting].map(arrivalMessage);
-		const cancellations = cancelled.map(cancellationMessage);
+		const problems = [...unprinted.map(unprintedMessage), ...cancelled.map(cancellationMessage)];
 		const latestArrivals = arrivals.slice(-MOST_ARRIVALS);
-		const latestCancellations = cancellations.slice(-MOST_CANCELLATIONS);
+		const latestProblems = problems.slice(-MOST_PROBLEMS);
 
-		leaveShowing(isAppOpen() ? [] : idsOf(latestArrivals, latestCancellations));
+		leaveShowing(isAppOpen() ? [] : idsOf(latestArrivals, latestProblems));
 		alarm.ringFor(waiting.length > 0 ? arrivalMessage(waiting.at(-1)) : null);
 		latestArrivals.forEach(({ data }) => onNewOrder(data.orderId));
-		latestCancellations.forEach(announceOnce);
-		announced.replaceWith(idsOf(arrivals, cancellations));
+		latestProblems.forEach(announceOnce);
+		announced.replaceWith(idsOf(arrivals, problems));
 	}
 
 	return {

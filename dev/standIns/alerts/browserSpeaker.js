@@ -1,8 +1,7 @@
 import longRing from "../../../assets/sounds/long_ring.wav";
-import warning from "../../../assets/sounds/warning.wav";
 import { SOUND_FILES } from "../../../constants/sounds.js";
 
-const NOTIFICATION_SOUNDS = { ...SOUND_FILES, newOrder: longRing, warning };
+const NOTIFICATION_SOUNDS = { ...SOUND_FILES, newOrder: longRing };
 
 // A browser plays nothing before the page's first click, and a pause may overtake a play.
 const EXPECTED_REFUSALS = ["NotAllowedError", "AbortError"];

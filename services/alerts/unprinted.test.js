@@ -1,0 +1,22 @@
+import { aKitchen, ALL_RETRIES, anAcceptedOrder } from "../../dev/testing/testPrinting.js";
+
+async function failToPrintWhileApp(state) {
+	const { restaurant, clock, kitchen, rig } = await aKitchen();
+	rig.device.appState.moveTo(state);
+	kitchen.setState({ isOutOfPaper: true });
+	await anAcceptedOrder(restaurant);
+	await clock.advance(2 * ALL_RETRIES);
+	return rig.device;
+}
+
+test("a ticket that fails in the background raises a notification", async () => {
+	const { notifications } = await failToPrintWhileApp("background");
+
+	expect(notifications.titles()).toEqual(["The ticket for #1 did not print"]);
+});
+
+test("a ticket that fails while the app is open sounds one warning", async () => {
+	const { speaker } = await failToPrintWhileApp("active");
+
+	expect(speaker.played).toEqual(["warning"]);
+});
