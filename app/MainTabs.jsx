@@ -1,7 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useEffect } from "react";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import {
 	AwaitingPaymentScreen,
@@ -12,6 +10,7 @@ import {
 	ZonesScreen,
 } from "../components/screens/index.js";
 import { TopBar } from "../components/shell/index.js";
+import { KeyboardSafeArea } from "../components/ui/index.js";
 import { useHasAdminRights } from "../hooks/useTablet.js";
 import { useWorkspace } from "../hooks/useWorkspace.js";
 
@@ -36,27 +35,21 @@ export default function MainTabs({ navigation }) {
 	}, [highlight, navigation]);
 
 	return (
-		<KeyboardAvoidingView behavior="padding" style={styles.fill}>
-			<SafeAreaView edges={["left", "right", "bottom"]} style={styles.fill}>
-				<Tabs.Navigator
-					screenOptions={{ headerShown: false, tabBarPosition: "top" }}
-					tabBar={(bar) => (
-						<TopBar
-							tabs={tabs}
-							currentTab={bar.state.routes[bar.state.index].name}
-							onChangeTab={(name) => bar.navigation.navigate(name, undefined, { merge: true })}
-						/>
-					)}
-				>
-					{tabs.map(({ name, screen }) => (
-						<Tabs.Screen key={name} name={name} component={screen} />
-					))}
-				</Tabs.Navigator>
-			</SafeAreaView>
-		</KeyboardAvoidingView>
+		<KeyboardSafeArea edges={["left", "right", "bottom"]}>
+			<Tabs.Navigator
+				screenOptions={{ headerShown: false, tabBarPosition: "top" }}
+				tabBar={(bar) => (
+					<TopBar
+						tabs={tabs}
+						currentTab={bar.state.routes[bar.state.index].name}
+						onChangeTab={(name) => bar.navigation.navigate(name, undefined, { merge: true })}
+					/>
+				)}
+			>
+				{tabs.map(({ name, screen }) => (
+					<Tabs.Screen key={name} name={name} component={screen} />
+				))}
+			</Tabs.Navigator>
+		</KeyboardSafeArea>
 	);
 }
-
-const styles = StyleSheet.create({
-	fill: { flex: 1 },
-});

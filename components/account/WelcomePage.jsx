@@ -1,8 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native";
 import { useHasRoom, useStyles, useTheme } from "../../hooks/useTheme.js";
-import { Card, Column, IconTile, Page, Text } from "../ui/index.js";
+import { Card, Column, IconTile, KeyboardSafeArea, Page, Text } from "../ui/index.js";
 
 /** The frame of the screens before sign-in: Passbell's mark beside a card with a form. */
 export default function WelcomePage({ title, message, children }) {
@@ -17,32 +16,30 @@ export default function WelcomePage({ title, message, children }) {
 			end={[0.45, 0.8]}
 			style={styles.fill}
 		>
-			<KeyboardAvoidingView behavior="padding" style={styles.fill}>
-				<SafeAreaView style={styles.fill}>
-					<Page style={[styles.page, isSideBySide && styles.sideBySide]}>
-						<Column gap="md" style={isSideBySide ? styles.markBeside : styles.markAbove}>
-							<IconTile name="notifications" isLarge={isSideBySide} />
-							<Text size="xxl" weight="display">
-								Passbell
+			<KeyboardSafeArea>
+				<Page style={[styles.page, isSideBySide && styles.sideBySide]}>
+					<Column gap="md" style={isSideBySide ? styles.markBeside : styles.markAbove}>
+						<IconTile name="notifications" isLarge={isSideBySide} />
+						<Text size="xxl" weight="display">
+							Passbell
+						</Text>
+						{isSideBySide && (
+							<Text size="md" tone="muted">
+								Every online order, from the first ring to the pass.
 							</Text>
-							{isSideBySide && (
-								<Text size="md" tone="muted">
-									Every online order, from the first ring to the pass.
-								</Text>
-							)}
+						)}
+					</Column>
+					<Card gap="lg" style={styles.card}>
+						<Column gap="xs">
+							<Text role="heading" size="xl" weight="bold">
+								{title}
+							</Text>
+							<Text tone="muted">{message}</Text>
 						</Column>
-						<Card gap="lg" style={styles.card}>
-							<Column gap="xs">
-								<Text role="heading" size="xl" weight="bold">
-									{title}
-								</Text>
-								<Text tone="muted">{message}</Text>
-							</Column>
-							{children}
-						</Card>
-					</Page>
-				</SafeAreaView>
-			</KeyboardAvoidingView>
+						{children}
+					</Card>
+				</Page>
+			</KeyboardSafeArea>
 		</LinearGradient>
 	);
 }

@@ -5,6 +5,7 @@ import { useOrders } from "../../hooks/useWorkspace.js";
 import { Dialog, Notice, Row, Text } from "../ui/index.js";
 
 export default function AllDayDialog({ onClose }) {
+	const styles = useStyles(createStyles);
 	const dishes = itemsToCook(useOrders((state) => state.open));
 
 	return (
@@ -22,6 +23,7 @@ export default function AllDayDialog({ onClose }) {
 						data={dishes}
 						keyExtractor={(dish) => dish.name}
 						renderItem={({ item }) => <Dish {...item} />}
+						style={styles.list}
 					/>
 				</>
 			)}
@@ -46,6 +48,7 @@ function Dish({ name, qty }) {
 
 const createStyles = ({ colors, scaled, space }) =>
 	StyleSheet.create({
+		list: { flex: 1 },
 		dish: { paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.line },
 		quantity: { minWidth: scaled(60), flexShrink: 0 },
 	});

@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useTheme.js";
-import { Column, Icon, Input, Row, Tappable, Text } from "../ui/index.js";
+import { AlertText, Column, Icon, Input, Row, Tappable, Text } from "../ui/index.js";
 
 /** An opening and a closing time, with what is wrong under them. Children offer a way to mend it. */
 export default function IntervalFields({
@@ -61,9 +61,9 @@ export default function IntervalFields({
 				</Tappable>
 			</Row>
 			{fault && (
-				<Text role="alert" size="xs" weight="semibold" tone="danger">
+				<AlertText size="xs" weight="semibold" tone="danger">
 					{fault}
-				</Text>
+				</AlertText>
 			)}
 			{children}
 		</Column>

@@ -81,6 +81,6 @@ const createStyles = ({ colors, scaled, space }) =>
 			borderBottomWidth: 1,
 			borderColor: colors.line,
 		},
-		quantity: { minWidth: scaled(40), flexShrink: 0 },
+		quantity: { minWidth: scaled(44), flexShrink: 0 },
 		price: { flexShrink: 0, paddingTop: 2 },
 	});

@@ -8,14 +8,15 @@ import MarkPaidDialog from "./MarkPaidDialog.jsx";
 export default function CompleteUnpaidDialog({ order, onClose }) {
 	const { orderActions } = useWorkspace();
 	const canChange = useCanChangeOrder(order.id);
-	const [completeUnpaid] = useAction(() => orderActions.move(order, { status: "completed" }));
+	const [complete] = useAction(() => orderActions.move(order, { status: "completed" }));
+	const label = order.paymentStatus === "paid" ? "Complete" : "Complete unpaid";
 
 	return (
 		<MarkPaidDialog
 			title={`Has #${order.number} been paid?`}
 			order={order}
 			confirmLabel="Mark paid and complete"
-			actions={<Button label="Complete unpaid" disabled={!canChange} onPress={completeUnpaid} />}
+			actions={<Button label={label} disabled={!canChange} onPress={complete} />}
 			onConfirm={(method) => orderActions.payAndComplete(order, method)}
 			onClose={onClose}
 		/>

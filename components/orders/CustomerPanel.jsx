@@ -1,7 +1,7 @@
 import { firstName } from "@passbell/domain/orders/board.js";
 import { Card, Text } from "../ui/index.js";
 
-const CAPTIONS = { delivery: "Deliver to", pickup: "Pickup by", dinein: "Serve to" };
+const CAPTIONS = { delivery: "Deliver to", pickup: "Pickup for", dinein: "Serve to" };
 
 export default function CustomerPanel({ order }) {
 	return (

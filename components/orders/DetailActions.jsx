@@ -27,14 +27,13 @@ export default function DetailActions({ order, prepMinutes }) {
 	// The next step's button takes the place of the one just tapped.
 	const allowsTapOn = useSlideGuard([order.status]);
 	const takesTap = () => allowsTapOn(order.status);
+	const canReject = order.status === "new";
 	const stopProps = { icon: "close-circle-outline", tone: "danger", disabled };
 
 	return (
 		<>
 			<Row wrap style={styles.lesser}>
-				{order.status === "new" && (
-					<Button label="Reject" onPress={() => setDialog("reject")} {...stopProps} />
-				)}
+				{canReject && <Button label="Reject" onPress={() => setDialog("reject")} {...stopProps} />}
 				{canStaffCancel(order) && (
 					<Button label="Cancel order" onPress={() => setDialog("cancel")} {...stopProps} />
 				)}
@@ -61,6 +60,7 @@ export default function DetailActions({ order, prepMinutes }) {
 				<ReasonDialog
 					title={`Reject #${order.number}`}
 					order={order}
+					isAllowed={canReject}
 					quickReasons={REJECT_REASONS}
 					onConfirm={(reason) => orderActions.reject(order, reason)}
 					onClose={close}
@@ -70,6 +70,7 @@ export default function DetailActions({ order, prepMinutes }) {
 				<ReasonDialog
 					title={`Cancel #${order.number}`}
 					order={order}
+					isAllowed={canStaffCancel(order)}
 					quickReasons={CANCEL_REASONS}
 					onConfirm={(reason) => orderActions.cancel(order, reason)}
 					onClose={close}

@@ -1,10 +1,12 @@
+import { isCalledOff } from "@passbell/domain/orders/status.js";
 import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { useCanChangeOrder } from "../../hooks/useBoard.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
-import { Button, Dialog, Figure } from "../ui/index.js";
+import { Button, Dialog, Figure, FormError } from "../ui/index.js";
 import PaymentMethodSelect from "./PaymentMethodSelect.jsx";
 
+/** Stays open when the order is paid or called off elsewhere, as staff may be taking the money. */
 export default function MarkPaidDialog({
 	title,
 	order,
@@ -21,14 +23,16 @@ export default function MarkPaidDialog({
 		onClose();
 	});
 
+	const problem = !isConfirming && reasonNotToCharge(order);
+
 	const allActions = (
 		<>
-			{actions}
+			{actions ?? <Button label="Go back" onPress={onClose} />}
 			<Button
 				primary
 				label={confirmLabel}
 				busy={isConfirming}
-				disabled={!method || !canChange}
+				disabled={!method || !canChange || Boolean(problem)}
 				onPress={confirm}
 			/>
 		</>
@@ -36,8 +40,15 @@ export default function MarkPaidDialog({
 
 	return (
 		<Dialog title={title} width={460} actions={allActions} onClose={onClose}>
+			<FormError message={problem} />
 			<Figure label="To pay" value={money(order.total)} />
 			<PaymentMethodSelect value={method} onChange={setMethod} />
 		</Dialog>
 	);
+}
+
+function reasonNotToCharge(order) {
+	if (isCalledOff(order)) return `This order was ${order.status}. Don’t take money for it.`;
+	if (order.paymentStatus === "paid") return "This order is already paid. Don’t charge it twice.";
+	return null;
 }

@@ -1,7 +1,13 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
-import { screen, waitFor } from "@testing-library/react-native";
-import { lane, openApp, pick, tap, user } from "../../dev/testing/testApp.jsx";
-import { changeWorkflow, moveElsewhere, TO_READY } from "../../dev/testing/webAdmin.js";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
+import { fill, lane, openApp, pick, tap, user } from "../../dev/testing/testApp.jsx";
+import {
+	cancelElsewhere,
+	changeWorkflow,
+	moveElsewhere,
+	TO_READY,
+} from "../../dev/testing/webAdmin.js";
 
 /** The board with order #1, which has been through `statuses`. `saved` reads the server's copy. */
 async function openBoardWith(details = {}, statuses = []) {
@@ -17,6 +23,10 @@ async function openDetailOf(details, statuses) {
 	const rig = await openBoardWith(details, statuses);
 	await tap("#1");
 	return rig;
+}
+
+function moveKeyboard(event) {
+	return act(async () => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 400 } }));
 }
 
 const writesTo = (network) => network.requests.filter(({ method }) => method === "patch");
@@ -161,6 +171,28 @@ describe("in Order detail", () => {
 		expect(await saved()).toMatchObject({ status: "rejected", rejectReason: "Too busy" });
 	});
 
+	test("a typed reason is kept as the keyboard comes and goes", async () => {
+		await openDetailOf();
+		await tap("Reject");
+
+		await moveKeyboard("keyboardDidShow");
+		await fill("Reason", "The oven is broken");
+		await moveKeyboard("keyboardDidHide");
+
+		expect(screen.getByLabelText("Reason")).toHaveDisplayValue("The oven is broken");
+	});
+
+	test("Reject says so when the order is accepted elsewhere meanwhile", async () => {
+		const { restaurant, order } = await openDetailOf();
+		await tap("Reject");
+		await tap("Too busy", "radio");
+
+		await moveElsewhere(restaurant, order, "accepted");
+
+		expect(await screen.findByText("Updated elsewhere: this order is now accepted.")).toBeVisible();
+		expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
+	});
+
 	test("cancelling a paid order flags the refund", async () => {
 		await openDetailOf({ paymentStatus: "paid" }, ["accepted"]);
 
@@ -186,6 +218,35 @@ describe("in Order detail", () => {
 		await tap("Delay by 10 minutes");
 
 		expect(await screen.findByText("19:30")).toBeVisible();
+	});
+
+	test("a double tap on a delay counts once", async () => {
+		const { saved } = await openDetailOf({}, ["accepted"]);
+		await tap("Delay by 10 minutes");
+		await screen.findByText("19:30");
+
+		await tap("Delay by 10 minutes");
+
+		expect((await saved()).prepMinutes).toBe(30);
+	});
+
+	test("Mark paid warns against charging for an order that is paid elsewhere meanwhile", async () => {
+		const { restaurant, saved } = await openDetailOf({ paymentStatus: "unpaid" });
+		const { id, version } = await saved();
+		await tap("Mark paid");
+
+		await restaurant.webAdmin.post(`/orders/${id}/mark-paid`, { method: "cash", version });
+
+		expect(await screen.findByText(/already paid. Don’t charge it twice/)).toBeVisible();
+	});
+
+	test("Mark paid warns against charging for an order that is cancelled meanwhile", async () => {
+		const { restaurant, order } = await openDetailOf({ paymentStatus: "unpaid" }, ["accepted"]);
+		await tap("Mark paid");
+
+		await cancelElsewhere(restaurant, order);
+
+		expect(await screen.findByText(/was cancelled. Don’t take money/)).toBeVisible();
 	});
 
 	test("an unpaid order can be marked paid", async () => {

@@ -9,6 +9,7 @@ import { localTime } from "@passbell/domain/time.js";
 import { StyleSheet } from "react-native";
 import { useAction } from "../../hooks/useAction.js";
 import { useCanChangeOrder } from "../../hooks/useBoard.js";
+import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useServerTime, useTenant, useTimezone, useWorkspace } from "../../hooks/useWorkspace.js";
 import { Button, Card, Row, Stepper, Text } from "../ui/index.js";
 import PromiseChip from "./PromiseChip.jsx";
@@ -44,6 +45,8 @@ function PromisedTime({ order }) {
 	const timezone = useTimezone();
 	const canChange = useCanChangeOrder(order.id);
 	const [delay] = useAction((minutes) => orderActions.delay(order, minutes));
+	// A delay can't be taken back, so a double tap must count once.
+	const allowsTapOn = useSlideGuard([order.promisedAt]);
 
 	return (
 		<Card raised caption="Promised for">
@@ -60,7 +63,7 @@ function PromisedTime({ order }) {
 						label={`+${minutes} min`}
 						aria-label={`Delay by ${minutes} minutes`}
 						disabled={!canChange}
-						onPress={() => delay(minutes)}
+						onPress={() => allowsTapOn(order.promisedAt) && delay(minutes)}
 						style={styles.delay}
 					/>
 				))}

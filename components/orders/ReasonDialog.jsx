@@ -1,12 +1,23 @@
 import { storefrontCancelSchema as reasonSchema } from "@passbell/domain/orders/schemas.js";
 import { useWatch } from "react-hook-form";
+import { statusLabel } from "../../constants/orderLabels.js";
 import { useCanChangeOrder } from "../../hooks/useBoard.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
 import { useYupForm } from "../../hooks/useYupForm.js";
-import { Banner, Choices, FormDialog, TextField } from "../ui/index.js";
+import { Banner, Choices, FormDialog, FormError, TextField } from "../ui/index.js";
 
-/** Asks why an order is rejected or cancelled. Confirm stays disabled until there is a reason. */
-export default function ReasonDialog({ title, order, quickReasons, onConfirm, onClose }) {
+/**
+ * Asks why an order is rejected or cancelled. Confirm stays disabled until there is a reason.
+ * @param props.isAllowed false once the order has moved to a status that rules the action out
+ */
+export default function ReasonDialog({
+	title,
+	order,
+	isAllowed,
+	quickReasons,
+	onConfirm,
+	onClose,
+}) {
 	const money = useMoney();
 	const canChange = useCanChangeOrder(order.id);
 	const form = useYupForm({
@@ -18,6 +29,7 @@ export default function ReasonDialog({ title, order, quickReasons, onConfirm, on
 		},
 	});
 	const reason = useWatch({ control: form.control, name: "reason" });
+	const status = statusLabel(order.type, order.status).toLowerCase();
 
 	return (
 		<FormDialog
@@ -25,9 +37,12 @@ export default function ReasonDialog({ title, order, quickReasons, onConfirm, on
 			tone="danger"
 			form={form}
 			submitLabel="Confirm"
-			disabled={reason.trim() === "" || !canChange}
+			disabled={reason.trim() === "" || !canChange || !isAllowed}
 			onClose={onClose}
 		>
+			{!isAllowed && !form.isSaving && (
+				<FormError message={`Updated elsewhere: this order is now ${status}.`} />
+			)}
 			<Choices
 				label="Quick reasons"
 				options={quickReasons.map((words) => ({ value: words, label: words }))}

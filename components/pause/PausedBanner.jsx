@@ -12,7 +12,7 @@ import {
 	useWhen,
 	useWorkspace,
 } from "../../hooks/useWorkspace.js";
-import { Button, Icon, Row, Text } from "../ui/index.js";
+import { AlertText, Button, Icon, Row } from "../ui/index.js";
 
 const LINGER = 1.5 * SECOND;
 
@@ -49,9 +49,9 @@ export default function PausedBanner() {
 	return (
 		<Row style={[styles.banner, styles.resumed]}>
 			<Icon name="checkmark-circle" tone="success" />
-			<Text role="alert" weight="bold" tone="success">
+			<AlertText weight="bold" tone="success">
 				Ordering resumed
-			</Text>
+			</AlertText>
 		</Row>
 	);
 }
@@ -64,15 +64,14 @@ function Countdown() {
 	const timeLeft = useServerTime((now) => endsAt && formatStopwatch(Date.parse(endsAt) - now));
 
 	return (
-		<Text
-			role="alert"
-			aria-label={`Ordering paused until ${endsAt ? when(endsAt) : "resumed"}`}
+		<AlertText
+			spokenAs={`Ordering paused until ${endsAt ? when(endsAt) : "resumed"}`}
 			weight="bold"
 			tone="onAlarm"
 			style={styles.message}
 		>
 			{endsAt ? `Ordering paused · resumes in ${timeLeft}` : "Ordering paused until resumed"}
-		</Text>
+		</AlertText>
 	);
 }
 

@@ -2,7 +2,7 @@ import { printersServing } from "@passbell/domain/printing/mappings.js";
 import { useState } from "react";
 import { useStore } from "zustand";
 import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
-import { Button, Chip, Heading, Icon, ListRow, Loading, Row, Text } from "../ui/index.js";
+import { Button, Chip, Heading, ListRow, Loading } from "../ui/index.js";
 import MappingDialog from "./MappingDialog.jsx";
 import { ruleTitle, TRIGGER_LOOKS } from "./wording.js";
 
@@ -15,12 +15,7 @@ export default function PrintRules() {
 	return (
 		<>
 			<Heading title="Auto-print rules" size="lg">
-				<Row gap="xs">
-					<Icon name="lock-closed" size="xs" tone="muted" />
-					<Text size="xs" tone="muted">
-						Set in the web admin
-					</Text>
-				</Row>
+				<Chip icon="lock-closed" label="Set in the web admin" />
 			</Heading>
 			{!data && <Loading what="rules" error={error} onRetry={rules.refresh} />}
 			{data?.rules.length === 0 && (

@@ -15,11 +15,11 @@ export default function DailyGross({ days, style }) {
 	const dayName = date === today ? "Today" : formatDate(date, "ddd D MMM");
 
 	return (
-		<Card style={style}>
+		<Card gap="lg" style={style}>
 			<Row>
 				<Column gap="xs" grow>
 					<Caption>Daily gross</Caption>
-					<Text size="md" weight="bold" aria-live="polite">
+					<Text size="md" weight="bold" accessibilityLiveRegion="polite">
 						{dotted(dayName, money(gross), counted(count, "order"))}
 					</Text>
 				</Column>

@@ -13,7 +13,7 @@ export default function RestaurantName() {
 	const navigation = useNavigation();
 	const name = useTenant((tenant) => tenant.name);
 	const canSwitchTenant = useSession((session) => session.canSwitchTenant);
-	const hasRoomForName = useHasRoom(590);
+	const hasRoomForName = useHasRoom(canSwitchTenant ? 640 : 590);
 	const fitsOneLine = useHasRoom(900) && name.length <= SHORT_NAME && !canSwitchTenant;
 
 	const title = (

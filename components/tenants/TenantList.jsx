@@ -39,13 +39,16 @@ export default function TenantList({ query, isOffline }) {
 				data={matches}
 				renderItem={({ item }) => <TenantRow tenant={item} canSwitch={!problem} />}
 				ListHeaderComponent={
-					<Caption aria-live="polite">{counted(matches.length, "restaurant")}</Caption>
+					<Caption accessibilityLiveRegion="polite">
+						{counted(matches.length, "restaurant")}
+					</Caption>
 				}
 				ListFooterComponent={isLoading ? progress : null}
 				windowSize={5}
 				keyboardDismissMode="on-drag"
 				keyboardShouldPersistTaps="handled"
-				contentContainerStyle={styles.list}
+				style={styles.list}
+				contentContainerStyle={styles.rows}
 			/>
 		</>
 	);
@@ -53,5 +56,6 @@ export default function TenantList({ query, isOffline }) {
 
 const createStyles = ({ space }) =>
 	StyleSheet.create({
-		list: { gap: space.sm, paddingBottom: space.xl },
+		list: { flex: 1 },
+		rows: { gap: space.sm, paddingBottom: space.xl },
 	});

@@ -1,9 +1,8 @@
 import { useDeferredValue, useState } from "react";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native";
 import { useIsKeyboardUp } from "../../hooks/useIsKeyboardUp.js";
 import { useStyles } from "../../hooks/useTheme.js";
-import { Column, IconTile, Row, SearchField, Text } from "../ui/index.js";
+import { Column, IconTile, KeyboardSafeArea, Row, SearchField, Text } from "../ui/index.js";
 import TenantList from "./TenantList.jsx";
 
 /** @param props.exit the button that leaves without choosing */
@@ -16,28 +15,26 @@ export default function TenantPicker({ title, message, exit, isOffline = false }
 	const isKeyboardUp = useIsKeyboardUp();
 
 	return (
-		<KeyboardAvoidingView behavior="padding" style={styles.fill}>
-			<SafeAreaView style={styles.fill}>
-				<Column gap="md" grow style={styles.picker}>
-					<Row gap="md">
-						<IconTile name="notifications" />
-						<Text role="heading" size="xl" weight="display" style={styles.fill}>
-							{title}
-						</Text>
-						{exit}
-					</Row>
-					{!isKeyboardUp && <Text tone="muted">{message}</Text>}
-					<SearchField label="Search restaurants" onChangeText={setTyped} />
-					<TenantList query={query} isOffline={isOffline} />
-				</Column>
-			</SafeAreaView>
-		</KeyboardAvoidingView>
+		<KeyboardSafeArea>
+			<Column gap="md" grow style={styles.picker}>
+				<Row gap="md">
+					<IconTile name="notifications" />
+					<Text role="heading" size="xl" weight="display" style={styles.title}>
+						{title}
+					</Text>
+					{exit}
+				</Row>
+				{!isKeyboardUp && <Text tone="muted">{message}</Text>}
+				<SearchField label="Search restaurants" onChangeText={setTyped} />
+				<TenantList query={query} isOffline={isOffline} />
+			</Column>
+		</KeyboardSafeArea>
 	);
 }
 
 const createStyles = ({ scaled, space }) =>
 	StyleSheet.create({
-		fill: { flex: 1 },
+		title: { flex: 1 },
 		picker: {
 			alignSelf: "center",
 			width: "100%",

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
+import AlertText from "./AlertText.jsx";
 import Icon from "./Icon.jsx";
 import Row from "./Row.jsx";
-import Text from "./Text.jsx";
 
 /** A message across the screen or, with `inset`, inside a form or card. Children are buttons. */
 export default function Banner({
@@ -19,9 +19,9 @@ export default function Banner({
 	return (
 		<Row style={[styles.banner, inset && styles.inset, { backgroundColor: tints[tone] }]}>
 			<Icon name={icon} tone={tone} />
-			<Text role="alert" weight="semibold" tone={tone} style={styles.message} {...textProps}>
+			<AlertText weight="semibold" tone={tone} style={styles.message} {...textProps}>
 				{message}
-			</Text>
+			</AlertText>
 			{children}
 		</Row>
 	);

@@ -4,25 +4,29 @@ import Icon from "./Icon.jsx";
 import Row from "./Row.jsx";
 import Text from "./Text.jsx";
 
-/** A status in words, on a tint of its colour. */
-export default function Chip({ label, icon, tone = "muted" }) {
+/** A status in words, on a tint of its colour. With `iconOnly` they are read out but not drawn. */
+export default function Chip({ label, icon, iconOnly = false, tone = "muted" }) {
 	const { tints } = useTheme();
 	const styles = useStyles(createStyles);
+	const spoken = iconOnly && { accessible: true, "aria-label": label };
 
 	return (
-		<Row gap="xs" style={[styles.chip, { backgroundColor: tints[tone] }]}>
+		<Row gap="xs" {...spoken} style={[styles.chip, { backgroundColor: tints[tone] }]}>
 			{icon && <Icon name={icon} size="xs" tone={tone} />}
-			<Text size="xs" weight="semibold" tone={tone}>
-				{label}
-			</Text>
+			{!iconOnly && (
+				<Text size="xs" weight="semibold" tone={tone}>
+					{label}
+				</Text>
+			)}
 		</Row>
 	);
 }
 
-const createStyles = ({ radius, space }) =>
+const createStyles = ({ chipHeight, radius, space }) =>
 	StyleSheet.create({
 		chip: {
 			maxWidth: "100%",
+			minHeight: chipHeight,
 			paddingHorizontal: space.sm,
 			paddingVertical: 3,
 			borderRadius: radius.md,

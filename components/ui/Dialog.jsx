@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useIsKeyboardUp } from "../../hooks/useIsKeyboardUp.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
 import Button from "./Button.jsx";
+import OfflineChip from "./OfflineChip.jsx";
 import Overlay from "./Overlay.jsx";
 import Row from "./Row.jsx";
 import Text from "./Text.jsx";
@@ -10,6 +11,7 @@ import Text from "./Text.jsx";
  * A centred card, open for as long as it is mounted.
  * @param props.chips shown beside the title
  * @param props.actions the buttons at its foot
+ * @param props.scrollsActions makes them scroll with the content; a change mounts them afresh
  * @param props.holdsList takes the full height and leaves scrolling to a list inside
  */
 export default function Dialog({
@@ -19,13 +21,13 @@ export default function Dialog({
 	width = 520,
 	holdsList = false,
 	actions,
+	scrollsActions = false,
 	onClose,
 	children,
 }) {
 	const { colors, scaled } = useTheme();
 	const styles = useStyles(createStyles);
-	// The keyboard takes half of a landscape tablet, so the buttons then scroll with the fields.
-	const isKeyboardUp = useIsKeyboardUp();
+	const workspace = useWorkspace();
 	const footer = actions && (
 		<Row wrap style={styles.footer}>
 			{actions}
@@ -47,6 +49,7 @@ export default function Dialog({
 							{title}
 						</Text>
 						{chips}
+						{workspace && <OfflineChip />}
 					</Row>
 					<Button iconOnly icon="close" label="Close" onPress={onClose} />
 				</Row>
@@ -55,10 +58,10 @@ export default function Dialog({
 				) : (
 					<ScrollView keyboardShouldPersistTaps="handled" persistentScrollbar>
 						<View style={styles.body}>{children}</View>
-						{isKeyboardUp && footer}
+						{scrollsActions && footer}
 					</ScrollView>
 				)}
-				{!isKeyboardUp && footer}
+				{!scrollsActions && footer}
 			</View>
 		</Overlay>
 	);

@@ -21,7 +21,8 @@ export default function DialogLayer({ children }) {
 		<DialogLayerContext value={layer}>
 			<View style={styles.fill}>
 				<PortalProvider>
-					<View aria-hidden={openIds.length > 0} style={styles.fill}>
+					{/* Never flattened, or each dialog would give the native navigator a new parent. */}
+					<View collapsable={false} aria-hidden={openIds.length > 0} style={styles.fill}>
 						<BlurTargetView ref={pageRef} style={styles.fill}>
 							{children}
 						</BlurTargetView>

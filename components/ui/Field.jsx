@@ -1,3 +1,4 @@
+import AlertText from "./AlertText.jsx";
 import Column from "./Column.jsx";
 import Text from "./Text.jsx";
 
@@ -10,9 +11,9 @@ export default function Field({ label, error, hint, style, children }) {
 			</Text>
 			{children}
 			{error && (
-				<Text role="alert" size="xs" weight="semibold" tone="danger">
+				<AlertText size="xs" weight="semibold" tone="danger">
 					{error}
-				</Text>
+				</AlertText>
 			)}
 			{hint && !error && (
 				<Text size="xs" tone="muted">

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useIsKeyboardUp } from "../../hooks/useIsKeyboardUp.js";
 import Button from "./Button.jsx";
 import ConfirmDialog from "./ConfirmDialog.jsx";
 import Dialog from "./Dialog.jsx";
@@ -19,6 +20,8 @@ export default function FormDialog({
 }) {
 	const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
 	const requestClose = form.formState.isDirty ? () => setIsAskingToDiscard(true) : onClose;
+	// The keyboard takes half of a landscape tablet, so the buttons then scroll with the fields.
+	const isKeyboardUp = useIsKeyboardUp();
 
 	const allActions = (
 		<>
@@ -37,7 +40,12 @@ export default function FormDialog({
 
 	return (
 		<>
-			<Dialog {...dialogProps} actions={allActions} onClose={requestClose}>
+			<Dialog
+				{...dialogProps}
+				actions={allActions}
+				scrollsActions={isKeyboardUp}
+				onClose={requestClose}
+			>
 				{children}
 			</Dialog>
 			{isAskingToDiscard && (

@@ -1,11 +1,12 @@
 import { Portal } from "@gorhom/portal";
 import { BlurView } from "expo-blur";
 import { use, useEffect, useId } from "react";
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { useBackButton } from "../../hooks/useBackButton.js";
+import { useOnHighlight } from "../../hooks/useOnHighlight.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { DialogLayerContext } from "./DialogLayer.jsx";
+import KeyboardSafeArea from "./KeyboardSafeArea.jsx";
 
 /** Centres its child over the dimmed page and above the keyboard. A tap beside it dismisses. */
 export default function Overlay({ onDismiss, children }) {
@@ -15,6 +16,7 @@ export default function Overlay({ onDismiss, children }) {
 	const id = useId();
 
 	useBackButton(onDismiss);
+	useOnHighlight(onDismiss);
 	useEffect(() => {
 		// Otherwise it would go on typing into the page behind.
 		Keyboard.dismiss();
@@ -24,7 +26,8 @@ export default function Overlay({ onDismiss, children }) {
 
 	return (
 		<Portal>
-			<View aria-hidden={openIds.at(-1) !== id} style={StyleSheet.absoluteFill}>
+			{/* Never flattened, or a second dialog would give this one's native views a new parent. */}
+			<View collapsable={false} aria-hidden={openIds.at(-1) !== id} style={StyleSheet.absoluteFill}>
 				<BlurView
 					blurTarget={pageRef}
 					blurMethod="dimezisBlurViewSdk31Plus"
@@ -37,11 +40,9 @@ export default function Overlay({ onDismiss, children }) {
 					onPress={onDismiss}
 					style={[StyleSheet.absoluteFill, styles.scrim]}
 				/>
-				<KeyboardAvoidingView behavior="padding" style={styles.seeThrough}>
-					<SafeAreaView style={styles.seeThrough}>
-						<View style={[styles.seeThrough, styles.centre]}>{children}</View>
-					</SafeAreaView>
-				</KeyboardAvoidingView>
+				<KeyboardSafeArea>
+					<View style={styles.centre}>{children}</View>
+				</KeyboardSafeArea>
 			</View>
 		</Portal>
 	);
@@ -50,6 +51,11 @@ export default function Overlay({ onDismiss, children }) {
 const createStyles = ({ colors, space }) =>
 	StyleSheet.create({
 		scrim: { backgroundColor: colors.scrim },
-		seeThrough: { flex: 1, pointerEvents: "box-none" },
-		centre: { alignItems: "center", justifyContent: "center", padding: space.md },
+		centre: {
+			flex: 1,
+			pointerEvents: "box-none",
+			alignItems: "center",
+			justifyContent: "center",
+			padding: space.md,
+		},
 	});

@@ -8,7 +8,7 @@ import Text from "./Text.jsx";
 /** @param {{title: string, entries: {name: string, icon: string}[]}[]} props.groups */
 export default function Sidebar({ groups, chosen, onChoose }) {
 	const styles = useStyles(createStyles);
-	const isWide = useHasRoom(1100);
+	const isWide = useHasRoom(900);
 	const filledGroups = groups.filter((group) => group.entries.length > 0);
 
 	return (
@@ -55,7 +55,7 @@ function Entry({ name, icon, isChosen, onPress }) {
 const createStyles = ({ colors, tints, radius, scaled, space, touch }) =>
 	StyleSheet.create({
 		sidebar: { width: 216, backgroundColor: colors.card },
-		wide: { width: scaled(260) },
+		wide: { width: scaled(220) },
 		groups: { padding: space.md, gap: space.md },
 		title: { padding: space.md },
 		entry: {

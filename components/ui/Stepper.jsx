@@ -16,7 +16,7 @@ export default function Stepper({ label, value, onChange, min, max, step = 1, un
 				disabled={disabled || value <= min}
 				onPress={() => onChange(lower)}
 			/>
-			<Text size="lg" weight="bold" aria-live="polite">
+			<Text size="lg" weight="bold" accessibilityLiveRegion="polite">
 				{unit ? `${value} ${unit}` : value}
 			</Text>
 			<Button

@@ -14,13 +14,15 @@ export default function SwitchRow({ title, value, onChange, disabled, ...rowProp
 			aria-label={title}
 			aria-checked={value}
 			disabled={disabled}
+			// Only the switch fades, so that the setting can still be read.
+			disabledStyle={null}
 			onPress={() => onChange(!value)}
 		>
 			<ListRow title={title} {...rowProps}>
 				<Text weight="semibold" tone={value ? "brand" : "muted"}>
 					{value ? "On" : "Off"}
 				</Text>
-				<View style={[styles.track, value && styles.trackOn]}>
+				<View style={[styles.track, value && styles.trackOn, disabled && styles.faded]}>
 					<View style={[styles.thumb, value && styles.thumbOn]} />
 				</View>
 			</ListRow>
@@ -37,6 +39,7 @@ const createStyles = ({ colors, radius, space }) =>
 			backgroundColor: colors.outline,
 		},
 		trackOn: { alignItems: "flex-end", backgroundColor: colors.brandFill },
+		faded: { opacity: 0.4 },
 		thumb: { width: 24, height: 24, borderRadius: radius.md, backgroundColor: colors.muted },
 		thumbOn: { backgroundColor: colors.onBrand },
 	});

@@ -2,7 +2,13 @@ import { Pressable, StyleSheet } from "react-native";
 import { useTablet } from "../../hooks/useTablet.js";
 
 /** The base of every control: a role, a haptic tick, and a pressed and a disabled look. */
-export default function Tappable({ onPress, disabled = false, style, ...props }) {
+export default function Tappable({
+	onPress,
+	disabled = false,
+	style,
+	disabledStyle = styles.disabled,
+	...props
+}) {
 	const { device } = useTablet();
 
 	function handlePress() {
@@ -15,7 +21,7 @@ export default function Tappable({ onPress, disabled = false, style, ...props })
 			role="button"
 			disabled={disabled}
 			onPress={handlePress}
-			style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+			style={({ pressed }) => [style, pressed && styles.pressed, disabled && disabledStyle]}
 			{...props}
 		/>
 	);

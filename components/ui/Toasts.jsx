@@ -1,13 +1,13 @@
 import { SECOND } from "@passbell/domain/time.js";
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import FlashMessage, { hideMessage } from "react-native-flash-message";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTablet } from "../../hooks/useTablet.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
+import AlertText from "./AlertText.jsx";
 import Icon from "./Icon.jsx";
+import KeyboardSafeArea from "./KeyboardSafeArea.jsx";
 import Row from "./Row.jsx";
-import Text from "./Text.jsx";
 
 const SHOWN_FOR = 5 * SECOND;
 
@@ -22,29 +22,29 @@ export default function Toasts() {
 	const styles = useStyles(createStyles);
 	return (
 		<View style={[StyleSheet.absoluteFill, styles.untouchable]}>
-			<FlashMessage position="bottom" autoHide={false} MessageComponent={Toast} />
+			<KeyboardSafeArea>
+				<View style={styles.fill}>
+					<FlashMessage position="bottom" autoHide={false} MessageComponent={Toast} />
+				</View>
+			</KeyboardSafeArea>
 		</View>
 	);
 }
 
 function Toast({ message: toast }) {
 	const { clock } = useTablet().device;
-	const { colors, space } = useTheme();
+	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
-	const marginBottom = useSafeAreaInsets().bottom + space.xxl;
 	const { tone, icon } = LOOKS[toast.type];
 
-	useEffect(() => {
-		AccessibilityInfo.announceForAccessibility(toast.message);
-		return clock.after(SHOWN_FOR, hideMessage);
-	}, [clock, toast]);
+	useEffect(() => clock.after(SHOWN_FOR, hideMessage), [clock, toast]);
 
 	return (
-		<Row gap="md" style={[styles.toast, { marginBottom, borderColor: colors[tone] }]}>
+		<Row gap="md" style={[styles.toast, { borderColor: colors[tone] }]}>
 			<Icon name={icon} tone={tone} size="xl" />
-			<Text size="md" weight="semibold">
+			<AlertText size="md" weight="semibold">
 				{toast.message}
-			</Text>
+			</AlertText>
 		</Row>
 	);
 }
@@ -53,9 +53,11 @@ const createStyles = ({ colors, radius, space }) =>
 	StyleSheet.create({
 		// A toast must never take a tap that was meant for the card under it.
 		untouchable: { pointerEvents: "none" },
+		fill: { flex: 1 },
 		toast: {
 			alignSelf: "center",
 			maxWidth: "80%",
+			marginBottom: space.xxl,
 			paddingHorizontal: space.xl,
 			paddingVertical: space.lg,
 			borderRadius: radius.lg,
