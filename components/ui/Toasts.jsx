@@ -23,7 +23,7 @@ export default function Toasts() {
 	return (
 		<View style={[StyleSheet.absoluteFill, styles.untouchable]}>
 			<KeyboardSafeArea>
-				<View style={styles.fill}>
+				<View style={styles.untouchable}>
 					<FlashMessage position="bottom" autoHide={false} MessageComponent={Toast} />
 				</View>
 			</KeyboardSafeArea>
@@ -52,8 +52,7 @@ function Toast({ message: toast }) {
 const createStyles = ({ colors, radius, space }) =>
 	StyleSheet.create({
 		// A toast must never take a tap that was meant for the card under it.
-		untouchable: { pointerEvents: "none" },
-		fill: { flex: 1 },
+		untouchable: { flex: 1, pointerEvents: "none" },
 		toast: {
 			alignSelf: "center",
 			maxWidth: "80%",
