@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, SECOND } from "@passbell/domain/time.js";
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createManualClock } from "../../dev/standIns/manualClock.js";
 import { NOW } from "../../dev/testing/ruleFixtures.js";
 import { lane, openApp, openTab, tap } from "../../dev/testing/testApp.jsx";
@@ -81,6 +81,44 @@ describe("lanes and cards", () => {
 		workspace.board.highlight(order.id);
 
 		expect(await screen.findByRole("button", { name: "#1", selected: true })).toBeVisible();
+	});
+
+	test("a dialog that was left open makes way for a highlighted order", async () => {
+		const { restaurant, workspace } = await openApp();
+		const order = await restaurant.placeOrder();
+		await tap("All day");
+		await screen.findByText("Nothing to cook");
+
+		workspace.board.highlight(order.id);
+
+		expect(await screen.findByRole("button", { name: "#1", selected: true })).toBeVisible();
+	});
+});
+
+describe("when a banner moves the board", () => {
+	async function openMovedBoard() {
+		const rig = await openApp({ orders: manyOrders(1) });
+		const board = await screen.findByLabelText("New: 1");
+		for (const height of [730, 674])
+			fireEvent(board, "layout", { nativeEvent: { layout: { height } } });
+		return rig;
+	}
+
+	test("a tap that was already on its way accepts nothing", async () => {
+		await openMovedBoard();
+
+		await tap("Accept order 1");
+
+		expect(lane("New").getByText("#1")).toBeVisible();
+	});
+
+	test("half a second later it takes taps again", async () => {
+		const { clock } = await openMovedBoard();
+		await clock.advance(SECOND / 2);
+
+		await tap("Accept order 1");
+
+		expect(lane("Accepted").getByText("#1")).toBeVisible();
 	});
 });
 

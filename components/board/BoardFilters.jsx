@@ -1,10 +1,8 @@
 import { ORDER_TYPES } from "@passbell/domain/orders/status.js";
 import { useStore } from "zustand";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
-import { counted } from "../../constants/wording.js";
-import { useHiddenOrderCount } from "../../hooks/useBoard.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
-import { Button, PillTabs } from "../ui/index.js";
+import { PillTabs, Row } from "../ui/index.js";
 
 const TYPES = [
 	{ value: "all", label: "All" },
@@ -19,19 +17,9 @@ const PERIODS = [
 export default function BoardFilters() {
 	const { board } = useWorkspace();
 	const filters = useStore(board, (state) => state.filters);
-	const hiddenCount = useHiddenOrderCount();
 
 	return (
-		<>
-			{hiddenCount > 0 && (
-				<Button
-					label={`${hiddenCount} hidden`}
-					aria-label={`${counted(hiddenCount, "open order")} hidden. Clear the filters`}
-					icon="eye-off-outline"
-					tone="brand"
-					onPress={board.clearFilters}
-				/>
-			)}
+		<Row wrap>
 			<PillTabs
 				label="Order type"
 				options={TYPES}
@@ -44,6 +32,6 @@ export default function BoardFilters() {
 				value={filters.period}
 				onChange={(period) => board.filterBy({ period })}
 			/>
-		</>
+		</Row>
 	);
 }

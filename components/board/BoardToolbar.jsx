@@ -1,46 +1,55 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
 import { HistoryDialog } from "../history/index.js";
-import { Button, Row } from "../ui/index.js";
+import { OrderingBadges } from "../pause/index.js";
+import { Button, Column, Row } from "../ui/index.js";
 import AllDayDialog from "./AllDayDialog.jsx";
 import BoardFilters from "./BoardFilters.jsx";
 import GlanceStrip from "./GlanceStrip.jsx";
 
+/** One row in landscape and two in portrait, with room kept for the badges so that nothing moves. */
 export default function BoardToolbar() {
 	const styles = useStyles(createStyles);
-	const iconOnly = !useHasRoom(1180);
+	const { width, height } = useWindowDimensions();
+	const isLandscape = width > height;
+	const hasRoomForBadgeLabels = useHasRoom(920) || !isLandscape;
+	const hasRoomForButtonLabels = useHasRoom(isLandscape ? 1180 : 620);
 	const [dialog, setDialog] = useState(null);
 	const close = () => setDialog(null);
 
 	return (
-		<Row wrap spread style={styles.toolbar}>
-			<GlanceStrip />
-			<Row wrap style={styles.controls}>
-				<BoardFilters />
+		<Column style={styles.toolbar}>
+			<Row wrap>
+				<Row gap="md" style={styles.glance}>
+					<GlanceStrip gap={hasRoomForBadgeLabels ? "xl" : "md"} />
+					<OrderingBadges iconOnly={!hasRoomForBadgeLabels} />
+				</Row>
+				{isLandscape && <BoardFilters />}
 				<Row>
 					<Button
 						label="All day"
 						icon="layers-outline"
-						iconOnly={iconOnly}
+						iconOnly={!hasRoomForButtonLabels}
 						onPress={() => setDialog("allDay")}
 					/>
 					<Button
 						label="History"
 						icon="search"
-						iconOnly={iconOnly}
+						iconOnly={!hasRoomForButtonLabels}
 						onPress={() => setDialog("history")}
 					/>
 				</Row>
 			</Row>
+			{!isLandscape && <BoardFilters />}
 			{dialog === "allDay" && <AllDayDialog onClose={close} />}
 			{dialog === "history" && <HistoryDialog onClose={close} />}
-		</Row>
+		</Column>
 	);
 }
 
 const createStyles = ({ space }) =>
 	StyleSheet.create({
 		toolbar: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-		controls: { maxWidth: "100%" },
+		glance: { flexGrow: 1 },
 	});

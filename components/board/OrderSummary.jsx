@@ -1,8 +1,10 @@
 import { firstName, itemCount } from "@passbell/domain/orders/board.js";
+import { isInKitchen } from "@passbell/domain/orders/status.js";
 import { formatElapsed, formatStopwatch, HOUR } from "@passbell/domain/time.js";
 import { StyleSheet } from "react-native";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
+import { useStyles } from "../../hooks/useTheme.js";
 import { useIsOffline, useMoney, useOrders, useServerTime } from "../../hooks/useWorkspace.js";
 import { PromiseChip } from "../orders/index.js";
 import { TicketChip } from "../printers/index.js";
@@ -12,10 +14,13 @@ const AGE_TONES = { onTime: "muted", dueSoon: "brand", late: "danger" };
 
 /** What a card says about its order. */
 export default function OrderSummary({ order, timing }) {
+	const styles = useStyles(createStyles);
 	const money = useMoney();
 	const isOffline = useIsOffline();
 	const isUnconfirmed = useOrders(({ pending }) => isOffline && pending.has(order.id));
 	const type = TYPE_LOOKS[order.type];
+	// Until the food is ready, chips come and go by themselves, and must not move the buttons.
+	const keepsRoomForChips = order.status === "new" || isInKitchen(order);
 
 	return (
 		<Column gap="xs">
@@ -33,7 +38,7 @@ export default function OrderSummary({ order, timing }) {
 				<Text tone="muted">{counted(itemCount(order), "item")}</Text>
 				<Text weight="bold">{money(order.total)}</Text>
 			</Row>
-			<Row gap="xs" wrap>
+			<Row gap="xs" wrap style={keepsRoomForChips && styles.chipLine}>
 				{order.allergyNote && <Chip label="Allergy" icon="warning" tone="danger" />}
 				{order.paymentStatus === "unpaid" && <Chip label="Unpaid" tone="brand" />}
 				{isUnconfirmed && <Chip label="Not confirmed" icon="cloud-offline" tone="brand" />}
@@ -59,6 +64,8 @@ function Age({ order, tone }) {
 	);
 }
 
-const styles = StyleSheet.create({
-	line: { rowGap: 0, columnGap: 4 },
-});
+const createStyles = ({ chipHeight, space }) =>
+	StyleSheet.create({
+		line: { rowGap: 0, columnGap: space.xs },
+		chipLine: { minHeight: chipHeight },
+	});

@@ -2,15 +2,17 @@ import { StyleSheet } from "react-native";
 import { useBusySpell, useIsPaused } from "../../hooks/useOrdering.js";
 import { Chip, Column } from "../ui/index.js";
 
-export default function OrderingBadges() {
+export default function OrderingBadges({ iconOnly }) {
 	const isPaused = useIsPaused();
 	const spell = useBusySpell();
 	if (!isPaused && !spell) return null;
 
 	return (
 		<Column gap="xs" style={styles.badges}>
-			{isPaused && <Chip label="Paused" tone="danger" />}
-			{spell && <Chip label={`Busy to ${spell.endsAt}`} tone="brand" />}
+			{isPaused && <Chip label="Paused" icon="pause" iconOnly={iconOnly} tone="danger" />}
+			{spell && (
+				<Chip label={`Busy to ${spell.endsAt}`} icon="flame" iconOnly={iconOnly} tone="brand" />
+			)}
 		</Column>
 	);
 }

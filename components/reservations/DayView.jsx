@@ -5,7 +5,7 @@ import { useInstantOn, useTablesAt } from "../../hooks/useTables.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useToday, useWorkspace } from "../../hooks/useWorkspace.js";
 import { NotLoaded, OutOfDateBanner } from "../mirror/index.js";
-import { Column, Figure } from "../ui/index.js";
+import { Column, Figure, SteadyArea } from "../ui/index.js";
 import DayLists from "./DayLists.jsx";
 import DaySearch from "./DaySearch.jsx";
 import DayToolbar from "./DayToolbar.jsx";
@@ -54,13 +54,15 @@ export default function DayView({ date, reservations, onShowDate, onAdd, onOpen,
 			{!reservations && <NotLoaded mirror={mirror} what="reservations" />}
 			{reservations && matches.length === 0 && <EmptyDay isSearched={reservations.length > 0} />}
 			{matches.length > 0 && (
-				<DayLists
-					key={date}
-					reservations={matches}
-					isLaterDay={date > today}
-					onOpen={onOpen}
-					{...listProps}
-				/>
+				<SteadyArea>
+					<DayLists
+						key={date}
+						reservations={matches}
+						isLaterDay={date > today}
+						onOpen={onOpen}
+						{...listProps}
+					/>
+				</SteadyArea>
 			)}
 		</Column>
 	);

@@ -1,7 +1,7 @@
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useTheme.js";
-import { Choices, Field, Input, Row } from "../ui/index.js";
+import { Choices, Field, Input, Row, Text } from "../ui/index.js";
 
 const COMMON_SIZES = ["1", "2", "3", "4", "5", "6", "7", "8"].map((size) => ({
 	value: size,
@@ -19,29 +19,32 @@ export default function PartySizeField({ control }) {
 	return (
 		<Field label="Party size" error={error?.message}>
 			<Row wrap>
-				<Input
-					ref={ref}
-					aria-label="Party size"
-					inputMode="numeric"
-					selectTextOnFocus
-					value={value}
-					onChangeText={onChange}
-					onBlur={onBlur}
-					isInvalid={Boolean(error)}
-					style={styles.box}
-				/>
 				<Choices
 					label="Common party sizes"
 					options={COMMON_SIZES}
 					value={value}
 					onChange={onChange}
 				/>
+				<Row>
+					<Text tone="muted">or</Text>
+					<Input
+						ref={ref}
+						aria-label="Party size"
+						inputMode="numeric"
+						selectTextOnFocus
+						value={value}
+						onChangeText={onChange}
+						onBlur={onBlur}
+						isInvalid={Boolean(error)}
+						style={styles.box}
+					/>
+				</Row>{" "}
 			</Row>
 		</Field>
 	);
 }
 
-const createStyles = ({ scaled, space }) =>
+const createStyles = ({ scaled }) =>
 	StyleSheet.create({
-		box: { width: scaled(88), marginRight: space.sm },
+		box: { width: scaled(72) },
 	});

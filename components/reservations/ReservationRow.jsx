@@ -65,7 +65,7 @@ function ReservationRow({ reservation, isLaterDay, allowsTapOn, onOpen }) {
 // Every fetch makes new objects of the whole day.
 export default memo(ReservationRow, isEqual);
 
-const createStyles = ({ colors, radius, scaled, space }) =>
+const createStyles = ({ colors, radius, scaled, space, touch }) =>
 	StyleSheet.create({
 		card: {
 			marginBottom: space.sm,
@@ -75,6 +75,6 @@ const createStyles = ({ colors, radius, scaled, space }) =>
 			overflow: "hidden",
 		},
 		content: { padding: space.md, backgroundColor: colors.card },
-		summary: { flex: 1 },
+		summary: { flex: 1, minHeight: touch, justifyContent: "center" },
 		usualMove: { minWidth: scaled(100), paddingHorizontal: space.sm },
 	});

@@ -13,12 +13,14 @@ export default function RestaurantName() {
 	const navigation = useNavigation();
 	const name = useTenant((tenant) => tenant.name);
 	const canSwitchTenant = useSession((session) => session.canSwitchTenant);
-	const hasRoomForName = useHasRoom(canSwitchTenant ? 640 : 590);
+	const hasRoomForName = useHasRoom(590);
+	// Where only one fits beside the arrow, an operator needs the name more than the mark.
+	const hasRoomForMark = useHasRoom(640) || !canSwitchTenant || !hasRoomForName;
 	const fitsOneLine = useHasRoom(900) && name.length <= SHORT_NAME && !canSwitchTenant;
 
 	const title = (
 		<Row style={styles.title}>
-			<IconTile name="notifications" />
+			{hasRoomForMark && <IconTile name="notifications" />}
 			{hasRoomForName && (
 				<Text size={fitsOneLine ? "xl" : "sm"} weight="display" numberOfLines={fitsOneLine ? 1 : 2}>
 					{name}

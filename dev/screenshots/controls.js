@@ -12,7 +12,7 @@ export function findFaultyControls() {
 
 	function faultsOf(control) {
 		const { width, height, left, right } = control.getBoundingClientRect();
-		const name = control.getAttribute("aria-label") ?? control.innerText;
+		const name = control.getAttribute("aria-label") ?? control.innerText.replace(/\s+/g, " ");
 		const isCutOff = (left < 0 || right > window.innerWidth) && !scrollsSideways(control);
 		return [
 			!/[\p{L}\p{N}]/u.test(name) && "a control has no label",

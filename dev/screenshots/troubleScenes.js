@@ -35,6 +35,12 @@ export const TROUBLE_SCENES = {
 	"offline-reservations": offline("Reservations"),
 	"offline-workflow": offline("Settings", "Workflow"),
 
+	async "offline-order"({ open, tap, goOffline }) {
+		await open();
+		await tap("Allergy");
+		await goOffline();
+	},
+
 	loading: salesAnsweredBy(() => {}),
 	"loading-failed": salesAnsweredBy((route) => route.fulfill({ status: 502 })),
 
@@ -75,6 +81,15 @@ export const TROUBLE_SCENES = {
 		await tap(`Complete order ${order.number}`);
 	},
 
+	async "order-accepted-elsewhere"({ demo: { restaurant }, open, tap, see }) {
+		const order = await restaurant.placeOrder();
+		await open();
+		await tap(`#${order.number}`);
+		await tap("Reject");
+		await moveElsewhere(restaurant, order, "accepted");
+		await see("Updated elsewhere");
+	},
+
 	async "order-of-40-items"({ demo: { restaurant }, open, tap }) {
 		const order = await restaurant.placeOrder(anAwkwardOrder(restaurant, seededChance(1)));
 		await open();
@@ -101,9 +116,9 @@ export const TROUBLE_SCENES = {
 		await see("was cancelled");
 	},
 
-	async "board-paused-and-busy"({ demo: { restaurant }, open }) {
+	async "board-paused-busy-and-filtered"({ demo: { restaurant }, open }) {
 		await restaurant.webAdmin.post("/busy", { extraMinutes: 10, minutes: 60 });
 		await restaurant.webAdmin.post("/pause", { minutes: 15 });
-		await open();
+		await open("Delivery");
 	},
 };

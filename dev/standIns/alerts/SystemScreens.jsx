@@ -76,6 +76,15 @@ const styles = {
 	},
 	panel: { ...sheet, display: "grid", gap: 12, width: 320, margin: 16 },
 	button: { minHeight: 48, font: "inherit", cursor: "pointer" },
-	tray: { position: "fixed", right: 12, bottom: 12, display: "grid", gap: 8, width: 360 },
+	tray: {
+		position: "fixed",
+		right: 12,
+		bottom: 12,
+		display: "grid",
+		gap: 8,
+		width: 280,
+		maxHeight: "calc(100% - 24px)",
+		overflowY: "auto",
+	},
 	notification: { ...sheet, border: "1px solid gray", textAlign: "left", cursor: "pointer" },
 };
