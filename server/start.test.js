@@ -41,6 +41,15 @@ test("replies carry the usual security headers", async () => {
 	expect(headers["x-content-type-options"]).toBe("nosniff");
 });
 
+test("a long reply is sent with gzip", async () => {
+	const restaurant = await server.addRestaurant();
+	await Promise.all(times(20, () => restaurant.placeOrder()));
+
+	const { headers } = await restaurant.webAdmin.get("/orders", { decompress: false });
+
+	expect(headers["content-encoding"]).toBe("gzip");
+});
+
 test("two processes can start together on an empty database", async () => {
 	const database = await createThrowAwayDatabase();
 	const starts = await Promise.allSettled(

@@ -2,14 +2,14 @@ import { SECOND } from "@passbell/domain/time.js";
 import { EventEmitter } from "eventemitter3";
 
 export const POLL_INTERVAL = 3 * SECOND;
+const STALLED_AFTER = 1.5 * SECOND;
 
 /**
  * Follows one tenant's order feed. The board, the alerts and the print queue all listen to it.
  *
  * Events:
  * - "loading": the next update will be a whole list.
- * - "update": `{orders, isWholeList, serverTime, tenant, revisions}`, after every good poll.
- * - "lastPage": the update just heard left nothing more to fetch.
+ * - "update": `{orders, isWholeList, serverTime, tenant, revisions}`, after a poll's last page.
  * - "failure": the error of a poll that failed.
  *
  * @param listen starts the nudges, given `{onNudge, onReconnect}`, and returns their stop function
@@ -17,13 +17,13 @@ export const POLL_INTERVAL = 3 * SECOND;
  */
 export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 	const events = new EventEmitter();
-	// Where the next request reads from; null while stopped. `loaded` holds the pages of a whole
-	// list so far. The first reply replaces this object, which outdates all others sent from it.
+	// Where the next request reads from; null while stopped. `gathered` holds the orders of the
+	// pages so far. The first reply replaces this object, which outdates all others sent from it.
 	let position = null;
 	let stopAll = [];
 
 	function rewind() {
-		position = { cursor: undefined, loaded: [] };
+		position = { cursor: undefined, gathered: [], isWholeList: true };
 		events.emit("loading");
 	}
 
@@ -40,11 +40,12 @@ export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 		if (from === position) handlePage(page);
 	}
 
-	async function readPage({ cursor, loaded }) {
-		const page = await api.fetchFeed(cursor);
-		if (!loaded) return page;
-		const orders = [...loaded, ...page.orders];
-		const missing = page.hasMore ? [] : await fetchMissingFrom(orders);
+	async function readPage(from) {
+		const noteActivity = () => (from.activeAt = clock.now());
+		noteActivity();
+		const page = await api.fetchFeed(from.cursor, noteActivity);
+		const orders = [...from.gathered, ...page.orders];
+		const missing = from.isWholeList && !page.hasMore ? await fetchMissingFrom(orders) : [];
 		return { ...page, orders: [...orders, ...missing] };
 	}
 
@@ -64,15 +65,15 @@ export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 	}
 
 	function handlePage({ cursor, hasMore, ...update }) {
-		const { loaded, wasNudged } = position;
-		if (loaded && hasMore) {
-			position = { cursor, loaded: update.orders, wasNudged };
+		const { isWholeList, wantsAnotherPage, wasNudged } = position;
+		if (hasMore || wantsAnotherPage) {
+			position = { cursor, gathered: update.orders, isWholeList };
+			poll();
 		} else {
-			position = { cursor };
-			events.emit("update", { ...update, isWholeList: Boolean(loaded) });
+			position = { cursor, gathered: [], isWholeList: false };
+			events.emit("update", { ...update, isWholeList });
+			if (wasNudged) nudge();
 		}
-		if (!hasMore) events.emit("lastPage");
-		if (hasMore || wasNudged) nudge();
 	}
 
 	function handleFailure(error) {
@@ -90,14 +91,24 @@ export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 		else poll();
 	}
 
+	/**
+	 * It does not wait for a stalled request, so recovery never takes a whole timeout. It does wait
+	 * for a page that is still arriving: on a slow link, two copies would both time out.
+	 */
+	function tick() {
+		// The gap is negative after the tablet's clock has been set back.
+		const quietFor = Math.abs(clock.now() - position.activeAt);
+		if (!position.isAsking || quietFor >= STALLED_AFTER) poll();
+	}
+
 	function reload() {
 		if (!position) return;
 		rewind();
 		poll();
 	}
 
-	function endOfFeed() {
-		return new Promise((resolve) => events.once("lastPage", resolve));
+	function nextUpdate() {
+		return new Promise((resolve) => events.once("update", resolve));
 	}
 
 	function on(event, listener) {
@@ -110,8 +121,7 @@ export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 
 		start() {
 			rewind();
-			// The timer does not wait for a stalled request, so recovery never takes a whole timeout.
-			stopAll = [clock.every(POLL_INTERVAL, poll), listen({ onNudge: nudge, onReconnect: reload })];
+			stopAll = [clock.every(POLL_INTERVAL, tick), listen({ onNudge: nudge, onReconnect: reload })];
 			poll();
 		},
 
@@ -132,19 +142,20 @@ export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 			});
 		},
 
-		/** Resolves once the listeners have heard of every change so far, however long that takes. */
-		async catchUp() {
+		/**
+		 * Holds back the next update until it has every change so far, and resolves once the listeners
+		 * have heard it, however long that takes. A page under way may be older, so one more follows.
+		 */
+		catchUp() {
+			if (position) position.wantsAnotherPage = true;
 			nudge();
-			await endOfFeed();
-			// That page may have been asked for before this call.
-			nudge();
-			await endOfFeed();
+			return nextUpdate();
 		},
 
 		/** Resolves once a whole list asked for from now on has arrived, however long that takes. */
 		loadAfresh() {
 			reload();
-			return endOfFeed();
+			return nextUpdate();
 		},
 	};
 }

@@ -3,7 +3,7 @@ export function createOrderingActions({ api, tenant, watch }) {
 	function show(changedTenant) {
 		tenant.receive(changedTenant);
 		// A tenant has no version, so a poll sent before this write must not be heard after it.
-		watch.loadAfresh();
+		watch.catchUp();
 	}
 
 	return {

@@ -32,7 +32,7 @@ export function createOrdersStore() {
 	return {
 		...store,
 
-		/** Calls `listener(orders, {isWholeList})` with each fresh copy, from a poll or a reply. */
+		/** Calls `listener(orders)` with each fresh copy, from a poll or a reply. */
 		onReceived(listener) {
 			events.on("received", listener);
 			return () => events.off("received", listener);
@@ -43,7 +43,7 @@ export function createOrdersStore() {
 			const newer = orders.filter((order) => isNewer(order, held.get(order.id)));
 			if (newer.length === 0) return;
 			store.setState(indexed(withNewest(new Map(held), newer)));
-			events.emit("received", newer, { isWholeList: false });
+			events.emit("received", newer);
 		},
 
 		beginLoad() {
@@ -61,7 +61,7 @@ export function createOrdersStore() {
 			const byId = withNewest(new Map(), [...orders, ...receivedMeanwhile]);
 			heldBeforeLoad = null;
 			store.setState({ ...indexed(byId), source: "server" });
-			events.emit("received", [...byId.values()], { isWholeList: true });
+			events.emit("received", [...byId.values()]);
 		},
 
 		keepOnly(shouldKeep) {

@@ -13,7 +13,7 @@ export function createWorkflowStore({ api, tenant, watch }) {
 		const workflow = await api.saveWorkflow({ ...(await api.fetchWorkflow()), ...fields });
 		tenant.receive({ ...tenant.getState().tenant, workflow });
 		// A poll that is already under way would bring the old workflow back.
-		watch.loadAfresh();
+		watch.catchUp();
 	}
 
 	/** One save at a time, or the slower of two would undo the other. */

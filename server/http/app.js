@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import { Refusal } from "@passbell/domain/refusal.js";
 import { SECOND } from "@passbell/domain/time.js";
 import Fastify, { LogController } from "fastify";
@@ -9,6 +10,10 @@ import { replyNotFound, replyWithError } from "./errors.js";
 import { readInput } from "./input.js";
 
 const MAX_BODY_BYTES = 256 * 1024;
+
+// A page of orders shrinks to under a tenth, which a slow link needs. A usual poll is left as it
+// is, and requests are never unpacked.
+const COMPRESSION = { encodings: ["gzip"], threshold: 8 * 1024, globalDecompression: false };
 
 export function buildApp({ db, clock, tls, trustProxy, cameOverTls, logger }) {
 	const app = Fastify({
@@ -24,6 +29,7 @@ export function buildApp({ db, clock, tls, trustProxy, cameOverTls, logger }) {
 		frameworkErrors: (_error, request, reply) => replyNotFound(request, reply),
 	});
 
+	app.register(compress, COMPRESSION);
 	// Fastify's own helmet plugin builds this anew for every call, which costs time and memory.
 	const setSecurityHeaders = helmet();
 	app.addHook("onRequest", (request, reply, done) =>

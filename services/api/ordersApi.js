@@ -24,7 +24,8 @@ export function createOrdersApi(request) {
 
 	return {
 		/** Without a cursor, today's orders and all open ones; with one, what has changed since. */
-		fetchFeed: (since) => request({ url: "/orders", params: { since }, shape: feedShape }),
+		fetchFeed: (since, onDownloadProgress) =>
+			request({ url: "/orders", params: { since }, onDownloadProgress, shape: feedShape }),
 
 		fetchOrder: (id) => request({ url: `/orders/${id}`, shape: orderShape }),
 

@@ -1,12 +1,9 @@
 // What a reply or a cached copy must look like before a screen may draw it.
 // These use valibot, not yup: a load checks every order of the day, and yup is too slow for that.
 import { currencyDecimals } from "@passbell/domain/money.js";
-import { LANES } from "@passbell/domain/orders/board.js";
-import { FINAL_STATUSES, ORDER_TYPES } from "@passbell/domain/orders/status.js";
+import { ORDER_STATUSES, ORDER_TYPES } from "@passbell/domain/orders/status.js";
 import { timezoneNamed } from "@passbell/domain/time.js";
 import * as v from "valibot";
-
-const STATUSES = [...Object.values(LANES).flat(), ...FINAL_STATUSES];
 
 export const instant = v.pipe(v.string(), v.isoTimestamp());
 export const optionalText = v.nullable(v.string());
@@ -73,7 +70,7 @@ export const orderShape = v.object({
 	id: v.string(),
 	number: v.string(),
 	type: v.picklist(ORDER_TYPES),
-	status: v.picklist(STATUSES),
+	status: v.picklist(ORDER_STATUSES),
 	createdAt: instant,
 	updatedAt: instant,
 	acceptedAt: v.nullable(instant),
