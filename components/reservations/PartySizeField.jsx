@@ -38,7 +38,7 @@ export default function PartySizeField({ control }) {
 						isInvalid={Boolean(error)}
 						style={styles.box}
 					/>
-				</Row>{" "}
+				</Row>
 			</Row>
 		</Field>
 	);
