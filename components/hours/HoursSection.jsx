@@ -1,12 +1,17 @@
 import { useStore } from "zustand";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
-import { Loading } from "../ui/index.js";
+import { NotLoaded, OutOfDateBanner } from "../mirror/index.js";
 import HoursEditor from "./HoursEditor.jsx";
 
 export default function HoursSection() {
 	const { hours } = useWorkspace();
-	const { data, error } = useStore(hours);
+	const { data } = useStore(hours);
 
-	if (!data) return <Loading what="opening hours" error={error} onRetry={hours.refresh} />;
-	return <HoursEditor savedWeek={data.days} />;
+	if (!data) return <NotLoaded mirror={hours} what="opening hours" />;
+	return (
+		<>
+			<OutOfDateBanner mirror={hours} what="opening hours" />
+			<HoursEditor savedWeek={data.days} />
+		</>
+	);
 }

@@ -2,14 +2,15 @@ import { printersServing } from "@passbell/domain/printing/mappings.js";
 import { useState } from "react";
 import { useStore } from "zustand";
 import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
-import { Button, Chip, Heading, ListRow, Loading } from "../ui/index.js";
+import { NotLoaded, OutOfDateBanner } from "../mirror/index.js";
+import { Button, Chip, Heading, ListRow } from "../ui/index.js";
 import MappingDialog from "./MappingDialog.jsx";
 import { ruleTitle, TRIGGER_LOOKS } from "./wording.js";
 
 /** The web admin's auto-print rules, each with the printers that serve it here. */
 export default function PrintRules() {
 	const { rules } = usePrinting();
-	const { data, error } = useStore(rules);
+	const { data } = useStore(rules);
 	const [mappedId, setMappedId] = useState(null);
 
 	return (
@@ -17,7 +18,8 @@ export default function PrintRules() {
 			<Heading title="Auto-print rules" size="lg">
 				<Chip icon="lock-closed" label="Set in the web admin" />
 			</Heading>
-			{!data && <Loading what="rules" error={error} onRetry={rules.refresh} />}
+			{!data && <NotLoaded mirror={rules} what="rules" />}
+			<OutOfDateBanner inset mirror={rules} what="rules" />
 			{data?.rules.length === 0 && (
 				<ListRow
 					icon="flash-off-outline"

@@ -1,18 +1,24 @@
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useTheme.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { OutOfDateBanner } from "../mirror/index.js";
 import { Chip, Column, Heading } from "../ui/index.js";
 import { ZoneList } from "../zones/index.js";
 
 export default function ZonesScreen() {
 	const styles = useStyles(createStyles);
+	const { zones } = useWorkspace();
 
 	return (
-		<Column gap="md" grow style={styles.screen}>
-			<Heading title="Delivery zones">
-				<Chip icon="lock-closed" label="Set in the web admin" />
-			</Heading>
-			<ZoneList />
-		</Column>
+		<>
+			<OutOfDateBanner mirror={zones} what="delivery zones" />
+			<Column gap="md" grow style={styles.screen}>
+				<Heading title="Delivery zones">
+					<Chip icon="lock-closed" label="Set in the web admin" />
+				</Heading>
+				<ZoneList />
+			</Column>
+		</>
 	);
 }
 

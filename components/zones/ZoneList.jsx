@@ -2,15 +2,16 @@ import { FlatList, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
-import { Loading, Notice } from "../ui/index.js";
+import { NotLoaded } from "../mirror/index.js";
+import { Notice } from "../ui/index.js";
 import ZoneRow from "./ZoneRow.jsx";
 
 export default function ZoneList() {
 	const styles = useStyles(createStyles);
 	const { zones } = useWorkspace();
-	const { data, error } = useStore(zones);
+	const { data } = useStore(zones);
 
-	if (!data) return <Loading what="delivery zones" error={error} onRetry={zones.refresh} />;
+	if (!data) return <NotLoaded mirror={zones} what="delivery zones" />;
 	if (data.zones.length === 0) {
 		return (
 			<Notice
