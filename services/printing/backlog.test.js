@@ -1,7 +1,7 @@
-import { SECOND } from "@passbell/domain/time.js";
+import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
 import { times } from "../../dev/testing/apiChecks.js";
-import { aKitchen, anAcceptedOrder } from "../../dev/testing/testPrinting.js";
+import { aKitchen, anAcceptedOrder, troublesOn } from "../../dev/testing/testPrinting.js";
 import { settle } from "../../dev/testing/testTablet.js";
 import { wait } from "../wait.js";
 
@@ -77,4 +77,37 @@ test("a ticket that is still waiting to be saved at sign-out is not sent", async
 	await signingOut;
 
 	expect(ticketsOn(kitchen)).toEqual([]);
+});
+
+describe("with more tickets than a printer's line holds", () => {
+	/** 60 tickets for a printer that is unplugged. */
+	async function anOverflow() {
+		const venue = await aKitchen();
+		venue.kitchen.setState({ isUnplugged: true });
+		await Promise.all(times(60, () => anAcceptedOrder(venue.restaurant)));
+		return venue;
+	}
+
+	test("only 50 are claimed", async () => {
+		const { rig } = await anOverflow();
+
+		expect(rig.network.requests.filter(isTicketCall)).toHaveLength(50);
+	});
+
+	test("the rest print as the line moves", async () => {
+		const { clock, kitchen } = await anOverflow();
+
+		kitchen.setState({ isUnplugged: false });
+		await clock.advance(5 * SECOND);
+
+		expect(ticketsOn(kitchen)).toHaveLength(60);
+	});
+
+	test("all of them show on the board if the printer stays away", async () => {
+		const { clock, rig } = await anOverflow();
+
+		await clock.advance(2 * MINUTE);
+
+		expect(troublesOn(rig)).toHaveLength(60);
+	});
 });

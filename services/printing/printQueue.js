@@ -39,7 +39,7 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 			lineAt(printerId).forEach(endRest);
 		} catch (error) {
 			const isPrinterFault = error instanceof PrinterFault;
-			if (!isPrinterFault) log.warn("Ticket not prepared", error);
+			if (!isPrinterFault) log.warn("Ticket not prepared", error.message);
 			// Letting each job find a dead printer for itself would hold up a long line for minutes.
 			const isShared = isPrinterFault && !bytes;
 			const failed = lineAt(printerId).filter((job) =>

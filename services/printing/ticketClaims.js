@@ -11,6 +11,8 @@ import pLimit from "p-limit";
 
 // A backlog of tickets must not crowd out the polls and staff's taps, here or on the server.
 const CALLS_AT_ONCE = 3;
+// Further tickets stay due on the server. Renewing a claim for each would leave no time to print.
+const LONGEST_LINE = 50;
 
 /**
  * Keeps this tablet's jobs in step with the server's tickets: queues jobs for those it serves,
@@ -26,12 +28,22 @@ export function createTicketClaims({ device, api, jobs, link, orders, serverCloc
 		const now = serverClock.now();
 		jobs.revise(review);
 		const inHand = byTicket(jobs.all());
-		const added = receivedOrders.flatMap((order) =>
-			order.tickets
-				.filter((ticket) => isUnclaimed(ticket, now) && !inHand.has(ticket.id))
-				.flatMap((ticket) => jobsFor(ticket, order, now)),
-		);
+		const added = [];
+		let withRoom = printersWithRoom(jobs.all());
+		for (const { ticket, order } of unclaimedIn(receivedOrders, now)) {
+			const printers = printersForTicket(ticket, setup.getState());
+			if (inHand.has(ticket.id) || !printers.some((printer) => withRoom.includes(printer)))
+				continue;
+			added.push(...jobsFor(ticket, order, now));
+			withRoom = printersWithRoom([...jobs.all(), ...added]);
+		}
 		jobs.add(added);
+	}
+
+	function printersWithRoom(allJobs) {
+		const queued = allJobs.filter((job) => job.state === "queued");
+		const lineAt = ({ id }) => queued.filter((job) => job.printerId === id);
+		return setup.getState().printers.filter((printer) => lineAt(printer).length < LONGEST_LINE);
 	}
 
 	function jobsFor(ticket, order, now) {
@@ -98,6 +110,18 @@ export function createTicketClaims({ device, api, jobs, link, orders, serverCloc
 	}
 
 	return { takeIn, tellServer };
+}
+
+/** `{ticket, order}` for each, the longest due first. */
+function unclaimedIn(orders, now) {
+	const unclaimed = [];
+	for (const order of orders) {
+		for (const ticket of order.tickets) {
+			if (isUnclaimed(ticket, now))
+				unclaimed.push({ ticket, order, dueAt: Date.parse(ticket.dueAt) });
+		}
+	}
+	return unclaimed.sort((a, b) => a.dueAt - b.dueAt);
 }
 
 function byTicket(jobs) {
