@@ -1,31 +1,30 @@
-import { mkdir, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import fs from "node:fs";
 import path from "node:path";
-import pLimit from "p-limit";
+import { setImmediate } from "node:timers/promises";
 
 /**
- * AsyncStorage's calls on a folder. As on a tablet, they run in turn and a write is whole or
- * absent, so a crash loses the writes that were still waiting.
+ * AsyncStorage's calls on a folder. As on a tablet, they run later, in order, and a write is whole
+ * or absent. So a crash loses the writes that were still waiting.
  */
-export async function openFileStorage(folder) {
-	const inTurn = pLimit(1);
+export function openFileStorage(folder) {
 	const unfinishedFile = `${folder}.unfinished`;
 	const fileOf = (key) => path.join(folder, encodeURIComponent(key));
-	const listKeys = async () => (await readdir(folder)).map(decodeURIComponent);
+	const later = (work) => setImmediate().then(work);
 
-	async function read(key) {
-		return (await listKeys()).includes(key) ? readFile(fileOf(key), "utf8") : null;
+	function read(key) {
+		return fs.existsSync(fileOf(key)) ? fs.readFileSync(fileOf(key), "utf8") : null;
 	}
 
-	async function write(key, value) {
-		await writeFile(unfinishedFile, value);
-		await rename(unfinishedFile, fileOf(key));
+	function write(key, value) {
+		fs.writeFileSync(unfinishedFile, value);
+		fs.renameSync(unfinishedFile, fileOf(key));
 	}
 
-	await mkdir(folder, { recursive: true });
+	fs.mkdirSync(folder, { recursive: true });
 	return {
-		getAllKeys: () => inTurn(listKeys),
-		getItem: (key) => inTurn(read, key),
-		setItem: (key, value) => inTurn(write, key, value),
-		removeItem: (key) => inTurn(rm, fileOf(key), { force: true }),
+		getAllKeys: () => later(() => fs.readdirSync(folder).map(decodeURIComponent)),
+		getItem: (key) => later(() => read(key)),
+		setItem: (key, value) => later(() => write(key, value)),
+		removeItem: (key) => later(() => fs.rmSync(fileOf(key), { force: true })),
 	};
 }

@@ -18,11 +18,15 @@ const tell = (type, body) => process.send({ type, body });
 // Never outlive the process that started this one.
 process.on("disconnect", () => process.exit());
 
+// Nagle's algorithm costs 40 ms a ticket, which matters only at this run's ten tickets a second.
+const sockets = {
+	createConnection: (options) => net.createConnection({ ...options, noDelay: true }),
+};
 const hardware = {
 	...createTestHardware(clock),
-	storage: await openFileStorage(path.join(folder, name, "storage")),
-	secrets: await openFileStorage(path.join(folder, name, "secrets")),
-	printerTransports: { tcp: createTcpTransport(net) },
+	storage: openFileStorage(path.join(folder, name, "storage")),
+	secrets: openFileStorage(path.join(folder, name, "secrets")),
+	printerTransports: { tcp: createTcpTransport(sockets) },
 	// Each call that meets a fault is a warning, and there are thousands.
 	log: { warn() {}, error: console.error },
 };
