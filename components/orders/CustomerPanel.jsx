@@ -9,7 +9,9 @@ export default function CustomerPanel({ order }) {
 			<Text size="md" weight="bold">
 				{firstName(order)}
 			</Text>
-			{order.tableLabel && <Text>Table: {order.tableLabel}</Text>}
+			{order.tableLabel && (
+				<Text>{order.type === "dinein" ? `Table: ${order.tableLabel}` : order.tableLabel}</Text>
+			)}
 			{order.address && <Text selectable>{order.address}</Text>}
 			{order.customerPhone && (
 				<Text selectable tone="muted">

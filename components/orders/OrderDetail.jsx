@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { STATUS_LOOKS } from "../../constants/orderLabels.js";
+import { dotted } from "../../constants/wording.js";
 import { useShownOrder } from "../../hooks/useBoard.js";
 import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
 import { TicketChip } from "../printers/index.js";
-import { Column, Dialog } from "../ui/index.js";
+import { Banner, Column, Dialog } from "../ui/index.js";
 import Basket from "./Basket.jsx";
 import CustomerPanel from "./CustomerPanel.jsx";
 import DetailActions from "./DetailActions.jsx";
@@ -34,6 +35,15 @@ export default function OrderDetail({ orderId, pastOrder, onClose }) {
 			actions={<DetailActions order={order} prepMinutes={prepMinutes} />}
 			onClose={onClose}
 		>
+			{order.status === "cancelled" && (
+				<Banner
+					inset
+					size="md"
+					tone="danger"
+					icon="close-circle"
+					message={dotted("This order is cancelled", order.cancelReason)}
+				/>
+			)}
 			<View style={[styles.parts, isSideBySide && styles.sideBySide]}>
 				<Column grow={isSideBySide}>
 					<Basket basket={order} />

@@ -109,6 +109,16 @@ describe("a cancellation from elsewhere", () => {
 		expect(screen.queryByText(NOTICE)).toBeNull();
 	});
 
+	test("shows inside the order's open detail, which covers the banner", async () => {
+		const rig = await openApp();
+		const order = await placeAndMove(rig, {}, ["accepted"]);
+		await tap("#1");
+
+		await cancelElsewhere(rig.restaurant, order, "No driver");
+
+		expect(await screen.findByText("This order is cancelled · No driver")).toBeVisible();
+	});
+
 	test("is still there after a restart", async () => {
 		const rig = await openAppAndCancel();
 		await rig.clock.advance(2 * SECOND);

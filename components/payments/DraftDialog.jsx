@@ -22,7 +22,14 @@ export default function DraftDialog({ draft, onClose }) {
 
 	const actions = (
 		<>
-			{hasAdminRights && <VoidDraftButton draft={draft} disabled={isLocked} onVoided={onClose} />}
+			{hasAdminRights && (
+				<VoidDraftButton
+					draft={draft}
+					isSettled={isSettled}
+					disabled={isLocked}
+					onVoided={onClose}
+				/>
+			)}
 			<Button
 				primary
 				icon="checkmark"

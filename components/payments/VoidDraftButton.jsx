@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useIsOffline, useMoney, useWorkspace } from "../../hooks/useWorkspace.js";
 import { Button, ConfirmDialog } from "../ui/index.js";
 
-export default function VoidDraftButton({ draft, disabled, onVoided }) {
+export default function VoidDraftButton({ draft, isSettled, disabled, onVoided }) {
 	const { drafts } = useWorkspace();
 	const money = useMoney();
 	const isOffline = useIsOffline();
@@ -19,7 +19,7 @@ export default function VoidDraftButton({ draft, disabled, onVoided }) {
 				onPress={() => setIsAsking(true)}
 				style={styles.apart}
 			/>
-			{isAsking && (
+			{isAsking && !isSettled && (
 				<ConfirmDialog
 					title={`Void ${draft.label}?`}
 					message={`Nothing will be cooked, and ${money(draft.total)} will no longer be owed. This can’t be undone.`}

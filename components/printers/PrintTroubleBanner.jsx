@@ -19,11 +19,11 @@ export default function PrintTroubleBanner() {
 
 // Its own component, so that the dialog closes with the last trouble and stays shut at the next.
 function Troubles({ troubles, onDismiss }) {
-	const { printers } = usePrintSetup();
+	const setup = usePrintSetup();
 	const [isOpen, setIsOpen] = useState(false);
 	const isRetrying = troubles.every(({ progress }) => progress === "retrying");
 	const subject = troubles.length === 1 ? troubleTitle(troubles[0]) : `${troubles.length} tickets`;
-	const causes = new Set(troubles.map((trouble) => troubleCause(trouble, printers)));
+	const causes = new Set(troubles.map((trouble) => troubleCause(trouble, setup)));
 
 	return (
 		<>

@@ -66,7 +66,7 @@ function ScanFault({ fault, onRetry }) {
 		<Notice icon="bluetooth" title={label} message={advice}>
 			<Row wrap>
 				{fault === "bluetoothRefused" && (
-					<Button primary label="Open settings" onPress={openSettings} />
+					<Button primary label="Open system settings" onPress={openSettings} />
 				)}
 				<Button label="Try again" icon="refresh" onPress={onRetry} />
 			</Row>

@@ -6,13 +6,20 @@ import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
 import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { Button, Chip, Choices, Column, Dialog, Field, ListRow } from "../ui/index.js";
 import NoPrinters from "./NoPrinters.jsx";
-import { printerLook, PROGRESS_LOOKS, troubleCause, troubleTitle } from "./wording.js";
+import {
+	printerLook,
+	PROGRESS_LOOKS,
+	troubleCause,
+	troublePrinter,
+	troubleTitle,
+} from "./wording.js";
 
 /** The tickets that have not printed, to send one by one or all at once to any printer. */
 export default function TroubleDialog({ troubles, onDismiss, onClose }) {
 	const { reprintTroubles } = usePrinting();
-	const { printers } = usePrintSetup();
-	const [chosenId, setChosenId] = useState(troubles[0].job?.printerId);
+	const setup = usePrintSetup();
+	const { printers } = setup;
+	const [chosenId, setChosenId] = useState(troublePrinter(troubles[0], setup)?.id);
 	const chosen = printers.find(({ id }) => id === chosenId) ?? printers[0];
 	const [reprint] = useAction((some) => reprintTroubles(some, chosen.id));
 	const allowsTapOn = useSlideGuard(troubles.map(({ id }) => id));
@@ -41,7 +48,7 @@ export default function TroubleDialog({ troubles, onDismiss, onClose }) {
 			)}
 			<Column>
 				{troubles.map((trouble) => (
-					<TroubleRow key={trouble.id} trouble={trouble} printers={printers}>
+					<TroubleRow key={trouble.id} trouble={trouble} setup={setup}>
 						{chosen && isSeveral && (
 							<Button
 								label="Reprint"
@@ -70,14 +77,14 @@ function PrinterChoices({ printers, ...choicesProps }) {
 	);
 }
 
-function TroubleRow({ trouble, printers, children }) {
+function TroubleRow({ trouble, setup, children }) {
 	const advice = PRINT_STATUSES[trouble.job?.lastError]?.advice;
 
 	return (
 		<ListRow
 			title={troubleTitle(trouble)}
 			chip={<Chip {...PROGRESS_LOOKS[trouble.progress]} />}
-			detail={[troubleCause(trouble, printers), advice].filter(Boolean).join(". ")}
+			detail={[troubleCause(trouble, setup), advice].filter(Boolean).join(". ")}
 		>
 			{children}
 		</ListRow>

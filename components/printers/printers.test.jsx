@@ -17,6 +17,7 @@ import {
 	anAcceptedOrder,
 	aPrintingVenue,
 } from "../../dev/testing/testPrinting.js";
+import { signedInTablet } from "../../dev/testing/testTablet.js";
 
 const untilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 
@@ -126,7 +127,7 @@ describe("adding a Bluetooth printer", () => {
 		bluetoothRadio.setState({ isAllowed: false });
 		await tap("Add Bluetooth printer");
 
-		await tap("Open settings");
+		await tap("Open system settings");
 		await tap("Try again");
 
 		expect(await screen.findByText("PT-210")).toBeVisible();
@@ -178,6 +179,22 @@ describe("the board", () => {
 		await untilGone(TWO_FAILED);
 
 		expect(await screen.findAllByText("Print failed")).toHaveLength(2);
+	});
+
+	test("another tablet's failed ticket is offered to its own station's printer", async () => {
+		const venue = await aKitchen();
+		const second = await signedInTablet(venue, { parts: venue.fakes });
+		await addPrinter(second, { host: "bar" });
+		await addPrinter(second, { host: "kitchen", name: "Pass", station: "kitchen" });
+		second.network.dropNudges();
+		venue.kitchen.setState({ isUnplugged: true });
+		await anAcceptedOrder(venue.restaurant);
+		await venue.clock.advance(ALL_RETRIES + MINUTE);
+		showApp(second);
+
+		await tap("Reprint");
+
+		expect(await screen.findByRole("radio", { name: "Pass" })).toBeChecked();
 	});
 
 	test("a ticket that could not be claimed for two minutes shows Not printed", async () => {

@@ -1,4 +1,5 @@
 import { ORDER_TYPES } from "@passbell/domain/orders/status.js";
+import { printersServing } from "@passbell/domain/printing/mappings.js";
 import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
@@ -47,9 +48,14 @@ export function troubleTitle({ orderNumber, ticket }) {
 		: `Ticket for #${orderNumber}`;
 }
 
+/** The printer that tried the ticket or, if another tablet tried, this one's for that station. */
+export function troublePrinter({ job, ticket }, setup) {
+	if (job) return setup.printers.find(({ id }) => id === job.printerId);
+	return printersServing(ticket.remotePrinterId, setup)[0];
+}
+
 /** Where it should have printed and, if this tablet tried, why it didn't. */
-export function troubleCause({ job, ticket }, printers) {
-	if (!job) return `Printer ID “${ticket.remotePrinterId}”`;
-	const printer = printers.find(({ id }) => id === job.printerId);
-	return [printer?.name, PRINT_STATUSES[job.lastError]?.label].filter(Boolean).join(": ");
+export function troubleCause(trouble, setup) {
+	const place = troublePrinter(trouble, setup)?.name ?? trouble.ticket?.remotePrinterId;
+	return [place, PRINT_STATUSES[trouble.job?.lastError]?.label].filter(Boolean).join(": ");
 }

@@ -72,7 +72,7 @@ export default function ReservationDetail({ reservation, onEdit, onClose }) {
 				)}
 				{note && <Banner inset icon="chatbubble" message={note} />}
 			</Dialog>
-			{stateToConfirm && (
+			{otherStates.includes(stateToConfirm) && (
 				<ConfirmDialog
 					{...QUESTIONS[stateToConfirm]}
 					message={`${partyName(reservation)} will no longer be expected at ${when(time)}. This can’t be undone.`}

@@ -67,6 +67,15 @@ test("an open draft that the customer pays online warns staff not to take the mo
 	expect(markPaidButton()).toBeDisabled();
 });
 
+test("the question about voiding gives way when the customer pays online", async () => {
+	const { restaurant, draft } = await openDraft({ role: "admin" });
+	await tap("Void");
+
+	await restaurant.placeOrder({ draftId: draft.id });
+
+	expect(await screen.findByText(/no longer awaiting payment/)).toBeVisible();
+});
+
 test("after a restart offline, a draft can be read but not marked paid", async () => {
 	const rig = await openListWithDraft();
 	await rig.clock.advance(SECOND);

@@ -153,6 +153,17 @@ describe("changing state", () => {
 		expect(await statesOnServer(restaurant)).toEqual(["no_show"]);
 	});
 
+	test("the question about a no-show gives way when the party is seated elsewhere", async () => {
+		const { restaurant } = await openReservations();
+		const { id } = await reserveElsewhere(restaurant, BEN);
+		await tap("More for Ben");
+		await tap("No-show");
+
+		await restaurant.webAdmin.post(`/reservations/${id}`, { state: "seated" });
+
+		expect(await screen.findByText("Seated")).toBeVisible();
+	});
+
 	test("a booking is cancelled by button, after a question", async () => {
 		await openReservations(BEN);
 
