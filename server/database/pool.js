@@ -9,9 +9,9 @@ const TIMEOUTS = {
 	statement_timeout: 4 * SECOND,
 	// A process that hangs in a transaction would otherwise keep its tenant locked.
 	idle_in_transaction_session_timeout: 4 * SECOND,
-	// Ours, for a link that has stalled, over which PostgreSQL's own timeout can't be heard.
-	query_timeout: 5 * SECOND,
 };
+// Ours, for a link that has stalled, over which PostgreSQL's own timeout can't be heard.
+const REPLY_TIMEOUT = 5 * SECOND;
 
 // SQLSTATE classes: lost connection, read-only or timed-out transaction, no resources, shutdown.
 const OUTAGE_CODES = /^(08|25|53|57)/;
@@ -33,8 +33,7 @@ export function openDatabase(databaseUrl) {
 	async function run(client, text, values) {
 		if (!statementNames.has(text)) statementNames.set(text, `passbell_${statementNames.size}`);
 		try {
-			const { rows } = await client.query({ name: statementNames.get(text), text, values });
-			return rows;
+			return await rowsOf(client, { name: statementNames.get(text), text, values });
 		} catch (error) {
 			const isOutage = !(error instanceof pg.DatabaseError) || OUTAGE_CODES.test(error.code);
 			throw isOutage ? unavailable(error) : error;
@@ -74,6 +73,18 @@ export function openDatabase(databaseUrl) {
 		transaction,
 		close: () => pool.end(),
 	};
+}
+
+/** pg's own promise and `query_timeout` would each keep the result until a full collection. */
+function rowsOf(client, query) {
+	return new Promise((resolve, reject) => {
+		const timer = setTimeout(() => reject(new Error("PostgreSQL did not reply")), REPLY_TIMEOUT);
+		client.query(query, (error, result) => {
+			clearTimeout(timer);
+			if (error) reject(error);
+			else resolve(result.rows);
+		});
+	});
 }
 
 /** Such a connection is closed rather than reused, which also rolls its transaction back. */
