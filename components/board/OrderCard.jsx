@@ -6,8 +6,8 @@ import { STATUS_LOOKS } from "../../constants/orderLabels.js";
 import { useShownOrder } from "../../hooks/useBoard.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { useServerTime, useWorkspace } from "../../hooks/useWorkspace.js";
-import { NextStepButton, UndoButton } from "../orders/index.js";
-import { Row, Tappable } from "../ui/index.js";
+import { Tappable } from "../ui/index.js";
+import CardActions from "./CardActions.jsx";
 import OrderSummary from "./OrderSummary.jsx";
 import Pulse from "./Pulse.jsx";
 
@@ -45,10 +45,7 @@ function OrderCard({ orderId, allowsTapOn, onOpen }) {
 				>
 					<OrderSummary order={order} timing={timing} />
 				</Tappable>
-				<Row gap="xs" style={styles.actions}>
-					<NextStepButton order={order} takesTap={takesTap} style={styles.nextStep} />
-					<UndoButton order={order} takesTap={takesTap} iconOnly />
-				</Row>
+				<CardActions order={order} takesTap={takesTap} />
 			</View>
 		</View>
 	);
@@ -70,6 +67,4 @@ const createStyles = ({ colors, radius, space }) =>
 		highlighted: { borderWidth: 3, borderColor: colors.text, backgroundColor: colors.raised },
 		bar: { height: 3 },
 		summary: { paddingHorizontal: space.md, paddingVertical: space.sm },
-		actions: { paddingHorizontal: space.md, paddingBottom: space.md },
-		nextStep: { flex: 1, paddingHorizontal: space.xs },
 	});

@@ -1,0 +1,31 @@
+import { canUndo } from "@passbell/domain/orders/status.js";
+import { StyleSheet } from "react-native";
+import { useSlideGuard } from "../../hooks/useSlideGuard.js";
+import { useStyles } from "../../hooks/useTheme.js";
+import { useServerTime } from "../../hooks/useWorkspace.js";
+import { NextStepButton, UndoButton } from "../orders/index.js";
+import { Row } from "../ui/index.js";
+
+export default function CardActions({ order, takesTap }) {
+	const styles = useStyles(createStyles);
+	// When Undo runs out, the next step's button widens into its place.
+	const hasUndo = useServerTime((now) => canUndo(order, now));
+	const allowsTapOn = useSlideGuard([hasUndo ? "undo" : "next"]);
+
+	return (
+		<Row gap="xs" style={styles.actions}>
+			<NextStepButton
+				order={order}
+				takesTap={() => takesTap() && allowsTapOn("next")}
+				style={styles.nextStep}
+			/>
+			<UndoButton order={order} takesTap={takesTap} iconOnly />
+		</Row>
+	);
+}
+
+const createStyles = ({ space }) =>
+	StyleSheet.create({
+		actions: { paddingHorizontal: space.md, paddingBottom: space.md },
+		nextStep: { flex: 1, paddingHorizontal: space.xs },
+	});
