@@ -23,8 +23,11 @@ export function usePrintSetup() {
 /** The `view` that domain/printing/progress.js works from, without its `now`. */
 export function usePrintView() {
 	const { printers, mappings } = usePrintSetup();
-	const jobs = useStore(usePrinting().jobs, (queue) => queue.jobs);
-	return useMemo(() => ({ printers, mappings, jobs }), [printers, mappings, jobs]);
+	const { jobs, stationsElsewhere } = useStore(usePrinting().jobs);
+	return useMemo(
+		() => ({ printers, mappings, jobs, stationsElsewhere }),
+		[printers, mappings, jobs, stationsElsewhere],
+	);
 }
 
 /** `[troubles, dismissAll]`. A dismissed trouble is back if it gets worse. */

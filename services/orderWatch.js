@@ -13,9 +13,9 @@ const STALLED_AFTER = 1.5 * SECOND;
  * - "failure": the error of a poll that failed.
  *
  * @param listen starts the nudges, given `{onNudge, onReconnect}`, and returns their stop function
- * @param openOrderIds gives the ids of the orders that the tablet believes to be open
+ * @param unfinishedIds gives the ids of the orders whose end the tablet has yet to hear of
  */
-export function createOrderWatch({ api, listen, openOrderIds, clock }) {
+export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 	const events = new EventEmitter();
 	// Where the next request reads from; null while stopped. `gathered` holds the orders of the
 	// pages so far. The first reply replaces this object, which outdates all others sent from it.
@@ -53,7 +53,7 @@ export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 	async function fetchMissingFrom(orders) {
 		const listed = new Set(orders.map((order) => order.id));
 		const missing = [];
-		for (const id of openOrderIds().filter((openId) => !listed.has(openId))) {
+		for (const id of unfinishedIds().filter((heldId) => !listed.has(heldId))) {
 			try {
 				missing.push(await api.fetchOrder(id));
 			} catch (error) {
@@ -107,10 +107,6 @@ export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 		poll();
 	}
 
-	function nextUpdate() {
-		return new Promise((resolve) => events.once("update", resolve));
-	}
-
 	function on(event, listener) {
 		events.on(event, listener);
 		return () => events.off(event, listener);
@@ -149,13 +145,7 @@ export function createOrderWatch({ api, listen, openOrderIds, clock }) {
 		catchUp() {
 			if (position) position.wantsAnotherPage = true;
 			nudge();
-			return nextUpdate();
-		},
-
-		/** Resolves once a whole list asked for from now on has arrived, however long that takes. */
-		loadAfresh() {
-			reload();
-			return nextUpdate();
+			return new Promise((resolve) => events.once("update", resolve));
 		},
 	};
 }

@@ -6,7 +6,7 @@ import { NoReply } from "./api/client.js";
 import { createOrderWatch } from "./orderWatch.js";
 
 /** A started watch, each of whose `polls` waits for the test to answer it. */
-function aWatch({ openOrderIds = [], fetchOrder } = {}) {
+function aWatch({ unfinishedIds = [], fetchOrder } = {}) {
 	const clock = createManualClock(0);
 	const socket = { hangUp: jest.fn() };
 	const polls = [];
@@ -28,7 +28,7 @@ function aWatch({ openOrderIds = [], fetchOrder } = {}) {
 	const watch = createOrderWatch({
 		api: { fetchFeed, fetchOrder },
 		listen: (listeners) => Object.assign(socket, listeners).hangUp,
-		openOrderIds: () => openOrderIds,
+		unfinishedIds: () => unfinishedIds,
 		clock,
 	});
 	const updates = [];
@@ -152,7 +152,7 @@ test("a cursor that the server refuses is dropped without going offline", async 
 
 test("an open order that the whole list leaves out is fetched by itself", async () => {
 	const fetchOrder = async (id) => ({ id, status: "cancelled" });
-	const { polls, updates } = aWatch({ openOrderIds: ["a"], fetchOrder });
+	const { polls, updates } = aWatch({ unfinishedIds: ["a"], fetchOrder });
 
 	await polls[0].answer();
 
@@ -161,7 +161,7 @@ test("an open order that the whole list leaves out is fetched by itself", async 
 
 test("an open order that the server no longer has does not fail the load", async () => {
 	const fetchOrder = () => Promise.reject(new Refusal("not_found", "No such order"));
-	const { polls, updates } = aWatch({ openOrderIds: ["a"], fetchOrder });
+	const { polls, updates } = aWatch({ unfinishedIds: ["a"], fetchOrder });
 
 	await polls[0].answer();
 

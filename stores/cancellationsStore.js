@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { optionalText } from "../services/api/shapes.js";
+import { textOrNull } from "../services/api/shapes.js";
 
 export const CANCELLATIONS_CACHE = {
 	shape: v.object({
@@ -9,7 +9,7 @@ export const CANCELLATIONS_CACHE = {
 			v.object({
 				orderId: v.string(),
 				number: v.string(),
-				reason: optionalText,
+				reason: textOrNull,
 				refundDue: v.boolean(),
 			}),
 		),

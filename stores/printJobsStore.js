@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
-import { optionalText } from "../services/api/shapes.js";
+import { textOrNull } from "../services/api/shapes.js";
 import { createSavedValue } from "../services/storage/savedValue.js";
 
 const REMEMBERED_TICKETS = 100;
@@ -14,8 +14,8 @@ const queueShape = v.object({
 			id: v.string(),
 			orderId: v.string(),
 			orderNumber: v.string(),
-			ticketId: optionalText,
-			station: optionalText,
+			ticketId: textOrNull,
+			station: textOrNull,
 			copies: v.number(),
 			printerId: v.string(),
 			createdAt: v.number(),
@@ -29,17 +29,25 @@ const queueShape = v.object({
 			isReported: v.boolean(),
 		}),
 	),
-	sentTicketIds: v.array(v.string()),
+	sent: v.array(v.object({ ticketId: textOrNull, printerId: v.string() })),
+	stationsElsewhere: v.array(v.string()),
 	dismissedIds: v.array(v.string()),
 });
 
 /**
  * One tenant's print jobs, saved at every change and kept through a sign-out.
- * - `sentTicketIds`: the last tickets sent, as a restored backup can make them due again.
+ * - `sent`: where the last tickets went. A slip follows them, and a restored backup can make them
+ *   due again.
+ * - `stationsElsewhere`: the printer IDs that another tablet has been seen to serve.
  * - `dismissedIds`: the troubles that staff have put away.
  */
 export function createPrintJobsStore({ device, tenantId }) {
-	const store = createStore(() => ({ jobs: [], sentTicketIds: [], dismissedIds: [] }));
+	const store = createStore(() => ({
+		jobs: [],
+		sent: [],
+		stationsElsewhere: [],
+		dismissedIds: [],
+	}));
 	const saved = createSavedValue(device, `tenant/${tenantId}/printJobs`, queueShape);
 	const all = () => store.getState().jobs;
 	const warnNotSaved = (error) => device.log.warn("Print jobs not saved", error);
@@ -76,12 +84,18 @@ export function createPrintJobsStore({ device, tenantId }) {
 		revise,
 		update,
 		find: (id) => all().find((job) => job.id === id),
-		wasSent: (ticketId) => store.getState().sentTicketIds.includes(ticketId),
+		wasSent: (id) => store.getState().sent.some(({ ticketId }) => ticketId === id),
 		replace: (id, job) => change({ jobs: [...all().filter((old) => old.id !== id), job] }),
 		setDismissed: (dismissedIds) => change({ dismissedIds }),
 
 		add(jobs) {
 			if (jobs.length > 0) change({ jobs: [...all(), ...jobs] });
+		},
+
+		noteServedElsewhere(stations) {
+			const known = store.getState().stationsElsewhere;
+			const stationsElsewhere = [...new Set([...known, ...stations])];
+			if (stationsElsewhere.length > known.length) change({ stationsElsewhere });
 		},
 
 		async restore() {
@@ -95,9 +109,9 @@ export function createPrintJobsStore({ device, tenantId }) {
 		 * Resolves once a restart would know that this job's bytes may have gone out. If that can't be
 		 * saved it rejects, except for a reprint, every copy of which is marked anyway.
 		 */
-		async noteSending({ id, ticketId, isReprint, mayHavePrinted }) {
-			const sent = [...store.getState().sentTicketIds, ticketId].filter(Boolean);
-			store.setState({ sentTicketIds: sent.slice(-REMEMBERED_TICKETS) });
+		async noteSending({ id, ticketId, printerId, isReprint, mayHavePrinted }) {
+			const sent = [...store.getState().sent, { ticketId, printerId }];
+			store.setState({ sent: sent.slice(-REMEMBERED_TICKETS) });
 			update(id, { mayHavePrinted: true });
 			if (isReprint) return;
 			try {

@@ -5,7 +5,7 @@ import { withoutPrinter, withPrinter } from "@passbell/domain/printing/printers.
 import pLimit from "p-limit";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { optionalText } from "../services/api/shapes.js";
+import { textOrNull } from "../services/api/shapes.js";
 import { createSavedValue } from "../services/storage/savedValue.js";
 
 const printersShape = v.array(
@@ -13,12 +13,12 @@ const printersShape = v.array(
 		id: v.string(),
 		name: v.string(),
 		connection: v.picklist(["tcp", "bluetooth"]),
-		host: optionalText,
+		host: textOrNull,
 		port: v.nullable(v.number()),
-		btAddress: optionalText,
+		btAddress: textOrNull,
 		widthMm: v.picklist(PAPER_WIDTHS),
 		characterSet: v.picklist(Object.keys(CHARACTER_SETS)),
-		backupId: optionalText,
+		backupId: textOrNull,
 		answersStatus: v.nullable(v.boolean()),
 		confirmsTickets: v.nullable(v.boolean()),
 	}),

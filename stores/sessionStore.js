@@ -3,7 +3,7 @@ import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { createAccountApi } from "../services/api/accountApi.js";
 import { createApiClient } from "../services/api/client.js";
-import { optionalText, tenantShape } from "../services/api/shapes.js";
+import { textOrNull, tenantShape } from "../services/api/shapes.js";
 import { createSavedValue } from "../services/storage/savedValue.js";
 
 const TOKEN_KEY = "token";
@@ -20,10 +20,10 @@ const SIGNED_OUT = {
 
 const connectionShape = v.object({
 	apiUrl: v.pipe(v.string(), v.startsWith("https://")),
-	userId: optionalText,
-	email: optionalText,
+	userId: textOrNull,
+	email: textOrNull,
 	role: v.nullable(v.picklist(ROLES)),
-	tenantId: optionalText,
+	tenantId: textOrNull,
 	tenants: v.array(tenantShape),
 	canSwitchTenant: v.boolean(),
 	biometricEnabled: v.boolean(),

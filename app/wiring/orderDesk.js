@@ -1,4 +1,5 @@
 import { isWorthKeeping } from "@passbell/domain/orders/board.js";
+import { isUnfinished } from "@passbell/domain/printing/jobs.js";
 import { MINUTE, SECOND, todayBounds } from "@passbell/domain/time.js";
 import { createOrdersApi } from "../../services/api/ordersApi.js";
 import { createOrderWatch } from "../../services/orderWatch.js";
@@ -27,8 +28,9 @@ export function wireOrderDesk({
 	const { clock } = device;
 	const ordersApi = createOrdersApi(request);
 	const orders = createOrdersStore();
-	const openOrderIds = () => orders.getState().open.map((order) => order.id);
-	const watch = createOrderWatch({ api: ordersApi, listen, openOrderIds, clock });
+	const unfinishedIds = () =>
+		[...orders.getState().byId.values()].filter(isUnfinished).map((order) => order.id);
+	const watch = createOrderWatch({ api: ordersApi, listen, unfinishedIds, clock });
 
 	// These three listen first, so whoever hears of an order finds the time and the tenant current.
 	const serverClock = createServerClockStore({ watch, clock });

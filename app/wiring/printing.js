@@ -1,3 +1,4 @@
+import { stationsClaimedElsewhere } from "@passbell/domain/printing/mappings.js";
 import { createPrintingApi, printRulesShape } from "../../services/api/printingApi.js";
 import { createPrintableOrders } from "../../services/printing/printableOrders.js";
 import { createPrinterDriver } from "../../services/printing/printerDriver.js";
@@ -21,7 +22,8 @@ export function wirePrinting(core) {
 	const rules = createMirrorStore({ watch, revision: "settings", fetch: api.fetchRules });
 	const orders = createPrintableOrders({ board, jobs, api: core.ordersApi, onReceived: takeIn });
 	const driver = createPrinterDriver({ device, setup });
-	const parts = { device, api, setup, jobs, orders, driver, tenant, link, serverClock };
+	const view = () => ({ ...setup.getState(), ...jobs.getState(), now: serverClock.now() });
+	const parts = { device, api, setup, jobs, orders, driver, tenant, link, serverClock, view };
 	const claims = createTicketClaims(parts);
 	const queue = createPrintQueue(parts);
 
@@ -29,7 +31,9 @@ export function wirePrinting(core) {
 	const knowsTickets = () => start.getState().isRestored && board.getState().source === "server";
 
 	function takeIn(received) {
-		if (knowsTickets() && !isClosed) claims.takeIn(received);
+		if (!knowsTickets() || isClosed) return;
+		claims.takeIn(received);
+		jobs.noteServedElsewhere(stationsClaimedElsewhere(received, start.getState().deviceId));
 	}
 
 	function moveJobsOn() {
@@ -51,7 +55,7 @@ export function wirePrinting(core) {
 		queue.stop();
 	});
 
-	return { start, setup, jobs, rules, driver, ...createReprints(parts) };
+	return { start, setup, jobs, rules, driver, view, ...createReprints(parts) };
 }
 
 /**

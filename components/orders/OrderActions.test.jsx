@@ -76,8 +76,9 @@ describe("accepting", () => {
 	test("a poll sent before Accept and answered after it leaves the card in Accepted", async () => {
 		const { network, workspace } = await openBoardWith();
 		network.dropNudges();
-		const poll = network.holdNextPoll();
-		const loaded = workspace.watch.loadAfresh();
+		// This poll reads from the start of the feed, so its reply has the order as new.
+		const poll = network.holdNextPoll({ since: "0" });
+		const loaded = workspace.watch.check();
 		await poll.held;
 		await tap("Accept order 1");
 
@@ -149,6 +150,16 @@ describe("the status path", () => {
 		await tap("Undo the last move of order 1");
 
 		expect(await lane("Preparing").findByText("#1")).toBeVisible();
+	});
+
+	test("a tap aimed at Undo just as it runs out does not move the order on", async () => {
+		const { clock, saved } = await openBoardWith({}, TO_READY);
+		await clock.advance(MINUTE);
+		await waitFor(() => expect(screen.queryByRole("button", { name: /^Undo/ })).toBeNull());
+
+		await tap("Collected order 1");
+
+		expect((await saved()).status).toBe("ready");
 	});
 
 	test("Undo is gone after a minute", async () => {

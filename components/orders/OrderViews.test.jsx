@@ -1,7 +1,7 @@
 import { DAY, MINUTE, SECOND } from "@passbell/domain/time.js";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fill, killApp, openApp, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
-import { aVenue } from "../../dev/testing/testTablet.js";
+import { aVenue, reconnect } from "../../dev/testing/testTablet.js";
 import {
 	cancelElsewhere,
 	moveElsewhere,
@@ -129,12 +129,12 @@ describe("a cancellation from elsewhere", () => {
 	});
 
 	test("does not come back once acknowledged", async () => {
-		const { workspace } = await openAppAndCancel();
+		const rig = await openAppAndCancel();
 		await tap(/^Got it/);
 
-		await workspace.watch.loadAfresh();
+		await reconnect(rig);
 
-		expect(workspace.cancellations.getState().notices).toEqual([]);
+		expect(rig.workspace.cancellations.getState().notices).toEqual([]);
 	});
 
 	test("shows even if it happened offline, to an order from before midnight", async () => {

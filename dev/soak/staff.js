@@ -13,9 +13,10 @@ const isToBeCancelled = (number) => number % 20 === 10;
 const isLeftFailed = (number) => number % 5 === 1;
 
 /** What the board shows as failed, with its Reprint prompt. */
-export function failedPrintouts({ orders, printing, serverClock }) {
-	const view = { ...printing.setup.getState(), jobs: printing.jobs.all(), now: serverClock.now() };
-	return troublesIn(orders.getState().byId, view).filter(({ progress }) => progress === "failed");
+export function failedPrintouts({ orders, printing }) {
+	return troublesIn(orders.getState().byId, printing.view()).filter(
+		({ progress }) => progress === "failed",
+	);
 }
 
 /**

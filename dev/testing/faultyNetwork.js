@@ -24,11 +24,11 @@ export function createFaultyNetwork({ httpAdapter: send, openSocket }) {
 	}
 
 	/** The server deals with the request at once, but its reply waits for `release()`. */
-	function holdNextReply(matches) {
+	function holdNextReply(matches, overrides) {
 		const events = new EventEmitter();
 		const released = new Promise((resolve) => events.once("release", resolve));
 		once(matches, async (config) => {
-			const response = await send(config);
+			const response = await send({ ...config, ...overrides });
 			events.emit("held");
 			await released;
 			return response;
@@ -80,7 +80,7 @@ export function createFaultyNetwork({ httpAdapter: send, openSocket }) {
 
 		once,
 		holdNextReply,
-		holdNextPoll: () => holdNextReply(isPoll),
+		holdNextPoll: (params) => holdNextReply(isPoll, params && { params }),
 		holdNextWrite: () => holdNextReply(isWrite),
 		dropNextWrite: () => once(isWrite, unreachable),
 		loseNextWriteReply: () => once(isWrite, (config) => send(config).then(unreachable)),

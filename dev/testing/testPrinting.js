@@ -79,7 +79,6 @@ export async function ticketStatesOf({ webAdmin }, { id }) {
 }
 
 /** What the board's banner would list. */
-export function troublesOn({ workspace: { orders, printing, serverClock } }) {
-	const view = { ...printing.setup.getState(), jobs: printing.jobs.all(), now: serverClock.now() };
-	return troublesIn(orders.getState().byId, view);
+export function troublesOn({ workspace: { orders, printing } }) {
+	return troublesIn(orders.getState().byId, printing.view());
 }

@@ -82,3 +82,11 @@ export function until(store, passes) {
 export function settle() {
 	return setImmediate();
 }
+
+/** One poll fails, so the next loads the whole board afresh. */
+export async function reconnect({ network, workspace }) {
+	network.cut();
+	await workspace.watch.check();
+	network.restore();
+	await workspace.watch.check();
+}

@@ -44,7 +44,7 @@ export function withTicketsClosed(order, now) {
 /** When the claim is not granted, `order` is the very object that was passed in. */
 export function claimTicket(order, ticketId, { deviceId }, now) {
 	const ticket = ticketOf(order, ticketId);
-	if (!isClaimableBy(deviceId, ticket, now)) {
+	if (!isUnclaimed(ticket, now) && !isHeldBy(deviceId, ticket)) {
 		return { claimed: false, possibleDuplicate: false, order };
 	}
 	const otherHolders = ticket.claimedBy.filter((holder) => holder !== deviceId);
@@ -69,9 +69,8 @@ export function recordOutcome(order, ticketId, outcome, now) {
 	return withCancellationSlips(withTicket(order, settled), now);
 }
 
-function isClaimableBy(deviceId, ticket, now) {
-	const hasLapsed = ticket.state === "claimed" && Date.parse(ticket.claimedUntil) <= now;
-	return ticket.state === "due" || hasLapsed || isHeldBy(deviceId, ticket);
+export function isUnclaimed({ state, claimedUntil }, now) {
+	return state === "due" || (state === "claimed" && Date.parse(claimedUntil) <= now);
 }
 
 function isHeldBy(deviceId, { state, claimedBy }) {

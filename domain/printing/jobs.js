@@ -37,8 +37,9 @@ export function isSettled(ticket) {
 	return ticket.state === "printed" || ticket.state === "withdrawn";
 }
 
-export function isUnclaimed({ state, claimedUntil }, now) {
-	return state === "due" || (state === "claimed" && Date.parse(claimedUntil) <= now);
+/** Still open, or called off with its slip yet to print. */
+export function isUnfinished(order) {
+	return isOpen(order) || !order.tickets.every(isSettled);
 }
 
 /** A reprint needs no claim, as it is always marked. */

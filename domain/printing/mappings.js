@@ -15,6 +15,28 @@ export function printersForTicket({ remotePrinterId, dueAt }, setup) {
 		: [];
 }
 
+/** A slip goes where this tablet sent the station's ticket, which may have been a backup printer. */
+export function printersToUse(ticket, order, { sent, ...setup }) {
+	if (ticket.kind !== "cancellation") return printersForTicket(ticket, setup);
+	const stationTicketIds = order.tickets
+		.filter(({ remotePrinterId }) => remotePrinterId === ticket.remotePrinterId)
+		.map(({ id }) => id);
+	const sends = sent.filter(({ ticketId }) => stationTicketIds.includes(ticketId));
+	const used = setup.printers.filter(({ id }) => sends.some(({ printerId }) => printerId === id));
+	return used.length > 0 ? used : printersForTicket(ticket, setup);
+}
+
+/** The printer IDs of which another tablet has claimed a ticket. */
+export function stationsClaimedElsewhere(orders, deviceId) {
+	const stations = new Set();
+	for (const order of orders) {
+		for (const { claimedBy, remotePrinterId } of order.tickets) {
+			if (claimedBy.some((holder) => holder !== deviceId)) stations.add(remotePrinterId);
+		}
+	}
+	return [...stations];
+}
+
 /** Swapping one printer for another keeps `since`, as the station was served all along. */
 export function withMapping(setup, { remotePrinterId, printerIds }, now) {
 	const earlier = mappingOf(remotePrinterId, setup.mappings);

@@ -1,12 +1,13 @@
 // How far an order's paper has got, from this tablet's jobs and from what the server says of the
-// other tablets. A `view` is `{jobs, mappings, printers, now}`.
+// other tablets. A `view` is `{jobs, stationsElsewhere, mappings, printers, now}`.
 import { MINUTE } from "../time.js";
 import { isSettled } from "./jobs.js";
 import { printersForTicket } from "./mappings.js";
 
 const OVERDUE_AFTER = 2 * MINUTE;
 
-const TROUBLES = ["failed", "overdue", "retrying"];
+const GIVEN_UP = ["failed", "overdue"];
+const TROUBLES = [...GIVEN_UP, "retrying"];
 const WORST_FIRST = [...TROUBLES, "printing", "printed"];
 
 /** The order's printout that most needs attention, or undefined if it has none. */
@@ -32,14 +33,14 @@ export function troublesIn(ordersById, view) {
 
 /**
  * What a reprint from an order's detail stands in for, so that no unmarked copy follows it: what
- * that printer still owes, or else what another printer has trouble with.
+ * that printer still owes, or else what another printer has given up on.
  */
 export function printoutReplacedBy(printerId, order, view) {
 	const owed = printoutsOf(order, view).filter(({ progress }) => progress !== "printed");
 	const isOwnTicket = (ticket) =>
 		printersForTicket(ticket, view).some(({ id }) => id === printerId);
 	const isOwn = ({ job, ticket }) => (job ? job.printerId === printerId : isOwnTicket(ticket));
-	return owed.find(isOwn) ?? owed.find(isTrouble);
+	return owed.find(isOwn) ?? owed.find(({ progress }) => GIVEN_UP.includes(progress));
 }
 
 function isTrouble({ progress }) {
@@ -65,10 +66,13 @@ function printoutsOf(order, view) {
 	];
 }
 
-/** A ticket that no tablet has claimed and this one doesn't serve belongs to a skipped rule. */
+/** An unclaimed ticket that no tablet is known to serve belongs to a skipped rule. */
 function isExpected(ticket, view) {
-	if (ticket.state === "due") return printersForTicket(ticket, view).length > 0;
-	return ticket.state !== "withdrawn";
+	if (ticket.state !== "due") return ticket.state !== "withdrawn";
+	return (
+		view.stationsElsewhere.includes(ticket.remotePrinterId) ||
+		printersForTicket(ticket, view).length > 0
+	);
 }
 
 function printoutOfJob(job, ticket, now) {

@@ -42,7 +42,7 @@ export async function authenticateUser(db, tokenHash, now) {
 /** The user, and the restaurant that they ask for if it is theirs to work in. */
 export async function authenticateMember(db, credentials, now) {
 	const row = await findCaller(db, credentials, now);
-	if (row.id === null) throw new Refusal("forbidden", "You don't have access to this restaurant");
+	if (row.id === null) throw new Refusal("forbidden", "You don’t have access to this restaurant");
 	if (!row.admin_login) throw adminLoginDisabled();
 	return { user: userOf(row), restaurant: restaurantOf(row, now) };
 }

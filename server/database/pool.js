@@ -95,7 +95,7 @@ function isConnectionSuspect(error) {
 function unavailable(cause) {
 	const refusal = new Refusal(
 		"unavailable",
-		"The server can't reach its database. Try again shortly.",
+		"The server can’t reach its database. Try again shortly.",
 	);
 	return Object.assign(refusal, { cause });
 }

@@ -1,15 +1,15 @@
 import { ORDER_TYPES } from "@passbell/domain/orders/status.js";
 import * as v from "valibot";
-import { instant, itemShape, optionalText } from "./shapes.js";
+import { instant, itemShape, textOrNull } from "./shapes.js";
 
 export const draftShape = v.object({
 	id: v.string(),
 	label: v.string(),
 	type: v.picklist(ORDER_TYPES),
 	createdAt: instant,
-	address: optionalText,
-	note: optionalText,
-	allergyNote: optionalText,
+	address: textOrNull,
+	note: textOrNull,
+	allergyNote: textOrNull,
 	items: v.array(itemShape),
 	subtotal: v.number(),
 	deliveryFee: v.number(),

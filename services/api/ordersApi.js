@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { instant, optionalText, orderShape, tenantShape } from "./shapes.js";
+import { instant, textOrNull, orderShape, tenantShape } from "./shapes.js";
 
 const feedShape = v.object({
 	orders: v.array(orderShape),
@@ -10,7 +10,7 @@ const feedShape = v.object({
 	revisions: v.object({ drafts: v.number(), reservations: v.number(), settings: v.number() }),
 });
 
-const historyShape = v.object({ orders: v.array(orderShape), next: optionalText });
+const historyShape = v.object({ orders: v.array(orderShape), next: textOrNull });
 
 /** Each write sends the version of the copy that staff saw, and resolves to the changed order. */
 export function createOrdersApi(request) {

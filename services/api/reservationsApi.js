@@ -1,6 +1,6 @@
 import { RESERVATION_STATES } from "@passbell/domain/reservations/states.js";
 import * as v from "valibot";
-import { instant, optionalText } from "./shapes.js";
+import { instant, textOrNull } from "./shapes.js";
 
 export const tableShape = v.object({ id: v.string(), label: v.string(), seats: v.number() });
 
@@ -8,13 +8,13 @@ export const reservationShape = v.object({
 	id: v.string(),
 	kind: v.picklist(["booking", "walkin"]),
 	state: v.picklist(RESERVATION_STATES),
-	name: optionalText,
+	name: textOrNull,
 	partySize: v.number(),
 	time: instant,
 	seatedAt: v.nullable(instant),
-	phone: optionalText,
-	tableLabel: optionalText,
-	note: optionalText,
+	phone: textOrNull,
+	tableLabel: textOrNull,
+	note: textOrNull,
 });
 
 const tablesShape = v.object({ tables: v.array(tableShape) });

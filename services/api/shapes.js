@@ -6,7 +6,7 @@ import { timezoneNamed } from "@passbell/domain/time.js";
 import * as v from "valibot";
 
 export const instant = v.pipe(v.string(), v.isoTimestamp());
-export const optionalText = v.nullable(v.string());
+export const textOrNull = v.nullable(v.string());
 
 export const errorShape = v.object({
 	error: v.object({
@@ -47,7 +47,7 @@ export const itemShape = v.object({
 	qty: v.number(),
 	unitPrice: v.number(),
 	modifiers: v.array(v.string()),
-	note: optionalText,
+	note: textOrNull,
 });
 
 const timelineEntryShape = v.object({
@@ -64,6 +64,7 @@ const ticketShape = v.object({
 	state: v.string(),
 	dueAt: instant,
 	claimedUntil: v.nullable(instant),
+	claimedBy: v.array(v.string()),
 });
 
 export const orderShape = v.object({
@@ -77,13 +78,13 @@ export const orderShape = v.object({
 	readyAt: v.nullable(instant),
 	promisedAt: v.nullable(instant),
 	customerName: v.string(),
-	customerPhone: optionalText,
-	address: optionalText,
-	tableLabel: optionalText,
-	note: optionalText,
-	allergyNote: optionalText,
-	rejectReason: optionalText,
-	cancelReason: optionalText,
+	customerPhone: textOrNull,
+	address: textOrNull,
+	tableLabel: textOrNull,
+	note: textOrNull,
+	allergyNote: textOrNull,
+	rejectReason: textOrNull,
+	cancelReason: textOrNull,
 	items: v.array(itemShape),
 	subtotal: v.number(),
 	deliveryFee: v.number(),

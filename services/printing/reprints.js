@@ -2,7 +2,7 @@ import { isSettled, newJob } from "@passbell/domain/printing/jobs.js";
 import { printoutReplacedBy } from "@passbell/domain/printing/progress.js";
 
 /** Staff's own requests to print. A reprint takes the place of the printout that it makes up for. */
-export function createReprints({ device, jobs, orders, serverClock, setup }) {
+export function createReprints({ device, jobs, orders, serverClock, view }) {
 	function queue(order, printerId, replaced) {
 		const ticketId = replaced?.job ? replaced.job.ticketId : replaced?.ticket.id;
 		const ticket = order.tickets.find((owed) => owed.id === ticketId && !isSettled(owed));
@@ -14,8 +14,10 @@ export function createReprints({ device, jobs, orders, serverClock, setup }) {
 
 	return {
 		reprintOrder(order, printerId) {
-			const view = { ...setup.getState(), jobs: jobs.all(), now: serverClock.now() };
-			queue(orders.hold(order), printerId, printoutReplacedBy(printerId, order, view));
+			queue(orders.hold(order), printerId, printoutReplacedBy(printerId, order, view()));
+			// A ticket that is being retried may now come out after this copy.
+			const isRetried = (job) => job.orderId === order.id && job.lastError !== null;
+			jobs.revise((job) => (isRetried(job) ? { ...job, mayHavePrinted: true } : job));
 		},
 
 		/** @param troubles from `troublesIn` */

@@ -52,7 +52,7 @@ test("a reprint on another tablet clears the failure on this one", async () => {
 	expect(troublesOn(venue.rig)).toEqual([]);
 });
 
-test("a reprint takes the place of a waiting ticket, so no unmarked copy follows it", async () => {
+test("after a reprint at the bar, the kitchen still gets its ticket, marked", async () => {
 	const { restaurant, clock, printing, printerAt, kitchen, rig } = await aKitchen();
 	const bar = await addPrinter(rig, { host: "bar" });
 	kitchen.setState({ isOutOfPaper: true });
@@ -63,7 +63,19 @@ test("a reprint takes the place of a waiting ticket, so no unmarked copy follows
 	await clock.advance(ALL_RETRIES);
 
 	expect(ticketsOn(printerAt("bar"))).toHaveLength(1);
-	expect(ticketsOn(kitchen)).toEqual([]);
+	expect(ticketsOn(kitchen)).toMatchObject([{ marks: ["POSSIBLE DUPLICATE"] }]);
+});
+
+test("a reprint takes the place of a ticket that waits for the same printer", async () => {
+	const { restaurant, clock, printing, kitchen, kitchenId } = await aKitchen();
+	kitchen.setState({ isOutOfPaper: true });
+	const order = await anAcceptedOrder(restaurant);
+
+	kitchen.setState({ isOutOfPaper: false });
+	printing.reprintOrder(order, kitchenId);
+	await clock.advance(ALL_RETRIES);
+
+	expect(ticketsOn(kitchen)).toMatchObject([{ marks: ["REPRINT"] }]);
 });
 
 test("a reprint needs no server", async () => {

@@ -1,12 +1,12 @@
+import { isUnclaimed } from "@passbell/domain/orders/tickets.js";
 import {
-	isUnclaimed,
 	needsClaim,
 	newJob,
 	outcomeOf,
 	owesOutcome,
 	reviewed,
 } from "@passbell/domain/printing/jobs.js";
-import { printersForTicket } from "@passbell/domain/printing/mappings.js";
+import { printersToUse } from "@passbell/domain/printing/mappings.js";
 import pLimit from "p-limit";
 
 // A backlog of tickets must not crowd out the polls and staff's taps, here or on the server.
@@ -18,7 +18,7 @@ const LONGEST_LINE = 50;
  * Keeps this tablet's jobs in step with the server's tickets: queues jobs for those it serves,
  * claims them, renews the claims, and reports each outcome until the server has it.
  */
-export function createTicketClaims({ device, api, jobs, link, orders, serverClock, setup }) {
+export function createTicketClaims({ device, api, jobs, link, orders, serverClock, setup, view }) {
 	const askingAbout = new Set();
 	const inTurn = pLimit(CALLS_AT_ONCE);
 	const review = (job) => reviewed(job, orders.find(job.orderId), serverClock.now());
@@ -28,13 +28,16 @@ export function createTicketClaims({ device, api, jobs, link, orders, serverCloc
 		const now = serverClock.now();
 		jobs.revise(review);
 		const inHand = byTicket(jobs.all());
+		const current = view();
 		const added = [];
 		let withRoom = printersWithRoom(jobs.all());
 		for (const { ticket, order } of unclaimedIn(receivedOrders, now)) {
-			const printers = printersForTicket(ticket, setup.getState());
-			if (inHand.has(ticket.id) || !printers.some((printer) => withRoom.includes(printer)))
-				continue;
-			added.push(...jobsFor(ticket, order, now));
+			const printers = printersToUse(ticket, order, current);
+			const hasRoom = printers.some((printer) => withRoom.includes(printer));
+			if (inHand.has(ticket.id) || !hasRoom) continue;
+			added.push(
+				...printers.map((printer) => jobFor({ ticket, order, printerId: printer.id, now })),
+			);
 			withRoom = printersWithRoom([...jobs.all(), ...added]);
 		}
 		jobs.add(added);
@@ -46,11 +49,9 @@ export function createTicketClaims({ device, api, jobs, link, orders, serverCloc
 		return setup.getState().printers.filter((printer) => lineAt(printer).length < LONGEST_LINE);
 	}
 
-	function jobsFor(ticket, order, now) {
+	function jobFor({ ticket, ...details }) {
 		const mayHavePrinted = ticket.state !== "due" || jobs.wasSent(ticket.id);
-		return printersForTicket(ticket, setup.getState()).map((printer) =>
-			newJob({ id: device.newId(), order, ticket, printerId: printer.id, now, mayHavePrinted }),
-		);
+		return newJob({ ...details, id: device.newId(), ticket, mayHavePrinted });
 	}
 
 	async function claim(ticketId) {
