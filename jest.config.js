@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 // A test's file name picks where it runs:
 //   *.test.js          Node
 //   *.test.jsx         the Android and the iOS preset of jest-expo
@@ -50,4 +52,10 @@ const tablet = (platform) => ({
 	setupFilesAfterEnv: ["<rootDir>/dev/testing/screenSetup.js"],
 });
 
-export default { testTimeout: 30_000, projects: [node, tablet("android"), tablet("ios")] };
+export default {
+	// Jest would leave one core free, but much of a test's time is spent waiting. Each worker's
+	// server takes up to 11 of PostgreSQL's 100 connections.
+	maxWorkers: Math.min(availableParallelism(), 6),
+	testTimeout: 30_000,
+	projects: [node, tablet("android"), tablet("ios")],
+};

@@ -1,6 +1,6 @@
-import { fireEvent, render, screen, userEvent, within } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent, within } from "@testing-library/react-native";
 import { createApp } from "../../app/App.jsx";
-import { aVenue, signedInTablet } from "./testTablet.js";
+import { aVenue, settle, signedInTablet } from "./testTablet.js";
 
 export const user = userEvent.setup();
 
@@ -30,8 +30,10 @@ export function killApp(rig) {
 	return rig.reboot();
 }
 
+/** `user.press` would hold each tap for 130 ms, which adds minutes to the suite. */
 export async function tap(name, role = "button") {
-	await user.press(await screen.findByRole(role, { name }));
+	fireEvent.press(await screen.findByRole(role, { name }));
+	await act(settle);
 }
 
 export async function fill(label, text) {
