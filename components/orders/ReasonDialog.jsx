@@ -1,4 +1,4 @@
-import { storefrontCancelSchema as reasonSchema } from "@passbell/domain/orders/schemas.js";
+import { reasonSchema } from "@passbell/domain/orders/schemas.js";
 import { useWatch } from "react-hook-form";
 import { statusLabel } from "../../constants/orderLabels.js";
 import { useCanChangeOrder } from "../../hooks/useBoard.js";

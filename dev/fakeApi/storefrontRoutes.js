@@ -16,11 +16,7 @@ export const storefrontRoutes = [
 	route("POST /storefront/orders", creating(schemas.newOrderSchema), takeOrder),
 	route("POST /storefront/drafts", creating(schemas.newDraftSchema), takeDraft),
 	route("POST /storefront/bookings", creating(storefrontBookingSchema), takeBooking),
-	route(
-		"POST /storefront/orders/:id/cancel",
-		{ access, schema: schemas.storefrontCancelSchema },
-		cancel,
-	),
+	route("POST /storefront/orders/:id/cancel", { access, schema: schemas.reasonSchema }, cancel),
 ];
 
 function takeOrder({ restaurant: { orders, drafts }, input, context }) {

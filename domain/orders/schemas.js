@@ -76,7 +76,7 @@ export const markPaidSchema = record({ version, method });
 export const delaySchema = record({ version, minutes: choice("Delay", DELAY_MINUTES) });
 export const cancelSchema = record({ version, reason });
 export const undoSchema = record({ version });
-export const storefrontCancelSchema = record({ reason });
+export const reasonSchema = record({ reason });
 export const payDraftSchema = record({ method, tillId: optionalText("Till ID") });
 
 export const claimSchema = record({ deviceId });

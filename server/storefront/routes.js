@@ -3,11 +3,7 @@ import { checkOutDraft, openDraft } from "@passbell/domain/drafts.js";
 import { assertAccepting, storefrontStatus } from "@passbell/domain/ordering.js";
 import { cancelFromStorefront } from "@passbell/domain/orders/lifecycle.js";
 import { placeOrder, storefrontView } from "@passbell/domain/orders/placing.js";
-import {
-	newDraftSchema,
-	newOrderSchema,
-	storefrontCancelSchema,
-} from "@passbell/domain/orders/schemas.js";
+import { newDraftSchema, newOrderSchema, reasonSchema } from "@passbell/domain/orders/schemas.js";
 import { storefrontBookingSchema } from "@passbell/domain/reservations/schemas.js";
 import { findDraft, saveDraft } from "../drafts/queries.js";
 import { forStorefront } from "../http/access.js";
@@ -34,7 +30,7 @@ export async function storefrontRoutes(app, { db, clock, write, writeOnce }) {
 
 	app.post(
 		"/storefront/orders/:id/cancel",
-		forStorefront({ body: storefrontCancelSchema }),
+		forStorefront({ body: reasonSchema }),
 		async (request) => storefrontView(await cancel(request)),
 	);
 
