@@ -60,6 +60,17 @@ test("a reply of any other shape counts as offline and leaves the board as it wa
 	);
 });
 
+test("an order with a malformed field never reaches the board", async () => {
+	const rig = await aTabletWithOneOrder();
+	const { data: feed } = await rig.restaurant.webAdmin.get("/orders");
+	const malformed = { ...feed.orders[0], id: "another", number: "2", customerName: null };
+
+	rig.network.answerAllWith(200, { ...feed, orders: [malformed] });
+	await rig.clock.advance(3 * SECOND);
+
+	expect(openNumbers(rig)).toEqual(["1"]);
+});
+
 test("an idle tablet writes nothing to its storage from one poll to the next", async () => {
 	const { device, clock } = await aTabletWithOneOrder();
 	const setItem = jest.spyOn(device.storage, "setItem");
