@@ -1,7 +1,7 @@
 import { MINUTE } from "../time.js";
 
 export const ORDER_TYPES = ["delivery", "pickup", "dinein"];
-export const FINAL_STATUSES = ["completed", "rejected", "cancelled"];
+const FINAL_STATUSES = ["completed", "rejected", "cancelled"];
 export const ORDER_STATUSES = [
 	"new",
 	"accepted",
