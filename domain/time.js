@@ -13,6 +13,15 @@ export function toIso(instant) {
 	return new Date(instant).toISOString();
 }
 
+export function startOfMinute(milliseconds) {
+	return milliseconds - (milliseconds % MINUTE);
+}
+
+/** Never negative, so that a wait still ends after the tablet's clock has been set back. */
+export function gapBetween(first, second) {
+	return Math.abs(second - first);
+}
+
 export function localDate(instant, timezone) {
 	return moment.tz(instant, timezone).format(DATE);
 }

@@ -6,7 +6,7 @@ import {
 	wasPlacedSince,
 } from "@passbell/domain/orders/board.js";
 import { punctuality } from "@passbell/domain/orders/promise.js";
-import { dayBounds, MINUTE } from "@passbell/domain/time.js";
+import { dayBounds, startOfMinute } from "@passbell/domain/time.js";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -24,7 +24,7 @@ import {
 function useFilter() {
 	const filters = useStore(useWorkspace().board, (board) => board.filters);
 	// Only the two-hour filter depends on the time, and once a minute is often enough for it.
-	const now = useServerTime((time) => (filters.period === "today" ? 0 : time - (time % MINUTE)));
+	const now = useServerTime((time) => (filters.period === "today" ? 0 : startOfMinute(time)));
 	return (order) => passesFilters(order, filters, now);
 }
 

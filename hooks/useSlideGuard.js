@@ -1,3 +1,4 @@
+import { gapBetween } from "@passbell/domain/time.js";
 import { useCallback, useLayoutEffect, useRef } from "react";
 import { useTablet } from "./useTablet.js";
 
@@ -13,9 +14,8 @@ export function useSlideGuard(keys) {
 	const lastKeys = useRef(keys);
 	const slide = useRef({ keys: [], at: 0 });
 
-	// The absolute value keeps the buttons alive if the tablet's clock is set back.
 	const isSteady = useCallback(
-		() => Math.abs(clock.now() - slide.current.at) >= STEADY_FOR,
+		() => gapBetween(slide.current.at, clock.now()) >= STEADY_FOR,
 		[clock],
 	);
 

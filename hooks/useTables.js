@@ -1,6 +1,6 @@
 import { tablesAt } from "@passbell/domain/reservations/day.js";
 import { tableWarning } from "@passbell/domain/reservations/form.js";
-import { dayBounds, MINUTE, toIso } from "@passbell/domain/time.js";
+import { dayBounds, MINUTE, startOfMinute, toIso } from "@passbell/domain/time.js";
 import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { useStore } from "zustand";
@@ -14,7 +14,7 @@ import { useServerTime, useTimezone, useToday, useWorkspace } from "./useWorkspa
 export function useInstantOn(date) {
 	const timezone = useTimezone();
 	const isToday = useToday() === date;
-	const endOfMinute = useServerTime((now) => now - (now % MINUTE) + MINUTE - 1);
+	const endOfMinute = useServerTime((now) => startOfMinute(now) + MINUTE - 1);
 	return isToday ? endOfMinute : dayBounds(date, timezone).start;
 }
 

@@ -1,4 +1,4 @@
-import { SECOND } from "@passbell/domain/time.js";
+import { gapBetween, SECOND } from "@passbell/domain/time.js";
 import { EventEmitter } from "eventemitter3";
 
 export const POLL_INTERVAL = 3 * SECOND;
@@ -96,8 +96,7 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 	 * for a page that is still arriving: on a slow link, two copies would both time out.
 	 */
 	function tick() {
-		// The gap is negative after the tablet's clock has been set back.
-		const quietFor = Math.abs(clock.now() - position.activeAt);
+		const quietFor = gapBetween(position.activeAt, clock.now());
 		if (!position.isAsking || quietFor >= STALLED_AFTER) poll();
 	}
 

@@ -1,4 +1,4 @@
-import { MINUTE } from "@passbell/domain/time.js";
+import { startOfMinute } from "@passbell/domain/time.js";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 
@@ -14,7 +14,7 @@ export function createLinkStore(watch) {
 	watch.on("failure", () => store.setState({ isOffline: true }));
 	watch.on("update", ({ serverTime }) => {
 		// Only the minute is shown, and anything finer would rewrite the cache on every poll.
-		const lastUpdateAt = Math.floor(Date.parse(serverTime) / MINUTE) * MINUTE;
+		const lastUpdateAt = startOfMinute(Date.parse(serverTime));
 		store.setState({ isOffline: false, lastUpdateAt });
 	});
 

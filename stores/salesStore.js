@@ -1,4 +1,4 @@
-import { MINUTE } from "@passbell/domain/time.js";
+import { startOfMinute } from "@passbell/domain/time.js";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { salesShape } from "../services/api/salesApi.js";
@@ -8,8 +8,6 @@ export const SALES_CACHE = {
 	shape: v.object({ summary: v.nullable(salesShape), updatedAt: v.nullable(v.number()) }),
 	toSaved: ({ summary, updatedAt }) => ({ summary, updatedAt }),
 };
-
-const minuteOf = (time) => Math.floor(time / MINUTE);
 
 /** The sales of one range. The server sums them on request, so they are fetched only if followed. */
 export function createSalesStore({ watch, serverClock, appState, fetch }) {
@@ -31,7 +29,7 @@ export function createSalesStore({ watch, serverClock, appState, fetch }) {
 
 	function refreshIfDue({ orders }) {
 		// Midnight changes the figures without changing any order.
-		const isNewMinute = minuteOf(serverClock.now()) !== minuteOf(askedAt);
+		const isNewMinute = startOfMinute(serverClock.now()) !== startOfMinute(askedAt);
 		if (orders.length > 0 || store.getState().error || isNewMinute) isOutdated = true;
 		if (isOutdated && appState.currentState !== "background") refresh();
 	}

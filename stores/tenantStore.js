@@ -12,11 +12,20 @@ export const TENANT_CACHE = {
 export function createTenantStore({ watch, initialTenant }) {
 	const store = createStore(() => ({ tenant: initialTenant }));
 
-	function receive(tenant) {
+	function show(tenant) {
 		if (!isEqual(tenant, store.getState().tenant)) store.setState({ tenant });
 	}
 
-	watch.on("update", (update) => receive(update.tenant));
+	watch.on("update", (update) => show(update.tenant));
 
-	return { ...store, receive };
+	return {
+		...store,
+
+		/** Shows the result of this tablet's own write. */
+		receive(tenant) {
+			show(tenant);
+			// A tenant has no version, so a poll sent before this write must not be heard after it.
+			watch.catchUp();
+		},
+	};
 }

@@ -5,15 +5,13 @@ import { createStore } from "zustand/vanilla";
  * - `pending`: the fields on their way to the server, or null.
  * - `failure`: `{fields, error}` of the last change, if it was not saved.
  */
-export function createWorkflowStore({ api, tenant, watch }) {
+export function createWorkflowStore({ api, tenant }) {
 	const store = createStore(() => ({ pending: null, failure: null }));
 
 	/** The server takes only a whole workflow, so the other fields are read afresh and sent back. */
 	async function save(fields) {
 		const workflow = await api.saveWorkflow({ ...(await api.fetchWorkflow()), ...fields });
 		tenant.receive({ ...tenant.getState().tenant, workflow });
-		// A poll that is already under way would bring the old workflow back.
-		watch.catchUp();
 	}
 
 	/** One save at a time, or the slower of two would undo the other. */

@@ -13,7 +13,7 @@ export function wireFrontOfHouse(core) {
 	const reservationsApi = createReservationsApi(request);
 
 	const drafts = createDraftsStore({ api: createDraftsApi(request, device.newId()), watch });
-	const ordering = createOrderingActions({ api: createOrderingApi(request), tenant, watch });
+	const ordering = createOrderingActions({ api: createOrderingApi(request), tenant });
 	const tables = createMirrorStore({
 		watch,
 		revision: "settings",

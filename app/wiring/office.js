@@ -18,7 +18,7 @@ export function wireOffice(core) {
 	beforeStart(cache.keep("zones", zones, mirrorCache(zonesShape)));
 	beforeStart(cache.keep("hours", hours, mirrorCache(hoursShape)));
 
-	const workflow = createWorkflowStore({ api, tenant, watch });
+	const workflow = createWorkflowStore({ api, tenant });
 	return { zones, hours, workflow, salesByRange: wireSales(core) };
 }
 

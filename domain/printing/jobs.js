@@ -37,9 +37,13 @@ export function isSettled(ticket) {
 	return ticket.state === "printed" || ticket.state === "withdrawn";
 }
 
+export function owesPaper(order) {
+	return !order.tickets.every(isSettled);
+}
+
 /** Still open, or called off with its slip yet to print. */
 export function isUnfinished(order) {
-	return isOpen(order) || !order.tickets.every(isSettled);
+	return isOpen(order) || owesPaper(order);
 }
 
 /** A reprint needs no claim, as it is always marked. */

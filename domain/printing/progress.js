@@ -1,7 +1,7 @@
 // How far an order's paper has got, from this tablet's jobs and from what the server says of the
 // other tablets. A `view` is `{jobs, stationsElsewhere, mappings, printers, now}`.
 import { MINUTE } from "../time.js";
-import { isSettled } from "./jobs.js";
+import { owesPaper } from "./jobs.js";
 import { printersForTicket } from "./mappings.js";
 
 const OVERDUE_AFTER = 2 * MINUTE;
@@ -20,7 +20,7 @@ export function worstPrintout(order, view) {
 export function troublesIn(ordersById, view) {
 	const idsWithJobs = new Set(view.jobs.map((job) => job.orderId));
 	const unfinished = [...ordersById.values()].filter(
-		(order) => idsWithJobs.has(order.id) || !order.tickets.every(isSettled),
+		(order) => idsWithJobs.has(order.id) || owesPaper(order),
 	);
 	const offTheBoard = view.jobs.filter((job) => !ordersById.has(job.orderId));
 	return [

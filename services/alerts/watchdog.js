@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from "@passbell/domain/time.js";
+import { gapBetween, MINUTE, SECOND } from "@passbell/domain/time.js";
 import { NOT_WATCHING } from "./messages.js";
 
 const WARN_AFTER = 3 * MINUTE;
@@ -20,7 +20,6 @@ export function startWatchdog({ device: { clock }, notifier, watch }) {
 
 	postpone();
 	return watch.on("update", () => {
-		// The gap is negative after the tablet's clock has been set back.
-		if (Math.abs(clock.now() - postponedAt) >= POSTPONE_EVERY) postpone();
+		if (gapBetween(postponedAt, clock.now()) >= POSTPONE_EVERY) postpone();
 	});
 }
