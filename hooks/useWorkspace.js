@@ -23,7 +23,7 @@ export function useOrders(select) {
 }
 
 export function useIsOffline() {
-	return useStore(useWorkspace().link, (link) => link.isOffline);
+	return useStore(useWorkspace().connectivity, (state) => state.isOffline);
 }
 
 /** Works something out from the server's time each second, and re-renders only if it changes. */

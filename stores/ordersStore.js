@@ -1,4 +1,7 @@
+import { isWorthKeeping } from "@passbell/domain/orders/board.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
+import { isUnfinished } from "@passbell/domain/printing/jobs.js";
+import { todayBounds } from "@passbell/domain/time.js";
 import { EventEmitter } from "eventemitter3";
 import { createStore } from "zustand/vanilla";
 
@@ -29,8 +32,31 @@ export function createOrdersStore() {
 		store.setState({ pending });
 	}
 
+	function merge(orders) {
+		const held = store.getState().byId;
+		const newer = orders.filter((order) => isNewer(order, held.get(order.id)));
+		if (newer.length === 0) return;
+		store.setState(indexed(withNewest(new Map(held), newer)));
+		events.emit("received", newer);
+	}
+
+	/**
+	 * The list wins over all that was held before it was asked for, even with lower change
+	 * numbers, as after a restored backup. Only a reply that came in meanwhile can be newer.
+	 */
+	function finishLoad(orders) {
+		const receivedMeanwhile = [...store.getState().byId.values()].filter(
+			(order) => order !== heldBeforeLoad.get(order.id),
+		);
+		const byId = withNewest(new Map(), [...orders, ...receivedMeanwhile]);
+		heldBeforeLoad = null;
+		store.setState({ ...indexed(byId), source: "server" });
+		events.emit("received", [...byId.values()]);
+	}
+
 	return {
 		...store,
+		merge,
 
 		/** Calls `listener(orders)` with each fresh copy, from a poll or a reply. */
 		onReceived(listener) {
@@ -38,35 +64,20 @@ export function createOrdersStore() {
 			return () => events.off("received", listener);
 		},
 
-		merge(orders) {
-			const held = store.getState().byId;
-			const newer = orders.filter((order) => isNewer(order, held.get(order.id)));
-			if (newer.length === 0) return;
-			store.setState(indexed(withNewest(new Map(held), newer)));
-			events.emit("received", newer);
-		},
-
 		beginLoad() {
 			heldBeforeLoad = store.getState().byId;
 		},
 
-		/**
-		 * The list wins over all that was held before it was asked for, even with lower change
-		 * numbers, as after a restored backup. Only a reply that came in meanwhile can be newer.
-		 */
-		finishLoad(orders) {
-			const receivedMeanwhile = [...store.getState().byId.values()].filter(
-				(order) => order !== heldBeforeLoad.get(order.id),
-			);
-			const byId = withNewest(new Map(), [...orders, ...receivedMeanwhile]);
-			heldBeforeLoad = null;
-			store.setState({ ...indexed(byId), source: "server" });
-			events.emit("received", [...byId.values()]);
-		},
+		takeUpdate: ({ orders, isWholeList }) => (isWholeList ? finishLoad(orders) : merge(orders)),
 
-		keepOnly(shouldKeep) {
+		/** The orders whose end this tablet has yet to hear of. */
+		unfinishedIds: () =>
+			[...store.getState().byId.values()].filter(isUnfinished).map(({ id }) => id),
+
+		forgetEarlierDays(now, { timezone }) {
+			const today = todayBounds(now, timezone);
 			const held = store.getState().byId;
-			const kept = [...held].filter(([, order]) => shouldKeep(order));
+			const kept = [...held].filter(([, order]) => isWorthKeeping(order, today.start, now));
 			if (kept.length < held.size) store.setState(indexed(new Map(kept)));
 		},
 

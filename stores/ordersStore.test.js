@@ -24,7 +24,7 @@ test("a reply that came in during a load outranks the list's older copy", () => 
 
 	orders.beginLoad();
 	orders.merge([aCopy(2, "accepted")]);
-	orders.finishLoad([aCopy(1, "new")]);
+	orders.takeUpdate({ orders: [aCopy(1, "new")], isWholeList: true });
 
 	expect(statusesIn(orders)).toEqual(["accepted"]);
 });
@@ -33,7 +33,7 @@ test("after a restored backup, the list replaces a copy with a higher change num
 	const orders = aStoreHolding(aCopy(90, "ready"));
 
 	orders.beginLoad();
-	orders.finishLoad([aCopy(1, "new")]);
+	orders.takeUpdate({ orders: [aCopy(1, "new")], isWholeList: true });
 
 	expect(statusesIn(orders)).toEqual(["new"]);
 });
@@ -42,7 +42,7 @@ test("an order that a whole list lacks is dropped", () => {
 	const orders = aStoreHolding(aCopy(1, "new"));
 
 	orders.beginLoad();
-	orders.finishLoad([]);
+	orders.takeUpdate({ orders: [], isWholeList: true });
 
 	expect(statusesIn(orders)).toEqual([]);
 });

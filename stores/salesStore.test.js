@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
-import { sell } from "../dev/testing/office.js";
+import { sell } from "../dev/testing/webAdmin.js";
 import { aVenue, settle, signedInTablet } from "../dev/testing/testTablet.js";
 
 const NEXT_POLL = 3 * SECOND;

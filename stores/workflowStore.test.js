@@ -1,7 +1,6 @@
 import { SECOND } from "@passbell/domain/time.js";
-import { savedWorkflow } from "../dev/testing/office.js";
 import { aVenue, settle, signedInTablet } from "../dev/testing/testTablet.js";
-import { changeWorkflow } from "../dev/testing/webAdmin.js";
+import { changeWorkflow, savedWorkflow } from "../dev/testing/webAdmin.js";
 
 const anAdminTablet = async () => signedInTablet(await aVenue());
 

@@ -104,10 +104,10 @@ test("when one tablet marks a draft paid while another voids it, exactly one win
 	const venue = await aFridayEvening();
 	const draft = await venue.restaurant.placeDraft();
 	const tablets = await Promise.all([signedInTablet(venue), signedInTablet(venue)]);
-	const [till, office] = tablets.map(({ workspace }) => workspace.drafts);
-	await Promise.all([till, office].map((drafts) => until(drafts, ({ data }) => data)));
+	const [till, backRoom] = tablets.map(({ workspace }) => workspace.drafts);
+	await Promise.all([till, backRoom].map((drafts) => until(drafts, ({ data }) => data)));
 
-	const outcomes = await Promise.allSettled([till.markPaid(draft, "cash"), office.void(draft)]);
+	const outcomes = await Promise.allSettled([till.markPaid(draft, "cash"), backRoom.void(draft)]);
 
 	const [wasPaid, wasVoided] = outcomes.map(({ status }) => status === "fulfilled");
 	expect(wasPaid).toBe(!wasVoided);

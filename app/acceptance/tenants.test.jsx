@@ -1,7 +1,7 @@
 import { SECOND } from "@passbell/domain/time.js";
 import { render, screen, waitFor } from "@testing-library/react-native";
 import { Profiler } from "react";
-import { sell } from "../../dev/testing/office.js";
+import { sell } from "../../dev/testing/webAdmin.js";
 import { fill, killApp, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { aVenue, settle, signedInTablet } from "../../dev/testing/testTablet.js";

@@ -26,7 +26,7 @@ export function createTablet(device) {
 		const onLoginEnded = () => session.expire(token);
 		current.setState({
 			workspace: tenant
-				? openWorkspace({ device, apiUrl, token, role, tenant, onLoginEnded })
+				? openWorkspace({ device, apiUrl, token, role, initialTenant: tenant, onLoginEnded })
 				: null,
 		});
 	}

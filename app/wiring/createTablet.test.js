@@ -53,7 +53,7 @@ test("a reply of any other shape counts as offline and leaves the board as it wa
 			rig.network.answerAllWith(code, body);
 			await rig.clock.advance(3 * SECOND);
 
-			expect(rig.workspace.link.getState().isOffline).toBe(true);
+			expect(rig.workspace.connectivity.getState().isOffline).toBe(true);
 			expect(openNumbers(rig)).toEqual(["1"]);
 		}),
 		PROPERTY,

@@ -8,11 +8,10 @@ import { createOrderingActions } from "../../stores/orderingActions.js";
 import { createReservationsStore, RESERVATIONS_CACHE } from "../../stores/reservationsStore.js";
 
 /** Drafts, reservations with their tables, and the pause and busy controls. */
-export function wireFrontOfHouse(core) {
-	const { device, request, cache, beforeStart, watch, serverClock, tenant } = core;
+export function wireFrontOfHouse({ request, watch, serverClock, tenant, cache, newId }) {
 	const reservationsApi = createReservationsApi(request);
 
-	const drafts = createDraftsStore({ api: createDraftsApi(request, device.newId()), watch });
+	const drafts = createDraftsStore({ api: createDraftsApi(request, newId()), watch });
 	const ordering = createOrderingActions({ api: createOrderingApi(request), tenant });
 	const tables = createMirrorStore({
 		watch,
@@ -24,12 +23,12 @@ export function wireFrontOfHouse(core) {
 		watch,
 		serverClock,
 		tenant,
-		newId: device.newId,
+		newId,
 	});
 
-	beforeStart(cache.keep("drafts", drafts, DRAFTS_CACHE));
-	beforeStart(cache.keep("tables", tables, mirrorCache(v.array(tableShape))));
-	beforeStart(cache.keep("reservations", reservations, RESERVATIONS_CACHE));
+	cache.keep("drafts", drafts, DRAFTS_CACHE);
+	cache.keep("tables", tables, mirrorCache(v.array(tableShape)));
+	cache.keep("reservations", reservations, RESERVATIONS_CACHE);
 
 	return { drafts, ordering, tables, reservations };
 }

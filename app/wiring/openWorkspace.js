@@ -1,59 +1,65 @@
+import { hasAdminRights } from "@passbell/domain/roles.js";
 import { createApiClient } from "../../services/api/client.js";
+import { createOrdersApi } from "../../services/api/ordersApi.js";
+import { createLifetime } from "../../services/lifetime.js";
 import { listenForNudges } from "../../services/nudge.js";
 import { createCache } from "../../services/storage/cache.js";
+import { wireAdmin } from "./admin.js";
+import { wireFeed } from "./feed.js";
 import { wireFrontOfHouse } from "./frontOfHouse.js";
-import { wireOffice } from "./office.js";
-import { wireOrderDesk } from "./orderDesk.js";
+import { wireOrders } from "./orders.js";
 import { wirePrinting } from "./printing.js";
 
 /**
  * Builds the services and stores of one tenant under one login. Switching tenant or signing out
  * throws all of it away, so a late reply lands in stores that nothing shows any more.
  */
-export function openWorkspace({ device, apiUrl, token, role, tenant, onLoginEnded }) {
-	const tenantId = tenant.id;
-	const connection = { device, apiUrl, token, tenantId };
-	const cache = createCache(device, tenantId);
-	const restoring = [];
-	const cleanUps = [cache.close];
-	let isClosed = false;
+export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLoginEnded }) {
+	const { appState, clock, log, newId } = device;
+	const tenantId = initialTenant.id;
+	const { beforeStart, onClose, start, close } = createLifetime({ log });
+	const cache = createCache({ device, tenantId });
+	const request = createApiClient({ device, apiUrl, token, tenantId, onLoginEnded });
+	const listen = ({ onNudge, onReconnect }) =>
+		listenForNudges({ device, apiUrl, token, tenantId, onNudge, onReconnect });
+	const ordersApi = createOrdersApi(request);
 
-	const basics = {
-		device,
-		tenantId,
-		role,
+	const { watch, serverClock, tenant, connectivity, orders } = wireFeed({
+		ordersApi,
+		listen,
+		initialTenant,
+		clock,
 		cache,
-		request: createApiClient({ ...connection, onLoginEnded }),
-		/** Holds back the first poll until something has been read from storage. */
-		beforeStart: (promise) => restoring.push(promise),
-		onClose: (cleanUp) => cleanUps.push(cleanUp),
-	};
-	const desk = wireOrderDesk({
-		...basics,
-		initialTenant: tenant,
-		listen: (listeners) => listenForNudges({ ...connection, ...listeners }),
+		onClose,
 	});
-	const core = { ...basics, ...desk };
-	const features = { ...wireFrontOfHouse(core), ...wireOffice(core), printing: wirePrinting(core) };
-
-	async function start() {
-		// Orders must arrive whatever else could not be read.
-		for (const { status, reason } of await Promise.allSettled(restoring)) {
-			if (status === "rejected") device.log.warn("Saved data not read", reason);
-		}
-		if (!isClosed) desk.watch.start();
-	}
-
-	return {
+	const workspace = {
 		tenantId,
-		...desk,
-		...features,
-		started: start(),
-		eraseCache: cache.erase,
-
-		close() {
-			isClosed = true;
-			cleanUps.forEach((cleanUp) => cleanUp());
-		},
+		watch,
+		serverClock,
+		tenant,
+		connectivity,
+		orders,
+		...wireOrders({ ordersApi, watch, orders, cache }),
+		...wireFrontOfHouse({ request, watch, serverClock, tenant, cache, newId }),
+		...(hasAdminRights(role) &&
+			wireAdmin({ request, watch, serverClock, tenant, cache, appState })),
+		printing: wirePrinting({
+			device,
+			tenantId,
+			request,
+			ordersApi,
+			watch,
+			serverClock,
+			tenant,
+			connectivity,
+			orders,
+			cache,
+			beforeStart,
+			onClose,
+		}),
 	};
+
+	beforeStart(cache.restored());
+	onClose(cache.close);
+	return { ...workspace, started: start(watch.start), close, eraseCache: cache.erase };
 }

@@ -12,7 +12,7 @@ import { createPrintStartStore } from "../../stores/printStartStore.js";
 
 /** A ticket's road: order watch → claims → jobs → queue → driver → printer. */
 export function wirePrinting(core) {
-	const { tenantId, watch, link, serverClock, tenant, orders: board } = core;
+	const { tenantId, watch, connectivity, serverClock, tenant, orders: board } = core;
 	let isClosed = false;
 	const device = savingUnless(() => isClosed, core.device);
 	const setup = createPrintSetupStore({ device, tenantId, serverClock });
@@ -23,7 +23,18 @@ export function wirePrinting(core) {
 	const orders = createPrintableOrders({ board, jobs, api: core.ordersApi, onReceived: takeIn });
 	const driver = createPrinterDriver({ device, setup });
 	const view = () => ({ ...setup.getState(), ...jobs.getState(), now: serverClock.now() });
-	const parts = { device, api, setup, jobs, orders, driver, tenant, link, serverClock, view };
+	const parts = {
+		device,
+		api,
+		setup,
+		jobs,
+		orders,
+		driver,
+		tenant,
+		connectivity,
+		serverClock,
+		view,
+	};
 	const claims = createTicketClaims(parts);
 	const queue = createPrintQueue(parts);
 

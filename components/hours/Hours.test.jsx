@@ -1,7 +1,7 @@
 import { SECOND } from "@passbell/domain/time.js";
 import { screen } from "@testing-library/react-native";
 import { FRIDAY, MONDAY, on, SATURDAY, TUESDAY } from "../../dev/testing/hoursFixtures.js";
-import { changeHours, savedWeek } from "../../dev/testing/office.js";
+import { changeHours, savedWeek } from "../../dev/testing/webAdmin.js";
 import { fill, openApp, openSettings, openTab, tap, user } from "../../dev/testing/testApp.jsx";
 import { settle } from "../../dev/testing/testTablet.js";
 

@@ -1,6 +1,6 @@
 import { DAY, MINUTE, SECOND } from "@passbell/domain/time.js";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { sell } from "../../dev/testing/office.js";
+import { sell } from "../../dev/testing/webAdmin.js";
 import { NOW } from "../../dev/testing/ruleFixtures.js";
 import { killApp, openApp, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
 import { aVenue, settle } from "../../dev/testing/testTablet.js";

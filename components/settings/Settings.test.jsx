@@ -1,7 +1,6 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { screen, waitFor } from "@testing-library/react-native";
 import { PALETTES } from "../../constants/theme.js";
-import { savedWorkflow } from "../../dev/testing/office.js";
 import {
 	killApp,
 	openApp,
@@ -11,7 +10,7 @@ import {
 	tap,
 } from "../../dev/testing/testApp.jsx";
 import { aVenue, settle } from "../../dev/testing/testTablet.js";
-import { changeWorkflow } from "../../dev/testing/webAdmin.js";
+import { changeWorkflow, savedWorkflow } from "../../dev/testing/webAdmin.js";
 
 async function openSection(section, options) {
 	const rig = await openApp(options);

@@ -6,7 +6,7 @@ import { Banner } from "../ui/index.js";
 export default function OfflineBanner() {
 	const isOffline = useIsOffline();
 	const timezone = useTimezone();
-	const lastUpdateAt = useStore(useWorkspace().link, (link) => link.lastUpdateAt);
+	const lastUpdateAt = useStore(useWorkspace().connectivity, (state) => state.lastUpdateAt);
 	if (!isOffline) return null;
 
 	const message = lastUpdateAt

@@ -24,7 +24,7 @@ export function failedPrintouts({ orders, printing }) {
  * @param onTap hears how each tap ended
  */
 export function startStaff({ workspace, clock, chance, onTap }) {
-	const { orders, orderActions, printing, tenant, link } = workspace;
+	const { orders, orderActions, printing, tenant, connectivity } = workspace;
 	const noticed = (things) => things.filter(() => chance.oneIn(NOTICED_ONE_IN));
 
 	function tap(order) {
@@ -45,7 +45,7 @@ export function startStaff({ workspace, clock, chance, onTap }) {
 
 	return clock.every(GLANCE_INTERVAL, () => {
 		// The app disables its buttons while offline.
-		if (link.getState().isOffline) return;
+		if (connectivity.getState().isOffline) return;
 		const { open, pending } = orders.getState();
 		const waiting = open.filter((order) => !pending.has(order.id) && !awaitsPaper(order));
 		const tapped = noticed(waiting).slice(0, MOST_TAPS_UNDER_WAY - pending.size);

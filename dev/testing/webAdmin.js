@@ -1,4 +1,5 @@
 // What someone does in the web admin while a tablet watches.
+import { withDays } from "@passbell/domain/settings/hoursEditing.js";
 
 /** Moves an order through each status in turn, and returns it. */
 export async function moveElsewhere({ webAdmin }, { id }, ...statuses) {
@@ -21,3 +22,23 @@ export async function changeWorkflow({ webAdmin }, change) {
 
 export const TO_READY = ["accepted", "preparing", "ready"];
 export const TO_COMPLETED = [...TO_READY, "collected", "completed"];
+
+/** An accepted order of this total. */
+export async function sell(restaurant, total, overrides) {
+	const items = [{ name: "Set menu", qty: 1, unitPrice: total }];
+	const order = await restaurant.placeOrder({ items, ...overrides });
+	return moveElsewhere(restaurant, order, "accepted");
+}
+
+export async function savedWorkflow({ webAdmin }) {
+	return (await webAdmin.get("/workflow")).data;
+}
+
+export async function savedWeek({ webAdmin }) {
+	return (await webAdmin.get("/opening-hours")).data.days;
+}
+
+export async function changeHours(restaurant, ...days) {
+	const week = withDays(await savedWeek(restaurant), days);
+	await restaurant.webAdmin.put("/opening-hours", { days: week });
+}

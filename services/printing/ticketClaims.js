@@ -18,7 +18,16 @@ const LONGEST_LINE = 50;
  * Keeps this tablet's jobs in step with the server's tickets: queues jobs for those it serves,
  * claims them, renews the claims, and reports each outcome until the server has it.
  */
-export function createTicketClaims({ device, api, jobs, link, orders, serverClock, setup, view }) {
+export function createTicketClaims({
+	device,
+	api,
+	jobs,
+	connectivity,
+	orders,
+	serverClock,
+	setup,
+	view,
+}) {
 	const askingAbout = new Set();
 	const inTurn = pLimit(CALLS_AT_ONCE);
 	const review = (job) => reviewed(job, orders.find(job.orderId), serverClock.now());
@@ -78,7 +87,7 @@ export function createTicketClaims({ device, api, jobs, link, orders, serverCloc
 
 	/** The call that a ticket's jobs need now, or null. */
 	function callFor(ticketId, owing) {
-		if (link.getState().isOffline || owing.length === 0) return null;
+		if (connectivity.getState().isOffline || owing.length === 0) return null;
 		const outcome = outcomeOf(owing);
 		if (outcome) return () => report(ticketId, outcome, owing);
 		return owing.some((job) => needsClaim(job, serverClock.now())) ? () => claim(ticketId) : null;

@@ -4,10 +4,21 @@ import { createSavedValue } from "./savedValue.js";
 const SAVE_DELAY = SECOND;
 
 /** One tenant's copies of server data, shown while offline and erased on leaving the tenant. */
-export function createCache(device, tenantId) {
+export function createCache({ device, tenantId }) {
 	const { clock, log, storage } = device;
 	const prefix = `cache/${tenantId}/`;
+	const restoring = [];
 	let isClosed = false;
+
+	async function restore(store, savedValue, fromSaved) {
+		try {
+			const saved = await savedValue.load();
+			if (saved !== undefined) store.setState(fromSaved(saved));
+		} catch (error) {
+			// The server has all of it, so the tablet works on without the copy.
+			log.warn("Cache not read", error);
+		}
+	}
 
 	function saveOnChange(store, savedValue, toSaved) {
 		let isWaiting = false;
@@ -35,17 +46,17 @@ export function createCache(device, tenantId) {
 		 * @param options.toSaved turns the store's state into the value to save
 		 * @param [options.fromSaved] turns that value back into state, where the two differ
 		 */
-		async keep(name, store, { shape, toSaved, fromSaved = (saved) => saved }) {
+		keep(name, store, { shape, toSaved, fromSaved = (saved) => saved }) {
 			const savedValue = createSavedValue(device, prefix + name, shape);
-			try {
-				const saved = await savedValue.load();
-				if (saved !== undefined) store.setState(fromSaved(saved));
-			} catch (error) {
-				// The server has all of it, so the tablet works on without the copy.
-				log.warn("Cache not read", error);
-			}
-			saveOnChange(store, savedValue, toSaved);
+			const restored = restore(store, savedValue, fromSaved).then(() =>
+				saveOnChange(store, savedValue, toSaved),
+			);
+			restoring.push(restored);
+			return restored;
 		},
+
+		/** Resolves once every store that is kept so far has been filled. */
+		restored: () => Promise.all(restoring),
 
 		close() {
 			isClosed = true;

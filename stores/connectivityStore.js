@@ -2,13 +2,13 @@ import { startOfMinute } from "@passbell/domain/time.js";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 
-export const LINK_CACHE = {
+export const CONNECTIVITY_CACHE = {
 	shape: v.object({ lastUpdateAt: v.nullable(v.number()) }),
 	toSaved: ({ lastUpdateAt }) => ({ lastUpdateAt }),
 };
 
 /** Whether the server is in reach, and the minute (on its clock) when it last answered. */
-export function createLinkStore(watch) {
+export function createConnectivityStore({ watch }) {
 	const store = createStore(() => ({ isOffline: false, lastUpdateAt: null }));
 
 	watch.on("failure", () => store.setState({ isOffline: true }));

@@ -1,4 +1,3 @@
-import { hasAdminRights } from "@passbell/domain/roles.js";
 import { SALES_RANGES } from "../../constants/salesRanges.js";
 import { createSalesApi } from "../../services/api/salesApi.js";
 import { createSettingsApi, hoursShape, zonesShape } from "../../services/api/settingsApi.js";
@@ -8,28 +7,26 @@ import { createSalesStore, SALES_CACHE } from "../../stores/salesStore.js";
 import { createWorkflowStore } from "../../stores/workflowStore.js";
 
 /** Sales, zones, opening hours and workflow. Staff get none of these stores, so ask for none. */
-export function wireOffice(core) {
-	const { role, request, cache, beforeStart, watch, tenant } = core;
-	if (!hasAdminRights(role)) return {};
-
+export function wireAdmin({ request, watch, serverClock, tenant, cache, appState }) {
 	const api = createSettingsApi(request);
 	const zones = createMirrorStore({ watch, revision: "settings", fetch: api.fetchZones });
 	const hours = createHoursStore({ api, watch });
-	beforeStart(cache.keep("zones", zones, mirrorCache(zonesShape)));
-	beforeStart(cache.keep("hours", hours, mirrorCache(hoursShape)));
+	cache.keep("zones", zones, mirrorCache(zonesShape));
+	cache.keep("hours", hours, mirrorCache(hoursShape));
 
 	const workflow = createWorkflowStore({ api, tenant });
-	return { zones, hours, workflow, salesByRange: wireSales(core) };
+	const salesByRange = wireSales({ request, watch, serverClock, cache, appState });
+	return { zones, hours, workflow, salesByRange };
 }
 
 /** A store for each range, so that a late reply can't show under another range's heading. */
-function wireSales({ device: { appState }, request, cache, beforeStart, watch, serverClock }) {
+function wireSales({ request, watch, serverClock, cache, appState }) {
 	const api = createSalesApi(request);
 	const salesByRange = {};
 	for (const { value: range } of SALES_RANGES) {
 		const fetch = () => api.fetchSummary(range);
 		salesByRange[range] = createSalesStore({ watch, serverClock, appState, fetch });
-		beforeStart(cache.keep(`sales/${range}`, salesByRange[range], SALES_CACHE));
+		cache.keep(`sales/${range}`, salesByRange[range], SALES_CACHE);
 	}
 	return salesByRange;
 }

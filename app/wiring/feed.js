@@ -1,0 +1,35 @@
+import { MINUTE, SECOND } from "@passbell/domain/time.js";
+import { createOrderWatch } from "../../services/orderWatch.js";
+import { CONNECTIVITY_CACHE, createConnectivityStore } from "../../stores/connectivityStore.js";
+import { ORDERS_CACHE } from "../../stores/ordersCache.js";
+import { createOrdersStore } from "../../stores/ordersStore.js";
+import { createServerClockStore, SERVER_CLOCK_CACHE } from "../../stores/serverClockStore.js";
+import { createTenantStore, TENANT_CACHE } from "../../stores/tenantStore.js";
+
+const PRUNE_INTERVAL = 10 * MINUTE;
+
+/** The order watch and the stores that each poll fills. */
+export function wireFeed({ ordersApi, listen, initialTenant, clock, cache, onClose }) {
+	const orders = createOrdersStore();
+	const { unfinishedIds } = orders;
+	const watch = createOrderWatch({ api: ordersApi, listen, unfinishedIds, clock });
+
+	// These three listen first, so whoever hears of an order finds the time and the tenant current.
+	const serverClock = createServerClockStore({ watch, clock });
+	const tenant = createTenantStore({ watch, initialTenant });
+	const connectivity = createConnectivityStore({ watch });
+	watch.on("loading", orders.beginLoad);
+	watch.on("update", orders.takeUpdate);
+
+	cache.keep("orders", orders, ORDERS_CACHE);
+	cache.keep("tenant", tenant, TENANT_CACHE);
+	cache.keep("link", connectivity, CONNECTIVITY_CACHE);
+	cache.keep("clock", serverClock, SERVER_CLOCK_CACHE).then(serverClock.tick);
+
+	const prune = () => orders.forgetEarlierDays(serverClock.now(), tenant.getState().tenant);
+	onClose(watch.stop);
+	onClose(clock.every(SECOND, serverClock.tick));
+	onClose(clock.every(PRUNE_INTERVAL, prune));
+
+	return { watch, serverClock, tenant, connectivity, orders };
+}
