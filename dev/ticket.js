@@ -2,8 +2,9 @@
 import { json } from "node:stream/consumers";
 import { parseArgs } from "node:util";
 import { CHARACTER_SETS, DEFAULT_CHARACTER_SET } from "@passbell/domain/printing/characterSets.js";
-import { PAPER_WIDTHS } from "@passbell/domain/printing/escpos.js";
-import { ticketBytes } from "@passbell/domain/printing/ticket.js";
+import { documentBytes } from "@passbell/domain/printing/escpos.js";
+import { PAPER_WIDTHS } from "@passbell/domain/printing/printers.js";
+import { ticketDocument } from "@passbell/domain/printing/ticket.js";
 import * as v from "valibot";
 import { itemShape, orderShape, tenantShape } from "../services/api/shapes.js";
 
@@ -30,7 +31,7 @@ try {
 	const options = v.parse(optionsShape, parseArgs({ options: OPTIONS }).values);
 	const printer = { widthMm: Number(options.width), characterSet: options["character-set"] };
 	const { order, tenant } = v.parse(inputShape, await json(process.stdin));
-	process.stdout.write(ticketBytes({ order, tenant, printer }));
+	process.stdout.write(documentBytes(ticketDocument({ order, tenant }), printer));
 } catch (error) {
 	console.error(v.isValiError(error) ? v.summarize(error.issues) : error.message);
 	process.exitCode = 1;

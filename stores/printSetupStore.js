@@ -1,28 +1,9 @@
-import { CHARACTER_SETS } from "@passbell/domain/printing/characterSets.js";
-import { PAPER_WIDTHS } from "@passbell/domain/printing/escpos.js";
 import { withMapping } from "@passbell/domain/printing/mappings.js";
-import { withoutPrinter, withPrinter } from "@passbell/domain/printing/printers.js";
+import { printerShape, withoutPrinter, withPrinter } from "@passbell/domain/printing/printers.js";
 import pLimit from "p-limit";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { textOrNull } from "../services/api/shapes.js";
 import { createSavedValue } from "../services/storage/savedValue.js";
-
-const printersShape = v.array(
-	v.object({
-		id: v.string(),
-		name: v.string(),
-		connection: v.picklist(["tcp", "bluetooth"]),
-		host: textOrNull,
-		port: v.nullable(v.number()),
-		btAddress: textOrNull,
-		widthMm: v.picklist(PAPER_WIDTHS),
-		characterSet: v.picklist(Object.keys(CHARACTER_SETS)),
-		backupId: textOrNull,
-		answersStatus: v.nullable(v.boolean()),
-		confirmsTickets: v.nullable(v.boolean()),
-	}),
-);
 
 const mappingsShape = v.array(
 	v.object({ remotePrinterId: v.string(), printerIds: v.array(v.string()), since: v.number() }),
@@ -36,7 +17,7 @@ const mappingsShape = v.array(
 export function createPrintSetupStore({ device, tenantId, serverClock }) {
 	const store = createStore(() => ({ printers: [], mappings: [], statuses: {} }));
 	const saved = {
-		printers: createSavedValue(device, "printers", printersShape),
+		printers: createSavedValue(device, "printers", v.array(printerShape)),
 		mappings: createSavedValue(device, `tenant/${tenantId}/printerMappings`, mappingsShape),
 	};
 	const inTurn = pLimit(1);

@@ -1,5 +1,5 @@
 import { CHARACTER_SETS } from "@passbell/domain/printing/characterSets.js";
-import { PAPER_WIDTHS } from "@passbell/domain/printing/escpos.js";
+import { PAPER_WIDTHS } from "@passbell/domain/printing/printers.js";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { usePrintSetup } from "../../hooks/usePrinting.js";

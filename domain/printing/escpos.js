@@ -2,8 +2,6 @@
 import { byteTable, CHARACTER_SETS } from "./characterSets.js";
 import { printable, wrap } from "./text.js";
 
-export const PAPER_WIDTHS = [58, 80];
-
 const COLUMNS = { 58: 32, 80: 48 };
 
 const LF = 0x0a;
@@ -22,16 +20,11 @@ const setBold = (isOn) => [ESC, 0x45, isOn ? 1 : 0];
 const setInverted = (isOn) => [GS, 0x42, isOn ? 1 : 0];
 const setSize = (width, height) => [GS, 0x21, (width - 1) * 16 + (height - 1)];
 
-/** A block that draws a line across the paper. */
-export const RULE = Symbol("rule");
+export function documentBytes({ papers }, printer) {
+	return joinBytes(papers.map((blocks) => paperBytes(blocks.filter(Boolean), printer)));
+}
 
-/**
- * The bytes of one piece of paper, from the reset to the cut.
- *
- * A block is `RULE` or `{text, lead?, width?, height?, bold?, centred?, inverted?}`. The `lead`
- * starts its first line, and the other lines hang under the text. Sizes are multiples of normal.
- */
-export function paperBytes(blocks, { widthMm, characterSet }) {
+function paperBytes(blocks, { widthMm, characterSet }) {
 	const columns = COLUMNS[widthMm];
 	const rule = { text: "-".repeat(columns) };
 	return joinBytes([
@@ -39,7 +32,7 @@ export function paperBytes(blocks, { widthMm, characterSet }) {
 		LEAVE_CHINESE_MODE,
 		USE_US_SYMBOLS,
 		selectCodePage(CHARACTER_SETS[characterSet].page),
-		...blocks.flatMap((block) => blockParts(block === RULE ? rule : block, columns, characterSet)),
+		...blocks.flatMap((block) => blockParts(block.isRule ? rule : block, columns, characterSet)),
 		FEED_PAST_BLADE,
 		CUT,
 	]);
@@ -55,13 +48,21 @@ export function joinBytes(parts) {
 	return joined;
 }
 
-function blockParts({ text, lead = "", width = 1, height = 1, ...style }, columns, characterSet) {
+function blockParts(
+	{ text, lead = "", amount = "", width = 1, height = 1, ...style },
+	columns,
+	characterSet,
+) {
 	const table = byteTable(characterSet);
-	const room = Math.floor(columns / width) - lead.length;
+	const tail = amount && ` ${printable(amount, characterSet)}`;
+	const room = Math.floor(columns / width) - lead.length - tail.length;
 	const wrapped = text.split("\n").flatMap((part) => wrap(printable(part, characterSet), room));
 	// An item must keep its line even if nothing in its name can be printed.
 	const [first = "?", ...others] = wrapped;
-	const lines = [lead + first, ...others.map((line) => " ".repeat(lead.length) + line)];
+	const lines = [
+		lead + (tail ? first.padEnd(room) + tail : first),
+		...others.map((line) => " ".repeat(lead.length) + line),
+	];
 
 	return [
 		setCentred(style.centred),

@@ -1,8 +1,9 @@
+import * as v from "valibot";
 import { mixed, object, string } from "yup";
 import { choice, invalidField, requiredText } from "../validation.js";
 import { CHARACTER_SETS, DEFAULT_CHARACTER_SET } from "./characterSets.js";
-import { PAPER_WIDTHS } from "./escpos.js";
 
+export const PAPER_WIDTHS = [58, 80];
 export const DEFAULT_PORT = 9100;
 const MAX_PRINTER_NAME_LENGTH = 40;
 
@@ -13,6 +14,20 @@ const PORT_MESSAGE = "Port must be a whole number from 1 to 65535";
 
 /** Null until a print shows whether the printer does these. */
 export const UNKNOWN_ABILITIES = { answersStatus: null, confirmsTickets: null };
+
+export const printerShape = v.object({
+	id: v.string(),
+	name: v.string(),
+	connection: v.picklist(["tcp", "bluetooth"]),
+	host: v.nullable(v.string()),
+	port: v.nullable(v.number()),
+	btAddress: v.nullable(v.string()),
+	widthMm: v.picklist(PAPER_WIDTHS),
+	characterSet: v.picklist(Object.keys(CHARACTER_SETS)),
+	backupId: v.nullable(v.string()),
+	answersStatus: v.nullable(v.boolean()),
+	confirmsTickets: v.nullable(v.boolean()),
+});
 
 /** A printer that is not saved yet. It is on the network unless `details` say otherwise. */
 export function newPrinter(details) {

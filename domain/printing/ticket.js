@@ -1,38 +1,42 @@
-import { firstName } from "../orders/board.js";
+import { firstName, itemCount } from "../orders/board.js";
 import { isCalledOff } from "../orders/status.js";
 import { formatDate, localDate, localTime } from "../time.js";
 import { CHARACTER_SETS } from "./characterSets.js";
-import { joinBytes, paperBytes, RULE } from "./escpos.js";
+import { HEADING, MARK, RULE, STRONG } from "./document.js";
 
 const TYPE_HEADINGS = { delivery: "DELIVERY", pickup: "PICKUP", dinein: "DINE-IN" };
 
-const STRONG = { height: 2, bold: true };
-const HEADING = { ...STRONG, width: 2, centred: true };
-// Only these words of ours are white on black, so no note can pass for one of them.
-const MARK = { ...STRONG, centred: true, inverted: true };
-
 /**
- * The ESC/POS bytes of an order's ticket, with a cut after each copy. A rejected or cancelled order
- * always prints as a CANCELLED slip, so that even a reprint of it can't be cooked.
+ * An order's kitchen ticket, with a paper for each copy. A rejected or cancelled order always
+ * prints as a CANCELLED slip, so that even a reprint of it can't be cooked.
  *
- * @param {{widthMm: 58 | 80, characterSet: string}} options.printer
  * @param {string} [options.station] the printer ID of the rule that asked for it
+ * @param {object[]} [options.items] those of the order's items that this station makes
+ * @returns {import("./document.js").Document}
  */
-export function ticketBytes({ order, tenant, printer, station, copies = 1, ...marks }) {
+export function ticketDocument({
+	order,
+	tenant,
+	station,
+	items = order.items,
+	copies = 1,
+	isReprint,
+	possibleDuplicate,
+}) {
 	const blocks = [
-		marks.isReprint && { text: "REPRINT", ...MARK, width: 2 },
-		marks.possibleDuplicate && { text: "POSSIBLE DUPLICATE", ...MARK },
-		...(isCalledOff(order) ? slipBlocks(order) : orderBlocks(order, tenant)),
+		isReprint && { text: "REPRINT", ...MARK, width: 2 },
+		possibleDuplicate && { text: "POSSIBLE DUPLICATE", ...MARK },
+		...(isCalledOff(order) ? slipBlocks(order, items) : orderBlocks(order, items, tenant)),
 		station && { text: station, lead: "Station: " },
 	];
-	const papers = Array.from({ length: copies }, (_, index) => {
-		const copy = copies > 1 && { text: `COPY ${index + 1} OF ${copies}`, ...MARK, height: 1 };
-		return paperBytes([copy, ...blocks].filter(Boolean), printer);
-	});
-	return joinBytes(papers);
+	const papers = Array.from({ length: copies }, (_, index) => [
+		copies > 1 && { text: `COPY ${index + 1} OF ${copies}`, ...MARK, height: 1 },
+		...blocks,
+	]);
+	return { papers, locale: tenant.locale };
 }
 
-export function testPageBytes(printer) {
+export function testPageDocument(printer) {
 	const { label, sample } = CHARACTER_SETS[printer.characterSet];
 	const blocks = [
 		{ text: "TEST PRINT", ...MARK },
@@ -42,10 +46,10 @@ export function testPageBytes(printer) {
 		{ text: `${label}:` },
 		{ text: sample, ...STRONG },
 	];
-	return paperBytes(blocks, printer);
+	return { papers: [blocks] };
 }
 
-function orderBlocks(order, { timezone }) {
+function orderBlocks(order, items, { timezone }) {
 	return [
 		...headingBlocks(order),
 		order.paymentStatus === "unpaid" && { text: "UNPAID", ...MARK, width: 2 },
@@ -53,21 +57,22 @@ function orderBlocks(order, { timezone }) {
 		...timeBlocks(order, timezone),
 		...allergyBlocks(order),
 		RULE,
-		...order.items.flatMap(itemBlocks),
+		...items.flatMap(itemBlocks),
+		elsewhereBlock(order, items),
 		RULE,
 		...customerBlocks(order),
 	];
 }
 
 /** The items are in small print, so that a slip doesn't look like something to cook. */
-function slipBlocks(order) {
+function slipBlocks(order, items) {
 	const reason = order.cancelReason ?? order.rejectReason;
 	return [
 		{ text: "CANCELLED", ...MARK, width: 3, height: 3 },
 		...headingBlocks(order),
 		RULE,
 		{ text: "Do not make:", ...STRONG },
-		...order.items.map(({ qty, name }) => ({ text: name, lead: `${qty} x ` })),
+		...items.map(({ qty, name }) => ({ text: name, lead: `${qty} x ` })),
 		RULE,
 		reason && { text: reason, lead: "Reason: " },
 	];
@@ -99,14 +104,19 @@ function itemBlocks({ qty, name, modifiers = [], note }) {
 	const indent = " ".repeat(lead.length);
 	return [
 		{ text: name, lead, ...STRONG },
-		...modifiers.map((modifier) => ({ text: modifier, lead: `${indent}* ` })),
-		note && { text: note, lead: `${indent}Note: `, bold: true },
+		...modifiers.map((modifier) => ({ text: modifier, lead: `${indent}* `, height: 2 })),
+		note && { text: note, lead: `${indent}Note: `, ...STRONG },
 	];
+}
+
+function elsewhereBlock(order, items) {
+	const count = itemCount(order) - itemCount({ items });
+	return count > 0 && { text: `+ ${count} ${count === 1 ? "item" : "items"} elsewhere` };
 }
 
 function customerBlocks(order) {
 	return [
-		order.note && { text: order.note, lead: "Note: ", bold: true },
+		order.note && { text: order.note, lead: "Note: ", ...STRONG },
 		{ text: firstName(order), lead: "For: " },
 		order.address && { text: order.address, lead: "To: ", bold: true },
 	];

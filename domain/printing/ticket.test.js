@@ -2,14 +2,15 @@ import fc from "fast-check";
 import { papersFrom, readPaper } from "../../dev/printer/paper.js";
 import { aPlacedOrder, aTenant } from "../../dev/testing/ruleFixtures.js";
 import { CHARACTER_SETS } from "./characterSets.js";
-import { testPageBytes, ticketBytes } from "./ticket.js";
+import { documentBytes } from "./escpos.js";
+import { testPageDocument, ticketDocument } from "./ticket.js";
 
 const NARROW = { widthMm: 58, characterSet: "windows1252" };
 const ORDER = aPlacedOrder();
 
-function bytesOf(details, options) {
+function bytesOf(details, { printer = NARROW, ...options } = {}) {
 	const order = { ...ORDER, ...details };
-	return ticketBytes({ order, tenant: aTenant(), printer: NARROW, ...options });
+	return documentBytes(ticketDocument({ order, tenant: aTenant(), ...options }), printer);
 }
 
 const paperOf = (details, options) => papersFrom(bytesOf(details, options))[0];
@@ -182,7 +183,8 @@ describe("customers' text", () => {
 test.each(Object.entries(CHARACTER_SETS))(
 	"a test page in %s shows its letters",
 	(characterSet, { sample }) => {
-		const [paper] = papersFrom(testPageBytes({ name: "Kitchen", widthMm: 58, characterSet }));
+		const printer = { name: "Kitchen", widthMm: 58, characterSet };
+		const [paper] = papersFrom(documentBytes(testPageDocument(printer), printer));
 
 		expect(readPaper(paper).text).toContain(sample);
 	},

@@ -1,5 +1,5 @@
 import { afterFailedAttempt, mayPrint, retryDelay } from "@passbell/domain/printing/jobs.js";
-import { ticketBytes } from "@passbell/domain/printing/ticket.js";
+import { ticketDocument } from "@passbell/domain/printing/ticket.js";
 import { PrinterFault } from "./PrinterFault.js";
 
 /** Sends queued jobs to their printers: oldest first, and one line for each printer. */
@@ -27,21 +27,21 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 		const printer = setup.findPrinter(printerId);
 		if (!printer) return jobs.update(id, { state: "failed", lastError: "printerDeleted" });
 
-		let bytes = null;
+		let document = null;
 		try {
 			await orders.load(orderId);
 			await driver.print(printer, async () => {
-				bytes = await commitToPrinting(id, printer);
-				return bytes;
+				document = await commitToPrinting(id);
+				return document;
 			});
-			if (bytes) jobs.update(id, { state: "sent", lastError: null });
+			if (document) jobs.update(id, { state: "sent", lastError: null });
 			// The printer works again, so older tickets need not sit out their wait.
 			lineAt(printerId).forEach(endRest);
 		} catch (error) {
 			const isPrinterFault = error instanceof PrinterFault;
 			if (!isPrinterFault) log.warn("Ticket not prepared", error.message);
 			// Letting each job find a dead printer for itself would hold up a long line for minutes.
-			const isShared = isPrinterFault && !bytes;
+			const isShared = isPrinterFault && !document;
 			const failed = lineAt(printerId).filter((job) =>
 				job.id === id ? job.state === "queued" : isShared && isReady(job),
 			);
@@ -49,14 +49,13 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 		}
 	}
 
-	/** The job's bytes, or null if it was called off while the printer was being reached. */
-	async function commitToPrinting(id, printer) {
+	/** The job's document, or null if it was called off while the printer was being reached. */
+	async function commitToPrinting(id) {
 		const job = jobs.find(id);
 		if (isStopped || !job || !mayPrint(job, serverClock.now())) return null;
-		const bytes = ticketBytes({
+		const document = ticketDocument({
 			order: orders.find(job.orderId),
 			tenant: tenant.getState().tenant,
-			printer,
 			station: job.station,
 			copies: job.copies,
 			isReprint: job.isReprint,
@@ -64,7 +63,7 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 		});
 		await jobs.noteSending(job);
 		// Nothing is saved once the workspace has closed, so the next one might not know of this copy.
-		return isStopped ? null : bytes;
+		return isStopped ? null : document;
 	}
 
 	/** A backup printer can be handed a ticket that it has printed already. */

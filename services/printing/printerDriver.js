@@ -1,5 +1,6 @@
 import { UNKNOWN_ABILITIES } from "@passbell/domain/printing/printers.js";
-import { testPageBytes } from "@passbell/domain/printing/ticket.js";
+import { documentBytes } from "@passbell/domain/printing/escpos.js";
+import { testPageDocument } from "@passbell/domain/printing/ticket.js";
 import pLimit from "p-limit";
 import { createConversation } from "./conversation.js";
 import { PrinterFault } from "./PrinterFault.js";
@@ -43,12 +44,12 @@ export function createPrinterDriver({ device, setup }) {
 	return {
 		/**
 		 * Rejects with a PrinterFault unless the paper came out.
-		 * @param getBytes called once the printer is ready; null calls the print off
+		 * @param getDocument called once the printer is ready; null calls the print off
 		 */
-		print(printer, getBytes) {
+		print(printer, getDocument) {
 			return visitInTurn(printer, async (conversation) => {
-				const bytes = await getBytes();
-				if (bytes) await conversation.print(bytes);
+				const document = await getDocument();
+				if (document) await conversation.print(documentBytes(document, printer));
 			});
 		},
 
@@ -58,7 +59,7 @@ export function createPrinterDriver({ device, setup }) {
 		/** Resolves like `check`. Someone is watching the paper, so only here is silence accepted. */
 		testPrint(printer) {
 			return visitInTurn({ ...printer, ...UNKNOWN_ABILITIES }, async (conversation) => {
-				await conversation.print(testPageBytes(printer));
+				await conversation.print(documentBytes(testPageDocument(printer), printer));
 				conversation.acceptSilence();
 			}).catch(statusOfFault);
 		},
