@@ -1,16 +1,16 @@
-import { alertingTablet } from "../dev/testing/alertingTablet.js";
+import { signedInTablet } from "../dev/testing/testTablet.js";
 
 async function tabletWithLock() {
-	const parts = await alertingTablet();
-	await parts.tablet.alerts.lock.setEnabled(true);
-	parts.biometrics.timesAsked = 0;
-	return parts;
+	const rig = await signedInTablet();
+	await rig.tablet.alerts.lock.setEnabled(true);
+	rig.device.biometrics.timesAsked = 0;
+	return rig;
 }
 
 const isLocked = (tablet) => tablet.alerts.lock.getState().isLocked;
 
 test("with the lock off, leaving the app does not lock it", async () => {
-	const { leaveApp, tablet } = await alertingTablet();
+	const { leaveApp, tablet } = await signedInTablet();
 
 	await leaveApp();
 
@@ -18,8 +18,8 @@ test("with the lock off, leaving the app does not lock it", async () => {
 });
 
 test("a cold start is locked", async () => {
-	const { restart, biometrics } = await tabletWithLock();
-	biometrics.willMatch = false;
+	const { restart, device } = await tabletWithLock();
+	device.biometrics.willMatch = false;
 
 	const { tablet } = await restart();
 
@@ -31,8 +31,8 @@ describe.each([
 	["the PIN screen sends the app to the background", "background"],
 ])("when %s", (_prompt, appStateDuringPrompt) => {
 	test("a match unlocks it for good", async () => {
-		const { leaveApp, returnToApp, biometrics, tablet } = await tabletWithLock();
-		Object.assign(biometrics, { appStateDuringPrompt });
+		const { leaveApp, returnToApp, device, tablet } = await tabletWithLock();
+		Object.assign(device.biometrics, { appStateDuringPrompt });
 
 		await leaveApp();
 		await returnToApp();
@@ -41,28 +41,28 @@ describe.each([
 	});
 
 	test("a failed prompt does not come back by itself", async () => {
-		const { leaveApp, returnToApp, biometrics } = await tabletWithLock();
-		Object.assign(biometrics, { appStateDuringPrompt, willMatch: false });
+		const { leaveApp, returnToApp, device } = await tabletWithLock();
+		Object.assign(device.biometrics, { appStateDuringPrompt, willMatch: false });
 
 		await leaveApp();
 		await returnToApp();
 
-		expect(biometrics.timesAsked).toBe(1);
+		expect(device.biometrics.timesAsked).toBe(1);
 	});
 });
 
 test("a run with no screen shows no prompt", async () => {
-	const { leaveApp, restart, biometrics } = await tabletWithLock();
+	const { leaveApp, restart, device } = await tabletWithLock();
 	await leaveApp();
 
 	await restart();
 
-	expect(biometrics.timesAsked).toBe(0);
+	expect(device.biometrics.timesAsked).toBe(0);
 });
 
 test("a sensor that breaks leaves the app locked", async () => {
-	const { leaveApp, returnToApp, biometrics, tablet } = await tabletWithLock();
-	biometrics.authenticate = () => Promise.reject(new Error("Sensor unavailable"));
+	const { leaveApp, returnToApp, device, tablet } = await tabletWithLock();
+	device.biometrics.authenticate = () => Promise.reject(new Error("Sensor unavailable"));
 
 	await leaveApp();
 	await returnToApp();
@@ -71,8 +71,8 @@ test("a sensor that breaks leaves the app locked", async () => {
 });
 
 test("removing the tablet's fingerprints does not lift the lock", async () => {
-	const { restart, biometrics } = await tabletWithLock();
-	Object.assign(biometrics, { hasEnrolment: false, willMatch: false });
+	const { restart, device } = await tabletWithLock();
+	Object.assign(device.biometrics, { hasEnrolment: false, willMatch: false });
 
 	const { tablet } = await restart();
 
@@ -89,12 +89,12 @@ test("a signed-out tablet does not lock", async () => {
 });
 
 test("a new order rings behind the lock", async () => {
-	const { leaveApp, returnToApp, placeOrder, biometrics, speaker } = await tabletWithLock();
-	biometrics.willMatch = false;
+	const { leaveApp, returnToApp, placeOrder, device } = await tabletWithLock();
+	device.biometrics.willMatch = false;
 	await leaveApp();
 	await returnToApp();
 
 	await placeOrder();
 
-	expect(speaker.isRinging).toBe(true);
+	expect(device.speaker.isRinging).toBe(true);
 });

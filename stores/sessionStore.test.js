@@ -3,16 +3,10 @@ import { aVenue, installTablet, settle, signedInTablet } from "../dev/testing/te
 
 const storedText = (storage) => [...storage.items.values()].join();
 
-async function restarted(rig) {
-	const next = rig.reboot();
-	await next.tablet.start();
-	return next;
-}
-
 test("a login survives a restart", async () => {
 	const rig = await signedInTablet(await aVenue());
 
-	expect((await restarted(rig)).workspace.tenantId).toBe(rig.restaurant.id);
+	expect((await rig.restart()).workspace.tenantId).toBe(rig.restaurant.id);
 });
 
 test("the token is kept in the secure store and nowhere else", async () => {
@@ -27,7 +21,7 @@ test("a token left in the keychain by an earlier install is not used", async () 
 	const rig = await signedInTablet(await aVenue());
 	rig.device.storage.items.clear();
 
-	expect((await restarted(rig)).tablet.session.getState().token).toBeNull();
+	expect((await rig.restart()).tablet.session.getState().token).toBeNull();
 });
 
 test("signing out erases the customers' details from the tablet", async () => {

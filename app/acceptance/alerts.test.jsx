@@ -40,7 +40,7 @@ function openFromCold(rig, notification) {
 	showApp(nextRun);
 }
 
-test("check 3, live order arrives: a card in New, the sound, and a glance count of 1", async () => {
+test("a storefront order appears in New, rings, and makes the glance count 1", async () => {
 	const rig = await openApp({ venue: await aVenue({ server }) });
 	expect(screen.getByText("No orders yet today")).toBeVisible();
 
@@ -51,7 +51,7 @@ test("check 3, live order arrives: a card in New, the sound, and a glance count 
 	expect(rig.device.speaker.isRinging).toBe(true);
 });
 
-test("check 11, background alert: the closed app notifies, and a tap opens that order", async () => {
+test("the closed app notifies of a new order, and a tap opens the board on it", async () => {
 	const rig = await closedApp();
 	await rig.restaurant.placeOrder();
 

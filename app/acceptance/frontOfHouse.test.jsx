@@ -35,7 +35,7 @@ async function ordersOnServer({ webAdmin }) {
 	return (await webAdmin.get("/orders")).data.orders;
 }
 
-test("check 8, mark paid: the draft leaves the list with paidAt set, and is an accepted order", async () => {
+test("a draft that is marked paid leaves the list with paidAt set, and becomes an accepted order", async () => {
 	const { draft } = await openDraftToPayByCash(await aFridayEvening());
 
 	await tap("Mark paid");
@@ -50,7 +50,7 @@ test("check 8, mark paid: the draft leaves the list with paidAt set, and is an a
 	expect(lane("Accepted").getByText("#1")).toBeVisible();
 });
 
-test("check 9, walk-in: four taps seat a party of 4 at T2, under walk-ins", async () => {
+test("four taps seat a walk-in party of 4 at T2, under walk-ins", async () => {
 	const { restaurant } = await openApp({ venue: await aFridayEvening(), role: "staff" });
 	await listTables(restaurant, "T1", "T2");
 	await openTab("Reservations");
@@ -66,7 +66,7 @@ test("check 9, walk-in: four taps seat a party of 4 at T2, under walk-ins", asyn
 	expect(walkIns.getByText("Seated")).toBeVisible();
 });
 
-test("check 10, pause: the banner counts down and the storefront refuses, until Resume", async () => {
+test("a pause counts down in the banner and the storefront refuses orders, until Resume", async () => {
 	const { restaurant } = await openApp({ venue: await aFridayEvening(), role: "staff" });
 
 	await tap("Pause");

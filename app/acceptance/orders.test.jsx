@@ -5,7 +5,7 @@ import { aVenue, installTablet, signedInTablet, until } from "../../dev/testing/
 
 const server = setUpTestServer();
 
-test("check 1, bad URL: an http address is rejected", async () => {
+test("Setup refuses an http address with “HTTPS required”", async () => {
 	showApp(installTablet(await aVenue({ server })));
 
 	await fill("API URL", "http://x.test");
@@ -14,7 +14,7 @@ test("check 1, bad URL: an http address is rejected", async () => {
 	expect(await screen.findByText("HTTPS required")).toBeVisible();
 });
 
-test("check 2, bad credentials: a wrong password stays on Sign in", async () => {
+test("a wrong password shows “Invalid credentials” and stays on Sign in", async () => {
 	const { restaurant } = showApp(installTablet(await aVenue({ server })));
 	await fill("API URL", server.apiUrl);
 	await tap("Continue");
@@ -27,7 +27,7 @@ test("check 2, bad credentials: a wrong password stays on Sign in", async () => 
 	expect(screen.getByRole("heading", { name: "Sign in" })).toBeVisible();
 });
 
-test("check 4, accept: the card moves at once and the web admin shows accepted", async () => {
+test("Accept moves the card at once, and the web admin shows the order as accepted", async () => {
 	const { restaurant, network } = await openApp({ venue: await aVenue({ server }) });
 	const order = await restaurant.placeOrder();
 	const reply = network.holdNextWrite();
@@ -39,7 +39,7 @@ test("check 4, accept: the card moves at once and the web admin shows accepted",
 	expect((await restaurant.webAdmin.get(`/orders/${order.id}`)).data.status).toBe("accepted");
 });
 
-test("check 5, reject needs a reason: Confirm waits for one, and the order is then final", async () => {
+test("Reject waits for a reason, and the order is then final", async () => {
 	const { restaurant, workspace } = await openApp({ venue: await aVenue({ server }) });
 	const order = await restaurant.placeOrder();
 	await tap(/#1/);

@@ -32,7 +32,7 @@ async function waitOutRetries({ workspace, clock }) {
 	await untilAttempt(4);
 }
 
-test("check 6, auto-print rule: Accept prints one ticket, and Reprint prints it again", async () => {
+test("with an on-accept rule, Accept prints one ticket and Reprint prints it again", async () => {
 	const { printer } = await openKitchen();
 
 	await tap("Accept order 1");
@@ -48,7 +48,7 @@ test("check 6, auto-print rule: Accept prints one ticket, and Reprint prints it 
 	]);
 });
 
-test("check 7, printer offline: after three retries the job shows as failed, with Reprint", async () => {
+test("a ticket for an unplugged printer fails after three retries, and offers Reprint", async () => {
 	const { rig } = await openKitchen({ isUnplugged: true });
 
 	await tap("Accept order 1");

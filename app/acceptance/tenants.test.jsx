@@ -52,7 +52,7 @@ const tracesOfLondon = () =>
 	screen.queryAllByText(TRACE_OF_LONDON, { includeHiddenElements: true }).length;
 
 describe("switching, against the real server", () => {
-	test("check 12, tenant switch: the board and sales show only the second tenant's data", async () => {
+	test("after a switch of tenant, the board and sales show only the second tenant's data", async () => {
 		await openLondon({ server });
 		await openTab("Sales");
 		await screen.findByLabelText("Gross: £40.00");

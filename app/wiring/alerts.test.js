@@ -1,71 +1,70 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
-import { alertingTablet } from "../../dev/testing/alertingTablet.js";
-import { aVenue, settle } from "../../dev/testing/testTablet.js";
+import { aVenue, settle, signedInTablet } from "../../dev/testing/testTablet.js";
 import { wait } from "../../services/wait.js";
 
 describe("while signed in", () => {
 	test("the screen stays awake and the background work runs", async () => {
-		const { display, backgroundWork } = await alertingTablet();
+		const { device } = await signedInTablet();
 
-		expect(display.isKeptAwake).toBe(true);
-		expect(backgroundWork.isRunning).toBe(true);
+		expect(device.display.isKeptAwake).toBe(true);
+		expect(device.backgroundWork.isRunning).toBe(true);
 	});
 
 	test("a run that begins in the background starts its service only once the app is opened", async () => {
-		const { leaveApp, restart, returnToApp, backgroundWork } = await alertingTablet();
+		const { leaveApp, restart, returnToApp, device } = await signedInTablet();
 		await leaveApp();
 
-		await restart(backgroundWork.stop);
-		expect(backgroundWork.isRunning).toBe(false);
+		await restart(device.backgroundWork.stop);
+		expect(device.backgroundWork.isRunning).toBe(false);
 
 		await returnToApp();
-		expect(backgroundWork.isRunning).toBe(true);
+		expect(device.backgroundWork.isRunning).toBe(true);
 	});
 
 	test("permission is asked at sign-in, and not again at the next start", async () => {
-		const { restart, notifications } = await alertingTablet();
+		const { restart, device } = await signedInTablet();
 
 		await restart();
 
-		expect(notifications.timesAsked).toBe(1);
+		expect(device.notifications.timesAsked).toBe(1);
 	});
 });
 
 describe("an iPad", () => {
 	async function anIpad() {
-		const tablet = await alertingTablet();
-		tablet.backgroundWork.keepsWatching = false;
-		return tablet;
+		const rig = await signedInTablet();
+		rig.device.backgroundWork.keepsWatching = false;
+		return rig;
 	}
 
 	test("warns for as long as the app is in the background", async () => {
-		const { leaveApp, returnToApp, notifications } = await anIpad();
+		const { leaveApp, returnToApp, device } = await anIpad();
 
 		await leaveApp();
-		expect(notifications.titles()).toEqual(["Keep Passbell open"]);
+		expect(device.notifications.titles()).toEqual(["Keep Passbell open"]);
 
 		await returnToApp();
-		expect(notifications.titles()).toEqual([]);
+		expect(device.notifications.titles()).toEqual([]);
 	});
 
 	test("rings on under a system prompt", async () => {
-		const { placeOrder, appState, speaker } = await anIpad();
+		const { placeOrder, device } = await anIpad();
 		await placeOrder();
 
-		appState.moveTo("inactive");
+		device.appState.moveTo("inactive");
 
-		expect(speaker.isRinging).toBe(true);
+		expect(device.speaker.isRinging).toBe(true);
 	});
 });
 
 test("signing out stops everything", async () => {
-	const { placeOrder, signOut, pass, ...parts } = await alertingTablet();
+	const { placeOrder, signOut, pass, device } = await signedInTablet();
 	await placeOrder();
 
 	await signOut();
 	await pass(10 * MINUTE);
 
-	expect(parts).toMatchObject({
+	expect(device).toMatchObject({
 		speaker: { isRinging: false },
 		notifications: { sounded: [] },
 		backgroundWork: { isRunning: false },
@@ -74,10 +73,9 @@ test("signing out stops everything", async () => {
 });
 
 test("a sign-out while storage is still being read leaves nothing to ring", async () => {
-	const { signOut, placeOrder, pass, tablet, restaurant, clock, storage, speaker } =
-		await alertingTablet();
+	const { signOut, placeOrder, pass, tablet, restaurant, clock, device } = await signedInTablet();
 	await signOut();
-	storage.getItem = async (key) => {
+	device.storage.getItem = async (key) => {
 		if (key.endsWith("/announced")) await wait(clock, SECOND);
 		return null;
 	};
@@ -87,44 +85,44 @@ test("a sign-out while storage is still being read leaves nothing to ring", asyn
 	await signOut();
 	await pass(SECOND);
 
-	expect(speaker.isRinging).toBe(false);
+	expect(device.speaker.isRinging).toBe(false);
 });
 
 test("a tablet that starts signed out clears what its last run left repeating", async () => {
-	const { restart, pass, secrets, notifications } = await alertingTablet();
+	const { restart, pass, device } = await signedInTablet();
 
-	await restart(() => secrets.items.clear());
+	await restart(() => device.secrets.items.clear());
 	await pass(10 * MINUTE);
 
-	expect(notifications.sounded).toEqual([]);
+	expect(device.notifications.sounded).toEqual([]);
 });
 
 describe("when the login expires in the background", () => {
 	async function expiredTablet() {
-		const tablet = await alertingTablet();
-		await tablet.leaveApp();
-		await tablet.placeOrder();
-		await tablet.rig.server.ask("removeUser", tablet.restaurant.logins.admin);
-		await tablet.pass(5 * SECOND);
-		return tablet;
+		const rig = await signedInTablet();
+		await rig.leaveApp();
+		await rig.placeOrder();
+		await rig.server.ask("removeUser", rig.restaurant.logins.admin);
+		await rig.pass(5 * SECOND);
+		return rig;
 	}
 
 	test("the only notification says that this tablet is signed out", async () => {
-		const { pass, notifications } = await expiredTablet();
+		const { pass, device } = await expiredTablet();
 
 		await pass(10 * MINUTE);
 
-		expect(notifications.titles()).toEqual(["This tablet is signed out"]);
+		expect(device.notifications.titles()).toEqual(["This tablet is signed out"]);
 	});
 
 	test("signing in takes that notification away", async () => {
-		const { returnToApp, tablet, restaurant, notifications } = await expiredTablet();
+		const { returnToApp, tablet, restaurant, device } = await expiredTablet();
 
 		await returnToApp();
 		await tablet.session.signIn(restaurant.logins.staff);
 		await settle();
 
-		expect(notifications.titles()).toEqual([]);
+		expect(device.notifications.titles()).toEqual([]);
 	});
 });
 
@@ -133,7 +131,7 @@ describe("after a tenant switch", () => {
 		const venue = await aVenue();
 		const second = await venue.server.addRestaurant();
 		const login = await venue.server.addOperator([venue.restaurant, second]);
-		const operator = await alertingTablet({ venue, login });
+		const operator = await signedInTablet(venue, { login });
 		await operator.tablet.session.chooseTenant(venue.restaurant.id);
 		await operator.placeOrder();
 		await operator.tablet.session.chooseTenant(second.id);
@@ -142,28 +140,28 @@ describe("after a tenant switch", () => {
 	}
 
 	test("the last tenant's orders no longer ring", async () => {
-		const { placeOrder, speaker } = await switchedWhileRinging();
+		const { placeOrder, device } = await switchedWhileRinging();
 
 		await placeOrder();
 
-		expect(speaker.isRinging).toBe(false);
+		expect(device.speaker.isRinging).toBe(false);
 	});
 
 	test("the new tenant's orders ring", async () => {
-		const { second, speaker } = await switchedWhileRinging();
+		const { second, device } = await switchedWhileRinging();
 
 		await second.placeOrder();
 		await settle();
 
-		expect(speaker.isRinging).toBe(true);
+		expect(device.speaker.isRinging).toBe(true);
 	});
 
 	test("a crash still brings a warning", async () => {
-		const { rig, pass, notifications } = await switchedWhileRinging();
+		const { switchOff, pass, device } = await switchedWhileRinging();
 
-		rig.switchOff();
+		switchOff();
 		await pass(3 * MINUTE);
 
-		expect(notifications.titles()).toEqual(["This tablet is not getting orders"]);
+		expect(device.notifications.titles()).toEqual(["This tablet is not getting orders"]);
 	});
 });

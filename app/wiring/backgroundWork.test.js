@@ -1,13 +1,12 @@
 import { SECOND } from "@passbell/domain/time.js";
-import { alertingTablet } from "../../dev/testing/alertingTablet.js";
-import { settle } from "../../dev/testing/testTablet.js";
+import { settle, signedInTablet } from "../../dev/testing/testTablet.js";
 import { defineBackgroundWork } from "./backgroundWork.js";
 
 /** A signed-in tablet's next run, which the system has launched with no screen. */
 async function launchedBySystem() {
-	const { leaveApp, rig: lastRun } = await alertingTablet();
+	const { leaveApp, reboot } = await signedInTablet();
 	await leaveApp();
-	const rig = lastRun.reboot();
+	const rig = reboot();
 	defineBackgroundWork(rig.tablet);
 	const { backgroundWork, notifications } = rig.device;
 

@@ -6,7 +6,6 @@ import {
 	aKitchen,
 	ALL_RETRIES,
 	anAcceptedOrder,
-	restart,
 	setRules,
 	ticketStatesOf,
 	troublesOn,
@@ -19,21 +18,21 @@ const MARKED = { marks: ["POSSIBLE DUPLICATE"] };
 
 /** A kitchen whose printer works again, with a job that has yet to be retried. */
 async function aWaitingJob() {
-	const venue = await aKitchen();
-	venue.kitchen.setState({ isUnplugged: true });
-	const order = await anAcceptedOrder(venue.restaurant);
-	venue.kitchen.setState({ isUnplugged: false });
-	return { ...venue, order };
+	const rig = await aKitchen();
+	rig.kitchen.setState({ isUnplugged: true });
+	const order = await anAcceptedOrder(rig.restaurant);
+	rig.kitchen.setState({ isUnplugged: false });
+	return Object.assign(rig, { order });
 }
 
 /** A kitchen where a ticket is out, while the tablet still waits to hear so from the printer. */
 async function aTicketComingOut() {
-	const venue = await aKitchen();
-	venue.kitchen.setState({ isMute: true });
-	const order = await anAcceptedOrder(venue.restaurant);
-	await venue.clock.advance(SECOND);
-	venue.kitchen.setState({ isMute: false });
-	return { ...venue, order };
+	const rig = await aKitchen();
+	rig.kitchen.setState({ isMute: true });
+	const order = await anAcceptedOrder(rig.restaurant);
+	await rig.clock.advance(SECOND);
+	rig.kitchen.setState({ isMute: false });
+	return Object.assign(rig, { order });
 }
 
 async function signInAgain({ tablet: { session } }, login) {
@@ -48,39 +47,39 @@ function breakStorage({ device }, method) {
 
 describe("after a restart", () => {
 	test("a printed ticket does not print again, even if the server had not heard of it", async () => {
-		const { restaurant, kitchen, rig } = await aKitchen();
-		kitchen.subscribe(rig.network.cut);
+		const { restaurant, kitchen, network, restart } = await aKitchen();
+		kitchen.subscribe(network.cut);
 		const order = await anAcceptedOrder(restaurant);
 
-		await restart(rig);
+		await restart();
 
 		expect(ticketsOn(kitchen)).toHaveLength(1);
 		expect(await ticketStatesOf(restaurant, order)).toEqual(["printed"]);
 	});
 
 	test("a waiting job prints", async () => {
-		const { kitchen, rig } = await aWaitingJob();
+		const { kitchen, restart } = await aWaitingJob();
 
-		await restart(rig);
+		await restart();
 
 		expect(ticketsOn(kitchen)).toMatchObject([UNMARKED]);
 	});
 
 	test("a waiting job is dropped if its order was cancelled meanwhile", async () => {
-		const { restaurant, clock, kitchen, order, rig } = await aWaitingJob();
+		const { restaurant, clock, kitchen, order, switchOff, restart } = await aWaitingJob();
 		await clock.advance(2 * SECOND);
-		rig.switchOff();
+		switchOff();
 		await cancelElsewhere(restaurant, order);
 
-		await restart(rig);
+		await restart();
 
 		expect(ticketsOn(kitchen)).toEqual([]);
 	});
 
 	test("a waiting job does not print until the server confirms its claim", async () => {
-		const { clock, kitchen, rig } = await aWaitingJob();
+		const { clock, kitchen, reboot } = await aWaitingJob();
 		await clock.advance(2 * SECOND);
-		const next = rig.reboot();
+		const next = reboot();
 		next.network.cut();
 
 		await next.tablet.start();
@@ -90,28 +89,28 @@ describe("after a restart", () => {
 	});
 
 	test("a ticket whose claim was never answered prints", async () => {
-		const { restaurant, kitchen, rig } = await aKitchen();
-		rig.network.holdNextWrite();
+		const { restaurant, kitchen, network, restart } = await aKitchen();
+		network.holdNextWrite();
 		await anAcceptedOrder(restaurant);
 
-		await restart(rig);
+		await restart();
 
 		expect(ticketsOn(kitchen)).toMatchObject([UNMARKED]);
 	});
 
 	test("a ticket that was coming out prints again, marked", async () => {
-		const { kitchen, rig } = await aTicketComingOut();
+		const { kitchen, restart } = await aTicketComingOut();
 
-		await restart(rig);
+		await restart();
 
 		expect(ticketsOn(kitchen)).toMatchObject([UNMARKED, MARKED]);
 	});
 
 	test("a ticket whose job was lost prints, marked, once its claim has lapsed", async () => {
-		const { restaurant, clock, kitchen, rig } = await aWaitingJob();
-		await rig.device.storage.setItem(`tenant/${restaurant.id}/printJobs`, '{"jobs": [{');
+		const { restaurant, clock, kitchen, device, restart } = await aWaitingJob();
+		await device.storage.setItem(`tenant/${restaurant.id}/printJobs`, '{"jobs": [{');
 
-		await restart(rig);
+		await restart();
 		await clock.advance(CLAIM_LENGTH);
 
 		expect(ticketsOn(kitchen)).toMatchObject([MARKED]);
@@ -120,7 +119,8 @@ describe("after a restart", () => {
 
 describe("logins and tenants", () => {
 	test("a waiting job prints after signing in again", async () => {
-		const { restaurant, kitchen, rig } = await aWaitingJob();
+		const rig = await aWaitingJob();
+		const { restaurant, kitchen } = rig;
 
 		await signInAgain(rig, restaurant.logins.staff);
 
@@ -128,36 +128,39 @@ describe("logins and tenants", () => {
 	});
 
 	test("a waiting job leaves nothing about the customer on a signed-out tablet", async () => {
-		const { rig } = await aWaitingJob();
+		const { tablet, device } = await aWaitingJob();
 
-		await rig.tablet.session.signOut();
+		await tablet.session.signOut();
 		await settle();
 
-		expect([...rig.device.storage.items.values()].join()).not.toMatch(/Ana|Margherita/);
+		expect([...device.storage.items.values()].join()).not.toMatch(/Ana|Margherita/);
 	});
 
 	test("signing out and in while a ticket is coming out gives no unmarked copy", async () => {
-		const { restaurant, clock, kitchen, rig } = await aTicketComingOut();
+		const rig = await aTicketComingOut();
+		const { restaurant, clock, kitchen } = rig;
 
 		await signInAgain(rig, restaurant.logins.staff);
 		await clock.advance(ALL_RETRIES);
-		await restart(rig);
+		await rig.restart();
 
 		expect(ticketsOn(kitchen)).toMatchObject([UNMARKED, MARKED]);
 	});
 
 	test("a print that ends after a sign-out saves nothing over the next login's printers", async () => {
-		const { restaurant, clock, rig } = await aTicketComingOut();
+		const rig = await aTicketComingOut();
+		const { restaurant, clock } = rig;
 		await signInAgain(rig, restaurant.logins.admin);
 		await addPrinter(rig, { host: "bar" });
 
 		await clock.advance(ALL_RETRIES);
-		const { workspace } = await restart(rig);
+		const { workspace } = await rig.restart();
 
 		expect(workspace.printing.setup.getState().printers).toHaveLength(2);
 	});
 
-	async function switchToAnotherTenant({ server, restaurant, rig }) {
+	async function switchToAnotherTenant(rig) {
+		const { server, restaurant } = rig;
 		const other = await server.addRestaurant();
 		await setRules(other);
 		await signInAgain(rig, await server.addOperator([restaurant, other]));
@@ -167,37 +170,38 @@ describe("logins and tenants", () => {
 	}
 
 	test("another tenant has the printers, but not the mappings or the jobs", async () => {
-		const venue = await aWaitingJob();
+		const rig = await aWaitingJob();
 
-		await anAcceptedOrder(await switchToAnotherTenant(venue));
-		await venue.clock.advance(ALL_RETRIES);
+		await anAcceptedOrder(await switchToAnotherTenant(rig));
+		await rig.clock.advance(ALL_RETRIES);
 
-		expect(venue.rig.workspace.printing.setup.getState().printers).toHaveLength(1);
-		expect(ticketsOn(venue.kitchen)).toEqual([]);
+		expect(rig.workspace.printing.setup.getState().printers).toHaveLength(1);
+		expect(ticketsOn(rig.kitchen)).toEqual([]);
 	});
 
 	test("a waiting job prints after a switch back to its tenant", async () => {
-		const venue = await aWaitingJob();
-		await switchToAnotherTenant(venue);
+		const rig = await aWaitingJob();
+		await switchToAnotherTenant(rig);
 
-		await venue.rig.tablet.session.chooseTenant(venue.restaurant.id);
+		await rig.tablet.session.chooseTenant(rig.restaurant.id);
 		await settle();
 
-		expect(ticketsOn(venue.kitchen)).toMatchObject([UNMARKED]);
+		expect(ticketsOn(rig.kitchen)).toMatchObject([UNMARKED]);
 	});
 });
 
 describe("failing storage", () => {
 	async function aTicketThatCouldNotBeSaved() {
-		const venue = await aKitchen();
-		breakStorage(venue.rig, "setItem");
-		await anAcceptedOrder(venue.restaurant);
-		await venue.clock.advance(ALL_RETRIES);
-		return venue;
+		const rig = await aKitchen();
+		breakStorage(rig, "setItem");
+		await anAcceptedOrder(rig.restaurant);
+		await rig.clock.advance(ALL_RETRIES);
+		return rig;
 	}
 
 	test("a ticket that a restart would forget is not sent, and shows as failed", async () => {
-		const { kitchen, rig } = await aTicketThatCouldNotBeSaved();
+		const rig = await aTicketThatCouldNotBeSaved();
+		const { kitchen } = rig;
 
 		expect(ticketsOn(kitchen)).toEqual([]);
 		expect(troublesOn(rig)).toMatchObject([
@@ -206,16 +210,18 @@ describe("failing storage", () => {
 	});
 
 	test("Reprint works while nothing can be saved", async () => {
-		const { printing, kitchen, kitchenId, rig } = await aTicketThatCouldNotBeSaved();
+		const rig = await aTicketThatCouldNotBeSaved();
+		const { workspace, kitchen, kitchenId } = rig;
 
-		await printing.reprintTroubles(troublesOn(rig), kitchenId);
+		await workspace.printing.reprintTroubles(troublesOn(rig), kitchenId);
 		await settle();
 
 		expect(ticketsOn(kitchen)).toMatchObject([{ marks: ["REPRINT"] }]);
 	});
 
 	test("printers and jobs that could not be read at first are read after the next poll", async () => {
-		const { restaurant, clock, kitchen, rig } = await aWaitingJob();
+		const rig = await aWaitingJob();
+		const { restaurant, clock, kitchen } = rig;
 		const fault = breakStorage(rig, "getItem");
 		await signInAgain(rig, restaurant.logins.staff);
 

@@ -29,11 +29,11 @@ async function openEmptyPrinters() {
 }
 
 async function openKitchenPrinters(conditions = {}) {
-	const venue = await aKitchen();
-	venue.kitchen.setState(conditions);
-	showApp(venue.rig);
+	const rig = await aKitchen();
+	rig.kitchen.setState(conditions);
+	showApp(rig);
 	await openSettings("Printers");
-	return venue;
+	return rig;
 }
 
 describe("Printers", () => {
@@ -149,15 +149,15 @@ describe("the board", () => {
 	const TWO_FAILED = "2 tickets not printed · kitchen: Printer offline";
 
 	async function openWithTwoFailures() {
-		const venue = await aKitchen();
-		await addPrinter(venue.rig, { host: "bar" });
-		venue.kitchen.setState({ isUnplugged: true });
-		await anAcceptedOrder(venue.restaurant);
-		await anAcceptedOrder(venue.restaurant);
-		await venue.clock.advance(ALL_RETRIES);
-		showApp(venue.rig);
+		const rig = await aKitchen();
+		await addPrinter(rig, { host: "bar" });
+		rig.kitchen.setState({ isUnplugged: true });
+		await anAcceptedOrder(rig.restaurant);
+		await anAcceptedOrder(rig.restaurant);
+		await rig.clock.advance(ALL_RETRIES);
+		showApp(rig);
 		await screen.findByText(TWO_FAILED);
-		return venue;
+		return rig;
 	}
 
 	test("all failed tickets can be sent to another printer at once", async () => {
@@ -182,14 +182,14 @@ describe("the board", () => {
 	});
 
 	test("another tablet's failed ticket is offered to its own station's printer", async () => {
-		const venue = await aKitchen();
-		const second = await signedInTablet(venue, { parts: venue.fakes });
+		const rig = await aKitchen();
+		const second = await signedInTablet(rig, { parts: rig.fakes });
 		await addPrinter(second, { host: "bar" });
 		await addPrinter(second, { host: "kitchen", name: "Pass", station: "kitchen" });
 		second.network.dropNudges();
-		venue.kitchen.setState({ isUnplugged: true });
-		await anAcceptedOrder(venue.restaurant);
-		await venue.clock.advance(ALL_RETRIES + MINUTE);
+		rig.kitchen.setState({ isUnplugged: true });
+		await anAcceptedOrder(rig.restaurant);
+		await rig.clock.advance(ALL_RETRIES + MINUTE);
 		showApp(second);
 
 		await tap("Reprint");
@@ -198,7 +198,8 @@ describe("the board", () => {
 	});
 
 	test("a ticket that could not be claimed for two minutes shows Not printed", async () => {
-		const { restaurant, clock, rig } = await aKitchen();
+		const rig = await aKitchen();
+		const { restaurant, clock } = rig;
 		rig.network.holdNextWrite();
 		await anAcceptedOrder(restaurant);
 		rig.network.cut();

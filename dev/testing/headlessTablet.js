@@ -1,9 +1,9 @@
-import { createTablet } from "../../app/wiring/createTablet.js";
 import { clock as systemClock } from "../../device/clock.js";
-import { createTestHardware, withStoppableTimers } from "./testDevice.js";
+import { createRig } from "./rig.js";
+import { createTestHardware } from "./testDevice.js";
 
 /**
- * The app without its screens, signed in, for scripts that run outside Jest.
+ * A signed-in rig for scripts that run outside Jest.
  * Given the `hardware` of one that was switched off, it resumes that one's login and saved data.
  */
 export async function startHeadlessTablet({
@@ -13,20 +13,17 @@ export async function startHeadlessTablet({
 	clock = systemClock,
 	hardware = createTestHardware(clock),
 }) {
-	const timers = withStoppableTimers(clock);
-	const tablet = createTablet({ ...hardware, ...network, clock: timers });
+	const rig = createRig({
+		venue: { clock },
+		hardware,
+		connect: () => ({ ...network, close: () => rig.workspace.close() }),
+	});
+	const { tablet } = rig;
 	await tablet.start();
 	if (!tablet.session.getState().token) {
 		await tablet.session.changeApiUrl(apiUrl);
 		await tablet.session.signIn(login);
 	}
-	const { workspace } = tablet.current.getState();
-	await workspace.started;
-
-	function switchOff() {
-		workspace.close();
-		timers.stopTimers();
-	}
-
-	return { tablet, workspace, hardware, switchOff };
+	await rig.workspace.started;
+	return rig;
 }

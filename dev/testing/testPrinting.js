@@ -46,17 +46,16 @@ export async function aPrintingVenue(rules) {
 	return { ...venue, fakes, printerAt: fakes.printerAt, kitchen: fakes.printerAt("kitchen") };
 }
 
-/** A tablet whose printer ID "kitchen" prints on the venue's `kitchen`. */
+/** A rig whose printer ID "kitchen" prints on the venue's `kitchen`, which it saved as `kitchenId`. */
+export async function aKitchen(rules) {
+	return aKitchenTablet(await aPrintingVenue(rules));
+}
+
+/** The same, in a venue that exists. */
 export async function aKitchenTablet(venue) {
 	const rig = await signedInTablet(venue, { parts: venue.fakes });
 	const { id } = await addPrinter(rig, { host: "kitchen", station: "kitchen" });
-	return { rig, printing: rig.workspace.printing, kitchenId: id };
-}
-
-/** Both of the above in one. */
-export async function aKitchen(rules) {
-	const venue = await aPrintingVenue(rules);
-	return { ...venue, ...(await aKitchenTablet(venue)) };
+	return Object.assign(rig, { kitchenId: id });
 }
 
 /** Places an order, accepts it in the web admin, and lets the tablets react. */
@@ -64,13 +63,6 @@ export async function anAcceptedOrder(restaurant, request) {
 	const order = await moveElsewhere(restaurant, await restaurant.placeOrder(request), "accepted");
 	await settle();
 	return order;
-}
-
-export async function restart(rig) {
-	const next = rig.reboot();
-	await next.tablet.start();
-	await settle();
-	return next;
 }
 
 export async function ticketStatesOf({ webAdmin }, { id }) {

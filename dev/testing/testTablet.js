@@ -1,10 +1,14 @@
-import { setImmediate } from "node:timers/promises";
-import { createTablet } from "../../app/wiring/createTablet.js";
+import { SECOND } from "@passbell/domain/time.js";
 import { createFakeApi } from "../fakeApi/index.js";
 import { createManualClock } from "../standIns/manualClock.js";
 import { createFaultyNetwork } from "./faultyNetwork.js";
+import { createRig, settle } from "./rig.js";
 import { NOW } from "./ruleFixtures.js";
-import { createTestHardware, withStoppableTimers } from "./testDevice.js";
+import { createTestHardware } from "./testDevice.js";
+
+export { settle };
+
+const PATIENCE = 15 * SECOND;
 
 const switchOffs = [];
 
@@ -22,65 +26,47 @@ export async function aVenue({ server, now = NOW, ...details } = {}) {
 }
 
 /**
- * The whole app but its screens, freshly installed and not yet started.
+ * A rig, freshly installed, on a network that can fail. It is switched off when the test ends.
  * @param parts device parts to use in place of the fakes
  */
 export function installTablet(venue, parts = {}) {
 	const log = { warn: jest.fn(), error: jest.fn() };
-	const hardware = { ...createTestHardware(venue.clock), log, ...parts };
-	const network = createFaultyNetwork(venue.server.network);
-	const clock = withStoppableTimers(hardware.clock ?? venue.clock);
-	const { httpAdapter, openSocket } = network;
-	const device = { ...hardware, clock, httpAdapter, openSocket };
-	const tablet = createTablet(device);
-
-	function switchOff() {
-		clock.stopTimers();
-		network.close();
-	}
-	switchOffs.push(switchOff);
-
-	return {
-		server: venue.server,
-		restaurant: venue.restaurant,
-		clock: venue.clock,
-		tablet,
-		device,
-		network,
-		switchOff,
-		get workspace() {
-			return tablet.current.getState().workspace;
-		},
-
-		/** Kills the app, and gives its successor on the same hardware, not yet started. */
-		reboot() {
-			switchOff();
-			return installTablet(venue, hardware);
-		},
-	};
-}
-
-/** A tablet that is signed in and, if the login has one tenant, has loaded its board. */
-export async function signedInTablet(venue, { role = "admin", login, parts } = {}) {
-	const rig = installTablet(venue, parts);
-	await rig.tablet.start();
-	await rig.tablet.session.changeApiUrl(venue.server.apiUrl);
-	await rig.tablet.session.signIn(login ?? venue.restaurant.logins[role]);
-	if (rig.workspace) await until(rig.workspace.orders, ({ source }) => source === "server");
-	return rig;
-}
-
-/** Resolves once a store's state passes the test. */
-export function until(store, passes) {
-	return new Promise((resolve) => {
-		if (passes(store.getState())) resolve();
-		else store.subscribe((state) => passes(state) && resolve());
+	return createRig({
+		venue,
+		hardware: { ...createTestHardware(venue.clock), log, ...parts },
+		connect: () => createFaultyNetwork(venue.server.network),
+		onBoot: (switchOff) => switchOffs.push(switchOff),
 	});
 }
 
-/** Lets everything run that needs no time to pass. It cannot wait for a real server. */
-export function settle() {
-	return setImmediate();
+/** A rig that is signed in and, if the login has one tenant, has loaded its board. */
+export async function signedInTablet(venue, { role = "admin", login, parts } = {}) {
+	const rig = installTablet(venue ?? (await aVenue()), parts);
+	await rig.tablet.start();
+	await rig.tablet.session.changeApiUrl(rig.server.apiUrl);
+	await rig.tablet.session.signIn(login ?? rig.restaurant.logins[role]);
+	if (rig.workspace) await until(rig.workspace.orders, ({ source }) => source === "server");
+	await settle();
+	return rig;
+}
+
+/** Resolves once a store's state passes the test, and fails, quoting the test, if it never does. */
+export function until(store, passes, patience = PATIENCE) {
+	// Made here, so that its stack points at the line that waits.
+	const timeout = new Error(`Waited ${patience} ms for ${passes}`);
+
+	return new Promise((resolve, reject) => {
+		const timer = setTimeout(() => reject(timeout), patience);
+		const unsubscribe = store.subscribe(check);
+		check(store.getState());
+
+		function check(state) {
+			if (!passes(state)) return;
+			clearTimeout(timer);
+			unsubscribe();
+			resolve();
+		}
+	});
 }
 
 /** One poll fails, so the next loads the whole board afresh. */

@@ -1,227 +1,226 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
-import { alertingTablet } from "../../dev/testing/alertingTablet.js";
-import { aVenue } from "../../dev/testing/testTablet.js";
+import { aVenue, signedInTablet } from "../../dev/testing/testTablet.js";
 import { moveElsewhere } from "../../dev/testing/webAdmin.js";
 
 const ORDER_1 = "New order #1 — open app to accept";
 const ORDER_2 = "New order #2 — open app to accept";
 
 async function backgroundTablet() {
-	const tablet = await alertingTablet();
-	await tablet.leaveApp();
-	return tablet;
+	const rig = await signedInTablet();
+	await rig.leaveApp();
+	return rig;
 }
 
 describe("with the app open", () => {
 	test("a new order rings, and posts no notification", async () => {
-		const { placeOrder, speaker, notifications } = await alertingTablet();
+		const { placeOrder, device } = await signedInTablet();
 
 		await placeOrder();
 
-		expect(speaker.isRinging).toBe(true);
-		expect(notifications.titles()).toEqual([]);
+		expect(device.speaker.isRinging).toBe(true);
+		expect(device.notifications.titles()).toEqual([]);
 	});
 
 	test("two new orders ring until both are accepted, here and on another tablet", async () => {
 		const venue = await aVenue();
-		const [here, there] = [await alertingTablet({ venue }), await alertingTablet({ venue })];
+		const [here, there] = [await signedInTablet(venue), await signedInTablet(venue)];
 		const [first, second] = [await here.placeOrder(), await here.placeOrder()];
 
 		await here.move(first, "accepted");
-		expect(here.speaker.isRinging).toBe(true);
+		expect(here.device.speaker.isRinging).toBe(true);
 
 		await there.move(second, "accepted");
-		expect(here.speaker.isRinging).toBe(false);
+		expect(here.device.speaker.isRinging).toBe(false);
 	});
 
 	test("Accept silences the alarm before the server answers", async () => {
-		const { placeOrder, move, rig, speaker } = await alertingTablet();
+		const { placeOrder, move, network, device } = await signedInTablet();
 		const order = await placeOrder();
-		const reply = rig.network.holdNextWrite();
+		const reply = network.holdNextWrite();
 
 		move(order, "accepted");
 		await reply.held;
 
-		expect(speaker.isRinging).toBe(false);
+		expect(device.speaker.isRinging).toBe(false);
 	});
 
 	test("a refused accept rings again", async () => {
-		const { placeOrder, move, rig, speaker } = await alertingTablet();
+		const { placeOrder, move, network, device } = await signedInTablet();
 		const order = await placeOrder();
-		rig.network.refuseNextWrite();
+		network.refuseNextWrite();
 
 		await expect(move(order, "accepted")).rejects.toThrow();
 
-		expect(speaker.isRinging).toBe(true);
+		expect(device.speaker.isRinging).toBe(true);
 	});
 
 	test("an order that the filters hide still rings", async () => {
-		const { placeOrder, rig, speaker } = await alertingTablet();
-		rig.workspace.board.filterBy({ type: "delivery" });
+		const { placeOrder, workspace, device } = await signedInTablet();
+		workspace.board.filterBy({ type: "delivery" });
 
 		await placeOrder({ type: "pickup" });
 
-		expect(speaker.isRinging).toBe(true);
+		expect(device.speaker.isRinging).toBe(true);
 	});
 
 	test("an alarm that the system interrupts starts again", async () => {
-		const { placeOrder, pass, speaker } = await alertingTablet();
+		const { placeOrder, pass, device } = await signedInTablet();
 		await placeOrder();
 
-		speaker.isRinging = false;
+		device.speaker.isRinging = false;
 		await pass(30 * SECOND);
 
-		expect(speaker.isRinging).toBe(true);
+		expect(device.speaker.isRinging).toBe(true);
 	});
 
 	test("a broken speaker does not keep an order off the board", async () => {
-		const { placeOrder, rig, speaker } = await alertingTablet();
-		speaker.setRinging = () => Promise.reject(new Error("No audio session"));
+		const { placeOrder, workspace, device } = await signedInTablet();
+		device.speaker.setRinging = () => Promise.reject(new Error("No audio session"));
 
 		await placeOrder();
 
-		expect(rig.workspace.orders.getState().open).toHaveLength(1);
+		expect(workspace.orders.getState().open).toHaveLength(1);
 	});
 });
 
 describe("in the background", () => {
 	test("each new order has its own notification", async () => {
-		const { placeOrder, notifications } = await backgroundTablet();
+		const { placeOrder, device } = await backgroundTablet();
 
 		await placeOrder();
 		await placeOrder();
 
-		expect(notifications.titles()).toEqual([ORDER_1, ORDER_2]);
+		expect(device.notifications.titles()).toEqual([ORDER_1, ORDER_2]);
 	});
 
 	test("the notification sounds every 30 seconds", async () => {
-		const { placeOrder, pass, notifications } = await backgroundTablet();
+		const { placeOrder, pass, device } = await backgroundTablet();
 
 		await placeOrder();
 		await pass(MINUTE);
 
-		expect(notifications.sounded).toEqual([ORDER_1, ORDER_1, ORDER_1]);
+		expect(device.notifications.sounded).toEqual([ORDER_1, ORDER_1, ORDER_1]);
 	});
 
 	test("of orders that arrive together after an outage, only the newest carries the sound", async () => {
-		const { placeOrder, pass, rig, notifications } = await backgroundTablet();
-		rig.network.cut();
+		const { placeOrder, pass, network, device } = await backgroundTablet();
+		network.cut();
 		await placeOrder();
 		await placeOrder();
 		await pass(90 * SECOND);
 
-		rig.network.restore();
+		network.restore();
 		await pass(5 * SECOND);
 
-		expect(notifications.titles().sort()).toEqual([ORDER_1, ORDER_2]);
-		expect(notifications.sounded).toEqual([ORDER_2]);
+		expect(device.notifications.titles().sort()).toEqual([ORDER_1, ORDER_2]);
+		expect(device.notifications.sounded).toEqual([ORDER_2]);
 	});
 
 	test("an order accepted elsewhere loses its notification for good", async () => {
-		const { placeOrder, pass, restaurant, notifications } = await backgroundTablet();
+		const { placeOrder, pass, restaurant, device } = await backgroundTablet();
 		const order = await placeOrder();
 
 		await moveElsewhere(restaurant, order, "accepted");
 		await pass(2 * MINUTE);
 
-		expect(notifications.titles()).toEqual([]);
+		expect(device.notifications.titles()).toEqual([]);
 	});
 
 	test("leaving the app hands the ringing to a notification", async () => {
-		const { placeOrder, leaveApp, speaker, notifications } = await alertingTablet();
+		const { placeOrder, leaveApp, device } = await signedInTablet();
 		await placeOrder();
 
 		await leaveApp();
 
-		expect(speaker.isRinging).toBe(false);
-		expect(notifications.sounded).toEqual([ORDER_1]);
+		expect(device.speaker.isRinging).toBe(false);
+		expect(device.notifications.sounded).toEqual([ORDER_1]);
 	});
 
 	test("returning to the app hands the ringing back to the speaker", async () => {
-		const { placeOrder, returnToApp, speaker, notifications } = await backgroundTablet();
+		const { placeOrder, returnToApp, device } = await backgroundTablet();
 		await placeOrder();
 
 		await returnToApp();
 
-		expect(speaker.isRinging).toBe(true);
-		expect(notifications.titles()).toEqual([]);
+		expect(device.speaker.isRinging).toBe(true);
+		expect(device.notifications.titles()).toEqual([]);
 	});
 
 	test("an order goes on ringing after the app has died", async () => {
-		const { placeOrder, pass, rig, notifications } = await backgroundTablet();
+		const { placeOrder, pass, switchOff, device } = await backgroundTablet();
 		await placeOrder();
 
-		rig.switchOff();
+		switchOff();
 		await pass(MINUTE);
 
-		expect(notifications.sounded).toEqual([ORDER_1, ORDER_1]);
+		expect(device.notifications.sounded).toEqual([ORDER_1, ORDER_1]);
 	});
 
 	test("a rush leaves only the newest 15 notifications", async () => {
-		const { placeOrder, notifications } = await backgroundTablet();
+		const { placeOrder, device } = await backgroundTablet();
 
 		for (let placed = 0; placed < 16; placed += 1) await placeOrder();
 
-		expect(notifications.titles()).toHaveLength(15);
-		expect(notifications.titles()).not.toContain(ORDER_1);
+		expect(device.notifications.titles()).toHaveLength(15);
+		expect(device.notifications.titles()).not.toContain(ORDER_1);
 	});
 
 	test("a notification that fails to post is posted at the next ring", async () => {
-		const { placeOrder, pass, notifications } = await backgroundTablet();
-		jest.spyOn(notifications, "show").mockRejectedValueOnce(new Error("System busy"));
+		const { placeOrder, pass, device } = await backgroundTablet();
+		jest.spyOn(device.notifications, "show").mockRejectedValueOnce(new Error("System busy"));
 
 		await placeOrder();
 		await pass(30 * SECOND);
 
-		expect(notifications.titles()).toEqual([ORDER_1]);
+		expect(device.notifications.titles()).toEqual([ORDER_1]);
 	});
 });
 
 describe("with the sound off", () => {
 	test("a ringing alarm stops", async () => {
-		const { placeOrder, tablet, speaker } = await alertingTablet();
+		const { placeOrder, tablet, device } = await signedInTablet();
 		await placeOrder();
 
 		await tablet.preferences.change({ isSoundOn: false });
 
-		expect(speaker.isRinging).toBe(false);
+		expect(device.speaker.isRinging).toBe(false);
 	});
 
 	test("a notification still shows, in silence", async () => {
-		const { placeOrder, tablet, notifications } = await backgroundTablet();
+		const { placeOrder, tablet, device } = await backgroundTablet();
 		await tablet.preferences.change({ isSoundOn: false });
 
 		await placeOrder();
 
-		expect(notifications.titles()).toEqual([ORDER_1]);
-		expect(notifications.sounded).toEqual([]);
+		expect(device.notifications.titles()).toEqual([ORDER_1]);
+		expect(device.notifications.sounded).toEqual([]);
 	});
 });
 
 describe("after a restart", () => {
 	async function tabletWithCachedOrder() {
-		const tablet = await backgroundTablet();
-		const order = await tablet.placeOrder();
-		await tablet.pass(5 * SECOND);
-		return { ...tablet, order };
+		const rig = await backgroundTablet();
+		const order = await rig.placeOrder();
+		await rig.pass(5 * SECOND);
+		return { ...rig, order };
 	}
 
 	test("an order that is still new rings on, even offline", async () => {
-		const { restart, returnToApp, speaker } = await tabletWithCachedOrder();
+		const { restart, returnToApp, device } = await tabletWithCachedOrder();
 
 		await restart(({ network }) => network.cut());
 		await returnToApp();
 
-		expect(speaker.isRinging).toBe(true);
+		expect(device.speaker.isRinging).toBe(true);
 	});
 
 	test("an order accepted meanwhile is taken down without another ring", async () => {
-		const { restart, pass, restaurant, order, notifications } = await tabletWithCachedOrder();
+		const { restart, pass, restaurant, order, device } = await tabletWithCachedOrder();
 
 		await restart(() => moveElsewhere(restaurant, order, "accepted"));
 		await pass(2 * MINUTE);
 
-		expect(notifications.sounded).toEqual([ORDER_1]);
-		expect(notifications.titles()).toEqual([]);
+		expect(device.notifications.sounded).toEqual([ORDER_1]);
+		expect(device.notifications.titles()).toEqual([]);
 	});
 });

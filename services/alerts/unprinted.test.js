@@ -1,12 +1,12 @@
 import { aKitchen, ALL_RETRIES, anAcceptedOrder } from "../../dev/testing/testPrinting.js";
 
 async function failToPrintWhileApp(state) {
-	const { restaurant, clock, kitchen, rig } = await aKitchen();
-	rig.device.appState.moveTo(state);
+	const { restaurant, clock, kitchen, device } = await aKitchen();
+	device.appState.moveTo(state);
 	kitchen.setState({ isOutOfPaper: true });
 	await anAcceptedOrder(restaurant);
 	await clock.advance(2 * ALL_RETRIES);
-	return rig.device;
+	return device;
 }
 
 test("a ticket that fails in the background raises a notification", async () => {

@@ -1,59 +1,59 @@
 import { HOUR, MINUTE, SECOND } from "@passbell/domain/time.js";
-import { alertingTablet } from "../../dev/testing/alertingTablet.js";
+import { signedInTablet } from "../../dev/testing/testTablet.js";
 
 const WARNING = "This tablet is not getting orders";
 
 test("a tablet whose polls are answered never warns", async () => {
-	const { pass, notifications } = await alertingTablet();
+	const { pass, device } = await signedInTablet();
 
 	await pass(5 * MINUTE);
 
-	expect(notifications.sounded).toEqual([]);
+	expect(device.notifications.sounded).toEqual([]);
 });
 
 test("two minutes of failed polls are silent", async () => {
-	const { pass, rig, notifications } = await alertingTablet();
+	const { pass, network, device } = await signedInTablet();
 
-	rig.network.cut();
+	network.cut();
 	await pass(2 * MINUTE);
 
-	expect(notifications.sounded).toEqual([]);
+	expect(device.notifications.sounded).toEqual([]);
 });
 
 test("three minutes without the server bring a warning", async () => {
-	const { pass, rig, notifications } = await alertingTablet();
+	const { pass, network, device } = await signedInTablet();
 
-	rig.network.cut();
+	network.cut();
 	await pass(3 * MINUTE);
 
-	expect(notifications.sounded).toEqual([WARNING]);
+	expect(device.notifications.sounded).toEqual([WARNING]);
 });
 
 test("the warning goes when the server answers again", async () => {
-	const { pass, rig, notifications } = await alertingTablet();
-	rig.network.cut();
+	const { pass, network, device } = await signedInTablet();
+	network.cut();
 	await pass(3 * MINUTE);
 
-	rig.network.restore();
+	network.restore();
 	await pass(5 * SECOND);
 
-	expect(notifications.titles()).toEqual([]);
+	expect(device.notifications.titles()).toEqual([]);
 });
 
 test("after a crash the warning repeats", async () => {
-	const { pass, rig, notifications } = await alertingTablet();
+	const { pass, switchOff, device } = await signedInTablet();
 
-	rig.switchOff();
+	switchOff();
 	await pass(6 * MINUTE);
 
-	expect(notifications.sounded).toEqual([WARNING, WARNING]);
+	expect(device.notifications.sounded).toEqual([WARNING, WARNING]);
 });
 
 test("setting the tablet's clock back raises no false warning", async () => {
-	const { pass, rig, notifications } = await alertingTablet();
+	const { pass, clock, device } = await signedInTablet();
 
-	rig.clock.set(rig.clock.now() - HOUR);
+	clock.set(clock.now() - HOUR);
 	await pass(4 * MINUTE);
 
-	expect(notifications.sounded).toEqual([]);
+	expect(device.notifications.sounded).toEqual([]);
 });

@@ -11,10 +11,10 @@ const isTicketCall = ({ url }) => url.startsWith("/tickets/");
 
 /** A kitchen whose tablet will find 20 tickets due at its next poll. */
 async function aBacklog() {
-	const venue = await aKitchen();
-	venue.rig.network.dropNudges();
-	await Promise.all(times(20, () => anAcceptedOrder(venue.restaurant)));
-	return venue;
+	const rig = await aKitchen();
+	rig.network.dropNudges();
+	await Promise.all(times(20, () => anAcceptedOrder(rig.restaurant)));
+	return rig;
 }
 
 /** Each write takes a second. */
@@ -35,30 +35,31 @@ test("a backlog prints without waiting for another poll", async () => {
 });
 
 test("a backlog is claimed three tickets at a time", async () => {
-	const { clock, rig } = await aBacklog();
-	times(20, () => rig.network.holdNextReply(isTicketCall));
+	const { clock, network } = await aBacklog();
+	times(20, () => network.holdNextReply(isTicketCall));
 
 	await clock.advance(NEXT_POLL);
 
-	expect(rig.network.requests.filter(isTicketCall)).toHaveLength(3);
+	expect(network.requests.filter(isTicketCall)).toHaveLength(3);
 });
 
 test("a backlog that prints while offline is not reported until a poll is answered", async () => {
-	const { clock, kitchen, rig } = await aBacklog();
+	const { clock, kitchen, network } = await aBacklog();
 	kitchen.setState({ isUnplugged: true });
 	await clock.advance(NEXT_POLL);
-	const claims = rig.network.requests.filter(isTicketCall);
-	rig.network.cut();
+	const claims = network.requests.filter(isTicketCall);
+	network.cut();
 
 	kitchen.setState({ isUnplugged: false });
 	await clock.advance(5 * SECOND);
 
 	expect(ticketsOn(kitchen)).toHaveLength(20);
-	expect(rig.network.requests.filter(isTicketCall)).toHaveLength(claims.length);
+	expect(network.requests.filter(isTicketCall)).toHaveLength(claims.length);
 });
 
 test("changes made while the jobs are being saved share the next write", async () => {
-	const { clock, rig } = await aBacklog();
+	const rig = await aBacklog();
+	const { clock } = rig;
 	const setItem = slowStorage(rig);
 
 	await clock.advance(NEXT_POLL + SECOND);
@@ -67,7 +68,8 @@ test("changes made while the jobs are being saved share the next write", async (
 });
 
 test("a ticket that is still waiting to be saved at sign-out is not sent", async () => {
-	const { restaurant, clock, kitchen, rig } = await aKitchen();
+	const rig = await aKitchen();
+	const { restaurant, clock, kitchen } = rig;
 	slowStorage(rig);
 	await anAcceptedOrder(restaurant);
 
@@ -82,16 +84,16 @@ test("a ticket that is still waiting to be saved at sign-out is not sent", async
 describe("with more tickets than a printer's line holds", () => {
 	/** 60 tickets for a printer that is unplugged. */
 	async function anOverflow() {
-		const venue = await aKitchen();
-		venue.kitchen.setState({ isUnplugged: true });
-		await Promise.all(times(60, () => anAcceptedOrder(venue.restaurant)));
-		return venue;
+		const rig = await aKitchen();
+		rig.kitchen.setState({ isUnplugged: true });
+		await Promise.all(times(60, () => anAcceptedOrder(rig.restaurant)));
+		return rig;
 	}
 
 	test("only 50 are claimed", async () => {
-		const { rig } = await anOverflow();
+		const { network } = await anOverflow();
 
-		expect(rig.network.requests.filter(isTicketCall)).toHaveLength(50);
+		expect(network.requests.filter(isTicketCall)).toHaveLength(50);
 	});
 
 	test("the rest print as the line moves", async () => {
@@ -104,7 +106,8 @@ describe("with more tickets than a printer's line holds", () => {
 	});
 
 	test("all of them show on the board if the printer stays away", async () => {
-		const { clock, rig } = await anOverflow();
+		const rig = await anOverflow();
+		const { clock } = rig;
 
 		await clock.advance(2 * MINUTE);
 

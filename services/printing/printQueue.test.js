@@ -11,12 +11,12 @@ import {
 
 /** A kitchen whose printer is unplugged and has the printer `bar` as its backup. */
 async function aKitchenWithBackup() {
-	const kitchen = await aKitchen();
-	const { setup } = kitchen.printing;
-	const { id: barId } = await addPrinter(kitchen.rig, { host: "bar", backupId: kitchen.kitchenId });
-	await setup.savePrinter({ ...setup.findPrinter(kitchen.kitchenId), backupId: barId });
-	kitchen.kitchen.setState({ isUnplugged: true });
-	return { ...kitchen, barId, bar: kitchen.printerAt("bar") };
+	const rig = await aKitchen();
+	const { setup } = rig.workspace.printing;
+	const { id: barId } = await addPrinter(rig, { host: "bar", backupId: rig.kitchenId });
+	await setup.savePrinter({ ...setup.findPrinter(rig.kitchenId), backupId: barId });
+	rig.kitchen.setState({ isUnplugged: true });
+	return { ...rig, barId, bar: rig.printerAt("bar") };
 }
 
 describe("retries", () => {
@@ -80,7 +80,8 @@ describe("retries", () => {
 	});
 
 	test("a long line at a stalled printer fails about as soon as one job would", async () => {
-		const { restaurant, clock, kitchen, rig } = await aKitchen();
+		const rig = await aKitchen();
+		const { restaurant, clock, kitchen } = rig;
 		await anAcceptedOrder(restaurant);
 		kitchen.setState({ isStalled: true });
 
@@ -103,7 +104,8 @@ describe("backup printers", () => {
 	});
 
 	test("a job that fails on the backup goes no further", async () => {
-		const { restaurant, clock, bar, barId, rig } = await aKitchenWithBackup();
+		const rig = await aKitchenWithBackup();
+		const { restaurant, clock, bar, barId } = rig;
 		bar.setState({ isUnplugged: true });
 
 		await anAcceptedOrder(restaurant);
@@ -113,8 +115,8 @@ describe("backup printers", () => {
 	});
 
 	test("a backup that has printed the ticket itself marks its second copy", async () => {
-		const { restaurant, clock, printing, kitchenId, bar, barId } = await aKitchenWithBackup();
-		await printing.setup.map("kitchen", [kitchenId, barId]);
+		const { restaurant, clock, workspace, kitchenId, bar, barId } = await aKitchenWithBackup();
+		await workspace.printing.setup.map("kitchen", [kitchenId, barId]);
 
 		await anAcceptedOrder(restaurant);
 		await clock.advance(ALL_RETRIES);
@@ -124,9 +126,10 @@ describe("backup printers", () => {
 });
 
 test("a failure on one of a station's two printers still shows when the other has printed", async () => {
-	const { restaurant, clock, printing, kitchen, kitchenId, rig } = await aKitchen();
+	const rig = await aKitchen();
+	const { restaurant, clock, workspace, kitchen, kitchenId } = rig;
 	const bar = await addPrinter(rig, { host: "bar" });
-	await printing.setup.map("kitchen", [kitchenId, bar.id]);
+	await workspace.printing.setup.map("kitchen", [kitchenId, bar.id]);
 	kitchen.setState({ isUnplugged: true });
 
 	const order = await anAcceptedOrder(restaurant);
@@ -137,11 +140,12 @@ test("a failure on one of a station's two printers still shows when the other ha
 });
 
 test("a job whose printer is deleted shows as failed", async () => {
-	const { restaurant, clock, printing, kitchen, kitchenId, rig } = await aKitchen();
+	const rig = await aKitchen();
+	const { restaurant, clock, workspace, kitchen, kitchenId } = rig;
 	kitchen.setState({ isUnplugged: true });
 	await anAcceptedOrder(restaurant);
 
-	await printing.setup.deletePrinter(kitchenId);
+	await workspace.printing.setup.deletePrinter(kitchenId);
 	await clock.advance(5 * SECOND);
 
 	expect(troublesOn(rig)).toMatchObject([
@@ -150,9 +154,9 @@ test("a job whose printer is deleted shows as failed", async () => {
 });
 
 test("a job is dropped once the server knows that it printed", async () => {
-	const { restaurant, printing } = await aKitchen();
+	const { restaurant, workspace } = await aKitchen();
 
 	await anAcceptedOrder(restaurant);
 
-	expect(printing.jobs.all()).toEqual([]);
+	expect(workspace.printing.jobs.all()).toEqual([]);
 });

@@ -6,7 +6,6 @@ import {
 	aKitchenTablet,
 	ALL_RETRIES,
 	anAcceptedOrder,
-	restart,
 	ticketStatesOf,
 	troublesOn,
 } from "../../dev/testing/testPrinting.js";
@@ -15,27 +14,28 @@ import { cancelElsewhere, moveElsewhere, TO_COMPLETED } from "../../dev/testing/
 
 /** A kitchen where an order's ticket has failed, and whose printer now works again. */
 async function aFailedTicket() {
-	const venue = await aKitchen();
-	venue.kitchen.setState({ isUnplugged: true });
-	const order = await anAcceptedOrder(venue.restaurant);
-	await venue.clock.advance(ALL_RETRIES);
-	venue.kitchen.setState({ isUnplugged: false });
-	return { ...venue, order };
+	const rig = await aKitchen();
+	rig.kitchen.setState({ isUnplugged: true });
+	const order = await anAcceptedOrder(rig.restaurant);
+	await rig.clock.advance(ALL_RETRIES);
+	rig.kitchen.setState({ isUnplugged: false });
+	return Object.assign(rig, { order });
 }
 
 /** A kitchen with no rules, and an order that only History still has. */
 async function anOldOrder() {
-	const venue = await aKitchen([]);
-	const { restaurant, clock } = venue;
+	const rig = await aKitchen([]);
+	const { restaurant, clock } = rig;
 	const order = await moveElsewhere(restaurant, await restaurant.placeOrder(), ...TO_COMPLETED);
 	clock.set(clock.now() + 2 * DAY);
-	return { ...venue, order, rig: await restart(venue.rig) };
+	return { ...(await rig.restart()), kitchenId: rig.kitchenId, order };
 }
 
 test("Reprint prints a ticket whose retries are used up, and settles it", async () => {
-	const { restaurant, printing, kitchen, kitchenId, order, rig } = await aFailedTicket();
+	const rig = await aFailedTicket();
+	const { restaurant, workspace, kitchen, kitchenId, order } = rig;
 
-	await printing.reprintTroubles(troublesOn(rig), kitchenId);
+	await workspace.printing.reprintTroubles(troublesOn(rig), kitchenId);
 	await settle();
 
 	expect(ticketsOn(kitchen)).toMatchObject([{ number: "1", marks: ["REPRINT"] }]);
@@ -43,22 +43,23 @@ test("Reprint prints a ticket whose retries are used up, and settles it", async 
 });
 
 test("a reprint on another tablet clears the failure on this one", async () => {
-	const venue = await aFailedTicket();
-	const other = await aKitchenTablet(venue);
+	const rig = await aFailedTicket();
+	const other = await aKitchenTablet(rig);
 
-	await other.printing.reprintTroubles(troublesOn(other.rig), other.kitchenId);
+	await other.workspace.printing.reprintTroubles(troublesOn(other), other.kitchenId);
 	await settle();
 
-	expect(troublesOn(venue.rig)).toEqual([]);
+	expect(troublesOn(rig)).toEqual([]);
 });
 
 test("after a reprint at the bar, the kitchen still gets its ticket, marked", async () => {
-	const { restaurant, clock, printing, printerAt, kitchen, rig } = await aKitchen();
+	const rig = await aKitchen();
+	const { restaurant, clock, workspace, printerAt, kitchen } = rig;
 	const bar = await addPrinter(rig, { host: "bar" });
 	kitchen.setState({ isOutOfPaper: true });
 	const order = await anAcceptedOrder(restaurant);
 
-	printing.reprintOrder(order, bar.id);
+	workspace.printing.reprintOrder(order, bar.id);
 	kitchen.setState({ isOutOfPaper: false });
 	await clock.advance(ALL_RETRIES);
 
@@ -67,44 +68,45 @@ test("after a reprint at the bar, the kitchen still gets its ticket, marked", as
 });
 
 test("a reprint takes the place of a ticket that waits for the same printer", async () => {
-	const { restaurant, clock, printing, kitchen, kitchenId } = await aKitchen();
+	const { restaurant, clock, workspace, kitchen, kitchenId } = await aKitchen();
 	kitchen.setState({ isOutOfPaper: true });
 	const order = await anAcceptedOrder(restaurant);
 
 	kitchen.setState({ isOutOfPaper: false });
-	printing.reprintOrder(order, kitchenId);
+	workspace.printing.reprintOrder(order, kitchenId);
 	await clock.advance(ALL_RETRIES);
 
 	expect(ticketsOn(kitchen)).toMatchObject([{ marks: ["REPRINT"] }]);
 });
 
 test("a reprint needs no server", async () => {
-	const { restaurant, printing, kitchen, kitchenId, rig } = await aKitchen([]);
+	const { restaurant, workspace, kitchen, kitchenId, network } = await aKitchen([]);
 	const order = await anAcceptedOrder(restaurant);
-	rig.network.cut();
+	network.cut();
 
-	printing.reprintOrder(order, kitchenId);
+	workspace.printing.reprintOrder(order, kitchenId);
 	await settle();
 
 	expect(ticketsOn(kitchen)).toHaveLength(1);
 });
 
 test("a reprint that fails shows as failed", async () => {
-	const { restaurant, clock, printing, kitchen, kitchenId, rig } = await aKitchen();
+	const rig = await aKitchen();
+	const { restaurant, clock, workspace, kitchen, kitchenId } = rig;
 	const order = await anAcceptedOrder(restaurant);
 	kitchen.setState({ isUnplugged: true });
 
-	printing.reprintOrder(order, kitchenId);
+	workspace.printing.reprintOrder(order, kitchenId);
 	await clock.advance(2 * ALL_RETRIES);
 
 	expect(troublesOn(rig)).toMatchObject([{ orderNumber: "1", progress: "failed" }]);
 });
 
 test("a waiting reprint is dropped when its order is cancelled", async () => {
-	const { restaurant, clock, printing, kitchen, kitchenId } = await aKitchen([]);
+	const { restaurant, clock, workspace, kitchen, kitchenId } = await aKitchen([]);
 	const order = await anAcceptedOrder(restaurant);
 	kitchen.setState({ isUnplugged: true });
-	printing.reprintOrder(order, kitchenId);
+	workspace.printing.reprintOrder(order, kitchenId);
 	await settle();
 
 	await cancelElsewhere(restaurant, order);
@@ -115,23 +117,23 @@ test("a waiting reprint is dropped when its order is cancelled", async () => {
 });
 
 test("an order from History prints, and stays off the board", async () => {
-	const { kitchen, kitchenId, order, rig } = await anOldOrder();
+	const { kitchen, kitchenId, order, workspace } = await anOldOrder();
 
-	rig.workspace.printing.reprintOrder(order, kitchenId);
+	workspace.printing.reprintOrder(order, kitchenId);
 	await settle();
 
 	expect(ticketsOn(kitchen)).toMatchObject([{ number: "1", marks: ["REPRINT"] }]);
-	expect(rig.workspace.orders.getState().byId.size).toBe(0);
+	expect(workspace.orders.getState().byId.size).toBe(0);
 });
 
 test("a waiting reprint from History outlasts a restart", async () => {
-	const { clock, kitchen, kitchenId, order, rig } = await anOldOrder();
+	const { clock, kitchen, kitchenId, order, workspace, restart } = await anOldOrder();
 	kitchen.setState({ isUnplugged: true });
-	rig.workspace.printing.reprintOrder(order, kitchenId);
+	workspace.printing.reprintOrder(order, kitchenId);
 	await clock.advance(SECOND);
 
 	kitchen.setState({ isUnplugged: false });
-	await restart(rig);
+	await restart();
 
 	expect(ticketsOn(kitchen)).toMatchObject([{ number: "1" }]);
 });

@@ -11,21 +11,25 @@ import { reconnect, settle, signedInTablet } from "../../dev/testing/testTablet.
 import { cancelElsewhere } from "../../dev/testing/webAdmin.js";
 
 test("a tablet without printers warns when the kitchen's tablet has stopped printing", async () => {
-	const venue = await aKitchen();
-	const frontTablet = await signedInTablet(venue);
-	await anAcceptedOrder(venue.restaurant);
-	venue.rig.switchOff();
+	const rig = await aKitchen();
+	const frontTablet = await signedInTablet(rig);
+	await anAcceptedOrder(rig.restaurant);
+	rig.switchOff();
 
-	await anAcceptedOrder(venue.restaurant);
-	await venue.clock.advance(2 * MINUTE);
+	await anAcceptedOrder(rig.restaurant);
+	await rig.clock.advance(2 * MINUTE);
 
 	expect(troublesOn(frontTablet)).toMatchObject([{ orderNumber: "2", progress: "overdue" }]);
 });
 
 test("a CANCELLED slip follows its ticket to the backup printer", async () => {
-	const { rig, printing, restaurant, kitchen, kitchenId, printerAt, clock } = await aKitchen();
+	const rig = await aKitchen();
+	const { workspace, restaurant, kitchen, kitchenId, printerAt, clock } = rig;
 	const bar = await addPrinter(rig, { host: "bar" });
-	await printing.setup.savePrinter({ ...printing.setup.findPrinter(kitchenId), backupId: bar.id });
+	await workspace.printing.setup.savePrinter({
+		...workspace.printing.setup.findPrinter(kitchenId),
+		backupId: bar.id,
+	});
 	kitchen.setState({ isUnplugged: true });
 	const order = await anAcceptedOrder(restaurant);
 	await clock.advance(ALL_RETRIES + 5 * SECOND);
@@ -38,7 +42,8 @@ test("a CANCELLED slip follows its ticket to the backup printer", async () => {
 });
 
 test("a failed slip for yesterday's order stays in view when the board is loaded afresh", async () => {
-	const { rig, restaurant, kitchen, clock } = await aKitchen();
+	const rig = await aKitchen();
+	const { restaurant, kitchen, clock } = rig;
 	const order = await anAcceptedOrder(restaurant);
 	clock.set("2026-06-06T00:02+01:00");
 	kitchen.setState({ isOutOfPaper: true });

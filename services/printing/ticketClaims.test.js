@@ -21,11 +21,11 @@ const isOutcome = ({ url }) => url.endsWith("/outcome");
 
 /** A kitchen whose tablet has claimed a ticket, failed to print it, and then lost its network. */
 async function aHolderGoneOffline() {
-	const venue = await aKitchen();
-	venue.kitchen.setState({ isUnplugged: true });
-	await anAcceptedOrder(venue.restaurant);
-	venue.rig.network.cut();
-	return venue;
+	const rig = await aKitchen();
+	rig.kitchen.setState({ isUnplugged: true });
+	await anAcceptedOrder(rig.restaurant);
+	rig.network.cut();
+	return rig;
 }
 
 describe("which tickets print", () => {
@@ -38,13 +38,13 @@ describe("which tickets print", () => {
 	});
 
 	test("the reply to Accept is enough to print, with no nudge and no poll", async () => {
-		const { restaurant, kitchen, rig } = await aKitchen();
+		const { restaurant, kitchen, workspace, network } = await aKitchen();
 		await restaurant.placeOrder();
 		await settle();
-		const [order] = rig.workspace.orders.getState().open;
-		rig.network.dropNudges();
+		const [order] = workspace.orders.getState().open;
+		network.dropNudges();
 
-		await rig.workspace.orderActions.move(order, { status: "accepted" });
+		await workspace.orderActions.move(order, { status: "accepted" });
 		await settle();
 
 		expect(ticketsOn(kitchen)).toHaveLength(1);
@@ -72,7 +72,8 @@ describe("which tickets print", () => {
 	});
 
 	test("a rule that is not mapped is skipped without an alarm", async () => {
-		const { restaurant, clock, kitchen, rig } = await aKitchen([{ remotePrinterId: "packing" }]);
+		const rig = await aKitchen([{ remotePrinterId: "packing" }]);
+		const { restaurant, clock, kitchen } = rig;
 
 		await anAcceptedOrder(restaurant);
 		await clock.advance(3 * MINUTE);
@@ -82,7 +83,8 @@ describe("which tickets print", () => {
 	});
 
 	test("tickets from before the printer was mapped are left alone", async () => {
-		const { restaurant, clock, printerAt, rig } = await aKitchen([{ remotePrinterId: "bar" }]);
+		const rig = await aKitchen([{ remotePrinterId: "bar" }]);
+		const { restaurant, clock, printerAt } = rig;
 		await anAcceptedOrder(restaurant);
 		await clock.advance(SECOND);
 
@@ -106,24 +108,24 @@ describe("several tablets", () => {
 	});
 
 	test("another tablet takes over a lapsed claim and marks the ticket", async () => {
-		const venue = await aHolderGoneOffline();
-		venue.rig.switchOff();
-		venue.kitchen.setState({ isUnplugged: false });
-		await aKitchenTablet(venue);
+		const rig = await aHolderGoneOffline();
+		rig.switchOff();
+		rig.kitchen.setState({ isUnplugged: false });
+		await aKitchenTablet(rig);
 
-		await venue.clock.advance(CLAIM_LENGTH + NEXT_POLL);
+		await rig.clock.advance(CLAIM_LENGTH + NEXT_POLL);
 
-		expect(ticketsOn(venue.kitchen)).toMatchObject([{ marks: ["POSSIBLE DUPLICATE"] }]);
+		expect(ticketsOn(rig.kitchen)).toMatchObject([{ marks: ["POSSIBLE DUPLICATE"] }]);
 	});
 
 	test("a holder keeps its claim for as long as its job waits", async () => {
-		const { restaurant, clock, kitchen, rig } = await aKitchen();
+		const { restaurant, clock, kitchen, workspace } = await aKitchen();
 		kitchen.setState({ isUnplugged: true });
 		await anAcceptedOrder(restaurant);
 
 		await clock.advance(MINUTE);
 
-		const [{ claimedUntil }] = rig.workspace.orders.getState().open[0].tickets;
+		const [{ claimedUntil }] = workspace.orders.getState().open[0].tickets;
 		expect(Date.parse(claimedUntil)).toBe(clock.now() + CLAIM_LENGTH);
 	});
 
@@ -138,10 +140,10 @@ describe("several tablets", () => {
 	});
 
 	test("a ticket that is not printed after two minutes shows on a tablet with no printer", async () => {
-		const venue = await aHolderGoneOffline();
-		const counter = await signedInTablet(venue);
+		const rig = await aHolderGoneOffline();
+		const counter = await signedInTablet(rig);
 
-		await venue.clock.advance(2 * MINUTE);
+		await rig.clock.advance(2 * MINUTE);
 
 		expect(troublesOn(counter)).toMatchObject([{ orderNumber: "1", progress: "overdue" }]);
 	});
@@ -149,8 +151,8 @@ describe("several tablets", () => {
 
 describe("a poor network", () => {
 	test("a lost reply to the claim costs one poll, and the ticket is unmarked", async () => {
-		const { restaurant, clock, kitchen, rig } = await aKitchen();
-		rig.network.loseNextWriteReply();
+		const { restaurant, clock, kitchen, network } = await aKitchen();
+		network.loseNextWriteReply();
 
 		await anAcceptedOrder(restaurant);
 		await clock.advance(NEXT_POLL);
@@ -159,12 +161,12 @@ describe("a poor network", () => {
 	});
 
 	test("an outcome is kept until the server has it", async () => {
-		const { restaurant, clock, kitchen, rig } = await aKitchen();
-		kitchen.subscribe(rig.network.cut);
+		const { restaurant, clock, kitchen, network } = await aKitchen();
+		kitchen.subscribe(network.cut);
 		const order = await anAcceptedOrder(restaurant);
 		await clock.advance(2 * CLAIM_LENGTH);
 
-		rig.network.restore();
+		network.restore();
 		await clock.advance(NEXT_POLL);
 
 		expect(await ticketStatesOf(restaurant, order)).toEqual(["printed"]);
@@ -174,36 +176,36 @@ describe("a poor network", () => {
 
 describe("a server restored from a backup", () => {
 	test("a ticket that has become due again is marked", async () => {
-		const { restaurant, clock, kitchen, rig } = await aKitchen();
+		const { restaurant, clock, kitchen, network, workspace } = await aKitchen();
 		const restored = { ...(await anAcceptedOrder(restaurant)), changeNumber: 100 };
 		const data = claimTicket(restored, restored.tickets[0].id, { deviceId: "a" }, clock.now());
-		rig.network.once(isClaim, (config) => ({ config, status: 200, data }));
+		network.once(isClaim, (config) => ({ config, status: 200, data }));
 
-		rig.workspace.orders.merge([restored]);
+		workspace.orders.merge([restored]);
 		await settle();
 
 		expect(ticketsOn(kitchen)).toMatchObject([{ marks: [] }, { marks: ["POSSIBLE DUPLICATE"] }]);
 	});
 
 	test("a job is dropped when the server no longer has its order", async () => {
-		const { restaurant, printing, rig } = await aKitchen();
+		const { restaurant, workspace, network } = await aKitchen();
 		const data = { error: { code: "not_found", message: "This order could not be found" } };
-		rig.network.once(isOutcome, (config) => ({ config, status: 404, data }));
+		network.once(isOutcome, (config) => ({ config, status: 404, data }));
 
 		await anAcceptedOrder(restaurant);
 
-		expect(printing.jobs.all()).toEqual([]);
+		expect(workspace.printing.jobs.all()).toEqual([]);
 	});
 });
 
 describe("an order that is called off", () => {
 	test("nothing prints when it is rejected while its ticket waits", async () => {
-		const { restaurant, clock, kitchen, rig } = await aKitchen([{ trigger: "on_new" }]);
+		const { restaurant, clock, kitchen, workspace } = await aKitchen([{ trigger: "on_new" }]);
 		kitchen.setState({ isUnplugged: true });
 		await restaurant.placeOrder();
 		await settle();
 
-		await rig.workspace.orderActions.reject(rig.workspace.orders.getState().open[0], "Too busy");
+		await workspace.orderActions.reject(workspace.orders.getState().open[0], "Too busy");
 		kitchen.setState({ isUnplugged: false });
 		await clock.advance(ALL_RETRIES);
 
@@ -211,8 +213,8 @@ describe("an order that is called off", () => {
 	});
 
 	test("nothing prints when it is cancelled while the claim's reply is on its way", async () => {
-		const { restaurant, kitchen, rig } = await aKitchen();
-		const reply = rig.network.holdNextReply(isClaim);
+		const { restaurant, kitchen, network } = await aKitchen();
+		const reply = network.holdNextReply(isClaim);
 		await cancelElsewhere(restaurant, await anAcceptedOrder(restaurant));
 		await settle();
 
@@ -223,13 +225,13 @@ describe("an order that is called off", () => {
 	});
 
 	test("one CANCELLED slip follows its ticket, even with two tablets", async () => {
-		const venue = await aKitchen();
-		await aKitchenTablet(venue);
+		const rig = await aKitchen();
+		await aKitchenTablet(rig);
 
-		await cancelElsewhere(venue.restaurant, await anAcceptedOrder(venue.restaurant));
+		await cancelElsewhere(rig.restaurant, await anAcceptedOrder(rig.restaurant));
 		await settle();
 
-		expect(ticketsOn(venue.kitchen)).toMatchObject([
+		expect(ticketsOn(rig.kitchen)).toMatchObject([
 			{ marks: [] },
 			{ number: "1", marks: ["CANCELLED"] },
 		]);

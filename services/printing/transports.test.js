@@ -22,7 +22,7 @@ const untilAttemptFails = ({ workspace }) =>
 describe("over a real TCP socket", () => {
 	async function aTabletWithPrinter(conditions, rules) {
 		const rig = await signedInTablet(await aPrintingVenue(rules), { parts: REAL_TCP });
-		return { ...rig, rig, ...(await connectPrinter(rig, "kitchen", conditions)) };
+		return { ...rig, ...(await connectPrinter(rig, "kitchen", conditions)) };
 	}
 
 	async function connectPrinter(rig, station, conditions) {
@@ -44,7 +44,8 @@ describe("over a real TCP socket", () => {
 	});
 
 	test("a ticket with raw ESC and GS bytes in its note arrives whole", async () => {
-		const { restaurant, rig, printer } = await aTabletWithPrinter();
+		const rig = await aTabletWithPrinter();
+		const { restaurant, printer } = rig;
 
 		await anAcceptedOrder(restaurant, { note: "no \x1dV1 nuts \x1b@ ←important" });
 		await untilPrinted(rig);
@@ -56,7 +57,8 @@ describe("over a real TCP socket", () => {
 
 	test("a stalled printer does not hold up another", async () => {
 		const rules = [{}, { remotePrinterId: "bar" }];
-		const { restaurant, rig } = await aTabletWithPrinter({ isStalled: true }, rules);
+		const rig = await aTabletWithPrinter({ isStalled: true }, rules);
+		const { restaurant } = rig;
 		const bar = await connectPrinter(rig, "bar");
 
 		await anAcceptedOrder(restaurant);
@@ -66,7 +68,8 @@ describe("over a real TCP socket", () => {
 	});
 
 	test("a printer that takes the bytes and then reports no paper has not printed", async () => {
-		const { restaurant, rig } = await aTabletWithPrinter({ isAboutToRunOut: true });
+		const rig = await aTabletWithPrinter({ isAboutToRunOut: true });
+		const { restaurant } = rig;
 
 		const order = await anAcceptedOrder(restaurant);
 		await untilAttemptFails(rig);
@@ -96,7 +99,7 @@ describe("silence", () => {
 			await addPrinter(rig, { host: "kitchen", station: "kitchen" }),
 		);
 		await venue.clock.advance(5 * SECOND);
-		return { ...venue, rig };
+		return rig;
 	}
 
 	test("a printer that was mute at its test print is not waited for again", async () => {
@@ -108,7 +111,8 @@ describe("silence", () => {
 	});
 
 	test("silence from a printer that has answered before is a fault", async () => {
-		const { restaurant, clock, kitchen, rig } = await aTestedPrinter({});
+		const rig = await aTestedPrinter({});
+		const { restaurant, clock, kitchen } = rig;
 		kitchen.setState({ isStalled: true });
 
 		await anAcceptedOrder(restaurant);
@@ -128,7 +132,7 @@ describe("over Bluetooth", () => {
 		const address = { connection: "bluetooth", btAddress: BLUETOOTH_PRINTER.id };
 		await addPrinter(rig, { name: "Counter", station: "kitchen", ...address });
 		venue.fakes.bluetoothRadio.setState(radioState);
-		return { ...venue, rig, printer: venue.printerAt("bluetooth") };
+		return { ...rig, printer: venue.printerAt("bluetooth") };
 	}
 
 	test.each([
@@ -148,7 +152,8 @@ describe("over Bluetooth", () => {
 	);
 
 	test("the printer's status comes back", async () => {
-		const { restaurant, printer, rig } = await aBluetoothKitchen();
+		const rig = await aBluetoothKitchen();
+		const { restaurant, printer } = rig;
 		printer.setState({ isOutOfPaper: true });
 
 		await anAcceptedOrder(restaurant);
@@ -157,7 +162,8 @@ describe("over Bluetooth", () => {
 	});
 
 	test("a job says so when Bluetooth is off", async () => {
-		const { restaurant, rig } = await aBluetoothKitchen({ state: "PoweredOff" });
+		const rig = await aBluetoothKitchen({ state: "PoweredOff" });
+		const { restaurant } = rig;
 
 		await anAcceptedOrder(restaurant);
 
