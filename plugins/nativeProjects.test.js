@@ -83,6 +83,12 @@ describe("the Android project", () => {
 		expect(activity).toContain("setRecentsScreenshotEnabled(false)");
 	});
 
+	test("keeps calls off HTTP/2, from before React Native loads", async () => {
+		const application = await readText(`${MAIN}/java/com/passbell/tablet/MainApplication.kt`);
+
+		expect(application).toMatch(/setCustomClientBuilder.+HTTP_1_1.+loadReactNative\(this\)/s);
+	});
+
 	test("holds the icon that the service's notification names", async () => {
 		expect(await list(`${MAIN}/res/drawable-xhdpi`)).toContain("notification_icon.png");
 	});
