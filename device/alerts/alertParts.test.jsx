@@ -1,5 +1,9 @@
-import { notificationSystem as system } from "../../dev/testing/native/index.js";
-import { MINUTE } from "@passbell/domain/time.js";
+import {
+	audioSystem,
+	notificationSystem as system,
+	serviceSystem,
+} from "../../dev/testing/native/index.js";
+import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { registerTaskAsync } from "expo-background-task";
 import {
 	addNotificationResponseReceivedListener,
@@ -13,11 +17,16 @@ import appConfig from "../../app.json";
 import { NOT_WATCHING, TEST_ALERT } from "../../services/alerts/messages.js";
 import { alertParts } from "./index.js";
 
-const { backgroundWork, notifications } = alertParts;
+const { backgroundWork, doNotDisturb, notifications, speaker } = alertParts;
 const isAndroid = Platform.OS === "android";
 
 beforeEach(() => {
 	jest.clearAllMocks();
+	jest.useFakeTimers();
+});
+
+afterEach(() => {
+	jest.useRealTimers();
 });
 
 describe("notifications", () => {
@@ -93,6 +102,68 @@ describe("notifications", () => {
 	});
 });
 
+test.each([
+	["off", { interruptionFilter: 1 }, false],
+	["set to priority only", { interruptionFilter: 2 }, true],
+	["set to total silence", { interruptionFilter: 3 }, true],
+	["set to alarms only", { interruptionFilter: 4 }, true],
+	["unknown to Android", { interruptionFilter: 0 }, false],
+	["hidden by an iPad", undefined, false],
+])("Do Not Disturb is read when it is %s", async (_setting, android, isOn) => {
+	system.permission.android = android;
+
+	expect(await doNotDisturb.isOn()).toBe(isOn);
+});
+
+describe("after an audio error", () => {
+	beforeEach(() => {
+		jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+	});
+
+	test.each([
+		["the bell", () => speaker.setRinging(true)],
+		["a single sound", () => speaker.playOnce("warning")],
+	])("%s plays again within seconds", async (_sound, play) => {
+		await play();
+
+		audioSystem.failPlayback();
+		jest.advanceTimersByTime(2 * SECOND);
+
+		expect(audioSystem.isSounding()).toBe(true);
+	});
+
+	test("a bell that was stopped meanwhile stays silent", async () => {
+		await speaker.setRinging(true);
+		audioSystem.failPlayback();
+
+		await speaker.setRinging(false);
+		jest.advanceTimersByTime(2 * SECOND);
+
+		expect(audioSystem.isSounding()).toBe(false);
+	});
+});
+
+describe("when an iPad's interruption ends", () => {
+	beforeEach(() => speaker.setRinging(true));
+
+	test("the bell rings on for an order that still waits", () => {
+		const endInterruption = audioSystem.interrupt();
+
+		endInterruption();
+
+		expect(audioSystem.isSounding()).toBe(true);
+	});
+
+	test("a bell that was stopped meanwhile stays silent", async () => {
+		const endInterruption = audioSystem.interrupt();
+
+		await speaker.setRinging(false);
+		endInterruption();
+
+		expect(audioSystem.isSounding()).toBe(false);
+	});
+});
+
 describe("background work", () => {
 	const service = NativeModules.RNBackgroundActions;
 
@@ -114,6 +185,43 @@ describe("background work", () => {
 	});
 
 	if (isAndroid) {
+		async function startRefused(how) {
+			serviceSystem.refuses = how;
+			const starting = Promise.allSettled([backgroundWork.start()]);
+			await jest.advanceTimersByTimeAsync(10 * SECOND);
+			serviceSystem.refuses = null;
+			return (await starting)[0];
+		}
+
+		describe.each(["aloud", "silently"])("when Android refuses the service %s", (how) => {
+			test("the start fails", async () => {
+				expect(await startRefused(how)).toMatchObject({ status: "rejected" });
+			});
+
+			test("the backstop is scheduled all the same", async () => {
+				await startRefused(how);
+
+				expect(registerTaskAsync).toHaveBeenCalled();
+			});
+
+			test("the next start brings it up", async () => {
+				await startRefused(how);
+
+				await backgroundWork.start();
+
+				expect(serviceSystem.isUp).toBe(true);
+			});
+		});
+
+		test("a service that Android stopped is started again", async () => {
+			await backgroundWork.start();
+			serviceSystem.stopService();
+
+			await backgroundWork.start();
+
+			expect(serviceSystem.isUp).toBe(true);
+		});
+
 		test("a fresh run knows the task of a service from a later sign-in", async () => {
 			const knownAtLaunch = AppRegistry.registerHeadlessTask.mock.calls.map(
 				([taskName]) => taskName,

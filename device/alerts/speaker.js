@@ -1,15 +1,36 @@
+import { SECOND } from "@passbell/domain/time.js";
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { SOUND_FILES } from "../../constants/sounds.js";
+import { clock } from "../clock.js";
 
-// Otherwise pausing the loop on an iPad can cut off a sound that is just starting.
-const createPlayer = (file) => createAudioPlayer(file, { keepAudioSessionActive: true });
+const RELOAD_AFTER = 2 * SECOND;
+
+function createPlayer(file) {
+	// Otherwise pausing the loop on an iPad can cut off a sound that is just starting.
+	const player = createAudioPlayer(file, { keepAudioSessionActive: true });
+
+	// After an error a player is silent until it is given its file again. Android's then plays on
+	// by itself, unless it was paused meanwhile.
+	player.addListener("playbackStatusUpdate", ({ error }) => {
+		if (!error) return;
+		console.warn("A player failed", error);
+		clock.after(RELOAD_AFTER, () => player.replace(file));
+	});
+	return player;
+}
+
+const players = Object.fromEntries(
+	Object.entries(SOUND_FILES).map(([sound, file]) => [sound, createPlayer(file)]),
+);
 
 const loop = createPlayer(SOUND_FILES.newOrder);
 loop.loop = true;
+let isRinging = false;
 
-const players = Object.fromEntries(
-	Object.entries(SOUND_FILES).map(([kind, file]) => [kind, createPlayer(file)]),
-);
+// When a call or a timer ends, an iPad resumes what it interrupted, even if that was paused since.
+loop.addListener("playbackStatusUpdate", ({ playing }) => {
+	if (playing && !isRinging) loop.pause();
+});
 
 export const speaker = {
 	prepare: () =>
@@ -17,11 +38,11 @@ export const speaker = {
 			playsInSilentMode: true,
 			// In the other modes a music app can take the audio focus, which pauses the alarm.
 			interruptionMode: "mixWithOthers",
-			// Otherwise expo-audio resumes the loop on return, even if its order was accepted meanwhile.
 			shouldPlayInBackground: true,
 		}),
 
 	async setRinging(shouldRing) {
+		isRinging = shouldRing;
 		if (shouldRing) {
 			loop.play();
 		} else {
@@ -30,8 +51,8 @@ export const speaker = {
 		}
 	},
 
-	async playOnce(kind) {
-		await players[kind].seekTo(0);
-		players[kind].play();
+	async playOnce(sound) {
+		await players[sound].seekTo(0);
+		players[sound].play();
 	},
 };

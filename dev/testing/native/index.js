@@ -1,12 +1,15 @@
 // Import this first to run device/ itself: it replaces only the libraries that need a tablet.
 import { AppRegistry, AppState } from "react-native";
 import { createAppState } from "../../standIns/alerts/appState.js";
-import { system } from "./expoNotifications.js";
+import { system as serviceSystem } from "./backgroundActions.js";
+import { system as audioSystem } from "./expoAudio.js";
+import { system as notificationSystem } from "./expoNotifications.js";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
 	require("@react-native-async-storage/async-storage/jest/async-storage-mock.js"),
 );
 jest.mock("@react-native-community/datetimepicker", () => ({}));
+jest.mock("expo-audio", () => require("./expoAudio.js"));
 jest.mock("expo-constants", () => ({ expoConfig: require("../../../app.json").expo }));
 jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-intent-launcher", () => ({}));
@@ -24,11 +27,6 @@ jest.mock("expo-secure-store", () => {
 	};
 });
 
-jest.mock("expo-audio", () => ({
-	createAudioPlayer: () => ({ play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() }),
-	setAudioModeAsync: jest.fn(async () => {}),
-}));
-
 jest.mock("expo-background-task", () => ({
 	BackgroundTaskResult: { Success: 1 },
 	registerTaskAsync: jest.fn(),
@@ -36,20 +34,20 @@ jest.mock("expo-background-task", () => ({
 }));
 
 jest.mock("react-native-background-actions", () => {
-	require("react-native").NativeModules.RNBackgroundActions = {
-		start: jest.fn(),
-		stop: jest.fn(),
-		addListener: jest.fn(),
-		removeListeners: jest.fn(),
-	};
+	require("react-native").NativeModules.RNBackgroundActions =
+		require("./backgroundActions.js").nativeModule;
 	return jest.requireActual("react-native-background-actions");
 });
 
-export const notificationSystem = system;
+export { audioSystem, notificationSystem, serviceSystem };
 export const appState = createAppState();
 
 jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation();
 AppState.addEventListener = appState.addEventListener;
 Object.defineProperty(AppState, "currentState", { get: () => appState.currentState });
 
-beforeEach(system.reset);
+beforeEach(() => {
+	audioSystem.reset();
+	notificationSystem.reset();
+	serviceSystem.reset();
+});
