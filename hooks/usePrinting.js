@@ -1,5 +1,6 @@
 import { printersServing } from "@passbell/domain/printing/mappings.js";
 import { troublesIn } from "@passbell/domain/printing/progress.js";
+import { stationOf } from "@passbell/domain/printing/stations.js";
 import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { useEffect, useMemo } from "react";
@@ -20,8 +21,8 @@ export function usePrintSetup() {
 	return useStore(usePrinting().setup);
 }
 
-/** The `view` that domain/printing/progress.js works from, without its `now`. */
-export function usePrintView() {
+/** The `tablet` that domain/printing/progress.js works from. */
+export function usePrintingTablet() {
 	const { printers, mappings } = usePrintSetup();
 	const { jobs, stationsElsewhere } = useStore(usePrinting().jobs);
 	return useMemo(
@@ -33,11 +34,11 @@ export function usePrintView() {
 /** `[troubles, dismissAll]`. A dismissed trouble is back if it gets worse. */
 export function usePrintTroubles() {
 	const { jobs } = usePrinting();
-	const view = usePrintView();
+	const tablet = usePrintingTablet();
 	const byId = useOrders((orders) => orders.byId);
 	const now = useServerTime((time) => time - (time % TROUBLE_INTERVAL));
 	const dismissedIds = useStore(jobs, (queue) => queue.dismissedIds);
-	const all = useMemo(() => troublesIn(byId, { ...view, now }), [byId, view, now]);
+	const all = useMemo(() => troublesIn(byId, tablet, now), [byId, tablet, now]);
 	const idOf = ({ id, progress }) => `${id} ${progress}`;
 
 	return [
@@ -49,8 +50,8 @@ export function usePrintTroubles() {
 /** Asks every printer for its status, and keeps asking those with a fault for as long as it's on. */
 export function usePrinterChecks(isOn = true) {
 	const { clock, log } = useTablet().device;
-	const { start, setup, driver } = usePrinting();
-	const isRestored = useStore(start, (state) => state.isRestored);
+	const { records, setup, driver } = usePrinting();
+	const isRestored = useStore(records, (state) => state.isRestored);
 
 	useEffect(() => {
 		if (!isOn || !isRestored) return;
@@ -66,9 +67,9 @@ export function usePrinterChecks(isOn = true) {
 
 /** `{isReady, summary}`: whether tickets would print if an order came in now. */
 export function usePrinterReadiness() {
-	const { start, rules } = usePrinting();
+	const { records, rules } = usePrinting();
 	const setup = usePrintSetup();
-	const { error } = useStore(start);
+	const { error } = useStore(records);
 	const allRules = useStore(rules, ({ data }) => data?.rules) ?? [];
 	usePrinterChecks();
 
@@ -81,7 +82,7 @@ export function usePrinterReadiness() {
 	if (faulty) return notReady(`${faulty.name}: ${PRINT_STATUSES[statuses[faulty.id]].label}`);
 	if (printers.some(({ id }) => !statuses[id])) return notReady("Checking printers…");
 
-	const isMapped = (rule) => printersServing(rule.remotePrinterId, setup).length > 0;
+	const isMapped = (rule) => printersServing(stationOf(rule), setup).length > 0;
 	if (allRules.length > 0 && !allRules.some(isMapped))
 		return notReady("No auto-print rule has a printer");
 	return { isReady: true, summary: `${counted(printers.length, "printer")} ready` };

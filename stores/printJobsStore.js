@@ -38,7 +38,7 @@ const queueShape = v.object({
  * One tenant's print jobs, saved at every change and kept through a sign-out.
  * - `sent`: where the last tickets went. A slip follows them, and a restored backup can make them
  *   due again.
- * - `stationsElsewhere`: the printer IDs that another tablet has been seen to serve.
+ * - `stationsElsewhere`: the stations that another tablet has been seen to serve.
  * - `dismissedIds`: the troubles that staff have put away.
  */
 export function createPrintJobsStore({ device, tenantId }) {
@@ -54,7 +54,7 @@ export function createPrintJobsStore({ device, tenantId }) {
 	const inTurn = pLimit(1);
 	let nextSave = null;
 
-	/** Changes made during a write share the next one, or a long line would swamp the storage. */
+	/** Changes made during a write share the next one, or a backlog would swamp the storage. */
 	function save() {
 		nextSave ??= inTurn(() => {
 			nextSave = null;

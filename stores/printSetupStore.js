@@ -11,7 +11,7 @@ const mappingsShape = v.array(
 
 /**
  * - `printers`: this tablet's hardware, the same for every tenant.
- * - `mappings`: which of them serve this tenant's printer IDs.
+ * - `mappings`: which of them serve this tenant's stations.
  * - `statuses`: by printer id, what it last said. Not saved.
  */
 export function createPrintSetupStore({ device, tenantId, serverClock }) {
@@ -52,10 +52,8 @@ export function createPrintSetupStore({ device, tenantId, serverClock }) {
 
 		deletePrinter: (id) => change("printers", ({ printers }) => withoutPrinter(printers, id)),
 
-		map: (remotePrinterId, printerIds) =>
-			change("mappings", (setup) =>
-				withMapping(setup, { remotePrinterId, printerIds }, serverClock.now()),
-			),
+		map: (station, printerIds) =>
+			change("mappings", (setup) => withMapping(setup, { station, printerIds }, serverClock.now())),
 
 		noteAbility: (id, ability) =>
 			change("printers", ({ printers }) =>

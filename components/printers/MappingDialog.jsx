@@ -5,14 +5,12 @@ import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
 import { Button, Column, Dialog, SwitchRow, Text } from "../ui/index.js";
 import { printerLook } from "./wording.js";
 
-export default function MappingDialog({ remotePrinterId, onClose }) {
+export default function MappingDialog({ station, onClose }) {
 	const { setup } = usePrinting();
 	const saved = usePrintSetup();
-	const [chosenIds, setChosenIds] = useState(
-		printersServing(remotePrinterId, saved).map(({ id }) => id),
-	);
+	const [chosenIds, setChosenIds] = useState(printersServing(station, saved).map(({ id }) => id));
 	const [save, isSaving] = useAction(async () => {
-		await setup.map(remotePrinterId, chosenIds);
+		await setup.map(station, chosenIds);
 		onClose();
 	});
 
@@ -28,12 +26,7 @@ export default function MappingDialog({ remotePrinterId, onClose }) {
 	);
 
 	return (
-		<Dialog
-			title={`Printer ID “${remotePrinterId}”`}
-			width={620}
-			actions={actions}
-			onClose={onClose}
-		>
+		<Dialog title={`Printer ID “${station}”`} width={620} actions={actions} onClose={onClose}>
 			<Text tone="muted">
 				One printer ID is one station. If several tablets map it, only one of them prints each
 				ticket.

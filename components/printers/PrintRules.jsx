@@ -1,4 +1,5 @@
 import { printersServing } from "@passbell/domain/printing/mappings.js";
+import { stationOf } from "@passbell/domain/printing/stations.js";
 import { useState } from "react";
 import { useStore } from "zustand";
 import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
@@ -11,7 +12,7 @@ import { ruleTitle, TRIGGER_LOOKS } from "./wording.js";
 export default function PrintRules() {
 	const { rules } = usePrinting();
 	const { data } = useStore(rules);
-	const [mappedId, setMappedId] = useState(null);
+	const [editedStation, setEditedStation] = useState(null);
 
 	return (
 		<>
@@ -29,17 +30,19 @@ export default function PrintRules() {
 				/>
 			)}
 			{data?.rules.map((rule) => (
-				<RuleRow key={rule.id} rule={rule} onMap={() => setMappedId(rule.remotePrinterId)} />
+				<RuleRow key={rule.id} rule={rule} onMap={() => setEditedStation(stationOf(rule))} />
 			))}
-			{mappedId && <MappingDialog remotePrinterId={mappedId} onClose={() => setMappedId(null)} />}
+			{editedStation && (
+				<MappingDialog station={editedStation} onClose={() => setEditedStation(null)} />
+			)}
 		</>
 	);
 }
 
 function RuleRow({ rule, onMap }) {
 	const setup = usePrintSetup();
-	const id = rule.remotePrinterId;
-	const names = printersServing(id, setup)
+	const station = stationOf(rule);
+	const names = printersServing(station, setup)
 		.map(({ name }) => name)
 		.join(" and ");
 	const action = names ? "Change" : "Choose printer";
@@ -51,12 +54,12 @@ function RuleRow({ rule, onMap }) {
 			chip={!names && <Chip label="Not mapped" icon="warning" tone="brand" />}
 			detail={
 				names
-					? `Printer ID “${id}” prints on ${names}`
-					: `No printer here has the ID “${id}”, so this rule is skipped.`
+					? `Printer ID “${station}” prints on ${names}`
+					: `No printer here has the ID “${station}”, so this rule is skipped.`
 			}
 		>
 			{setup.printers.length > 0 && (
-				<Button label={action} aria-label={`${action} for ${id}`} onPress={onMap} />
+				<Button label={action} aria-label={`${action} for ${station}`} onPress={onMap} />
 			)}
 		</ListRow>
 	);

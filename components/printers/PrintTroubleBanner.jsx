@@ -8,7 +8,7 @@ import { troubleCause, troubleTitle } from "./wording.js";
 
 /** One banner for all the tickets that have not printed. */
 export default function PrintTroubleBanner() {
-	const { error } = useStore(usePrinting().start);
+	const { error } = useStore(usePrinting().records);
 	const [troubles, dismissAll] = usePrintTroubles();
 
 	if (error) {

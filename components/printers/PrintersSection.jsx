@@ -12,8 +12,8 @@ import ScanDialog from "./ScanDialog.jsx";
 import TestPrintButton from "./TestPrintButton.jsx";
 
 export default function PrintersSection() {
-	const { start } = usePrinting();
-	const { isRestored, error } = useStore(start);
+	const { records } = usePrinting();
+	const { isRestored, error } = useStore(records);
 	const { printers } = usePrintSetup();
 	const [edited, setEdited] = useState(null);
 	const [isScanning, setIsScanning] = useState(false);
@@ -25,7 +25,7 @@ export default function PrintersSection() {
 		setEdited(newPrinter({ ...device, connection: "bluetooth", widthMm: 58 }));
 	}
 
-	if (!isRestored) return <Loading what="printers" error={error} onRetry={start.restore} />;
+	if (!isRestored) return <Loading what="printers" error={error} onRetry={records.restore} />;
 	return (
 		<Page>
 			<Heading title="Printers">

@@ -1,7 +1,7 @@
 import { worstPrintout } from "@passbell/domain/printing/progress.js";
 import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
 import { useShallow } from "zustand/react/shallow";
-import { usePrintView } from "../../hooks/usePrinting.js";
+import { usePrintingTablet } from "../../hooks/usePrinting.js";
 import { useServerTime } from "../../hooks/useWorkspace.js";
 import { Chip } from "../ui/index.js";
 import { PROGRESS_LOOKS } from "./wording.js";
@@ -9,13 +9,13 @@ import { PROGRESS_LOOKS } from "./wording.js";
 const AWAITING_KITCHEN = ["new", "accepted"];
 
 export default function TicketChip({ order }) {
-	const view = usePrintView();
-	const look = useServerTime(useShallow((now) => lookOf(order, { ...view, now })));
+	const tablet = usePrintingTablet();
+	const look = useServerTime(useShallow((now) => lookOf(order, tablet, now)));
 	return look && <Chip icon="print" {...look} />;
 }
 
-function lookOf(order, view) {
-	const printout = worstPrintout(order, view);
+function lookOf(order, tablet, now) {
+	const printout = worstPrintout(order, tablet, now);
 	if (!printout) return null;
 	const { progress, job } = printout;
 	// Once the kitchen has started on an order, that its ticket printed is no news.

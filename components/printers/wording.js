@@ -1,5 +1,6 @@
 import { ORDER_TYPES } from "@passbell/domain/orders/status.js";
 import { printersServing } from "@passbell/domain/printing/mappings.js";
+import { stationOf } from "@passbell/domain/printing/stations.js";
 import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
@@ -51,11 +52,12 @@ export function troubleTitle({ orderNumber, ticket }) {
 /** The printer that tried the ticket or, if another tablet tried, this one's for that station. */
 export function troublePrinter({ job, ticket }, setup) {
 	if (job) return setup.printers.find(({ id }) => id === job.printerId);
-	return printersServing(ticket.remotePrinterId, setup)[0];
+	return printersServing(stationOf(ticket), setup)[0];
 }
 
 /** Where it should have printed and, if this tablet tried, why it didn't. */
 export function troubleCause(trouble, setup) {
-	const place = troublePrinter(trouble, setup)?.name ?? trouble.ticket?.remotePrinterId;
+	const place =
+		troublePrinter(trouble, setup)?.name ?? (trouble.ticket && stationOf(trouble.ticket));
 	return [place, PRINT_STATUSES[trouble.job?.lastError]?.label].filter(Boolean).join(": ");
 }

@@ -13,8 +13,9 @@ const isToBeCancelled = (number) => number % 20 === 10;
 const isLeftFailed = (number) => number % 5 === 1;
 
 /** What the board shows as failed, with its Reprint prompt. */
-export function failedPrintouts({ orders, printing }) {
-	return troublesIn(orders.getState().byId, printing.view()).filter(
+export function failedPrintouts({ orders, printing, serverClock }) {
+	const tablet = { ...printing.setup.getState(), ...printing.jobs.getState() };
+	return troublesIn(orders.getState().byId, tablet, serverClock.now()).filter(
 		({ progress }) => progress === "failed",
 	);
 }

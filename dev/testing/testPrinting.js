@@ -71,6 +71,7 @@ export async function ticketStatesOf({ webAdmin }, { id }) {
 }
 
 /** What the board's banner would list. */
-export function troublesOn({ workspace: { orders, printing } }) {
-	return troublesIn(orders.getState().byId, printing.view());
+export function troublesOn({ workspace: { orders, printing, serverClock } }) {
+	const tablet = { ...printing.setup.getState(), ...printing.jobs.getState() };
+	return troublesIn(orders.getState().byId, tablet, serverClock.now());
 }

@@ -1,8 +1,22 @@
-// A ticket is the record that one printer ID owes one piece of paper for an order.
-// Its `claimedBy` lists every device that has held the claim, the current holder last.
+import { stationOf } from "../printing/stations.js";
 import { notFound } from "../refusal.js";
 import { MINUTE, toIso } from "../time.js";
 import { isCalledOff } from "./status.js";
+
+/**
+ * The server's record that one station is owed one piece of paper for an order.
+ *
+ * @typedef {object} Ticket
+ * @property {string} id
+ * @property {"order" | "cancellation"} kind
+ * @property {string} ruleId the auto-print rule that asked for it
+ * @property {string} remotePrinterId its station
+ * @property {number} copies
+ * @property {"due" | "claimed" | "printed" | "failed" | "withdrawn"} state
+ * @property {string} dueAt
+ * @property {?string} claimedUntil
+ * @property {string[]} claimedBy every tablet that has held the claim, the current holder last
+ */
 
 export const CLAIM_LENGTH = 2 * MINUTE;
 
@@ -18,9 +32,9 @@ export function rulesFiredBy(trigger, order, rules) {
 /** Both triggers come at once, and a printer with a rule for each must not print twice. */
 export function rulesForAcceptedArrival(order, rules) {
 	const onAccept = rulesFiredBy("on_accept", order, rules);
-	const served = new Set(onAccept.map((rule) => rule.remotePrinterId));
+	const served = new Set(onAccept.map(stationOf));
 	const onNew = rulesFiredBy("on_new", order, rules);
-	return [...onAccept, ...onNew.filter((rule) => !served.has(rule.remotePrinterId))];
+	return [...onAccept, ...onNew.filter((rule) => !served.has(stationOf(rule)))];
 }
 
 export function withTicketsDue(order, firedRules, now) {
@@ -84,7 +98,7 @@ function outcomeCounts({ deviceId, state, reprint }, ticket) {
 	return reprint || ticket.claimedBy.includes(deviceId);
 }
 
-/** Each printer ID that printed an order which is now called off gets one slip saying so. */
+/** Each station that printed an order which is now called off gets one slip saying so. */
 function withCancellationSlips(order, now) {
 	if (!isCalledOff(order)) return order;
 	const slips = new Map();

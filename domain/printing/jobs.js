@@ -1,22 +1,45 @@
-// A print job is one ticket, or one reprint, on its way to one of this tablet's printers.
-// It holds no customer's details, so it can outlast a sign-out.
 import { isCalledOff, isOpen } from "../orders/status.js";
 import { CLAIM_LENGTH } from "../orders/tickets.js";
 import { DAY, SECOND } from "../time.js";
+import { stationOf } from "./stations.js";
+
+/**
+ * One ticket, or one reprint, on its way to one of this tablet's printers. It holds no customer's
+ * details, so it can outlast a sign-out. Its times are the server's, in milliseconds.
+ *
+ * @typedef {object} PrintJob
+ * @property {string} id
+ * @property {string} orderId
+ * @property {string} orderNumber
+ * @property {?string} ticketId the ticket that it settles; a reprint may have none
+ * @property {?string} station
+ * @property {number} copies
+ * @property {string} printerId where it goes next, which may by now be a backup
+ * @property {number} createdAt
+ * @property {boolean} isForOpenOrder if so, a reprint is dropped when the order ends
+ * @property {"queued" | "sent" | "failed"} state
+ * @property {number} attempts how often it has failed on this printer
+ * @property {?string} lastError a key of PRINT_STATUSES
+ * @property {boolean} isOnBackup
+ * @property {boolean} isReprint staff asked for it, so it is marked and needs no claim
+ * @property {boolean} mayHavePrinted if so, its next copy says POSSIBLE DUPLICATE
+ * @property {number} claimedUntil 0 until the server grants the claim
+ * @property {boolean} isReported whether the server has its outcome
+ */
 
 const RETRY_DELAYS = [5 * SECOND, 15 * SECOND, 45 * SECOND];
 const RENEW_CLAIM_AFTER = 30 * SECOND;
 // Nothing starts printing so late that another tablet could take over in the middle of it.
 const CLAIM_MARGIN = 10 * SECOND;
 
-/** @param [options.ticket] the server's ticket that this job settles; a reprint may have none */
+/** @returns {PrintJob} */
 export function newJob({ id, order, ticket, printerId, now, ...marks }) {
 	return {
 		id,
 		orderId: order.id,
 		orderNumber: order.number,
 		ticketId: ticket?.id ?? null,
-		station: ticket?.remotePrinterId ?? null,
+		station: ticket ? stationOf(ticket) : null,
 		copies: ticket?.copies ?? 1,
 		printerId,
 		createdAt: now,
@@ -68,7 +91,7 @@ export function outcomeOf(jobs) {
 	return { state: "printed", reprint: sent.some((job) => job.isReprint) };
 }
 
-/** How long a job rests after its last attempt; undefined before the first and after the last. */
+/** How long a job waits after its last attempt; undefined before the first and after the last. */
 export function retryDelay(job) {
 	return RETRY_DELAYS[job.attempts - 1];
 }

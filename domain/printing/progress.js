@@ -1,8 +1,9 @@
 // How far an order's paper has got, from this tablet's jobs and from what the server says of the
-// other tablets. A `view` is `{jobs, stationsElsewhere, mappings, printers, now}`.
+// other tablets. `tablet` is what this one knows: `{jobs, stationsElsewhere, mappings, printers}`.
 import { MINUTE } from "../time.js";
 import { owesPaper } from "./jobs.js";
 import { printersForTicket } from "./mappings.js";
+import { stationOf } from "./stations.js";
 
 const OVERDUE_AFTER = 2 * MINUTE;
 
@@ -11,21 +12,21 @@ const TROUBLES = [...GIVEN_UP, "retrying"];
 const WORST_FIRST = [...TROUBLES, "printing", "printed"];
 
 /** The order's printout that most needs attention, or undefined if it has none. */
-export function worstPrintout(order, view) {
+export function worstPrintout(order, tablet, now) {
 	const rank = (printout) => WORST_FIRST.indexOf(printout.progress);
-	return printoutsOf(order, view).sort((a, b) => rank(a) - rank(b))[0];
+	return printoutsOf(order, tablet, now).sort((a, b) => rank(a) - rank(b))[0];
 }
 
 /** Every printout that is in trouble, oldest order first. */
-export function troublesIn(ordersById, view) {
-	const idsWithJobs = new Set(view.jobs.map((job) => job.orderId));
+export function troublesIn(ordersById, tablet, now) {
+	const idsWithJobs = new Set(tablet.jobs.map((job) => job.orderId));
 	const unfinished = [...ordersById.values()].filter(
 		(order) => idsWithJobs.has(order.id) || owesPaper(order),
 	);
-	const offTheBoard = view.jobs.filter((job) => !ordersById.has(job.orderId));
+	const offTheBoard = tablet.jobs.filter((job) => !ordersById.has(job.orderId));
 	return [
-		...unfinished.flatMap((order) => printoutsOf(order, view)),
-		...offTheBoard.map((job) => printoutOfJob(job, undefined, view.now)),
+		...unfinished.flatMap((order) => printoutsOf(order, tablet, now)),
+		...offTheBoard.map((job) => printoutOfJob(job, undefined, now)),
 	]
 		.filter(isTrouble)
 		.sort((a, b) => Number(a.orderNumber) - Number(b.orderNumber));
@@ -35,10 +36,10 @@ export function troublesIn(ordersById, view) {
  * What a reprint from an order's detail stands in for, so that no unmarked copy follows it: what
  * that printer still owes, or else what another printer has given up on.
  */
-export function printoutReplacedBy(printerId, order, view) {
-	const owed = printoutsOf(order, view).filter(({ progress }) => progress !== "printed");
+export function printoutReplacedBy(printerId, order, tablet, now) {
+	const owed = printoutsOf(order, tablet, now).filter(({ progress }) => progress !== "printed");
 	const isOwnTicket = (ticket) =>
-		printersForTicket(ticket, view).some(({ id }) => id === printerId);
+		printersForTicket(ticket, tablet).some(({ id }) => id === printerId);
 	const isOwn = ({ job, ticket }) => (job ? job.printerId === printerId : isOwnTicket(ticket));
 	return owed.find(isOwn) ?? owed.find(({ progress }) => GIVEN_UP.includes(progress));
 }
@@ -48,30 +49,30 @@ function isTrouble({ progress }) {
 }
 
 /** `{id, orderId, orderNumber, progress, job?, ticket?}` for each job, and each ticket without one. */
-function printoutsOf(order, view) {
-	const jobs = view.jobs.filter((job) => job.orderId === order.id);
+function printoutsOf(order, tablet, now) {
+	const jobs = tablet.jobs.filter((job) => job.orderId === order.id);
 	const ticketOf = (job) => order.tickets.find(({ id }) => id === job.ticketId);
 	const ticketsElsewhere = order.tickets.filter(
-		(ticket) => isExpected(ticket, view) && !jobs.some((job) => job.ticketId === ticket.id),
+		(ticket) => isExpected(ticket, tablet) && !jobs.some((job) => job.ticketId === ticket.id),
 	);
 	return [
-		...jobs.map((job) => printoutOfJob(job, ticketOf(job), view.now)),
+		...jobs.map((job) => printoutOfJob(job, ticketOf(job), now)),
 		...ticketsElsewhere.map((ticket) => ({
 			id: ticket.id,
 			orderId: order.id,
 			orderNumber: order.number,
-			progress: progressOfTicket(ticket, view.now),
+			progress: progressOfTicket(ticket, now),
 			ticket,
 		})),
 	];
 }
 
 /** An unclaimed ticket that no tablet is known to serve belongs to a skipped rule. */
-function isExpected(ticket, view) {
+function isExpected(ticket, tablet) {
 	if (ticket.state !== "due") return ticket.state !== "withdrawn";
 	return (
-		view.stationsElsewhere.includes(ticket.remotePrinterId) ||
-		printersForTicket(ticket, view).length > 0
+		tablet.stationsElsewhere.includes(stationOf(ticket)) ||
+		printersForTicket(ticket, tablet).length > 0
 	);
 }
 

@@ -81,7 +81,7 @@ test("a ticket that is still waiting to be saved at sign-out is not sent", async
 	expect(ticketsOn(kitchen)).toEqual([]);
 });
 
-describe("with more tickets than a printer's line holds", () => {
+describe("with more tickets than a printer may have jobs", () => {
 	/** 60 tickets for a printer that is unplugged. */
 	async function anOverflow() {
 		const rig = await aKitchen();
@@ -96,7 +96,7 @@ describe("with more tickets than a printer's line holds", () => {
 		expect(network.requests.filter(isTicketCall)).toHaveLength(50);
 	});
 
-	test("the rest print as the line moves", async () => {
+	test("the rest print as the first ones come out", async () => {
 		const { clock, kitchen } = await anOverflow();
 
 		kitchen.setState({ isUnplugged: false });

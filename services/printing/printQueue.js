@@ -2,7 +2,7 @@ import { afterFailedAttempt, mayPrint, retryDelay } from "@passbell/domain/print
 import { ticketDocument } from "@passbell/domain/printing/ticket.js";
 import { PrinterFault } from "./PrinterFault.js";
 
-/** Sends queued jobs to their printers: oldest first, and one line for each printer. */
+/** Sends queued jobs to their printers: oldest first, and one at a time on each printer. */
 export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, serverClock }) {
 	const { clock, log } = device;
 	const busyPrinterIds = new Set();
@@ -10,7 +10,7 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 	let isStopped = false;
 
 	const isReady = (job) => !retryTimers.has(job.id) && mayPrint(job, serverClock.now());
-	const lineAt = (printerId) => jobs.all().filter((job) => job.printerId === printerId);
+	const jobsAt = (printerId) => jobs.all().filter((job) => job.printerId === printerId);
 
 	function advance() {
 		const job = jobs.all().find((next) => isReady(next) && !busyPrinterIds.has(next.printerId));
@@ -36,13 +36,13 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 			});
 			if (document) jobs.update(id, { state: "sent", lastError: null });
 			// The printer works again, so older tickets need not sit out their wait.
-			lineAt(printerId).forEach(endRest);
+			jobsAt(printerId).forEach(endRetryWait);
 		} catch (error) {
 			const isPrinterFault = error instanceof PrinterFault;
 			if (!isPrinterFault) log.warn("Ticket not prepared", error.message);
-			// Letting each job find a dead printer for itself would hold up a long line for minutes.
+			// Letting each job find a dead printer for itself would hold up a backlog for minutes.
 			const isShared = isPrinterFault && !document;
-			const failed = lineAt(printerId).filter((job) =>
+			const failed = jobsAt(printerId).filter((job) =>
 				job.id === id ? job.state === "queued" : isShared && isReady(job),
 			);
 			countFailure(new Set(failed), isPrinterFault ? error.status : "tabletError");
@@ -69,27 +69,27 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 	/** A backup printer can be handed a ticket that it has printed already. */
 	function hasTwin({ id, ticketId, printerId }) {
 		const isTwin = (other) => other.id !== id && other.ticketId === ticketId;
-		return ticketId !== null && lineAt(printerId).some((job) => isTwin(job) && job.mayHavePrinted);
+		return ticketId !== null && jobsAt(printerId).some((job) => isTwin(job) && job.mayHavePrinted);
 	}
 
 	function countFailure(failed, status) {
 		jobs.revise((job) => {
 			if (!failed.has(job)) return job;
 			const next = afterFailedAttempt(job, status, setup.findPrinter(job.printerId)?.backupId);
-			if (retryDelay(next)) rest(next);
+			if (retryDelay(next)) waitToRetry(next);
 			return next;
 		});
 	}
 
-	function rest(job) {
+	function waitToRetry(job) {
 		const cancel = clock.after(retryDelay(job), () => {
-			endRest(job);
+			endRetryWait(job);
 			advance();
 		});
 		retryTimers.set(job.id, cancel);
 	}
 
-	function endRest({ id }) {
+	function endRetryWait({ id }) {
 		retryTimers.get(id)?.();
 		retryTimers.delete(id);
 	}

@@ -79,7 +79,7 @@ describe("retries", () => {
 		expect(ticketsOn(kitchen)).toHaveLength(2);
 	});
 
-	test("a long line at a stalled printer fails about as soon as one job would", async () => {
+	test("a backlog at a stalled printer fails about as soon as one job would", async () => {
 		const rig = await aKitchen();
 		const { restaurant, clock, kitchen } = rig;
 		await anAcceptedOrder(restaurant);

@@ -1,11 +1,15 @@
+import { owesPaper } from "@passbell/domain/printing/jobs.js";
+import { EventEmitter } from "eventemitter3";
+
 /**
  * The orders that print jobs are for. Most are on the board; one from History or from an earlier
  * day is held here, in memory only, for as long as it has a job.
- *
- * @param onReceived hears of fresh copies, wherever they are held
  */
-export function createPrintableOrders({ board, jobs, api, onReceived }) {
+export function createPrintableOrders({ board, jobs, api }) {
+	const events = new EventEmitter();
 	const others = new Map();
+	// Kept as orders come in, so that nothing has to look through the whole day after each poll.
+	const idsOwingPaper = new Set();
 	const isOnBoard = (id) => board.getState().byId.has(id);
 	const find = (id) => board.getState().byId.get(id) ?? others.get(id);
 
@@ -18,17 +22,38 @@ export function createPrintableOrders({ board, jobs, api, onReceived }) {
 		return find(order.id);
 	}
 
-	board.onReceived(onReceived);
+	function noteReceived(orders) {
+		for (const order of orders) {
+			if (owesPaper(order)) idsOwingPaper.add(order.id);
+			else idsOwingPaper.delete(order.id);
+		}
+		events.emit("received", orders);
+	}
+
+	board.onReceived(noteReceived);
 
 	return {
 		find,
 		hold,
 		load: async (id) => find(id) ?? hold(await api.fetchOrder(id)),
 
+		/** False until the server has answered: what the cache says of a ticket may be hours old. */
+		areCurrent: () => board.getState().source === "server",
+
+		/** Calls `listener(orders)` with fresh copies, wherever they are held. */
+		onReceived: (listener) => events.on("received", listener),
+
+		owingPaper() {
+			for (const id of idsOwingPaper) {
+				if (!find(id)) idsOwingPaper.delete(id);
+			}
+			return [...idsOwingPaper].map(find);
+		},
+
 		/** Takes the copy in a reply. */
 		receive(order) {
 			if (isOnBoard(order.id)) board.merge([order]);
-			else onReceived([hold(order)]);
+			else noteReceived([hold(order)]);
 		},
 	};
 }

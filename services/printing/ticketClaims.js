@@ -1,67 +1,22 @@
-import { isUnclaimed } from "@passbell/domain/orders/tickets.js";
-import {
-	needsClaim,
-	newJob,
-	outcomeOf,
-	owesOutcome,
-	reviewed,
-} from "@passbell/domain/printing/jobs.js";
-import { printersToUse } from "@passbell/domain/printing/mappings.js";
+import { needsClaim, outcomeOf, owesOutcome, reviewed } from "@passbell/domain/printing/jobs.js";
 import pLimit from "p-limit";
 
 // A backlog of tickets must not crowd out the polls and staff's taps, here or on the server.
 const CALLS_AT_ONCE = 3;
-// Further tickets stay due on the server. Renewing a claim for each would leave no time to print.
-const LONGEST_LINE = 50;
 
-/**
- * Keeps this tablet's jobs in step with the server's tickets: queues jobs for those it serves,
- * claims them, renews the claims, and reports each outcome until the server has it.
- */
+/** Claims the jobs' tickets, renews the claims, and reports each outcome until the server has it. */
 export function createTicketClaims({
 	device,
 	api,
+	records,
 	jobs,
-	connectivity,
 	orders,
+	connectivity,
 	serverClock,
-	setup,
-	view,
 }) {
 	const askingAbout = new Set();
 	const inTurn = pLimit(CALLS_AT_ONCE);
 	const review = (job) => reviewed(job, orders.find(job.orderId), serverClock.now());
-
-	/** Jobs are queued before the claim is sent, so that a lost reply can't lose the ticket. */
-	function takeIn(receivedOrders) {
-		const now = serverClock.now();
-		jobs.revise(review);
-		const inHand = byTicket(jobs.all());
-		const current = view();
-		const added = [];
-		let withRoom = printersWithRoom(jobs.all());
-		for (const { ticket, order } of unclaimedIn(receivedOrders, now)) {
-			const printers = printersToUse(ticket, order, current);
-			const hasRoom = printers.some((printer) => withRoom.includes(printer));
-			if (inHand.has(ticket.id) || !hasRoom) continue;
-			added.push(
-				...printers.map((printer) => jobFor({ ticket, order, printerId: printer.id, now })),
-			);
-			withRoom = printersWithRoom([...jobs.all(), ...added]);
-		}
-		jobs.add(added);
-	}
-
-	function printersWithRoom(allJobs) {
-		const queued = allJobs.filter((job) => job.state === "queued");
-		const lineAt = ({ id }) => queued.filter((job) => job.printerId === id);
-		return setup.getState().printers.filter((printer) => lineAt(printer).length < LONGEST_LINE);
-	}
-
-	function jobFor({ ticket, ...details }) {
-		const mayHavePrinted = ticket.state !== "due" || jobs.wasSent(ticket.id);
-		return newJob({ ...details, id: device.newId(), ticket, mayHavePrinted });
-	}
 
 	async function claim(ticketId) {
 		const { claimed, possibleDuplicate, order } = await api.claim(ticketId);
@@ -112,6 +67,7 @@ export function createTicketClaims({
 	}
 
 	function tellServer() {
+		if (!records.getState().isRestored || !orders.areCurrent()) return;
 		for (const [ticketId, owing] of byTicket(jobs.all().filter(owesOutcome))) {
 			if (askingAbout.has(ticketId) || !callFor(ticketId, owing)) continue;
 			askingAbout.add(ticketId);
@@ -119,19 +75,7 @@ export function createTicketClaims({
 		}
 	}
 
-	return { takeIn, tellServer };
-}
-
-/** `{ticket, order}` for each, the longest due first. */
-function unclaimedIn(orders, now) {
-	const unclaimed = [];
-	for (const order of orders) {
-		for (const ticket of order.tickets) {
-			if (isUnclaimed(ticket, now))
-				unclaimed.push({ ticket, order, dueAt: Date.parse(ticket.dueAt) });
-		}
-	}
-	return unclaimed.sort((a, b) => a.dueAt - b.dueAt);
+	return { tellServer };
 }
 
 function byTicket(jobs) {

@@ -5,10 +5,10 @@ import { createSavedValue } from "../services/storage/savedValue.js";
 const STORAGE_FAILED = "This tablet’s storage isn’t working. Free some space or restart it.";
 
 /**
- * Whether printing has read all that it saved. Until then it claims no tickets.
+ * Whether printing has read its saved records. Until then it claims no tickets.
  * `deviceId` is the name under which this tablet claims tickets, made once for all tenants.
  */
-export function createPrintStartStore({ device, setup, jobs }) {
+export function createPrintRecordsStore({ device, setup, jobs }) {
 	const store = createStore(() => ({ deviceId: null, isRestored: false, error: null }));
 	const savedId = createSavedValue(device, "deviceId", v.string());
 	let restoring = null;

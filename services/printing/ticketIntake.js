@@ -1,0 +1,64 @@
+import { isUnclaimed } from "@passbell/domain/orders/tickets.js";
+import { newJob, reviewed } from "@passbell/domain/printing/jobs.js";
+import { printersToUse, stationsClaimedElsewhere } from "@passbell/domain/printing/mappings.js";
+
+// Further tickets stay due on the server. Renewing a claim for each would leave no time to print.
+const MAX_JOBS_PER_PRINTER = 50;
+
+/** Queues a job for each due ticket that this tablet serves, and drops those no longer wanted. */
+export function createTicketIntake({ device, records, setup, jobs, orders, serverClock }) {
+	let isStopped = false;
+
+	/** Jobs are queued before the claim is sent, so that a lost reply can't lose the ticket. */
+	function takeIn(received) {
+		const { isRestored, deviceId } = records.getState();
+		if (!isRestored || !orders.areCurrent() || isStopped) return;
+		const now = serverClock.now();
+		jobs.revise((job) => reviewed(job, orders.find(job.orderId), now));
+		jobs.add(jobsFor(received, now));
+		jobs.noteServedElsewhere(stationsClaimedElsewhere(received, deviceId));
+	}
+
+	function jobsFor(received, now) {
+		const { printers, mappings } = setup.getState();
+		const { sent } = jobs.getState();
+		const inHand = new Set(jobs.all().map((job) => job.ticketId));
+		const added = [];
+		let withRoom = printersWithRoom(printers, jobs.all());
+		for (const { ticket, order } of unclaimedIn(received, now)) {
+			const toUse = printersToUse(ticket, order, { printers, mappings, sent });
+			if (inHand.has(ticket.id) || !toUse.some((printer) => withRoom.includes(printer))) continue;
+			const mayHavePrinted = ticket.state !== "due" || jobs.wasSent(ticket.id);
+			for (const { id: printerId } of toUse) {
+				added.push(newJob({ id: device.newId(), order, ticket, printerId, now, mayHavePrinted }));
+			}
+			withRoom = printersWithRoom(printers, [...jobs.all(), ...added]);
+		}
+		return added;
+	}
+
+	return {
+		takeIn,
+
+		/** Another tablet's claim lapses with no change to its order. */
+		lookAgain: () => takeIn(orders.owingPaper()),
+
+		stop() {
+			isStopped = true;
+		},
+	};
+}
+
+function printersWithRoom(printers, jobs) {
+	const queued = jobs.filter((job) => job.state === "queued");
+	const queuedAt = ({ id }) => queued.filter((job) => job.printerId === id);
+	return printers.filter((printer) => queuedAt(printer).length < MAX_JOBS_PER_PRINTER);
+}
+
+/** `{ticket, order}` for each, the longest due first. */
+function unclaimedIn(orders, now) {
+	return orders
+		.flatMap((order) => order.tickets.map((ticket) => ({ ticket, order })))
+		.filter(({ ticket }) => isUnclaimed(ticket, now))
+		.sort((a, b) => Date.parse(a.ticket.dueAt) - Date.parse(b.ticket.dueAt));
+}
