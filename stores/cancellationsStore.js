@@ -40,6 +40,15 @@ export function createCancellationsStore(orders) {
 	return {
 		...store,
 
+		getNotices: () =>
+			store.getState().notices.map(({ orderId, number, reason, refundDue }) => ({
+				kind: "cancelled",
+				id: orderId,
+				title: `Order #${number} was cancelled`,
+				detail: reason,
+				chip: refundDue ? "Refund due" : null,
+			})),
+
 		acknowledge(orderId) {
 			const notices = store.getState().notices.filter((notice) => notice.orderId !== orderId);
 			store.setState({ notices });

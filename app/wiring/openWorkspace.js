@@ -4,6 +4,7 @@ import { createOrdersApi } from "../../services/api/ordersApi.js";
 import { createLifetime } from "../../services/lifetime.js";
 import { listenForNudges } from "../../services/nudge.js";
 import { createCache } from "../../services/storage/cache.js";
+import { createNoticesStore } from "../../stores/noticesStore.js";
 import { wireAdmin } from "./admin.js";
 import { wireFeed } from "./feed.js";
 import { wireFrontOfHouse } from "./frontOfHouse.js";
@@ -58,8 +59,9 @@ export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLo
 			onClose,
 		}),
 	};
+	const notices = createNoticesStore([workspace.cancellations]);
 
 	beforeStart(cache.restored());
 	onClose(cache.close);
-	return { ...workspace, started: start(watch.start), close, eraseCache: cache.erase };
+	return { ...workspace, notices, started: start(watch.start), close, eraseCache: cache.erase };
 }

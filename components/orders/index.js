@@ -1,5 +1,4 @@
 export { default as Basket } from "./Basket.jsx";
-export { default as CancellationBanner } from "./CancellationBanner.jsx";
 export { default as NextStepButton } from "./NextStepButton.jsx";
 export { default as OrderChips } from "./OrderChips.jsx";
 export { default as OrderDetail } from "./OrderDetail.jsx";

@@ -3,7 +3,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { useNewOrderCount } from "../../hooks/useBoard.js";
 import { useDraftCount } from "../../hooks/useDrafts.js";
 import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
-import { CancellationBanner } from "../orders/index.js";
+import { NoticeStrip } from "../notices/index.js";
 import { OrderingControls, PausedBanner } from "../pause/index.js";
 import { PillTabs, Row } from "../ui/index.js";
 import OfflineBanner from "./OfflineBanner.jsx";
@@ -37,7 +37,7 @@ export default function TopBar({ tabs, currentTab, onChangeTab }) {
 			</SafeAreaView>
 			<PausedBanner />
 			<OfflineBanner />
-			<CancellationBanner />
+			<NoticeStrip />
 		</View>
 	);
 }

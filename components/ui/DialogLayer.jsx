@@ -1,4 +1,4 @@
-import { PortalProvider } from "@gorhom/portal";
+import { PortalHost, PortalProvider } from "@gorhom/portal";
 import { BlurTargetView } from "expo-blur";
 import { createContext, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,6 +6,7 @@ import { useTablet } from "../../hooks/useTablet.js";
 
 const DOUBLE_TAP_TIME = 300;
 
+export const ABOVE_DIALOGS = "aboveDialogs";
 export const DialogLayerContext = createContext(null);
 
 /**
@@ -15,26 +16,32 @@ export const DialogLayerContext = createContext(null);
 export default function DialogLayer({ children }) {
 	const pageRef = useRef(null);
 	const [openIds, setOpenIds] = useState([]);
-	const layer = useMemo(() => ({ pageRef, openIds, setOpenIds }), [openIds]);
+	const [roomAbove, setRoomAbove] = useState(0);
+	const layer = useMemo(
+		() => ({ pageRef, openIds, setOpenIds, roomAbove, setRoomAbove }),
+		[openIds, roomAbove],
+	);
 
 	return (
 		<DialogLayerContext value={layer}>
 			<View style={styles.fill}>
-				<PortalProvider>
+				<PortalProvider shouldAddRootHost={false}>
 					{/* Never flattened, or each dialog would give the native navigator a new parent. */}
 					<View collapsable={false} aria-hidden={openIds.length > 0} style={styles.fill}>
 						<BlurTargetView ref={pageRef} style={styles.fill}>
 							{children}
 						</BlurTargetView>
 					</View>
+					<PortalHost name="root" />
+					<PortalHost name={ABOVE_DIALOGS} />
 				</PortalProvider>
-				<TapShield key={openIds.join()} />
+				<TapShield key={openIds.length > 0 ? `${openIds} ${roomAbove}` : "page"} />
 			</View>
 		</DialogLayerContext>
 	);
 }
 
-/** Briefly takes all taps, so that a double tap can't hit what a dialog has brought or uncovered. */
+/** Briefly takes all taps, so that none hits what a dialog has just brought, moved or uncovered. */
 function TapShield() {
 	const { clock } = useTablet().device;
 	const [isUp, setIsUp] = useState(true);

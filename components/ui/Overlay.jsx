@@ -12,7 +12,7 @@ import KeyboardSafeArea from "./KeyboardSafeArea.jsx";
 export default function Overlay({ onDismiss, children }) {
 	const { mode } = useTheme();
 	const styles = useStyles(createStyles);
-	const { pageRef, openIds, setOpenIds } = use(DialogLayerContext);
+	const { pageRef, openIds, setOpenIds, roomAbove } = use(DialogLayerContext);
 	const id = useId();
 
 	useBackButton(onDismiss);
@@ -41,7 +41,7 @@ export default function Overlay({ onDismiss, children }) {
 					style={[StyleSheet.absoluteFill, styles.scrim]}
 				/>
 				<KeyboardSafeArea>
-					<View style={styles.centre}>{children}</View>
+					<View style={[styles.centre, { marginTop: roomAbove }]}>{children}</View>
 				</KeyboardSafeArea>
 			</View>
 		</Portal>

@@ -1,3 +1,4 @@
+export { default as AboveDialogs } from "./AboveDialogs.jsx";
 export { default as AlertText } from "./AlertText.jsx";
 export { default as Banner } from "./Banner.jsx";
 export { default as Button } from "./Button.jsx";

@@ -1,0 +1,31 @@
+import { dotted } from "../../constants/wording.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
+import { Banner, Button, Chip } from "../ui/index.js";
+import { keyOf, NOTICE_KINDS } from "./noticeKinds.js";
+
+/** One notice with the buttons of its kind. Children come before those. */
+export default function NoticeBanner({ notice, allowsTapOn, onOpen, children, ...bannerProps }) {
+	const workspace = useWorkspace();
+	const isOffline = useIsOffline();
+	const { tone, icon, buttons } = NOTICE_KINDS[notice.kind];
+	const [press] = useAction(({ run, opens }) =>
+		opens ? onOpen(opens, notice) : run(workspace, notice),
+	);
+
+	return (
+		<Banner tone={tone} icon={icon} message={dotted(notice.title, notice.detail)} {...bannerProps}>
+			{notice.chip && <Chip label={notice.chip} tone="text" />}
+			{children}
+			{buttons.map((button) => (
+				<Button
+					key={button.label}
+					label={button.label}
+					aria-label={`${button.label}: ${notice.title}`}
+					disabled={button.needsServer && isOffline}
+					onPress={() => allowsTapOn(keyOf(notice)) && press(button)}
+				/>
+			))}
+		</Banner>
+	);
+}

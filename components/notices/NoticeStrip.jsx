@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { useStore } from "zustand";
+import { useSlideGuard } from "../../hooks/useSlideGuard.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { AboveDialogs, Button } from "../ui/index.js";
+import NoticeBanner from "./NoticeBanner.jsx";
+import { keyOf, worstFirst } from "./noticeKinds.js";
+import NoticeList from "./NoticeList.jsx";
+
+/** All that must be acknowledged: it shows the worst, counts the rest and opens to a list. */
+export default function NoticeStrip() {
+	const notices = worstFirst(useStore(useWorkspace().notices, (state) => state.notices));
+	const allowsTapOn = useSlideGuard(notices.map(keyOf));
+	const [opened, setOpened] = useState(null);
+	const open = (Dialog, notice) => setOpened({ Dialog, notice });
+	const [worst, ...others] = notices;
+
+	return (
+		<>
+			{worst && (
+				<AboveDialogs disabled={opened?.Dialog === NoticeList}>
+					<NoticeBanner
+						key={keyOf(worst)}
+						notice={worst}
+						numberOfLines={2}
+						allowsTapOn={allowsTapOn}
+						onOpen={open}
+					>
+						<Button
+							icon="list"
+							iconOnly={others.length === 0}
+							label={others.length === 0 ? "Show in full" : `${others.length} more`}
+							onPress={() => open(NoticeList)}
+						/>
+					</NoticeBanner>
+				</AboveDialogs>
+			)}
+			{opened && (
+				<opened.Dialog
+					notice={opened.notice}
+					notices={notices}
+					onOpen={open}
+					onClose={() => setOpened(null)}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,1 @@
+export { default as NoticeStrip } from "./NoticeStrip.jsx";
