@@ -1,0 +1,42 @@
+// Release 1.0.0 wrote format1/, and restaurants hold data like it. So when a test in this folder
+// fails, mend the code or add a migration, and leave those files as they are.
+import callsAfter from "./format1/callsAfter.json";
+import callsBefore from "./format1/callsBefore.json";
+import { startUpgradedServer } from "./upgradedServer.js";
+
+// What stands in a recorded reply for a new id, a message or an opaque value.
+const WILDCARDS = new Map([
+	["<any text>", expect.any(String)],
+	["<any number>", expect.any(Number)],
+]);
+
+function withWildcards(reply) {
+	return JSON.parse(JSON.stringify(reply), (_key, value) => WILDCARDS.get(value) ?? value);
+}
+
+let server;
+
+beforeAll(async () => {
+	server = await startUpgradedServer();
+});
+
+afterAll(() => server.stop());
+
+describe("a retry that spans the upgrade gets its first reply", () => {
+	test.each(callsBefore)("$title", async ({ request, status, reply }) => {
+		expect(await server.send(request)).toMatchObject({ status, reply });
+	});
+});
+
+describe("after the upgrade, a reply holds all that 1.0.0 gave", () => {
+	const answers = new Map();
+
+	// Each call builds on those before it, so all are made before any is judged.
+	beforeAll(async () => {
+		for (const { title, request } of callsAfter) answers.set(title, await server.send(request));
+	});
+
+	test.each(callsAfter)("$title", ({ title, status, reply }) => {
+		expect(answers.get(title)).toMatchObject({ status, reply: withWildcards(reply) });
+	});
+});
