@@ -47,14 +47,11 @@ export function createRig({ venue, hardware, connect, onBoot }) {
 		return orderActions.move(orders.getState().byId.get(id), { status });
 	}
 
-	return {
+	const rig = {
 		...venue,
 		tablet,
 		device,
 		network,
-		get workspace() {
-			return currentWorkspace();
-		},
 		switchOff,
 		reboot,
 		restart: settled(restart),
@@ -65,6 +62,8 @@ export function createRig({ venue, hardware, connect, onBoot }) {
 		returnToApp: settled(() => device.appState.moveTo("active")),
 		signOut: settled(() => tablet.session.signOut()),
 	};
+	// Beside a spread, Expo's Babel preset would read a getter once and keep the value.
+	return Object.defineProperty(rig, "workspace", { get: currentWorkspace, enumerable: true });
 }
 
 function settled(action) {
