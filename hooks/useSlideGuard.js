@@ -1,13 +1,20 @@
 import { gapBetween } from "@passbell/domain/time.js";
-import { useCallback, useLayoutEffect, useRef } from "react";
+import { createContext, use, useCallback, useLayoutEffect, useRef } from "react";
 import { useTablet } from "./useTablet.js";
 
 const STEADY_FOR = 500;
 
+export const TapGuardContext = createContext(() => true);
+
+/** `takesTap()`, which asks every `TapGuard` around the caller. */
+export function useTakesTap() {
+	return use(TapGuardContext);
+}
+
 /**
  * Keeps a repeated tap from landing on something that has just taken another thing's place.
- * Give it the keys of what is on screen, in order. It returns `allowsTapOn(key)`, which is false
- * for a key that took over a place, until half a second passes without a tap on it.
+ * Give it the keys of what is on screen, in order, and hand the result to each one's `TapGuard`.
+ * It refuses a key that took over a place, until half a second passes without a tap on it.
  */
 export function useSlideGuard(keys) {
 	const { clock } = useTablet().device;

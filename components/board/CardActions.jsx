@@ -4,22 +4,20 @@ import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useServerTime } from "../../hooks/useWorkspace.js";
 import { NextStepButton, UndoButton } from "../orders/index.js";
-import { Row } from "../ui/index.js";
+import { Row, TapGuard } from "../ui/index.js";
 
-export default function CardActions({ order, takesTap }) {
+export default function CardActions({ order }) {
 	const styles = useStyles(createStyles);
 	// When Undo runs out, the next step's button widens into its place.
 	const hasUndo = useServerTime((now) => canUndo(order, now));
-	const allowsTapOn = useSlideGuard([hasUndo ? "undo" : "next"]);
+	const guard = useSlideGuard([hasUndo ? "undo" : "next"]);
 
 	return (
 		<Row gap="xs" style={styles.actions}>
-			<NextStepButton
-				order={order}
-				takesTap={() => takesTap() && allowsTapOn("next")}
-				style={styles.nextStep}
-			/>
-			<UndoButton order={order} takesTap={takesTap} iconOnly />
+			<TapGuard among={guard} showing="next">
+				<NextStepButton order={order} style={styles.nextStep} />
+			</TapGuard>
+			<UndoButton order={order} iconOnly />
 		</Row>
 	);
 }

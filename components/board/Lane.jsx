@@ -5,7 +5,7 @@ import { useLaneOrderIds } from "../../hooks/useBoard.js";
 import { useScrollToHighlight } from "../../hooks/useScrollToHighlight.js";
 import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
-import { Caption, Chip, Row } from "../ui/index.js";
+import { Caption, Chip, Row, TapGuard } from "../ui/index.js";
 import OrderCard from "./OrderCard.jsx";
 
 const keyOf = (id) => id;
@@ -15,12 +15,16 @@ export default function Lane({ lane, onOpenOrder, onReveal }) {
 	const styles = useStyles(createStyles);
 	const { label, tone } = LANE_LOOKS[lane];
 	const ids = useLaneOrderIds(lane);
-	const allowsTapOn = useSlideGuard(ids);
+	const guard = useSlideGuard(ids);
 	const scrollProps = useScrollToHighlight(ids, onReveal);
 
 	const renderCard = useCallback(
-		({ item }) => <OrderCard orderId={item} allowsTapOn={allowsTapOn} onOpen={onOpenOrder} />,
-		[allowsTapOn, onOpenOrder],
+		({ item }) => (
+			<TapGuard among={guard} showing={item}>
+				<OrderCard orderId={item} onOpen={onOpenOrder} />
+			</TapGuard>
+		),
+		[guard, onOpenOrder],
 	);
 
 	return (

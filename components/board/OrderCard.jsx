@@ -11,7 +11,7 @@ import CardActions from "./CardActions.jsx";
 import OrderSummary from "./OrderSummary.jsx";
 import Pulse from "./Pulse.jsx";
 
-function OrderCard({ orderId, allowsTapOn, onOpen }) {
+function OrderCard({ orderId, onOpen }) {
 	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
 	const { board } = useWorkspace();
@@ -20,9 +20,10 @@ function OrderCard({ orderId, allowsTapOn, onOpen }) {
 	const isHighlighted = useStore(board, ({ highlight }) => highlight?.orderId === orderId);
 	if (!order) return null;
 
-	function takesTap() {
+	// Any touch shows that the card was found. It is left for the card's buttons to answer.
+	function handleTouch() {
 		if (isHighlighted) board.clearHighlight();
-		return allowsTapOn(orderId);
+		return false;
 	}
 
 	const isNew = order.status === "new";
@@ -33,19 +34,19 @@ function OrderCard({ orderId, allowsTapOn, onOpen }) {
 	];
 
 	return (
-		<View>
+		<View onStartShouldSetResponderCapture={handleTouch}>
 			{isNew && <Pulse />}
 			<View style={[styles.card, outline]}>
 				<View style={[styles.bar, { backgroundColor: colors[STATUS_LOOKS[order.status].tone] }]} />
 				<Tappable
 					accessibilityHint="Opens the order"
 					aria-selected={isHighlighted}
-					onPress={() => takesTap() && onOpen(orderId)}
+					onPress={() => onOpen(orderId)}
 					style={styles.summary}
 				>
 					<OrderSummary order={order} timing={timing} />
 				</Tappable>
-				<CardActions order={order} takesTap={takesTap} />
+				<CardActions order={order} />
 			</View>
 		</View>
 	);

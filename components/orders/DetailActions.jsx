@@ -2,10 +2,9 @@ import { canStaffCancel, isCalledOff } from "@passbell/domain/orders/status.js";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useCanChangeOrder } from "../../hooks/useBoard.js";
-import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { ReprintButton } from "../printers/index.js";
-import { Button, Row } from "../ui/index.js";
+import { Button, Row, TapGuard } from "../ui/index.js";
 import MarkPaidDialog from "./MarkPaidDialog.jsx";
 import NextStepButton from "./NextStepButton.jsx";
 import ReasonDialog from "./ReasonDialog.jsx";
@@ -24,9 +23,6 @@ export default function DetailActions({ order, prepMinutes }) {
 	const disabled = !useCanChangeOrder(order.id);
 	const [dialog, setDialog] = useState(null);
 	const close = () => setDialog(null);
-	// The next step's button takes the place of the one just tapped.
-	const allowsTapOn = useSlideGuard([order.status]);
-	const takesTap = () => allowsTapOn(order.status);
 	const canReject = order.status === "new";
 	const stopProps = { icon: "close-circle-outline", tone: "danger", disabled };
 
@@ -46,15 +42,13 @@ export default function DetailActions({ order, prepMinutes }) {
 						onPress={() => setDialog("pay")}
 					/>
 				)}
-				<UndoButton order={order} takesTap={takesTap} />
+				<TapGuard showing={order.status}>
+					<UndoButton order={order} />
+				</TapGuard>
 			</Row>
-			<NextStepButton
-				primary
-				order={order}
-				prepMinutes={prepMinutes}
-				takesTap={takesTap}
-				style={styles.main}
-			/>
+			<TapGuard showing={order.status}>
+				<NextStepButton primary order={order} prepMinutes={prepMinutes} style={styles.main} />
+			</TapGuard>
 
 			{dialog === "reject" && (
 				<ReasonDialog

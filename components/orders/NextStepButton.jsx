@@ -9,10 +9,9 @@ import CompleteUnpaidDialog from "./CompleteUnpaidDialog.jsx";
 
 /**
  * Moves an order one step along its path.
- * @param props.takesTap asked first, so that a stray repeat of the last tap can be ignored
  * @param props.prepMinutes what to promise on Accept, if not the restaurant's default
  */
-export default function NextStepButton({ order, takesTap, prepMinutes, ...buttonProps }) {
+export default function NextStepButton({ order, prepMinutes, ...buttonProps }) {
 	const { orderActions } = useWorkspace();
 	const status = useTenant((tenant) => nextStatus(order, tenant.workflow));
 	const canChange = useCanChangeOrder(order.id);
@@ -21,7 +20,6 @@ export default function NextStepButton({ order, takesTap, prepMinutes, ...button
 	if (!status) return null;
 
 	function handlePress() {
-		if (!takesTap()) return;
 		if (status === "completed" && order.paymentStatus === "unpaid") setIsAskingAboutPayment(true);
 		else move();
 	}

@@ -9,9 +9,8 @@ import { localTime } from "@passbell/domain/time.js";
 import { StyleSheet } from "react-native";
 import { useAction } from "../../hooks/useAction.js";
 import { useCanChangeOrder } from "../../hooks/useBoard.js";
-import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useServerTime, useTenant, useTimezone, useWorkspace } from "../../hooks/useWorkspace.js";
-import { Button, Card, Row, Stepper, Text } from "../ui/index.js";
+import { Button, Card, Row, Stepper, TapGuard, Text } from "../ui/index.js";
 import PromiseChip from "./PromiseChip.jsx";
 
 /** Sets the prep time before Accept, and puts the promised time back while the order is cooking. */
@@ -45,8 +44,6 @@ function PromisedTime({ order }) {
 	const timezone = useTimezone();
 	const canChange = useCanChangeOrder(order.id);
 	const [delay] = useAction((minutes) => orderActions.delay(order, minutes));
-	// A delay can't be taken back, so a double tap must count once.
-	const allowsTapOn = useSlideGuard([order.promisedAt]);
 
 	return (
 		<Card raised caption="Promised for">
@@ -56,18 +53,21 @@ function PromisedTime({ order }) {
 				</Text>
 				<PromiseChip order={order} />
 			</Row>
-			<Row wrap>
-				{DELAY_MINUTES.map((minutes) => (
-					<Button
-						key={minutes}
-						label={`+${minutes} min`}
-						aria-label={`Delay by ${minutes} minutes`}
-						disabled={!canChange}
-						onPress={() => allowsTapOn(order.promisedAt) && delay(minutes)}
-						style={styles.delay}
-					/>
-				))}
-			</Row>
+			{/* A delay can't be taken back, so a double tap must count once. */}
+			<TapGuard showing={order.promisedAt}>
+				<Row wrap>
+					{DELAY_MINUTES.map((minutes) => (
+						<Button
+							key={minutes}
+							label={`+${minutes} min`}
+							aria-label={`Delay by ${minutes} minutes`}
+							disabled={!canChange}
+							onPress={() => delay(minutes)}
+							style={styles.delay}
+						/>
+					))}
+				</Row>
+			</TapGuard>
 		</Card>
 	);
 }

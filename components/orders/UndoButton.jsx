@@ -5,7 +5,7 @@ import { useServerTime, useWorkspace } from "../../hooks/useWorkspace.js";
 import { Button } from "../ui/index.js";
 
 /** Shows for as long as the order's last move can be taken back. */
-export default function UndoButton({ order, takesTap, iconOnly }) {
+export default function UndoButton({ order, iconOnly }) {
 	const { orderActions } = useWorkspace();
 	const isOffered = useServerTime((now) => canUndo(order, now));
 	const canChange = useCanChangeOrder(order.id);
@@ -20,7 +20,7 @@ export default function UndoButton({ order, takesTap, iconOnly }) {
 			iconOnly={iconOnly}
 			tone={iconOnly ? "muted" : "text"}
 			disabled={!canChange}
-			onPress={() => takesTap() && undo()}
+			onPress={() => undo()}
 		/>
 	);
 }

@@ -5,7 +5,7 @@ import { useBusySpell, useIsPaused } from "../../hooks/useOrdering.js";
 import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
 import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
-import { Button } from "../ui/index.js";
+import { Button, TapGuard } from "../ui/index.js";
 import BusyDialog from "./BusyDialog.jsx";
 import PauseDialog from "./PauseDialog.jsx";
 
@@ -50,22 +50,24 @@ function PauseToggle(buttonProps) {
 	const [isAsking, setIsAsking] = useState(false);
 	const [resume, isResuming] = useAction(ordering.resume);
 	// Two people may reach for Pause together, and the slower one must not lift it.
-	const allowsTapOn = useSlideGuard([isPaused ? "resume" : "pause"]);
+	const guard = useSlideGuard([isPaused ? "resume" : "pause"]);
 	// A pause from elsewhere answers the question, which must not come back when that pause ends.
 	if (isPaused && isAsking) setIsAsking(false);
 
 	if (isPaused) {
 		return (
-			<Button
-				label="Paused"
-				accessibilityHint="Resumes ordering"
-				icon="pause"
-				tone="danger"
-				busy={isResuming}
-				onPress={() => allowsTapOn("resume") && resume()}
-				style={styles.paused}
-				{...buttonProps}
-			/>
+			<TapGuard among={guard} showing="resume">
+				<Button
+					label="Paused"
+					accessibilityHint="Resumes ordering"
+					icon="pause"
+					tone="danger"
+					busy={isResuming}
+					onPress={() => resume()}
+					style={styles.paused}
+					{...buttonProps}
+				/>
+			</TapGuard>
 		);
 	}
 	return (

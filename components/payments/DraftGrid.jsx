@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
-import { Figure, Row } from "../ui/index.js";
+import { Figure, Row, TapGuard } from "../ui/index.js";
 import DraftCard from "./DraftCard.jsx";
 
 const MIN_CARD_WIDTH = 290;
@@ -13,12 +13,14 @@ export default function DraftGrid({ drafts, onOpen }) {
 	const styles = useStyles(createStyles);
 	const money = useMoney();
 	const columns = Math.floor(useWindowDimensions().width / scaled(MIN_CARD_WIDTH));
-	const allowsTapOn = useSlideGuard(useMemo(() => drafts.map(({ id }) => id), [drafts]));
+	const guard = useSlideGuard(useMemo(() => drafts.map(({ id }) => id), [drafts]));
 	const owed = drafts.reduce((sum, { total }) => sum + total, 0);
 
 	const renderCard = ({ item }) => (
 		<View style={[styles.cell, { width: `${100 / columns}%` }]}>
-			<DraftCard draft={item} onPress={() => allowsTapOn(item.id) && onOpen(item)} />
+			<TapGuard among={guard} showing={item.id}>
+				<DraftCard draft={item} onPress={() => onOpen(item)} />
+			</TapGuard>
 		</View>
 	);
 

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useAction } from "../../hooks/useAction.js";
 import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
 import { useSlideGuard } from "../../hooks/useSlideGuard.js";
-import { Button, Chip, Choices, Column, Dialog, Field, ListRow } from "../ui/index.js";
+import { Button, Chip, Choices, Column, Dialog, Field, ListRow, TapGuard } from "../ui/index.js";
 import NoPrinters from "./NoPrinters.jsx";
 import {
 	printerLook,
@@ -22,7 +22,7 @@ export default function TroubleDialog({ troubles, onDismiss, onClose }) {
 	const [chosenId, setChosenId] = useState(troublePrinter(troubles[0], setup)?.id);
 	const chosen = printers.find(({ id }) => id === chosenId) ?? printers[0];
 	const [reprint] = useAction((some) => reprintTroubles(some, chosen.id));
-	const allowsTapOn = useSlideGuard(troubles.map(({ id }) => id));
+	const guard = useSlideGuard(troubles.map(({ id }) => id));
 	const isSeveral = troubles.length > 1;
 
 	const actions = (
@@ -50,11 +50,13 @@ export default function TroubleDialog({ troubles, onDismiss, onClose }) {
 				{troubles.map((trouble) => (
 					<TroubleRow key={trouble.id} trouble={trouble} setup={setup}>
 						{chosen && isSeveral && (
-							<Button
-								label="Reprint"
-								aria-label={`Reprint order ${trouble.orderNumber}`}
-								onPress={() => allowsTapOn(trouble.id) && reprint([trouble])}
-							/>
+							<TapGuard among={guard} showing={trouble.id}>
+								<Button
+									label="Reprint"
+									aria-label={`Reprint order ${trouble.orderNumber}`}
+									onPress={() => reprint([trouble])}
+								/>
+							</TapGuard>
 						)}
 					</TroubleRow>
 				))}

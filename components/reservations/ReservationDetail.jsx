@@ -3,9 +3,18 @@ import { useState } from "react";
 import { MOVE_LOOKS, partyName, STATE_LOOKS } from "../../constants/reservationLabels.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useReservationMove } from "../../hooks/useReservations.js";
-import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useIsOffline, useWhen } from "../../hooks/useWorkspace.js";
-import { Banner, Button, Card, ConfirmDialog, Dialog, Figure, Row, Text } from "../ui/index.js";
+import {
+	Banner,
+	Button,
+	Card,
+	ConfirmDialog,
+	Dialog,
+	Figure,
+	Row,
+	TapGuard,
+	Text,
+} from "../ui/index.js";
 import StateChips from "./StateChips.jsx";
 
 const QUESTIONS = {
@@ -23,7 +32,6 @@ export default function ReservationDetail({ reservation, onEdit, onClose }) {
 	const [stateToConfirm, setStateToConfirm] = useState(null);
 	const [usualState, ...otherStates] = nextStates(reservation);
 	const { state, time, partySize, tableLabel, seatedAt, phone, note } = reservation;
-	const allowsTapOn = useSlideGuard([state]);
 
 	const actions = isActive(reservation) && (
 		<>
@@ -37,13 +45,15 @@ export default function ReservationDetail({ reservation, onEdit, onClose }) {
 				/>
 			))}
 			<Button label="Edit" icon="create-outline" disabled={isOffline} onPress={onEdit} />
-			<Button
-				primary
-				label={MOVE_LOOKS[usualState].label}
-				busy={isMoving}
-				disabled={isOffline}
-				onPress={() => allowsTapOn(state) && move(usualState)}
-			/>
+			<TapGuard showing={state}>
+				<Button
+					primary
+					label={MOVE_LOOKS[usualState].label}
+					busy={isMoving}
+					disabled={isOffline}
+					onPress={() => move(usualState)}
+				/>
+			</TapGuard>
 		</>
 	);
 

@@ -1,8 +1,8 @@
-import { useCallback, useMemo } from "react";
+import { useMemo } from "react";
 import { FlatList } from "react-native";
 import { KIND_LOOKS } from "../../constants/reservationLabels.js";
 import { useSlideGuard } from "../../hooks/useSlideGuard.js";
-import { Card, Text } from "../ui/index.js";
+import { Card, TapGuard, Text } from "../ui/index.js";
 import ReservationRow from "./ReservationRow.jsx";
 
 // The state is part of it, since Complete appears just where Seat was.
@@ -11,23 +11,16 @@ const buttonKey = ({ id, state }) => `${id} ${state}`;
 export default function ReservationList({ kind, reservations, isLaterDay, onOpen }) {
 	const { title, empty } = KIND_LOOKS[kind];
 	const keys = useMemo(() => reservations.map(buttonKey), [reservations]);
-	const allowsTapOnKey = useSlideGuard(keys);
-	const allowsTapOn = useCallback(
-		(reservation) => allowsTapOnKey(buttonKey(reservation)),
-		[allowsTapOnKey],
-	);
+	const guard = useSlideGuard(keys);
 
 	return (
 		<FlatList
 			aria-label={`${title} list`}
 			data={reservations}
 			renderItem={({ item }) => (
-				<ReservationRow
-					reservation={item}
-					isLaterDay={isLaterDay}
-					allowsTapOn={allowsTapOn}
-					onOpen={onOpen}
-				/>
+				<TapGuard among={guard} showing={buttonKey(item)}>
+					<ReservationRow reservation={item} isLaterDay={isLaterDay} onOpen={onOpen} />
+				</TapGuard>
 			)}
 			ListEmptyComponent={
 				<Card>

@@ -11,7 +11,7 @@ import { Button, Row, Tappable } from "../ui/index.js";
 import ReservationSummary from "./ReservationSummary.jsx";
 import SwipeMoves from "./SwipeMoves.jsx";
 
-function ReservationRow({ reservation, isLaterDay, allowsTapOn, onOpen }) {
+function ReservationRow({ reservation, isLaterDay, onOpen }) {
 	const styles = useStyles(createStyles);
 	const isOffline = useIsOffline();
 	const [move, isMoving] = useAction(useReservationMove(reservation));
@@ -20,7 +20,6 @@ function ReservationRow({ reservation, isLaterDay, allowsTapOn, onOpen }) {
 	const usualState = isLaterDay ? undefined : firstState;
 	const canMove = isActive(reservation) && !isOffline && !isMoving;
 	const name = partyName(reservation);
-	const moveIfSteady = (state) => allowsTapOn(reservation) && move(state);
 
 	// The finger that lifts at the end of a swipe is not a tap.
 	function renderContent(isAtRest) {
@@ -36,7 +35,7 @@ function ReservationRow({ reservation, isLaterDay, allowsTapOn, onOpen }) {
 						aria-label={`${MOVE_LOOKS[usualState].label} ${name}`}
 						primary={usualState === "seated"}
 						disabled={!canMove}
-						onPress={() => isAtRest && moveIfSteady(usualState)}
+						onPress={() => isAtRest && move(usualState)}
 						style={styles.usualMove}
 					/>
 				)}
@@ -54,7 +53,7 @@ function ReservationRow({ reservation, isLaterDay, allowsTapOn, onOpen }) {
 				usualState={usualState}
 				otherStates={otherStates}
 				disabled={!canMove}
-				onMove={moveIfSteady}
+				onMove={move}
 			>
 				{renderContent}
 			</SwipeMoves>

@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { SwipeDirection } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { MOVE_LOOKS } from "../../constants/reservationLabels.js";
+import { useTakesTap } from "../../hooks/useSlideGuard.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { Icon, Tappable, Text } from "../ui/index.js";
 
@@ -15,6 +16,7 @@ const MOVE_WIDTH = 120;
 export default function SwipeMoves({ name, usualState, otherStates, disabled, onMove, children }) {
 	const swipeable = useRef(null);
 	const [isAtRest, setIsAtRest] = useState(true);
+	const takesTap = useTakesTap();
 
 	function move(state) {
 		swipeable.current.close();
@@ -45,7 +47,9 @@ export default function SwipeMoves({ name, usualState, otherStates, disabled, on
 			renderRightActions={renderOtherMoves}
 			onSwipeableOpenStartDrag={() => setIsAtRest(false)}
 			onSwipeableClose={() => setIsAtRest(true)}
-			onSwipeableWillOpen={(direction) => direction === SwipeDirection.RIGHT && move(usualState)}
+			onSwipeableWillOpen={(direction) =>
+				direction === SwipeDirection.RIGHT && takesTap() && move(usualState)
+			}
 		>
 			{children(isAtRest)}
 		</Swipeable>

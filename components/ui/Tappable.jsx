@@ -1,7 +1,8 @@
 import { Pressable, StyleSheet } from "react-native";
+import { useTakesTap } from "../../hooks/useSlideGuard.js";
 import { useTablet } from "../../hooks/useTablet.js";
 
-/** The base of every control: a role, a haptic tick, and a pressed and a disabled look. */
+/** The base of every control: a role, a haptic tick, a pressed and a disabled look, and tap guards. */
 export default function Tappable({
 	onPress,
 	disabled = false,
@@ -10,8 +11,10 @@ export default function Tappable({
 	...props
 }) {
 	const { device } = useTablet();
+	const takesTap = useTakesTap();
 
 	function handlePress() {
+		if (!takesTap()) return;
 		device.hapticTick().catch((error) => device.log.warn("No haptic tick", error));
 		onPress();
 	}

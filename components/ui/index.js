@@ -31,6 +31,7 @@ export { default as Sidebar } from "./Sidebar.jsx";
 export { default as SteadyArea } from "./SteadyArea.jsx";
 export { default as Stepper } from "./Stepper.jsx";
 export { default as SwitchRow } from "./SwitchRow.jsx";
+export { default as TapGuard } from "./TapGuard.jsx";
 export { default as Tappable } from "./Tappable.jsx";
 export { default as Text } from "./Text.jsx";
 export { default as TextField } from "./TextField.jsx";
