@@ -1,13 +1,20 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useForm } from "react-hook-form";
+import { dotted } from "../constants/wording.js";
 import { useAction } from "./useAction.js";
 import { useErrorMessage } from "./useErrorMessage.js";
 
-/** react-hook-form's `useForm`, checked by a yup schema, plus `submit`, `isSaving` and `formError`. */
+/**
+ * react-hook-form's `useForm`, checked by a yup schema, plus `submit`, `isSaving` and `formError`.
+ * `fieldErrors` repeats the fields' own errors in one line, as those may be scrolled away.
+ */
 export function useYupForm({ schema, onSubmit, ...options }) {
 	const form = useForm({ ...options, resolver: yupResolver(schema) });
 	const [submit, isSaving] = useFormAction(form, onSubmit);
-	return { ...form, submit, isSaving, formError: form.formState.errors.root?.message };
+	const { root, ...errors } = form.formState.errors;
+	const complaints = dotted(...Object.values(errors).map(({ message }) => message));
+	const fieldErrors = complaints ? `Not saved: ${complaints}` : undefined;
+	return { ...form, submit, isSaving, formError: root?.message, fieldErrors };
 }
 
 /**
@@ -17,7 +24,7 @@ export function useYupForm({ schema, onSubmit, ...options }) {
 export function useFormAction(form, action) {
 	const messageFor = useErrorMessage();
 
-	async function runOnValues(values) {
+	const [runOnValues, isRunning] = useAction(async (values) => {
 		try {
 			await action(values);
 		} catch (error) {
@@ -27,7 +34,7 @@ export function useFormAction(form, action) {
 			complaints.forEach(([name, message]) => form.setError(name, { message }));
 			if (complaints.length === 0) form.setError("root", { message: messageFor(error) });
 		}
-	}
+	});
 
-	return useAction(() => form.handleSubmit(runOnValues)());
+	return [() => form.handleSubmit(runOnValues)(), isRunning];
 }

@@ -31,6 +31,7 @@ export default function ApiUrlForm({ saveLabel, onSave }) {
 			<TextField
 				control={form.control}
 				name="apiUrl"
+				editable={!form.isSaving && !isTesting}
 				label="API URL"
 				placeholder="https://api.example.com"
 				inputMode="url"

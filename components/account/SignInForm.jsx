@@ -16,6 +16,7 @@ export default function SignInForm() {
 			<TextField
 				control={form.control}
 				name="email"
+				editable={!form.isSaving}
 				label="Email"
 				inputMode="email"
 				autoComplete="username"
@@ -28,6 +29,7 @@ export default function SignInForm() {
 			<TextField
 				control={form.control}
 				name="password"
+				editable={!form.isSaving}
 				label="Password"
 				secureTextEntry
 				autoComplete="current-password"

@@ -1,11 +1,14 @@
 import { dotted } from "../../constants/wording.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
-import { Banner, Button, Chip } from "../ui/index.js";
+import { Banner, Button, Chip, TapGuard } from "../ui/index.js";
 import { keyOf, NOTICE_KINDS } from "./noticeKinds.js";
 
-/** One notice with the buttons of its kind. Children come before those. */
-export default function NoticeBanner({ notice, allowsTapOn, onOpen, children, ...bannerProps }) {
+/**
+ * One notice with the buttons of its kind. Children come before those.
+ * @param props.guard the `useSlideGuard` of all the notices
+ */
+export default function NoticeBanner({ notice, guard, onOpen, children, ...bannerProps }) {
 	const workspace = useWorkspace();
 	const isOffline = useIsOffline();
 	const { tone, icon, buttons } = NOTICE_KINDS[notice.kind];
@@ -17,15 +20,17 @@ export default function NoticeBanner({ notice, allowsTapOn, onOpen, children, ..
 		<Banner tone={tone} icon={icon} message={dotted(notice.title, notice.detail)} {...bannerProps}>
 			{notice.chip && <Chip label={notice.chip} tone="text" />}
 			{children}
-			{buttons.map((button) => (
-				<Button
-					key={button.label}
-					label={button.label}
-					aria-label={`${button.label}: ${notice.title}`}
-					disabled={button.needsServer && isOffline}
-					onPress={() => allowsTapOn(keyOf(notice)) && press(button)}
-				/>
-			))}
+			<TapGuard among={guard} showing={keyOf(notice)}>
+				{buttons.map((button) => (
+					<Button
+						key={button.label}
+						label={button.label}
+						aria-label={`${button.label}: ${notice.title}`}
+						disabled={button.needsServer && isOffline}
+						onPress={() => press(button)}
+					/>
+				))}
+			</TapGuard>
 		</Banner>
 	);
 }

@@ -6,7 +6,7 @@ import { keyOf } from "./noticeKinds.js";
 
 /** Every notice in full. It closes with the last one. */
 export default function NoticeList({ notices, onOpen, onClose }) {
-	const allowsTapOn = useSlideGuard(notices.map(keyOf));
+	const guard = useSlideGuard(notices.map(keyOf));
 
 	useEffect(() => {
 		if (notices.length === 0) onClose();
@@ -16,13 +16,7 @@ export default function NoticeList({ notices, onOpen, onClose }) {
 		<Dialog title="Notices" width={800} onClose={onClose}>
 			<Column gap="sm">
 				{notices.map((notice) => (
-					<NoticeBanner
-						inset
-						key={keyOf(notice)}
-						notice={notice}
-						allowsTapOn={allowsTapOn}
-						onOpen={onOpen}
-					/>
+					<NoticeBanner inset key={keyOf(notice)} notice={notice} guard={guard} onOpen={onOpen} />
 				))}
 			</Column>
 		</Dialog>

@@ -10,7 +10,7 @@ import NoticeList from "./NoticeList.jsx";
 /** All that must be acknowledged: it shows the worst, counts the rest and opens to a list. */
 export default function NoticeStrip() {
 	const notices = worstFirst(useStore(useWorkspace().notices, (state) => state.notices));
-	const allowsTapOn = useSlideGuard(notices.map(keyOf));
+	const guard = useSlideGuard(notices.map(keyOf));
 	const [opened, setOpened] = useState(null);
 	const open = (Dialog, notice) => setOpened({ Dialog, notice });
 	const [worst, ...others] = notices;
@@ -23,7 +23,7 @@ export default function NoticeStrip() {
 						key={keyOf(worst)}
 						notice={worst}
 						numberOfLines={2}
-						allowsTapOn={allowsTapOn}
+						guard={guard}
 						onOpen={open}
 					>
 						<Button

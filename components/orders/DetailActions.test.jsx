@@ -37,7 +37,7 @@ describe("in Order detail", () => {
 
 		await moveElsewhere(restaurant, order, "accepted");
 
-		expect(await screen.findByText("Updated elsewhere: this order is now accepted.")).toBeVisible();
+		expect(await screen.findByText("Updated elsewhere: #1 is now accepted.")).toBeVisible();
 		expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
 	});
 

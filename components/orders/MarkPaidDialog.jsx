@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { useCanChangeOrder } from "../../hooks/useBoard.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
-import { Button, Dialog, Figure, FormError } from "../ui/index.js";
+import { Button, Dialog, Figure } from "../ui/index.js";
 import PaymentMethodSelect from "./PaymentMethodSelect.jsx";
 
 /** Stays open when the order is paid or called off elsewhere, as staff may be taking the money. */
@@ -39,8 +39,14 @@ export default function MarkPaidDialog({
 	);
 
 	return (
-		<Dialog title={title} width={460} actions={allActions} onClose={onClose}>
-			<FormError message={problem} />
+		<Dialog
+			title={title}
+			width={460}
+			actions={allActions}
+			error={problem}
+			locked={isConfirming}
+			onClose={onClose}
+		>
 			<Figure label="To pay" value={money(order.total)} />
 			<PaymentMethodSelect value={method} onChange={setMethod} />
 		</Dialog>

@@ -5,7 +5,7 @@ import { dotted } from "../../constants/wording.js";
 import { useShownOrder } from "../../hooks/useBoard.js";
 import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
 import { TicketChip } from "../printers/index.js";
-import { Banner, Column, Dialog } from "../ui/index.js";
+import { Column, Dialog } from "../ui/index.js";
 import Basket from "./Basket.jsx";
 import CustomerPanel from "./CustomerPanel.jsx";
 import DetailActions from "./DetailActions.jsx";
@@ -33,17 +33,9 @@ export default function OrderDetail({ orderId, pastOrder, onClose }) {
 			tone={STATUS_LOOKS[order.status].tone}
 			width={900}
 			actions={<DetailActions order={order} prepMinutes={prepMinutes} />}
+			error={order.status === "cancelled" && dotted("This order is cancelled", order.cancelReason)}
 			onClose={onClose}
 		>
-			{order.status === "cancelled" && (
-				<Banner
-					inset
-					size="md"
-					tone="danger"
-					icon="close-circle"
-					message={dotted("This order is cancelled", order.cancelReason)}
-				/>
-			)}
 			<View style={[styles.parts, isSideBySide && styles.sideBySide]}>
 				<Column grow={isSideBySide}>
 					<Basket basket={order} />

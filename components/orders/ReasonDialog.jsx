@@ -4,7 +4,7 @@ import { statusLabel } from "../../constants/orderLabels.js";
 import { useCanChangeOrder } from "../../hooks/useBoard.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
 import { useYupForm } from "../../hooks/useYupForm.js";
-import { Banner, Choices, FormDialog, FormError, TextField } from "../ui/index.js";
+import { Choices, FormDialog, TextField } from "../ui/index.js";
 
 /**
  * Asks why an order is rejected or cancelled. Confirm stays disabled until there is a reason.
@@ -36,13 +36,17 @@ export default function ReasonDialog({
 			title={title}
 			tone="danger"
 			form={form}
+			error={
+				!isAllowed && !form.isSaving && `Updated elsewhere: #${order.number} is now ${status}.`
+			}
+			warning={
+				order.paymentStatus === "paid" &&
+				`Already paid: a refund of ${money(order.total)} will be due.`
+			}
 			submitLabel="Confirm"
 			disabled={reason.trim() === "" || !canChange || !isAllowed}
 			onClose={onClose}
 		>
-			{!isAllowed && !form.isSaving && (
-				<FormError message={`Updated elsewhere: this order is now ${status}.`} />
-			)}
 			<Choices
 				label="Quick reasons"
 				options={quickReasons.map((words) => ({ value: words, label: words }))}
@@ -56,13 +60,6 @@ export default function ReasonDialog({
 				placeholder="Choose one above, or type your own"
 				hint="The customer can see this."
 			/>
-			{order.paymentStatus === "paid" && (
-				<Banner
-					inset
-					icon="return-up-back"
-					message={`Already paid: a refund of ${money(order.total)} will be due.`}
-				/>
-			)}
 		</FormDialog>
 	);
 }

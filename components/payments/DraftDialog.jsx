@@ -6,7 +6,7 @@ import { useHasAdminRights } from "../../hooks/useTablet.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useIsOffline, useMoney } from "../../hooks/useWorkspace.js";
 import { Basket, PaymentMethodSelect } from "../orders/index.js";
-import { Button, Card, Chip, Column, Dialog, Figure, FormError, Text } from "../ui/index.js";
+import { Button, Card, Chip, Column, Dialog, Figure, Text } from "../ui/index.js";
 import DraftAge from "./DraftAge.jsx";
 import VoidDraftButton from "./VoidDraftButton.jsx";
 
@@ -48,8 +48,15 @@ export default function DraftDialog({ draft, onClose }) {
 	);
 
 	return (
-		<Dialog title={draft.label} chips={chips} width={820} actions={actions} onClose={onClose}>
-			<FormError message={problem} />
+		<Dialog
+			title={draft.label}
+			chips={chips}
+			width={820}
+			actions={actions}
+			error={problem}
+			locked={isPaying}
+			onClose={onClose}
+		>
 			<View style={styles.parts}>
 				<Column gap="md" style={styles.payment}>
 					<Card raised gap="md">

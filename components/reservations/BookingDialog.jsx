@@ -15,7 +15,6 @@ import DayButton from "./DayButton.jsx";
 import FieldRow from "./FieldRow.jsx";
 import PartySizeField from "./PartySizeField.jsx";
 import TableField from "./TableField.jsx";
-import TableWarning from "./TableWarning.jsx";
 
 /** @param props.reservation the booking to edit; one with no id is added, on its `date` */
 export default function BookingDialog({ reservation, onSaved, onClose }) {
@@ -39,7 +38,7 @@ export default function BookingDialog({ reservation, onSaved, onClose }) {
 			title={id ? "Edit booking" : "Add booking"}
 			width={820}
 			form={form}
-			actions={warning && <TableWarning message={warning} />}
+			warning={warning}
 			submitLabel="Save booking"
 			disabled={isOffline}
 			onClose={onClose}

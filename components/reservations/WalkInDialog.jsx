@@ -7,7 +7,6 @@ import { FormDialog, TextField } from "../ui/index.js";
 import FieldRow from "./FieldRow.jsx";
 import PartySizeField from "./PartySizeField.jsx";
 import TableField from "./TableField.jsx";
-import TableWarning from "./TableWarning.jsx";
 
 /** @param props.reservation the walk-in to edit; one with no id is added */
 export default function WalkInDialog({ reservation, onSaved, onClose }) {
@@ -30,7 +29,7 @@ export default function WalkInDialog({ reservation, onSaved, onClose }) {
 			tone="info"
 			width={680}
 			form={form}
-			actions={warning && <TableWarning message={warning} />}
+			warning={warning}
 			submitLabel={id ? "Save walk-in" : "Seat party"}
 			disabled={isOffline}
 			onClose={onClose}

@@ -9,7 +9,16 @@ import {
 	SATURDAY,
 } from "../../dev/testing/reservations.js";
 import { resizeScreen } from "../../dev/testing/screenSize.js";
-import { fill, killApp, openApp, openTab, showApp, tap, user } from "../../dev/testing/testApp.jsx";
+import {
+	fill,
+	isInScrollingPart,
+	killApp,
+	openApp,
+	openTab,
+	showApp,
+	tap,
+	user,
+} from "../../dev/testing/testApp.jsx";
 import { aVenue } from "../../dev/testing/testTablet.js";
 
 const BEN = { name: "Ben" };
@@ -204,13 +213,25 @@ describe("forms", () => {
 		expect(screen.getByText("Friday 12 June")).toBeVisible();
 	});
 
-	test("a time in the past is refused", async () => {
+	test("a time in the past is refused, at its field and beside the buttons", async () => {
 		await openReservations();
 		await typeBooking("Cleo", "18:00");
 
 		await tap("Save booking");
 
-		expect(await screen.findByText(/be in the past/)).toBeVisible();
+		expect(await screen.findByText("A booking can’t be in the past")).toBeVisible();
+		expect(isInScrollingPart(screen.getByText(/^Not saved.*be in the past/))).toBe(false);
+	});
+
+	test("the fields are locked while a save is under way", async () => {
+		const { network } = await openReservations();
+		await typeBooking("Cleo", "20:00");
+		network.holdNextWrite();
+
+		await tap("Save booking");
+
+		expect(screen.getByLabelText("Name")).toBeDisabled();
+		expect(screen.getByRole("radio", { name: "4" })).toBeDisabled();
 	});
 
 	test("a failed save says why and keeps what was typed", async () => {

@@ -1,7 +1,9 @@
 import { ScrollView, StyleSheet, View } from "react-native";
+import { FormLockContext } from "../../hooks/useIsFormLocked.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import Button from "./Button.jsx";
+import DialogFoot from "./DialogFoot.jsx";
 import OfflineChip from "./OfflineChip.jsx";
 import Overlay from "./Overlay.jsx";
 import Row from "./Row.jsx";
@@ -11,7 +13,10 @@ import Text from "./Text.jsx";
  * A centred card, open for as long as it is mounted.
  * @param props.chips shown beside the title
  * @param props.actions the buttons at its foot
- * @param props.scrollsActions makes them scroll with the content; a change mounts them afresh
+ * @param props.error words that stay in view beside the buttons
+ * @param props.warning the same in amber, while there is no error
+ * @param props.locked disables the fields, for as long as they are being saved
+ * @param props.isCramped lets the title and buttons scroll too; a change mounts them afresh
  * @param props.holdsList takes the full height and leaves scrolling to a list inside
  */
 export default function Dialog({
@@ -19,19 +24,35 @@ export default function Dialog({
 	chips,
 	tone = "brand",
 	width = 520,
-	holdsList = false,
 	actions,
-	scrollsActions = false,
+	error,
+	warning,
+	locked = false,
+	isCramped = false,
+	holdsList = false,
 	onClose,
 	children,
 }) {
 	const { colors, scaled } = useTheme();
 	const styles = useStyles(createStyles);
 	const workspace = useWorkspace();
-	const footer = actions && (
-		<Row wrap style={styles.footer}>
-			{actions}
+
+	const header = (
+		<Row style={styles.header}>
+			<Row grow wrap>
+				<Text role="heading" size="xl" weight="bold" numberOfLines={2}>
+					{title}
+				</Text>
+				{chips}
+				{workspace && <OfflineChip />}
+			</Row>
+			<Button iconOnly icon="close" label="Close" onPress={onClose} />
 		</Row>
+	);
+	const body = (
+		<View style={[styles.body, holdsList && styles.tall]}>
+			<FormLockContext value={locked}>{children}</FormLockContext>
+		</View>
 	);
 
 	return (
@@ -43,25 +64,17 @@ export default function Dialog({
 				style={[styles.card, { maxWidth: scaled(width) }, holdsList && styles.tall]}
 			>
 				<View style={[styles.statusBar, { backgroundColor: colors[tone] }]} />
-				<Row style={styles.header}>
-					<Row grow wrap>
-						<Text role="heading" size="xl" weight="bold" numberOfLines={2}>
-							{title}
-						</Text>
-						{chips}
-						{workspace && <OfflineChip />}
-					</Row>
-					<Button iconOnly icon="close" label="Close" onPress={onClose} />
-				</Row>
+				{!isCramped && header}
 				{holdsList ? (
-					<View style={[styles.body, styles.tall]}>{children}</View>
+					body
 				) : (
 					<ScrollView keyboardShouldPersistTaps="handled" persistentScrollbar>
-						<View style={styles.body}>{children}</View>
-						{scrollsActions && footer}
+						{isCramped && header}
+						{body}
+						{isCramped && <DialogFoot actions={actions} />}
 					</ScrollView>
 				)}
-				{!scrollsActions && footer}
+				<DialogFoot error={error} warning={warning} actions={!isCramped && actions} />
 			</View>
 		</Overlay>
 	);
@@ -87,11 +100,4 @@ const createStyles = ({ colors, radius, space }) =>
 			borderColor: colors.line,
 		},
 		body: { padding: space.xl, gap: space.lg },
-		footer: {
-			justifyContent: "flex-end",
-			paddingHorizontal: space.xl,
-			paddingVertical: space.md,
-			borderTopWidth: 1,
-			borderColor: colors.line,
-		},
 	});

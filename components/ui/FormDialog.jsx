@@ -3,7 +3,6 @@ import { useIsKeyboardUp } from "../../hooks/useIsKeyboardUp.js";
 import Button from "./Button.jsx";
 import ConfirmDialog from "./ConfirmDialog.jsx";
 import Dialog from "./Dialog.jsx";
-import FormError from "./FormError.jsx";
 
 /**
  * A dialog around a form from `useYupForm`. It asks before throwing away what was typed.
@@ -14,18 +13,18 @@ export default function FormDialog({
 	submitLabel,
 	disabled,
 	actions,
+	error,
 	onClose,
 	children,
 	...dialogProps
 }) {
 	const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
 	const requestClose = form.formState.isDirty ? () => setIsAskingToDiscard(true) : onClose;
-	// The keyboard takes half of a landscape tablet, so the buttons then scroll with the fields.
+	// The keyboard takes half of a landscape tablet.
 	const isKeyboardUp = useIsKeyboardUp();
 
 	const allActions = (
 		<>
-			<FormError message={form.formError} />
 			{actions}
 			<Button label="Go back" onPress={requestClose} />
 			<Button
@@ -43,7 +42,9 @@ export default function FormDialog({
 			<Dialog
 				{...dialogProps}
 				actions={allActions}
-				scrollsActions={isKeyboardUp}
+				error={error || form.formError || form.fieldErrors}
+				locked={form.isSaving}
+				isCramped={isKeyboardUp}
 				onClose={requestClose}
 			>
 				{children}

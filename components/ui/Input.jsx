@@ -1,13 +1,15 @@
 import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { FONT_FAMILIES } from "../../constants/fonts.js";
+import { useIsFormLocked } from "../../hooks/useIsFormLocked.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { MAX_SYSTEM_SCALE } from "./Text.jsx";
 
 /** The bare text box. Forms use TextField, which adds the label and the error. */
-export default function Input({ isInvalid = false, onBlur, style, ...props }) {
+export default function Input({ isInvalid = false, editable = true, onBlur, style, ...props }) {
 	const { colors, mode } = useTheme();
 	const styles = useStyles(createStyles);
+	const isLocked = useIsFormLocked() || !editable;
 	const [isFocused, setIsFocused] = useState(false);
 
 	function handleBlur() {
@@ -18,13 +20,20 @@ export default function Input({ isInvalid = false, onBlur, style, ...props }) {
 	return (
 		<TextInput
 			disableFullscreenUI
+			editable={!isLocked}
 			keyboardAppearance={mode}
 			maxFontSizeMultiplier={MAX_SYSTEM_SCALE}
 			placeholderTextColor={colors.muted}
 			cursorColor={colors.brand}
 			onFocus={() => setIsFocused(true)}
 			onBlur={handleBlur}
-			style={[styles.input, isFocused && styles.focused, isInvalid && styles.invalid, style]}
+			style={[
+				styles.input,
+				isFocused && styles.focused,
+				isInvalid && styles.invalid,
+				isLocked && styles.locked,
+				style,
+			]}
 			{...props}
 		/>
 	);
@@ -50,5 +59,6 @@ const createStyles = ({ colors, fontSize, radius, space, touch }) =>
 			outlineStyle: "solid",
 			outlineWidth: 1,
 		},
+		locked: { color: colors.muted },
 		invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 	});

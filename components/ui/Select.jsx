@@ -1,6 +1,7 @@
 import { Picker } from "@react-native-picker/picker";
 import { StyleSheet, View } from "react-native";
 import { FONT_FAMILIES } from "../../constants/fonts.js";
+import { useIsFormLocked } from "../../hooks/useIsFormLocked.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import Field from "./Field.jsx";
 
@@ -11,14 +12,16 @@ import Field from "./Field.jsx";
 export default function Select({ label, options, value, onChange, ...fieldProps }) {
 	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
+	const isLocked = useIsFormLocked();
 
 	// The native pickers cannot carry a value such as null, so the choice is read by its position.
 	return (
 		<Field label={label} {...fieldProps}>
-			<View style={styles.frame}>
+			<View style={[styles.frame, isLocked && styles.locked]}>
 				<Picker
 					accessibilityLabel={label}
 					mode="dropdown"
+					enabled={!isLocked}
 					selectedValue={String(value)}
 					onValueChange={(_value, position) => onChange(options[position].value)}
 					dropdownIconColor={colors.text}
@@ -51,6 +54,8 @@ const createStyles = ({ colors, fontSize, radius, space, touch }) => {
 			backgroundColor: colors.raised,
 			overflow: "hidden",
 		},
+		// The wheel on iPad ignores `enabled`.
+		locked: { opacity: 0.4, pointerEvents: "none" },
 		picker: { ...text, minHeight: touch, borderWidth: 0, backgroundColor: colors.raised },
 		option: { ...text, backgroundColor: colors.raised },
 		wheel: { ...text, height: 3 * touch },

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from "react-native";
+import { useIsFormLocked } from "../../hooks/useIsFormLocked.js";
 import { useTakesTap } from "../../hooks/useSlideGuard.js";
 import { useTablet } from "../../hooks/useTablet.js";
 
@@ -11,6 +12,7 @@ export default function Tappable({
 	...props
 }) {
 	const { device } = useTablet();
+	const isDisabled = useIsFormLocked() || disabled;
 	const takesTap = useTakesTap();
 
 	function handlePress() {
@@ -22,9 +24,9 @@ export default function Tappable({
 	return (
 		<Pressable
 			role="button"
-			disabled={disabled}
+			disabled={isDisabled}
 			onPress={handlePress}
-			style={({ pressed }) => [style, pressed && styles.pressed, disabled && disabledStyle]}
+			style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && disabledStyle]}
 			{...props}
 		/>
 	);

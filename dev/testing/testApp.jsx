@@ -60,3 +60,8 @@ export async function openSettings(section) {
 export function lane(name) {
 	return within(screen.getByLabelText(`${name} lane`));
 }
+
+/** Whether an element could be scrolled out of view. */
+export function isInScrollingPart({ parent }) {
+	return parent !== null && (parent.type === "RCTScrollView" || isInScrollingPart(parent));
+}
