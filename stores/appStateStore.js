@@ -4,5 +4,6 @@ import { createStore } from "zustand/vanilla";
 export function createAppStateStore({ appState }) {
 	const store = createStore(() => appState.currentState);
 	appState.addEventListener("change", (state) => store.setState(state));
-	return store;
+
+	return { ...store, isOpen: () => store.getState() !== "background" };
 }

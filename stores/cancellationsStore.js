@@ -47,6 +47,7 @@ export function createCancellationsStore(orders) {
 				title: `Order #${number} was cancelled`,
 				detail: reason,
 				chip: refundDue ? "Refund due" : null,
+				sound: "cancelled",
 			})),
 
 		acknowledge(orderId) {

@@ -9,6 +9,8 @@ import { createStore } from "zustand/vanilla";
  * @property {string} title such as "Order #41 was cancelled"
  * @property {string | null} [detail] why, or what to do
  * @property {string | null} [chip] what must show even if the words are cut short
+ * @property {"cancelled" | "warning"} [sound] plays until the notice has gone. The title then also
+ *   shows as a notification, so it must not name a customer.
  */
 
 /**

@@ -1,67 +1,50 @@
-import { createInTurn } from "../../services/alerts/inTurn.js";
-import { SIGNED_OUT } from "../../services/alerts/messages.js";
+import { keepRunning } from "../../services/alerts/keepRunning.js";
+import { followNotificationTaps } from "../../services/alerts/notificationTaps.js";
 import { createNotifier } from "../../services/alerts/notifier.js";
+import { startSignedOutWarning } from "../../services/alerts/signedOutWarning.js";
 import { createSounds } from "../../services/alerts/sounds.js";
 import { playTestAlert } from "../../services/alerts/testAlert.js";
 import { createAlertSetupStore } from "../../stores/alertSetupStore.js";
 import { createAppStateStore } from "../../stores/appStateStore.js";
 import { createLockStore } from "../../stores/lockStore.js";
+import { createSignedOutStore } from "../../stores/signedOutStore.js";
 import { startWorkspaceAlerts } from "./workspaceAlerts.js";
 
 /** Sounds, notifications, background work and the lock, following the current workspace. */
 export function wireAlerts({ device, session, preferences, current }) {
+	const { backgroundWork, clock, keepScreenAwake, log, notifications, speaker, storage } = device;
 	const appState = createAppStateStore(device);
 	const setup = createAlertSetupStore({ device, session, appState });
 	const lock = createLockStore({ device, session, appState });
-	const inTurn = createInTurn(device);
+	const signedOut = createSignedOutStore({ storage, log, session });
 	const isSoundOn = () => preferences.getState().isSoundOn;
-	const isAppOpen = () => appState.getState() !== "background";
-	const notifier = createNotifier({ device, inTurn, isSoundOn });
-	const sounds = createSounds({ device, isSoundOn });
-	const outlets = { device, notifier, sounds, isSoundOn, isAppOpen };
+	const notifier = createNotifier({ notifications, log, isSoundOn });
+	const sounds = createSounds({ speaker, backgroundWork, log, appState, isSoundOn });
 	let stopWorkspaceAlerts = null;
 
-	function keepRunning() {
-		const isOnDuty = current.getState().workspace !== null;
-		if (!isOnDuty) inTurn(device.backgroundWork.stop);
-		// Android lets only the app in front start a service or hold the screen.
-		if (appState.getState() !== "active") return;
-		if (isOnDuty) inTurn(device.backgroundWork.start);
-		inTurn(() => device.keepScreenAwake(isOnDuty));
-	}
-
-	function followWorkspace(workspace) {
+	function followWorkspace({ workspace }, before) {
+		if (workspace === before.workspace) return;
 		stopWorkspaceAlerts?.();
 		stopWorkspaceAlerts =
-			workspace && startWorkspaceAlerts({ workspace, appState, preferences, outlets });
-		if (session.getState().hasExpired) notifier.show(SIGNED_OUT);
-	}
-
-	function openTappedOrder({ orderId }) {
-		if (orderId) current.getState().workspace?.board.highlight(orderId);
-	}
-
-	function followCurrent({ workspace, isStarted }, before) {
-		if (workspace !== before.workspace) followWorkspace(workspace);
-		keepRunning();
-		// Any earlier, the tap that launched the app would find no board.
-		if (isStarted && !before.isStarted) device.notifications.onTap(openTappedOrder);
+			workspace &&
+			startWorkspaceAlerts({ device, workspace, notifier, sounds, appState, preferences });
 	}
 
 	return {
 		setup,
 		lock,
-		playTest: () => playTestAlert(outlets),
+		signedOut,
+		playTest: () => playTestAlert({ clock, notifier, sounds }),
 
 		async start() {
-			inTurn(device.notifications.prepare);
-			// A run that died while signing out has left its repeating notifications behind.
-			if (!session.getState().token) notifier.clear();
-			await sounds.prepare();
+			notifier.prepare();
+			await Promise.all([sounds.prepare(), signedOut.start()]);
 			setup.start();
 			lock.start();
-			current.subscribe(followCurrent);
-			appState.subscribe(keepRunning);
+			current.subscribe(followWorkspace);
+			startSignedOutWarning({ clock, notifier, sounds, appState, session, current, signedOut });
+			keepRunning({ backgroundWork, keepScreenAwake, clock, log, current, appState, signedOut });
+			followNotificationTaps({ notifications, current });
 		},
 	};
 }

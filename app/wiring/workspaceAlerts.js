@@ -1,28 +1,36 @@
-import { LEFT_THE_APP, SIGNED_OUT } from "../../services/alerts/messages.js";
+import { createAnnounced } from "../../services/alerts/announced.js";
+import { startLeavingWarning } from "../../services/alerts/leavingWarning.js";
 import { createOrderAlerts } from "../../services/alerts/orderAlerts.js";
 import { startWatchdog } from "../../services/alerts/watchdog.js";
-import { createAlertDesk } from "../../stores/alertDesk.js";
+import { createAlertCauses } from "../../stores/alertCauses.js";
+import { orderChimes, unprintedChimes } from "../../stores/chimes.js";
 
 /** Starts the alerts of a workspace that has just opened. Returns a function that ends them. */
-export function startWorkspaceAlerts({ workspace, appState, preferences, outlets }) {
-	const { device, notifier, isAppOpen } = outlets;
-	const { tenantId, watch } = workspace;
-	const desk = createAlertDesk(workspace, [appState, preferences]);
-	const orderAlerts = createOrderAlerts({ ...outlets, tenantId, desk });
-
-	function warnIfSuspended() {
-		if (isAppOpen()) notifier.dismiss(LEFT_THE_APP.id);
-		else if (!device.backgroundWork.keepsWatching) notifier.show(LEFT_THE_APP);
-	}
+export function startWorkspaceAlerts({
+	device: { backgroundWork, clock, log, storage },
+	workspace: { tenantId, watch, orders, notices, printing },
+	notifier,
+	sounds,
+	appState,
+	preferences,
+}) {
+	const chimeSources = [orderChimes(orders), unprintedChimes(printing.jobs)];
+	const orderAlerts = createOrderAlerts({
+		causes: createAlertCauses({ watch, orders, notices, chimeSources }),
+		announced: createAnnounced({ storage, log, tenantId }),
+		clock,
+		notifier,
+		sounds,
+		appState,
+		preferences,
+	});
 
 	const stops = [
-		startWatchdog({ ...outlets, watch }),
-		appState.subscribe(warnIfSuspended),
+		startWatchdog({ clock, notifier, watch }),
+		startLeavingWarning({ backgroundWork, notifier, appState }),
 		orderAlerts.stop,
 		notifier.clear,
 	];
-	notifier.dismiss(SIGNED_OUT.id);
-	notifier.dismiss(LEFT_THE_APP.id);
 	orderAlerts.start();
 
 	return () => stops.forEach((stop) => stop());

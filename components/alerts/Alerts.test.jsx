@@ -3,6 +3,7 @@ import { screen, waitFor, within } from "@testing-library/react-native";
 import { openApp, openSettings, openTab, tap } from "../../dev/testing/testApp.jsx";
 
 const ALERTS_OFF = "Alerts off — enable in system settings";
+const SOUND_OFF = "Sound is off — new orders arrive in silence";
 
 const check = (title) => within(screen.getByLabelText(`${title} check`));
 
@@ -84,8 +85,40 @@ test("staff see that the sound is off, but have no switch", async () => {
 
 	await tablet.preferences.change({ isSoundOn: false });
 
-	expect(await screen.findByText("Sound is off. An admin can turn it on.")).toBeVisible();
+	expect(await screen.findByText(SOUND_OFF)).toBeVisible();
 	expect(screen.queryByRole("switch")).not.toBeOnTheScreen();
+});
+
+test("one tap on the board turns the sound back on", async () => {
+	const { tablet, device } = await openApp({ role: "staff", orders: [{}] });
+	await tablet.preferences.change({ isSoundOn: false });
+	await screen.findByText(SOUND_OFF);
+
+	await tap("Turn sound on");
+
+	expect(device.speaker.isRinging).toBe(true);
+	expect(screen.queryByText(SOUND_OFF)).not.toBeOnTheScreen();
+});
+
+test("Do Not Disturb shows without leaving the app", async () => {
+	const { device, clock } = await openAlerts();
+
+	device.doNotDisturb.isSet = true;
+	await clock.advance(2 * SECOND);
+
+	expect(await check("Do Not Disturb").findByText("Needs attention")).toBeVisible();
+});
+
+test("Got it silences a signed-out tablet, which still says why it needs a sign-in", async () => {
+	const { server, restaurant, clock, device } = await openApp();
+	await server.ask("removeUser", restaurant.logins.admin);
+	await clock.advance(5 * SECOND);
+
+	await tap("Got it");
+	await clock.advance(60 * SECOND);
+
+	expect(device.speaker.played).toEqual(["warning"]);
+	expect(screen.getByText(/This tablet was signed out/)).toBeVisible();
 });
 
 test("battery optimisation is fixed with one tap", async () => {

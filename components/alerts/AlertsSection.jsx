@@ -1,8 +1,9 @@
-import { useStore } from "zustand";
 import { useAction } from "../../hooks/useAction.js";
+import { useSound } from "../../hooks/useAlerts.js";
 import { useHasAdminRights, useTablet } from "../../hooks/useTablet.js";
 import { Banner, Button, Heading, ListRow, Page, SwitchRow } from "../ui/index.js";
 import ReadyForService from "./ReadyForService.jsx";
+import SoundOffBanner from "./SoundOffBanner.jsx";
 
 export default function AlertsSection() {
 	const { alerts, device } = useTablet();
@@ -33,24 +34,19 @@ export default function AlertsSection() {
 }
 
 function SoundSetting() {
-	const { preferences } = useTablet();
 	const hasAdminRights = useHasAdminRights();
-	const isSoundOn = useStore(preferences, (chosen) => chosen.isSoundOn);
-	const [setSoundOn] = useAction((isOn) => preferences.change({ isSoundOn: isOn }));
+	const [isSoundOn, setSoundOn] = useSound();
+	if (!hasAdminRights) return <SoundOffBanner inset />;
 
-	if (hasAdminRights) {
-		return (
-			<SwitchRow
-				icon={isSoundOn ? "volume-high-outline" : "volume-mute-outline"}
-				title="Sound"
-				detail={
-					isSoundOn ? "Rings until every new order is answered" : "New orders arrive in silence"
-				}
-				value={isSoundOn}
-				onChange={setSoundOn}
-			/>
-		);
-	}
-	if (isSoundOn) return null;
-	return <Banner inset icon="volume-mute" message="Sound is off. An admin can turn it on." />;
+	return (
+		<SwitchRow
+			icon={isSoundOn ? "volume-high-outline" : "volume-mute-outline"}
+			title="Sound"
+			detail={
+				isSoundOn ? "Rings until every new order is answered" : "New orders arrive in silence"
+			}
+			value={isSoundOn}
+			onChange={setSoundOn}
+		/>
+	);
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { showMessage } from "react-native-flash-message";
 import { useAction } from "../../hooks/useAction.js";
-import { useAlertSetup } from "../../hooks/useAlerts.js";
+import { useAlertSetup, useFreshAlertSetup } from "../../hooks/useAlerts.js";
 import { usePrinterReadiness } from "../../hooks/usePrinting.js";
 import { useHasAdminRights, useTablet } from "../../hooks/useTablet.js";
 import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
@@ -10,10 +10,13 @@ import OpenSettingsButton from "./OpenSettingsButton.jsx";
 import ReadinessRow from "./ReadinessRow.jsx";
 
 export default function ReadyForService() {
+	useFreshAlertSetup();
+
 	return (
 		<>
 			<Heading title="Ready for service" size="lg" />
 			<NotificationsCheck />
+			<DoNotDisturbCheck />
 			<BatteryCheck />
 			<ConnectionCheck />
 			<PrintersCheck />
@@ -35,6 +38,23 @@ function NotificationsCheck() {
 			isReady={isReady}
 		>
 			<OpenSettingsButton />
+		</ReadinessRow>
+	);
+}
+
+function DoNotDisturbCheck() {
+	const { doNotDisturb } = useTablet().device;
+	const isReady = useAlertSetup((setup) => !setup.isDoNotDisturbOn);
+	const [openSettings] = useAction(() => doNotDisturb.openSettings());
+	if (!doNotDisturb.isDetectable) return null;
+
+	const detail = isReady
+		? "Off, so it silences nothing"
+		: "On, so new orders may arrive in silence";
+
+	return (
+		<ReadinessRow icon="moon-outline" title="Do Not Disturb" detail={detail} isReady={isReady}>
+			<Button label="Open Do Not Disturb" onPress={openSettings} />
 		</ReadinessRow>
 	);
 }

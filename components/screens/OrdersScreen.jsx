@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useOrders } from "../../hooks/useWorkspace.js";
-import { AlertsOffBanner } from "../alerts/index.js";
+import { AlertsOffBanner, SoundOffBanner } from "../alerts/index.js";
 import { BoardToolbar, EmptyBoard, HiddenOrdersChip, Lanes } from "../board/index.js";
 import { OrderDetail } from "../orders/index.js";
 import { PrintTroubleBanner } from "../printers/index.js";
@@ -13,6 +13,7 @@ export default function OrdersScreen() {
 	return (
 		<>
 			<AlertsOffBanner />
+			<SoundOffBanner />
 			<PrintTroubleBanner />
 			<SteadyArea>
 				<BoardToolbar />

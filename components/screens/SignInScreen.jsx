@@ -1,16 +1,14 @@
 import { useSession } from "../../hooks/useTablet.js";
 import { SignInForm, WelcomePage } from "../account/index.js";
-import { Banner, Button, Row, Text } from "../ui/index.js";
+import { SignedOutBanner } from "../alerts/index.js";
+import { Button, Row, Text } from "../ui/index.js";
 
 export default function SignInScreen({ navigation }) {
 	const apiUrl = useSession((session) => session.apiUrl);
-	const hasExpired = useSession((session) => session.hasExpired);
 
 	return (
 		<WelcomePage title="Sign in" message="Use the same account as in the web admin.">
-			{hasExpired && (
-				<Banner inset icon="warning" message="This tablet was signed out. Sign in to get orders." />
-			)}
+			<SignedOutBanner />
 			<SignInForm />
 			<Row spread gap="md">
 				<Text size="xs" tone="muted" numberOfLines={2}>

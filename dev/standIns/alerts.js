@@ -13,6 +13,7 @@ export function createAlertStandIns() {
 		isAtHome: false,
 		areNotificationsOn: true,
 		isBatteryOptimised: false,
+		isDoNotDisturbOn: false,
 		prompt: null,
 	}));
 	const appState = createAppState();
@@ -57,6 +58,11 @@ export function createAlertStandIns() {
 		battery: {
 			isOptimised: async () => system.getState().isBatteryOptimised,
 			askForExemption: goHome,
+		},
+		doNotDisturb: {
+			isDetectable: true,
+			isOn: async () => system.getState().isDoNotDisturbOn,
+			openSettings: goHome,
 		},
 		notifications: {
 			...notifications,

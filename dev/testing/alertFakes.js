@@ -16,6 +16,7 @@ export function createAlertFakes(clock) {
 		notifications: createNotifications({ clock, appState }),
 		backgroundWork: createBackgroundWork(),
 		battery: createBattery(appState),
+		doNotDisturb: createDoNotDisturb(appState),
 		biometrics: createBiometrics(appState),
 
 		async keepScreenAwake(shouldStayAwake) {
@@ -29,7 +30,7 @@ const withLatest = (sounds, sound) => [...sounds, sound].slice(-SOUNDS_REMEMBERE
 function createSpeaker() {
 	const speaker = {
 		isRinging: false,
-		/** The kind of each sound that was played once. */
+		/** Each sound that was played once. */
 		played: [],
 		// A new run of the app starts in silence.
 		prepare: () => speaker.setRinging(false),
@@ -38,8 +39,8 @@ function createSpeaker() {
 			speaker.isRinging = shouldRing;
 		},
 
-		async playOnce(kind) {
-			speaker.played = withLatest(speaker.played, kind);
+		async playOnce(sound) {
+			speaker.played = withLatest(speaker.played, sound);
 		},
 	};
 	return speaker;
@@ -99,6 +100,16 @@ function createBattery(appState) {
 		},
 	};
 	return battery;
+}
+
+function createDoNotDisturb(appState) {
+	const doNotDisturb = {
+		isDetectable: true,
+		isSet: false,
+		isOn: async () => doNotDisturb.isSet,
+		openSettings: async () => appState.moveTo("background"),
+	};
+	return doNotDisturb;
 }
 
 function createBiometrics(appState) {

@@ -4,17 +4,17 @@ import { openNotificationSettings } from "./systemSettings.js";
 
 const { AndroidAudioUsage, AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
 
-// One Android channel for each kind of alert; app.json bundles the sounds. Android keeps the sound
+// One Android channel for each sound; app.json bundles the files. Android keeps the sound
 // that a channel was first made with, so a renamed file needs a new channel id.
 const CHANNELS = {
 	newOrder: { id: "new-orders", name: "New orders", sound: "long_ring.wav" },
-	autoAccepted: { id: "auto-accepted", name: "Orders accepted automatically", sound: "chime.wav" },
+	chime: { id: "auto-accepted", name: "News that needs no answer", sound: "chime.wav" },
 	cancelled: { id: "cancellations", name: "Cancelled orders", sound: "cancelled.wav" },
 	warning: { id: "warnings", name: "Warnings", sound: "warning.wav" },
 };
 
-function schedule({ id, kind, isSilent, ...content }, trigger) {
-	const channel = CHANNELS[kind];
+function schedule({ id, sound, isSilent, ...content }, trigger) {
+	const channel = CHANNELS[sound];
 	return Notifications.scheduleNotificationAsync({
 		identifier: id,
 		content: { ...content, sound: isSilent ? false : channel.sound },

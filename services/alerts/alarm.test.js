@@ -84,6 +84,24 @@ describe("with the app open", () => {
 });
 
 describe("in the background", () => {
+	test("Android rings even if it shows no notification", async () => {
+		const { placeOrder, device } = await backgroundTablet();
+		device.notifications.isAllowed = false;
+
+		await placeOrder();
+
+		expect(device.speaker.isRinging).toBe(true);
+	});
+
+	test("Android's bell stops when the order is accepted elsewhere", async () => {
+		const { placeOrder, pass, restaurant, device } = await backgroundTablet();
+
+		await moveElsewhere(restaurant, await placeOrder(), "accepted");
+		await pass(SECOND);
+
+		expect(device.speaker.isRinging).toBe(false);
+	});
+
 	test("each new order has its own notification", async () => {
 		const { placeOrder, device } = await backgroundTablet();
 
@@ -126,17 +144,17 @@ describe("in the background", () => {
 		expect(device.notifications.titles()).toEqual([]);
 	});
 
-	test("leaving the app hands the ringing to a notification", async () => {
+	test("leaving the app adds a notification to Android's bell", async () => {
 		const { placeOrder, leaveApp, device } = await signedInTablet();
 		await placeOrder();
 
 		await leaveApp();
 
-		expect(device.speaker.isRinging).toBe(false);
+		expect(device.speaker.isRinging).toBe(true);
 		expect(device.notifications.sounded).toEqual([ORDER_1]);
 	});
 
-	test("returning to the app hands the ringing back to the speaker", async () => {
+	test("returning to the app leaves the ringing to the speaker", async () => {
 		const { placeOrder, returnToApp, device } = await backgroundTablet();
 		await placeOrder();
 

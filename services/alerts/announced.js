@@ -3,8 +3,12 @@ import * as v from "valibot";
 import { createSavedValue } from "../storage/savedValue.js";
 
 /** The ids of the messages that staff have had, saved so that a restart repeats none. */
-export function createAnnounced(device, tenantId) {
-	const saved = createSavedValue(device, `tenant/${tenantId}/announced`, v.array(v.string()));
+export function createAnnounced({ storage, log, tenantId }) {
+	const saved = createSavedValue(
+		{ storage, log },
+		`tenant/${tenantId}/announced`,
+		v.array(v.string()),
+	);
 	let ids = new Set();
 	let lastSaved;
 
@@ -12,12 +16,20 @@ export function createAnnounced(device, tenantId) {
 		has: (id) => ids.has(id),
 		add: (id) => ids.add(id),
 
+		/** In the order that they were announced, followed by those that have not been. */
+		newestLast(messages) {
+			const places = new Map([...ids].map((id, place) => [id, place]));
+			const known = messages.filter(({ id }) => places.has(id));
+			const fresh = messages.filter(({ id }) => !places.has(id));
+			return [...known.sort((a, b) => places.get(a.id) - places.get(b.id)), ...fresh];
+		},
+
 		async load() {
 			try {
 				ids = new Set(await saved.load());
 			} catch (error) {
 				// Announcing an order twice is better than not at all.
-				device.log.warn("Announced orders not read", error);
+				log.warn("Announced orders not read", error);
 			}
 		},
 
@@ -25,7 +37,7 @@ export function createAnnounced(device, tenantId) {
 			ids = new Set(currentIds);
 			if (isEqual(currentIds, lastSaved)) return;
 			lastSaved = currentIds;
-			saved.save(currentIds).catch((error) => device.log.warn("Announced orders not saved", error));
+			saved.save(currentIds).catch((error) => log.warn("Announced orders not saved", error));
 		},
 	};
 }

@@ -1,40 +1,42 @@
-// Every notification that Passbell shows: `{id, kind, title, body, data?}`. The kind picks the
-// sound. None names a customer, because a locked tablet shows them too.
 import { itemCount } from "@passbell/domain/orders/board.js";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
 
-const ORDER_PREFIX = "order/";
+/**
+ * A sound and its notification. It never names a customer, because a locked tablet shows it too.
+ * @typedef {object} Message
+ * @property {string} id `subject/…` for news of the restaurant, one word for the tablet's own
+ * @property {"newOrder" | "chime" | "cancelled" | "warning"} sound
+ * @property {string} title
+ * @property {string} body
+ * @property {{orderId: string}} [data] the order that a tap highlights
+ */
 
-export function isAboutAnOrder(notificationId) {
-	return notificationId.startsWith(ORDER_PREFIX);
+export function isAboutTheRestaurant(notificationId) {
+	return /^\w+\//.test(notificationId);
 }
 
 export function arrivalMessage(order) {
 	const { id, number, status, type } = order;
 	const isWaiting = status === "new";
 	return {
-		id: `${ORDER_PREFIX}${id}`,
-		kind: isWaiting ? "newOrder" : "autoAccepted",
+		id: `order/${id}`,
+		sound: isWaiting ? "newOrder" : "chime",
 		title: `New order #${number} — ${isWaiting ? "open app to accept" : "accepted automatically"}`,
 		body: dotted(TYPE_LOOKS[type].label, counted(itemCount(order), "item")),
 		data: { orderId: id },
 	};
 }
 
-export function cancellationMessage({ orderId, number }) {
-	return {
-		id: `${ORDER_PREFIX}${orderId}/cancelled`,
-		kind: "cancelled",
-		title: `Order #${number} was cancelled`,
-		body: "Tell the kitchen to stop.",
-	};
+/** A notice's detail may quote a customer, so it stays in the app. */
+export function noticeMessage({ kind, id, sound, title }) {
+	return { id: `notice/${kind}/${id}`, sound, title, body: "Open Passbell to see what to do." };
 }
 
 export function unprintedMessage({ id, orderId, orderNumber }) {
 	return {
-		id: `${ORDER_PREFIX}${orderId}/unprinted/${id}`,
-		kind: "warning",
+		id: `order/${orderId}/unprinted/${id}`,
+		sound: "warning",
 		title: `The ticket for #${orderNumber} did not print`,
 		body: "Check the printer, then open Passbell and tap Reprint.",
 	};
@@ -42,28 +44,28 @@ export function unprintedMessage({ id, orderId, orderNumber }) {
 
 export const NOT_WATCHING = {
 	id: "not-watching",
-	kind: "warning",
+	sound: "warning",
 	title: "This tablet is not getting orders",
 	body: "Open Passbell and check the connection.",
 };
 
 export const LEFT_THE_APP = {
 	id: "left-the-app",
-	kind: "warning",
+	sound: "warning",
 	title: "Keep Passbell open",
 	body: "This iPad can’t ring for new orders while Passbell is in the background.",
 };
 
 export const SIGNED_OUT = {
 	id: "signed-out",
-	kind: "warning",
+	sound: "warning",
 	title: "This tablet is signed out",
 	body: "Open Passbell and sign in to get orders.",
 };
 
 export const TEST_ALERT = {
 	id: "test",
-	kind: "newOrder",
+	sound: "newOrder",
 	title: "Test alert",
 	body: "A new order rings like this while Passbell is in the background.",
 };

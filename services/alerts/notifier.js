@@ -1,8 +1,13 @@
+import { createInTurn } from "./inTurn.js";
+
 /** The system's notifications, under the sound switch. */
-export function createNotifier({ device: { notifications }, inTurn, isSoundOn }) {
+export function createNotifier({ notifications, log, isSoundOn }) {
+	const inTurn = createInTurn({ log });
 	const withSoundChoice = (message) => ({ isSilent: !isSoundOn(), ...message });
 
 	return {
+		isSoundOn,
+		prepare: () => inTurn(notifications.prepare),
 		show: (message) => inTurn(() => notifications.show(withSoundChoice(message))),
 		dismiss: (id) => inTurn(() => notifications.dismiss(id)),
 

@@ -1,18 +1,12 @@
 import isEqual from "fast-deep-equal";
-import { createAlarm } from "./alarm.js";
-import { createAnnounced } from "./announced.js";
-import {
-	arrivalMessage,
-	cancellationMessage,
-	isAboutAnOrder,
-	unprintedMessage,
-} from "./messages.js";
+import { subscribeToAll } from "../subscribeToAll.js";
+import { createLoopingAlarm, createRepeatingAlarm } from "./alarm.js";
+import { arrivalMessage, isAboutTheRestaurant, noticeMessage } from "./messages.js";
 
 // Android drops an app's next notification once a few dozen are showing.
-const MOST_ARRIVALS = 15;
-const MOST_PROBLEMS = 5;
+const MOST_SHOWING = 15;
 
-const idsOf = (...lists) => lists.flat().map((message) => message.id);
+const idsOf = (messages) => messages.map((message) => message.id);
 
 /**
  * @typedef {object} OrderAlerts
@@ -22,15 +16,28 @@ const idsOf = (...lists) => lists.flat().map((message) => message.id);
  */
 
 /**
- * One tenant's sounds and notifications. They follow what is on the desk now, not the events that
- * put it there, so a restart or a missed poll cannot leave an order silent or an alarm stuck.
- * @param options.desk `{subscribe, findOrder, needingAttention}`
+ * One tenant's sounds and notifications. They follow what needs staff now, not the events that led
+ * to it, so a restart or a missed poll cannot leave an order silent or an alarm stuck.
+ * @param options.causes from `createAlertCauses`
  * @returns {OrderAlerts}
  */
-export function createOrderAlerts({ tenantId, desk, ...outlets }) {
-	const { device, notifier, sounds, isAppOpen } = outlets;
-	const alarm = createAlarm(outlets);
-	const announced = createAnnounced(device, tenantId);
+export function createOrderAlerts({
+	causes,
+	announced,
+	clock,
+	notifier,
+	sounds,
+	appState,
+	preferences,
+}) {
+	const orderAlarm = createLoopingAlarm({ clock, notifier, sounds, appState });
+	const noticeAlarm = createRepeatingAlarm({
+		reminderId: "notice-reminder",
+		clock,
+		notifier,
+		sounds,
+		appState,
+	});
 	let idsLeftShowing = null;
 	let unsubscribe = null;
 	let isStopped = false;
@@ -38,40 +45,39 @@ export function createOrderAlerts({ tenantId, desk, ...outlets }) {
 	function announceOnce(message) {
 		if (announced.has(message.id)) return;
 		announced.add(message.id);
-
-		// Orders that wait in New share the alarm.
-		const hasOwnSound = message.kind !== "newOrder";
-		if (isAppOpen()) {
-			if (hasOwnSound) sounds.playOnce(message.kind);
-		} else if (!alarm.isRingingFor(message)) {
-			notifier.show(hasOwnSound ? message : { ...message, isSilent: true });
-		}
+		if (!message.isSilent) sounds.playOnce(message.sound);
+		if (!appState.isOpen()) notifier.show(message);
 	}
 
 	function onNewOrder(orderId) {
-		announceOnce(arrivalMessage(desk.findOrder(orderId)));
+		const message = arrivalMessage(causes.findOrder(orderId));
+		if (orderAlarm.isRingingFor(message)) return;
+		// Orders that wait in New share the alarm.
+		announceOnce(message.sound === "newOrder" ? { ...message, isSilent: true } : message);
 	}
 
 	function leaveShowing(ids) {
 		if (isEqual(ids, idsLeftShowing)) return;
 		idsLeftShowing = ids;
-		notifier.dismissWhere((id) => isAboutAnOrder(id) && !ids.includes(id));
+		notifier.dismissWhere((id) => isAboutTheRestaurant(id) && !ids.includes(id));
 	}
 
-	function followDesk() {
-		const attention = desk.needingAttention();
-		if (!attention) return;
-		const { waiting, autoAccepted, cancelled, unprinted } = attention;
-		const arrivals = [...autoAccepted, ...waiting].map(arrivalMessage);
-		const problems = [...unprinted.map(unprintedMessage), ...cancelled.map(cancellationMessage)];
-		const latestArrivals = arrivals.slice(-MOST_ARRIVALS);
-		const latestProblems = problems.slice(-MOST_PROBLEMS);
+	function followCauses() {
+		const now = causes.read();
+		if (!now) return;
+		const waiting = now.waiting.map(arrivalMessage);
+		const notices = announced.newestLast(now.notices.map(noticeMessage));
+		const messages = announced.newestLast([...now.chimes, ...waiting, ...notices]);
+		const latest = messages.slice(-MOST_SHOWING);
 
-		leaveShowing(isAppOpen() ? [] : idsOf(latestArrivals, latestProblems));
-		alarm.ringFor(waiting.length > 0 ? arrivalMessage(waiting.at(-1)) : null);
-		latestArrivals.forEach(({ data }) => onNewOrder(data.orderId));
-		latestProblems.forEach(announceOnce);
-		announced.replaceWith(idsOf(arrivals, problems));
+		leaveShowing(appState.isOpen() ? [] : idsOf(latest));
+		orderAlarm.ringFor(waiting.at(-1));
+		noticeAlarm.ringLaterFor(notices.at(-1));
+		for (const message of latest) {
+			if (waiting.includes(message)) onNewOrder(message.data.orderId);
+			else announceOnce(message);
+		}
+		announced.replaceWith(idsOf(messages));
 	}
 
 	return {
@@ -80,14 +86,15 @@ export function createOrderAlerts({ tenantId, desk, ...outlets }) {
 		async start() {
 			await announced.load();
 			if (isStopped) return;
-			unsubscribe = desk.subscribe(followDesk);
-			followDesk();
+			unsubscribe = subscribeToAll([causes, appState, preferences], followCauses);
+			followCauses();
 		},
 
 		stop() {
 			isStopped = true;
 			unsubscribe?.();
-			alarm.ringFor(null);
+			orderAlarm.ringFor(null);
+			noticeAlarm.ringFor(null);
 		},
 	};
 }

@@ -15,7 +15,7 @@ describe("an auto-accepted order", () => {
 		await placeOrder();
 		await pass(MINUTE);
 
-		expect(device.speaker).toMatchObject({ played: ["autoAccepted"], isRinging: false });
+		expect(device.speaker).toMatchObject({ played: ["chime"], isRinging: false });
 	});
 
 	test("says so in its one notification", async () => {
@@ -34,7 +34,7 @@ describe("an auto-accepted order", () => {
 
 		await restart();
 
-		expect(device.speaker.played).toEqual(["autoAccepted"]);
+		expect(device.speaker.played).toEqual(["chime"]);
 	});
 
 	test("chimes at the next start if it came while the app was not running", async () => {
@@ -42,7 +42,7 @@ describe("an auto-accepted order", () => {
 
 		await restart(() => placeOrder());
 
-		expect(device.speaker.played).toEqual(["autoAccepted"]);
+		expect(device.speaker.played).toEqual(["chime"]);
 	});
 });
 
@@ -54,11 +54,47 @@ describe("a cancellation", () => {
 		return { ...rig, order };
 	}
 
-	test("from elsewhere sounds once", async () => {
+	test("from elsewhere sounds at once, and then every 30 seconds", async () => {
 		const { restaurant, order, pass, device } = await tabletWithAcceptedOrder();
 
 		await cancelElsewhere(restaurant, order);
 		await pass(MINUTE);
+
+		expect(device.speaker.played).toEqual(["cancelled", "cancelled", "cancelled"]);
+	});
+
+	test("falls silent once it is acknowledged", async () => {
+		const { restaurant, order, workspace, pass, device } = await tabletWithAcceptedOrder();
+		await cancelElsewhere(restaurant, order);
+		await settle();
+
+		workspace.cancellations.acknowledge(order.id);
+		await pass(MINUTE);
+
+		expect(device.speaker.played).toEqual(["cancelled"]);
+	});
+
+	test("sounds on after a later one is acknowledged, but not at the tap", async () => {
+		const { restaurant, order, placeOrder, workspace, pass, device } =
+			await tabletWithAcceptedOrder();
+		const later = await moveElsewhere(restaurant, await placeOrder(), "accepted");
+		await cancelElsewhere(restaurant, order);
+		await cancelElsewhere(restaurant, later);
+		await settle();
+
+		workspace.cancellations.acknowledge(later.id);
+		expect(device.speaker.played).toHaveLength(2);
+
+		await pass(30 * SECOND);
+		expect(device.speaker.played).toHaveLength(3);
+	});
+
+	test("is heard at once in a rush of new orders", async () => {
+		const { restaurant, order, placeOrder, device } = await tabletWithAcceptedOrder();
+		for (let placed = 0; placed < 16; placed += 1) await placeOrder();
+
+		await cancelElsewhere(restaurant, order);
+		await settle();
 
 		expect(device.speaker.played).toEqual(["cancelled"]);
 	});
@@ -71,14 +107,51 @@ describe("a cancellation", () => {
 		expect(device.speaker.played).toEqual([]);
 	});
 
-	test("in the background notifies once, across a restart", async () => {
-		const { restaurant, order, leaveApp, pass, restart, device } = await tabletWithAcceptedOrder();
-		await leaveApp();
+	describe("in the background", () => {
+		const TITLE = "Order #1 was cancelled";
 
-		await cancelElsewhere(restaurant, order);
-		await pass(5 * SECOND);
-		await restart();
+		async function cancelledInBackground() {
+			const rig = await tabletWithAcceptedOrder();
+			await rig.leaveApp();
+			await cancelElsewhere(rig.restaurant, rig.order, "Maya is ill");
+			await rig.pass(5 * SECOND);
+			return rig;
+		}
 
-		expect(device.notifications.sounded).toEqual(["Order #1 was cancelled"]);
+		test("sounds again through both a notification and Android's speaker", async () => {
+			const { pass, device } = await cancelledInBackground();
+
+			await pass(30 * SECOND);
+
+			expect(device.notifications.sounded).toEqual([TITLE, TITLE]);
+			expect(device.speaker.played).toEqual(["cancelled", "cancelled"]);
+		});
+
+		test("sounds again after the app has died", async () => {
+			const { switchOff, pass, device } = await cancelledInBackground();
+
+			switchOff();
+			await pass(MINUTE);
+
+			expect(device.notifications.sounded).toEqual([TITLE, TITLE]);
+		});
+
+		test("keeps its pace across a restart", async () => {
+			const { restart, pass, device } = await cancelledInBackground();
+
+			await restart();
+			expect(device.notifications.sounded).toEqual([TITLE]);
+
+			await pass(30 * SECOND);
+			expect(device.notifications.sounded).toEqual([TITLE, TITLE]);
+		});
+
+		test("keeps its reason off the lock screen", async () => {
+			const { device } = await cancelledInBackground();
+
+			expect(device.notifications.tray.getState().shown).toMatchObject([
+				{ title: TITLE, body: expect.not.stringContaining("Maya") },
+			]);
+		});
 	});
 });

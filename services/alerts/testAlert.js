@@ -6,8 +6,8 @@ const RING_LENGTH = 3 * SECOND;
 const NOTIFICATION_LENGTH = 5 * SECOND;
 
 /** Rings in the app and then by notification, because each has its own volume on the tablet. */
-export async function playTestAlert({ device: { clock }, notifier, sounds }) {
-	sounds.playOnce(TEST_ALERT.kind);
+export async function playTestAlert({ clock, notifier, sounds }) {
+	sounds.playOnce(TEST_ALERT.sound);
 	await wait(clock, RING_LENGTH);
 	notifier.show(TEST_ALERT);
 	await wait(clock, NOTIFICATION_LENGTH);

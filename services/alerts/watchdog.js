@@ -9,7 +9,7 @@ const POSTPONE_EVERY = 30 * SECOND;
  * whatever stopped them: a crash, a restart, a suspended app or a server out of reach.
  * Returns a function that stops postponing.
  */
-export function startWatchdog({ device: { clock }, notifier, watch }) {
+export function startWatchdog({ clock, notifier, watch }) {
 	let postponedAt;
 
 	function postpone() {

@@ -28,6 +28,7 @@ function HomeScreen({ system, onOpenApp }) {
 				<strong>Stand-in home screen</strong>
 				<span>Passbell is in the background. Place an order to get a notification.</span>
 				<Setting system={system} name="areNotificationsOn" label="Allow notifications" />
+				<Setting system={system} name="isDoNotDisturbOn" label="Do Not Disturb" />
 				<Setting system={system} name="isBatteryOptimised" label="Optimise battery use" />
 				<button style={styles.button} onClick={onOpenApp}>
 					Open Passbell

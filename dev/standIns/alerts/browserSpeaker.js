@@ -32,7 +32,7 @@ export function createBrowserSpeaker() {
 			loop.currentTime = 0;
 		},
 
-		playOnce: (kind) => play(new Audio(SOUND_FILES[kind])),
+		playOnce: (sound) => play(new Audio(SOUND_FILES[sound])),
 	};
 }
 
@@ -42,9 +42,9 @@ export function createNotificationSound() {
 	let soundingId = null;
 
 	return {
-		playFor({ id, kind }) {
+		playFor({ id, sound }) {
 			soundingId = id;
-			audio.src = NOTIFICATION_SOUNDS[kind];
+			audio.src = NOTIFICATION_SOUNDS[sound];
 			play(audio);
 		},
 

@@ -15,7 +15,7 @@ export const system = {
 	/** JavaScript is told nothing. */
 	stopService() {
 		system.isUp = false;
-		notificationSystem.shown.delete(NOTIFICATION_ID);
+		notificationSystem.ofServices = [];
 	},
 };
 
@@ -26,8 +26,9 @@ export const nativeModule = {
 		if (system.refuses === "silently") return;
 
 		system.isUp = true;
-		const notification = { identifier: NOTIFICATION_ID, content: { title: taskTitle } };
-		notificationSystem.shown.set(NOTIFICATION_ID, notification);
+		notificationSystem.ofServices = [
+			{ identifier: NOTIFICATION_ID, content: { title: taskTitle } },
+		];
 		const taskProviders = new Map(AppRegistry.registerHeadlessTask.mock.calls);
 		const task = taskProviders.get(taskName)();
 		task();

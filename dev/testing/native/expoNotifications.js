@@ -9,6 +9,8 @@ export const system = {
 		system.permission = { status: "granted", granted: true, canAskAgain: true };
 		system.channels = new Map();
 		system.shown = new Map();
+		/** A foreground service's notification is listed with the rest, but cannot be dismissed. */
+		system.ofServices = [];
 		system.scheduled = new Map();
 		system.lastResponse = null;
 	},
@@ -36,7 +38,7 @@ export async function scheduleNotificationAsync(request) {
 }
 
 export async function getPresentedNotificationsAsync() {
-	return [...system.shown.values()].map((request) => ({ request }));
+	return [...system.shown.values(), ...system.ofServices].map((request) => ({ request }));
 }
 
 export function clearLastNotificationResponse() {
