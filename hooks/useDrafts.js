@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { showMessage } from "react-native-flash-message";
-import { useStore } from "zustand";
 import { NoReply } from "../services/api/client.js";
 import { useAction } from "./useAction.js";
+import { useList } from "./useList.js";
 import { useWorkspace } from "./useWorkspace.js";
 
 const UNCONFIRMED =
@@ -10,13 +10,13 @@ const UNCONFIRMED =
 const SETTLED = "This draft is no longer awaiting payment. Don’t take money for it.";
 
 export function useDraftCount() {
-	return useStore(useWorkspace().drafts, ({ data }) => data?.length ?? 0);
+	return useList(useWorkspace().drafts, { select: (drafts) => drafts.length }).data ?? 0;
 }
 
 /** Marking one draft paid, and the `problem` that staff must know of meanwhile, if there is one. */
 export function useDraftPayment(draft, onPaid) {
 	const { drafts } = useWorkspace();
-	const isListed = useStore(drafts, ({ data }) => data.some(({ id }) => id === draft.id));
+	const isListed = useList(drafts).data?.some(({ id }) => id === draft.id);
 	const [isUnconfirmed, setIsUnconfirmed] = useState(false);
 
 	const [markPaid, isPaying] = useAction(async (method) => {

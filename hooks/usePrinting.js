@@ -6,6 +6,7 @@ import { SECOND } from "@passbell/domain/time.js";
 import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 import { counted } from "../constants/wording.js";
+import { useList } from "./useList.js";
 import { useTablet } from "./useTablet.js";
 import { useOrders, useServerTime, useWorkspace } from "./useWorkspace.js";
 
@@ -70,7 +71,7 @@ export function usePrinterReadiness() {
 	const { records, rules } = usePrinting();
 	const setup = usePrintSetup();
 	const { error } = useStore(records);
-	const allRules = useStore(rules, ({ data }) => data?.rules) ?? [];
+	const allRules = useList(rules).data?.rules ?? [];
 	usePrinterChecks();
 
 	const { printers, statuses } = setup;

@@ -1,8 +1,8 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { showMessage } from "react-native-flash-message";
-import { useStore } from "zustand";
 import { partyName, STATE_LOOKS } from "../constants/reservationLabels.js";
 import { dotted } from "../constants/wording.js";
+import { useList } from "./useList.js";
 import { useToday, useWorkspace } from "./useWorkspace.js";
 
 /** `[date, showDate]` for the day view. Left on today, it turns over at midnight. */
@@ -15,9 +15,7 @@ export function useShownDate() {
 
 /** One day's reservations, kept up to date; undefined until they have arrived. */
 export function useReservationsOn(date) {
-	const { reservations } = useWorkspace();
-	useEffect(() => reservations.follow(date), [reservations, date]);
-	return useStore(reservations, ({ data }) => data?.find((day) => day.date === date)?.reservations);
+	return useList(useWorkspace().reservations.on(date)).data?.reservations;
 }
 
 /** One form's `save(fields)`, which is safe to call again after a failure. */

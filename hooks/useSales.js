@@ -1,10 +1,10 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useStore } from "zustand";
+import { useIsFocused } from "@react-navigation/native";
+import { useList } from "./useList.js";
 import { useWorkspace } from "./useWorkspace.js";
 
 /** One range's sales, kept up to date for as long as the screen is in view. */
 export function useSales(range) {
-	const sales = useWorkspace().salesByRange[range];
-	useFocusEffect(sales.follow);
-	return { ...useStore(sales), refresh: sales.refresh };
+	const list = useWorkspace().salesByRange[range];
+	const { data, error, refetch } = useList(list, { subscribed: useIsFocused() });
+	return { ...data, error, refresh: () => refetch() };
 }

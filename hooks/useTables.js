@@ -3,7 +3,7 @@ import { tableWarning } from "@passbell/domain/reservations/form.js";
 import { dayBounds, MINUTE, startOfMinute, toIso } from "@passbell/domain/time.js";
 import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
-import { useStore } from "zustand";
+import { useList } from "./useList.js";
 import { useReservationsOn } from "./useReservations.js";
 import { useServerTime, useTimezone, useToday, useWorkspace } from "./useWorkspace.js";
 
@@ -21,7 +21,7 @@ export function useInstantOn(date) {
 /** The restaurant's tables, as `tablesAt` describes them. */
 export function useTablesAt(instant, reservations) {
 	const timezone = useTimezone();
-	const tables = useStore(useWorkspace().tables, ({ data }) => data);
+	const tables = useList(useWorkspace().tables).data;
 	return useMemo(
 		() => tablesAt(tables ?? [], reservations ?? [], instant, timezone),
 		[tables, reservations, instant, timezone],

@@ -1,28 +1,20 @@
-import { useEffect, useState } from "react";
-import { useSession, useTablet } from "./useTablet.js";
-
-const LOADING = { isLoading: true, error: null };
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useTablet } from "./useTablet.js";
 
 /** The login's tenants. They are fetched afresh at first, and whenever `isOffline` changes. */
 export function useTenants({ isOffline }) {
-	const { session } = useTablet();
-	const tenants = useSession((state) => state.tenants);
-	const [progress, setProgress] = useState(LOADING);
-	const [attempt, setAttempt] = useState(1);
+	const { tenantsQuery, queryClient } = useTablet().session;
+	const { data = [], error, isFetching, refetch } = useQuery(tenantsQuery, queryClient);
 
 	useEffect(() => {
-		let isLatest = true;
-		const finish = (error) => isLatest && setProgress({ isLoading: false, error });
-		session.refreshTenants().then(() => finish(null), finish);
-		return () => {
-			isLatest = false;
-		};
-	}, [session, isOffline, attempt]);
+		refetch();
+	}, [refetch, isOffline]);
 
-	function retry() {
-		setProgress(LOADING);
-		setAttempt(attempt + 1);
-	}
-
-	return { tenants, ...progress, retry };
+	return {
+		tenants: data,
+		isLoading: isFetching,
+		error: isFetching ? null : error,
+		retry: () => refetch(),
+	};
 }

@@ -1,16 +1,17 @@
 import { withDays } from "@passbell/domain/settings/hoursEditing.js";
-import { createMirrorStore } from "./mirrorStore.js";
+import { hoursShape } from "../services/api/settingsApi.js";
 
-export function createHoursStore({ api, watch }) {
-	const mirror = createMirrorStore({ watch, revision: "settings", fetch: api.fetchHours });
+const KEY = ["hours"];
 
+export function createHoursStore({ api, lists }) {
 	return {
-		...mirror,
+		...lists.keep({ key: KEY, follows: ["settings"], fetch: api.fetchHours, shape: hoursShape }),
 
 		/** The server takes only whole weeks, so the other days are read afresh and sent back. */
 		async saveDays(days) {
 			const latest = await api.fetchHours();
-			mirror.receive(await api.saveHours({ days: withDays(latest.days, days) }));
+			const saved = await api.saveHours({ days: withDays(latest.days, days) });
+			lists.show(KEY, () => saved);
 		},
 	};
 }

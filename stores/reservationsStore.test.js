@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
+import { showList } from "../dev/testing/lists.js";
 import {
 	FRIDAY,
 	londonTime,
@@ -8,8 +9,8 @@ import {
 } from "../dev/testing/reservations.js";
 import { aVenue, settle, signedInTablet } from "../dev/testing/testTablet.js";
 import { NoReply } from "../services/api/client.js";
-import { RESERVATIONS_CACHE } from "./reservationsStore.js";
 
+const SUNDAY = "2026-06-07";
 const NEXT_WEEK = "2026-06-12";
 const BOOKING = { name: "Ben", partySize: 2, time: londonTime("19:05") };
 
@@ -20,7 +21,7 @@ async function aTablet() {
 }
 
 function namesByDay(store) {
-	const days = store.getState().data;
+	const days = [FRIDAY, SATURDAY, SUNDAY, NEXT_WEEK].flatMap((date) => store.on(date).read() ?? []);
 	return Object.fromEntries(
 		days.map((day) => [day.date, day.reservations.map(({ name }) => name)]),
 	);
@@ -115,9 +116,9 @@ describe("editing", () => {
 });
 
 describe("the days held", () => {
-	test("a followed day is kept up to date", async () => {
-		const { store, restaurant } = await aTablet();
-		store.follow(NEXT_WEEK);
+	test("a day on screen is kept up to date", async () => {
+		const { workspace, store, restaurant } = await aTablet();
+		showList(workspace, store.on(NEXT_WEEK));
 		await settle();
 
 		await reserveElsewhere(restaurant, { time: londonTime("20:00", NEXT_WEEK) });
@@ -126,15 +127,15 @@ describe("the days held", () => {
 		expect(namesByDay(store)[NEXT_WEEK]).toEqual(["Ben"]);
 	});
 
-	test("a day that nobody follows any more is let go", async () => {
-		const { store } = await aTablet();
-		const unfollow = store.follow("2026-06-11");
-
-		unfollow();
-		store.follow(NEXT_WEEK);
+	test("a day that no screen shows any more is let go", async () => {
+		const { workspace, store, clock } = await aTablet();
+		const shown = showList(workspace, store.on(NEXT_WEEK));
 		await settle();
 
-		expect(Object.keys(namesByDay(store))).toEqual([FRIDAY, SATURDAY, NEXT_WEEK]);
+		shown.destroy();
+		await clock.advance(3 * SECOND);
+
+		expect(Object.keys(namesByDay(store))).toEqual([FRIDAY, SATURDAY]);
 	});
 
 	test("today and tomorrow move on at the restaurant's midnight", async () => {
@@ -143,15 +144,25 @@ describe("the days held", () => {
 
 		await clock.advance(3 * SECOND);
 
-		expect(Object.keys(namesByDay(store))).toEqual([SATURDAY, "2026-06-07"]);
+		expect(Object.keys(namesByDay(store))).toEqual([SATURDAY, SUNDAY]);
 	});
 
-	test("the cache holds a day of 500, and leaves out whole days that don't fit", async () => {
-		const booking = await reserveElsewhere((await aVenue()).restaurant);
-		const aDayOf = (count) => ({ date: FRIDAY, reservations: Array(count).fill(booking) });
+	test("the offline copy holds a day of 500, and leaves out a whole day that doesn't fit", async () => {
+		const { workspace, restaurant, network, clock, reboot } = await aTablet();
+		const booking = await reserveElsewhere(restaurant);
+		await settle();
+		network.cut();
+		workspace.lists.show(["reservations"], ({ date }) => ({
+			date,
+			reservations: Array(date === FRIDAY ? 500 : 5000).fill(booking),
+		}));
+		await clock.advance(SECOND);
 
-		const { data } = RESERVATIONS_CACHE.toSaved({ data: [aDayOf(500), aDayOf(5000)] });
+		const next = reboot();
+		next.network.cut();
+		await next.tablet.start();
+		await next.workspace.started;
 
-		expect(data.map((day) => day.reservations.length)).toEqual([500]);
+		expect(namesByDay(next.workspace.reservations)).toEqual({ [FRIDAY]: Array(500).fill("Ben") });
 	});
 });

@@ -4,9 +4,11 @@ import { createStore } from "zustand/vanilla";
 import { createAccountApi } from "../services/api/accountApi.js";
 import { createApiClient } from "../services/api/client.js";
 import { textOrNull, tenantShape } from "../services/api/shapes.js";
+import { createQueryClient } from "../services/queryClient.js";
 import { createSavedValue } from "../services/storage/savedValue.js";
 
 const TOKEN_KEY = "token";
+const TENANTS_KEY = ["tenants"];
 
 const SIGNED_OUT = {
 	token: null,
@@ -14,7 +16,7 @@ const SIGNED_OUT = {
 	email: null,
 	role: null,
 	tenantId: null,
-	tenants: [],
+	tenant: null,
 	canSwitchTenant: false,
 };
 
@@ -24,14 +26,11 @@ const connectionShape = v.object({
 	email: textOrNull,
 	role: v.nullable(v.picklist(ROLES)),
 	tenantId: textOrNull,
+	// Only the chosen one. An operator's whole list can be long, and the picker fetches it anyway.
 	tenants: v.array(tenantShape),
 	canSwitchTenant: v.boolean(),
 	biometricEnabled: v.boolean(),
 });
-
-export function chosenTenant({ tenants, tenantId }) {
-	return tenants.find((tenant) => tenant.id === tenantId);
-}
 
 /** Which server this tablet talks to, who is signed in, and for which tenant. */
 export function createSessionStore(device) {
@@ -44,20 +43,24 @@ export function createSessionStore(device) {
 		hasExpired: false,
 	}));
 
+	// For lists that belong to the login. Each workspace has its own, for those of its tenant.
+	const queryClient = createQueryClient();
+
 	function accountApi({ apiUrl, token }) {
 		const onLoginEnded = () => expire(token);
 		return createAccountApi(createApiClient({ device, apiUrl, token, onLoginEnded }));
 	}
 
+	const fetchTenants = async () => (await accountApi(store.getState()).fetchTenants()).tenants;
+
 	async function update(change) {
 		store.setState(change);
-		const { token, hasExpired, ...connection } = store.getState();
-		// An operator's whole list can be long, and the picker fetches it anyway.
-		const tenants = connection.tenants.filter(({ id }) => id === connection.tenantId);
-		await savedConnection.save({ ...connection, tenants });
+		const { token, hasExpired, tenant, ...connection } = store.getState();
+		await savedConnection.save({ ...connection, tenants: tenant ? [tenant] : [] });
 	}
 
 	async function forgetLogin({ hasExpired }) {
+		queryClient.clear();
 		await Promise.all([update({ ...SIGNED_OUT, hasExpired }), secrets.removeItem(TOKEN_KEY)]);
 	}
 
@@ -80,12 +83,17 @@ export function createSessionStore(device) {
 		...store,
 		expire,
 		signOut,
+		fetchTenants,
+		queryClient,
+		tenantsQuery: { queryKey: TENANTS_KEY, queryFn: fetchTenants },
 
 		async restore() {
-			const connection = await savedConnection.load();
+			const { tenants, ...connection } = (await savedConnection.load()) ?? {};
 			// The keychain outlives a reinstall, so a token counts only beside the record of its login.
-			const token = connection?.userId ? await secrets.getItem(TOKEN_KEY) : null;
-			store.setState(token ? { ...connection, token } : { ...connection, ...SIGNED_OUT });
+			const token = connection.userId ? await secrets.getItem(TOKEN_KEY) : null;
+			if (token) queryClient.setQueryData(TENANTS_KEY, tenants);
+			const login = token ? { token, tenant: tenants[0] ?? null } : SIGNED_OUT;
+			store.setState({ ...connection, ...login });
 		},
 
 		testApiUrl: (apiUrl) => accountApi({ apiUrl }).checkHealth(),
@@ -104,25 +112,24 @@ export function createSessionStore(device) {
 			// The address was changed while signing in, and this token must not go to the new one.
 			if (apiUrl !== store.getState().apiUrl) return secrets.removeItem(TOKEN_KEY);
 
+			const tenant = tenants.length === 1 ? tenants[0] : null;
+			queryClient.setQueryData(TENANTS_KEY, tenants);
 			await update({
 				token,
 				userId,
 				email,
 				role,
-				tenants,
-				tenantId: tenants.length === 1 ? tenants[0].id : null,
+				tenant,
+				tenantId: tenant?.id ?? null,
 				canSwitchTenant: role === "operator" || tenants.length > 1,
 				hasExpired: false,
 			});
 		},
 
-		async refreshTenants() {
-			const before = store.getState();
-			const { tenants } = await accountApi(before).fetchTenants();
-			if (before.token === store.getState().token) store.setState({ tenants });
+		chooseTenant(tenantId) {
+			const tenant = queryClient.getQueryData(TENANTS_KEY).find(({ id }) => id === tenantId);
+			return update({ tenantId, tenant });
 		},
-
-		chooseTenant: (tenantId) => update({ tenantId }),
 
 		setBiometricEnabled: (biometricEnabled) => update({ biometricEnabled }),
 	};

@@ -105,7 +105,6 @@ test("when one tablet marks a draft paid while another voids it, exactly one win
 	const draft = await venue.restaurant.placeDraft();
 	const tablets = await Promise.all([signedInTablet(venue), signedInTablet(venue)]);
 	const [till, backRoom] = tablets.map(({ workspace }) => workspace.drafts);
-	await Promise.all([till, backRoom].map((drafts) => until(drafts, ({ data }) => data)));
 
 	const outcomes = await Promise.allSettled([till.markPaid(draft, "cash"), backRoom.void(draft)]);
 

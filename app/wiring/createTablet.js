@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { createPreferencesStore } from "../../stores/preferencesStore.js";
-import { chosenTenant, createSessionStore } from "../../stores/sessionStore.js";
+import { createSessionStore } from "../../stores/sessionStore.js";
 import { wireAlerts } from "./alerts.js";
 import { openWorkspace } from "./openWorkspace.js";
 
@@ -16,8 +16,7 @@ export function createTablet(device) {
 	let starting = null;
 
 	function followSession() {
-		const { apiUrl, token, role } = session.getState();
-		const tenant = chosenTenant(session.getState());
+		const { apiUrl, token, role, tenant } = session.getState();
 		const { workspace } = current.getState();
 		if (tenant?.id === workspace?.tenantId) return;
 

@@ -3,6 +3,7 @@ import { createApiClient } from "../../services/api/client.js";
 import { createOrdersApi } from "../../services/api/ordersApi.js";
 import { createLifetime } from "../../services/lifetime.js";
 import { listenForNudges } from "../../services/nudge.js";
+import { createServerLists } from "../../services/serverLists.js";
 import { createCache } from "../../services/storage/cache.js";
 import { createNoticesStore } from "../../stores/noticesStore.js";
 import { wireAdmin } from "./admin.js";
@@ -33,6 +34,7 @@ export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLo
 		cache,
 		onClose,
 	});
+	const lists = createServerLists({ watch, cache });
 	const workspace = {
 		tenantId,
 		watch,
@@ -40,10 +42,10 @@ export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLo
 		tenant,
 		connectivity,
 		orders,
+		lists,
 		...wireOrders({ ordersApi, watch, orders, cache }),
-		...wireFrontOfHouse({ request, watch, serverClock, tenant, cache, newId }),
-		...(hasAdminRights(role) &&
-			wireAdmin({ request, watch, serverClock, tenant, cache, appState })),
+		...wireFrontOfHouse({ request, lists, serverClock, tenant, newId }),
+		...(hasAdminRights(role) && wireAdmin({ request, lists, serverClock, tenant, appState })),
 		printing: wirePrinting({
 			device,
 			tenantId,
@@ -54,7 +56,7 @@ export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLo
 			tenant,
 			connectivity,
 			orders,
-			cache,
+			lists,
 			beforeStart,
 			onClose,
 		}),
@@ -63,5 +65,6 @@ export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLo
 
 	beforeStart(cache.restored());
 	onClose(cache.close);
+	onClose(lists.close);
 	return { ...workspace, notices, started: start(watch.start), close, eraseCache: cache.erase };
 }

@@ -1,6 +1,6 @@
 import { createBoardStore } from "../../stores/boardStore.js";
 import { CANCELLATIONS_CACHE, createCancellationsStore } from "../../stores/cancellationsStore.js";
-import { createHistoryStore } from "../../stores/historyStore.js";
+import { createHistoryQuery } from "../../stores/historyQuery.js";
 import { createOrderActions } from "../../stores/orderActions.js";
 
 /** What staff see of the orders and do to them. */
@@ -12,6 +12,6 @@ export function wireOrders({ ordersApi, watch, orders, cache }) {
 		cancellations,
 		orderActions: createOrderActions({ api: ordersApi, orders, watch }),
 		board: createBoardStore(),
-		history: createHistoryStore(ordersApi),
+		historyQuery: createHistoryQuery({ api: ordersApi }),
 	};
 }

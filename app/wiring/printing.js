@@ -6,7 +6,6 @@ import { createReprints } from "../../services/printing/reprints.js";
 import { createTicketClaims } from "../../services/printing/ticketClaims.js";
 import { createTicketIntake } from "../../services/printing/ticketIntake.js";
 import { createClosableStorage } from "../../services/storage/closableStorage.js";
-import { createMirrorStore, mirrorCache } from "../../stores/mirrorStore.js";
 import { createPrintJobsStore } from "../../stores/printJobsStore.js";
 import { createPrintRecordsStore } from "../../stores/printRecordsStore.js";
 import { createPrintSetupStore } from "../../stores/printSetupStore.js";
@@ -17,7 +16,7 @@ export function wirePrinting({
 	tenantId,
 	request,
 	ordersApi,
-	cache,
+	lists,
 	watch,
 	connectivity,
 	serverClock,
@@ -35,7 +34,12 @@ export function wirePrinting({
 	const jobs = createPrintJobsStore({ device, tenantId });
 	const records = createPrintRecordsStore({ device, setup, jobs });
 	const api = createPrintingApi(request, () => records.getState().deviceId);
-	const rules = createMirrorStore({ watch, revision: "settings", fetch: api.fetchRules });
+	const rules = lists.keep({
+		key: ["printRules"],
+		follows: ["settings"],
+		fetch: api.fetchRules,
+		shape: printRulesShape,
+	});
 	const orders = createPrintableOrders({ board, jobs, api: ordersApi });
 	const driver = createPrinterDriver({ device, setup });
 	const intake = createTicketIntake({ device, records, setup, jobs, orders, serverClock });
@@ -59,7 +63,6 @@ export function wirePrinting({
 	watch.on("update", claims.tellServer);
 	watch.on("update", queue.advance);
 	beforeStart(records.restore());
-	cache.keep("printRules", rules, mirrorCache(printRulesShape));
 	onClose(storage.close);
 	onClose(intake.stop);
 	onClose(queue.stop);

@@ -1,15 +1,11 @@
 import { FlatList } from "react-native";
-import { useStore } from "zustand";
-import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { useHistory } from "../../hooks/useHistory.js";
 import { Loading, Notice } from "../ui/index.js";
 import HistoryRow from "./HistoryRow.jsx";
 
-export default function HistoryList({ onOpen }) {
-	const { history } = useWorkspace();
-	const { query, orders, isLoading, error } = useStore(history);
-	const progress = (isLoading || error) && (
-		<Loading what="orders" error={error} onRetry={history.retry} />
-	);
+export default function HistoryList({ query, onOpen }) {
+	const { orders, isLoading, error, retry, loadMore } = useHistory(query);
+	const progress = (isLoading || error) && <Loading what="orders" error={error} onRetry={retry} />;
 
 	if (orders.length > 0) {
 		return (
@@ -17,7 +13,7 @@ export default function HistoryList({ onOpen }) {
 				aria-label="Finished orders"
 				data={orders}
 				renderItem={({ item }) => <HistoryRow pastOrder={item} onOpen={onOpen} />}
-				onEndReached={history.loadMore}
+				onEndReached={loadMore}
 				ListFooterComponent={progress}
 				windowSize={5}
 				keyboardDismissMode="on-drag"

@@ -1,16 +1,16 @@
-import { useStore } from "zustand";
+import { useList } from "../../hooks/useList.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
-import { NotLoaded, OutOfDateBanner } from "../mirror/index.js";
+import { NotLoaded, OutOfDateBanner } from "../lists/index.js";
 import HoursEditor from "./HoursEditor.jsx";
 
 export default function HoursSection() {
 	const { hours } = useWorkspace();
-	const { data } = useStore(hours);
+	const { data } = useList(hours);
 
-	if (!data) return <NotLoaded mirror={hours} what="opening hours" />;
+	if (!data) return <NotLoaded list={hours} what="opening hours" />;
 	return (
 		<>
-			<OutOfDateBanner mirror={hours} what="opening hours" />
+			<OutOfDateBanner list={hours} what="opening hours" />
 			<HoursEditor savedWeek={data.days} />
 		</>
 	);

@@ -187,7 +187,7 @@ describe("History", () => {
 		await search(rig, "zoe");
 
 		await waitFor(() => expect(screen.queryByText("#2 · Marek")).toBeNull());
-		expect(screen.getByText("#1 · Zoë")).toBeVisible();
+		expect(await screen.findByText("#1 · Zoë")).toBeVisible();
 	});
 
 	test("opens the detail of an order from an earlier day, with Reprint", async () => {
@@ -200,17 +200,20 @@ describe("History", () => {
 	});
 
 	test("fetches the next page at the end of the list", async () => {
-		const { workspace } = await openHistoryOf(Array.from({ length: 60 }, () => "Ana"));
+		await openHistoryOf(Array.from({ length: 60 }, () => "Ana"));
 
 		fireEvent(await screen.findByLabelText("Finished orders"), "endReached");
 
-		await waitFor(() => expect(workspace.history.getState().orders).toHaveLength(60));
+		await waitFor(() =>
+			expect(screen.getByLabelText("Finished orders").props.data).toHaveLength(60),
+		);
 	});
 
 	test("offers to try again when a search fails", async () => {
 		const rig = await openHistoryOf(["Zoë Hart"]);
 		rig.network.cut();
 		await search(rig, "zoe");
+		await screen.findByText("Couldn’t load orders");
 		rig.network.restore();
 
 		await tap("Try again");

@@ -1,9 +1,9 @@
 import { printersServing } from "@passbell/domain/printing/mappings.js";
 import { stationOf } from "@passbell/domain/printing/stations.js";
 import { useState } from "react";
-import { useStore } from "zustand";
+import { useList } from "../../hooks/useList.js";
 import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
-import { NotLoaded, OutOfDateBanner } from "../mirror/index.js";
+import { NotLoaded, OutOfDateBanner } from "../lists/index.js";
 import { Button, Chip, Heading, ListRow } from "../ui/index.js";
 import MappingDialog from "./MappingDialog.jsx";
 import { ruleTitle, TRIGGER_LOOKS } from "./wording.js";
@@ -11,7 +11,7 @@ import { ruleTitle, TRIGGER_LOOKS } from "./wording.js";
 /** The web admin's auto-print rules, each with the printers that serve it here. */
 export default function PrintRules() {
 	const { rules } = usePrinting();
-	const { data } = useStore(rules);
+	const { data } = useList(rules);
 	const [editedStation, setEditedStation] = useState(null);
 
 	return (
@@ -19,8 +19,8 @@ export default function PrintRules() {
 			<Heading title="Auto-print rules" size="lg">
 				<Chip icon="lock-closed" label="Set in the web admin" />
 			</Heading>
-			{!data && <NotLoaded mirror={rules} what="rules" />}
-			<OutOfDateBanner inset mirror={rules} what="rules" />
+			{!data && <NotLoaded list={rules} what="rules" />}
+			<OutOfDateBanner inset list={rules} what="rules" />
 			{data?.rules.length === 0 && (
 				<ListRow
 					icon="flash-off-outline"

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useInstantOn, useTablesAt } from "../../hooks/useTables.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useToday, useWorkspace } from "../../hooks/useWorkspace.js";
-import { NotLoaded, OutOfDateBanner } from "../mirror/index.js";
+import { NotLoaded, OutOfDateBanner } from "../lists/index.js";
 import { Column, Figure, SteadyArea } from "../ui/index.js";
 import DayLists from "./DayLists.jsx";
 import DaySearch from "./DaySearch.jsx";
@@ -15,7 +15,7 @@ import TableStrip from "./TableStrip.jsx";
 /** @param props.reservations those of `date`; undefined until they have arrived */
 export default function DayView({ date, reservations, onShowDate, onAdd, onOpen, ...listProps }) {
 	const styles = useStyles(createStyles);
-	const mirror = useWorkspace().reservations;
+	const list = useWorkspace().reservations.on(date);
 	const today = useToday();
 	const isToday = date === today;
 	const tables = useTablesAt(useInstantOn(date), reservations);
@@ -48,10 +48,10 @@ export default function DayView({ date, reservations, onShowDate, onAdd, onOpen,
 					/>
 				)}
 			</DayToolbar>
-			{reservations && <OutOfDateBanner mirror={mirror} what="reservations" />}
+			{reservations && <OutOfDateBanner list={list} what="reservations" />}
 			{query !== null && <DaySearch onChange={setQuery} onClose={() => setQuery(null)} />}
 			{query === null && reservations && <TableStrip tables={tables} onPress={openTable} />}
-			{!reservations && <NotLoaded mirror={mirror} what="reservations" />}
+			{!reservations && <NotLoaded list={list} what="reservations" />}
 			{reservations && matches.length === 0 && <EmptyDay isSearched={reservations.length > 0} />}
 			{matches.length > 0 && (
 				<SteadyArea>

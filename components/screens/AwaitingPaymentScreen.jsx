@@ -1,19 +1,19 @@
 import { useState } from "react";
-import { useStore } from "zustand";
+import { useList } from "../../hooks/useList.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
-import { NotLoaded, OutOfDateBanner } from "../mirror/index.js";
+import { NotLoaded, OutOfDateBanner } from "../lists/index.js";
 import { DraftDialog, DraftGrid } from "../payments/index.js";
 import { Notice } from "../ui/index.js";
 
 export default function AwaitingPaymentScreen() {
-	const mirror = useWorkspace().drafts;
-	const drafts = useStore(mirror, ({ data }) => data);
+	const list = useWorkspace().drafts;
+	const drafts = useList(list).data;
 	const [opened, setOpened] = useState(null);
-	if (!drafts) return <NotLoaded mirror={mirror} what="drafts" />;
+	if (!drafts) return <NotLoaded list={list} what="drafts" />;
 
 	return (
 		<>
-			<OutOfDateBanner mirror={mirror} what="drafts" />
+			<OutOfDateBanner list={list} what="drafts" />
 			{drafts.length > 0 ? (
 				<DraftGrid drafts={drafts} onOpen={setOpened} />
 			) : (

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
-import { OutOfDateBanner } from "../mirror/index.js";
+import { OutOfDateBanner } from "../lists/index.js";
 import { Chip, Column, Heading } from "../ui/index.js";
 import { ZoneList } from "../zones/index.js";
 
@@ -11,7 +11,7 @@ export default function ZonesScreen() {
 
 	return (
 		<>
-			<OutOfDateBanner mirror={zones} what="delivery zones" />
+			<OutOfDateBanner list={zones} what="delivery zones" />
 			<Column gap="md" grow style={styles.screen}>
 				<Heading title="Delivery zones">
 					<Chip icon="lock-closed" label="Set in the web admin" />

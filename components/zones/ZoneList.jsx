@@ -1,17 +1,17 @@
 import { FlatList, StyleSheet } from "react-native";
-import { useStore } from "zustand";
+import { useList } from "../../hooks/useList.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
-import { NotLoaded } from "../mirror/index.js";
+import { NotLoaded } from "../lists/index.js";
 import { Notice } from "../ui/index.js";
 import ZoneRow from "./ZoneRow.jsx";
 
 export default function ZoneList() {
 	const styles = useStyles(createStyles);
 	const { zones } = useWorkspace();
-	const { data } = useStore(zones);
+	const { data } = useList(zones);
 
-	if (!data) return <NotLoaded mirror={zones} what="delivery zones" />;
+	if (!data) return <NotLoaded list={zones} what="delivery zones" />;
 	if (data.zones.length === 0) {
 		return (
 			<Notice

@@ -10,52 +10,64 @@ export function createCache({ device, tenantId }) {
 	const restoring = [];
 	let isClosed = false;
 
-	async function restore(store, savedValue, fromSaved) {
+	async function load(savedValue, restore) {
 		try {
 			const saved = await savedValue.load();
-			if (saved !== undefined) store.setState(fromSaved(saved));
+			if (saved !== undefined) restore(saved);
 		} catch (error) {
 			// The server has all of it, so the tablet works on without the copy.
 			log.warn("Cache not read", error);
 		}
 	}
 
-	function saveOnChange(store, savedValue, toSaved) {
+	function saveOnChange(savedValue, subscribe, toSaved) {
 		let isWaiting = false;
 		let lastSaved;
 
 		async function save() {
 			isWaiting = false;
-			const value = toSaved(store.getState());
+			if (isClosed) return;
+			const value = toSaved();
 			const text = JSON.stringify(value);
-			if (isClosed || text === lastSaved) return;
+			if (text === lastSaved) return;
 			await savedValue.save(value);
 			lastSaved = text;
 		}
 
-		store.subscribe(() => {
+		subscribe(() => {
 			if (isWaiting || isClosed) return;
 			isWaiting = true;
 			clock.after(SAVE_DELAY, () => save().catch((error) => log.warn("Cache not saved", error)));
 		});
 	}
 
+	/** Hands the saved value to `restore`, then saves `toSaved()` after each change. */
+	function keepValue(name, { shape, restore, subscribe, toSaved }) {
+		const savedValue = createSavedValue(device, prefix + name, shape);
+		const restored = load(savedValue, restore).then(() =>
+			saveOnChange(savedValue, subscribe, toSaved),
+		);
+		restoring.push(restored);
+		return restored;
+	}
+
 	return {
+		keepValue,
+
 		/**
 		 * Fills a store from the cache, then keeps the cache in step with it.
 		 * @param options.toSaved turns the store's state into the value to save
 		 * @param [options.fromSaved] turns that value back into state, where the two differ
 		 */
-		keep(name, store, { shape, toSaved, fromSaved = (saved) => saved }) {
-			const savedValue = createSavedValue(device, prefix + name, shape);
-			const restored = restore(store, savedValue, fromSaved).then(() =>
-				saveOnChange(store, savedValue, toSaved),
-			);
-			restoring.push(restored);
-			return restored;
-		},
+		keep: (name, store, { shape, toSaved, fromSaved = (saved) => saved }) =>
+			keepValue(name, {
+				shape,
+				restore: (saved) => store.setState(fromSaved(saved)),
+				subscribe: store.subscribe,
+				toSaved: () => toSaved(store.getState()),
+			}),
 
-		/** Resolves once every store that is kept so far has been filled. */
+		/** Resolves once everything that is kept so far has been restored. */
 		restored: () => Promise.all(restoring),
 
 		close() {

@@ -1,13 +1,13 @@
-import { useStore } from "zustand";
+import { useList } from "../../hooks/useList.js";
 import { useIsOffline } from "../../hooks/useWorkspace.js";
 import { Loading, Notice } from "../ui/index.js";
 
-/** Stands in for data that a mirror store does not have yet. */
-export default function NotLoaded({ mirror, what }) {
-	const error = useStore(mirror, (state) => state.error);
+/** Stands in for a list that has not arrived yet. */
+export default function NotLoaded({ list, what }) {
+	const { error, refetch } = useList(list);
 	const isOffline = useIsOffline();
 
-	if (!isOffline) return <Loading what={what} error={error} onRetry={mirror.refresh} />;
+	if (!isOffline) return <Loading what={what} error={error} onRetry={() => refetch()} />;
 	return (
 		<Notice
 			icon="cloud-offline-outline"

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
-import { sell } from "../dev/testing/webAdmin.js";
+import { showList } from "../dev/testing/lists.js";
 import { aVenue, settle, signedInTablet } from "../dev/testing/testTablet.js";
+import { sell } from "../dev/testing/webAdmin.js";
 
 const NEXT_POLL = 3 * SECOND;
 
@@ -8,13 +9,12 @@ const isSalesRequest = ({ url }) => url === "/sales";
 
 async function followToday(venueOptions) {
 	const rig = await signedInTablet(await aVenue(venueOptions));
-	const sales = rig.workspace.salesByRange.today;
-	sales.follow();
+	const sales = showList(rig.workspace, rig.workspace.salesByRange.today);
 	await settle();
 	return {
 		...rig,
 		sales,
-		summary: () => sales.getState().summary,
+		summary: () => sales.getCurrentResult().data.summary,
 		timesAsked: () => rig.network.requests.filter(isSalesRequest).length,
 	};
 }
@@ -30,7 +30,7 @@ test("polls that bring nothing cost no sales query", async () => {
 test("orders that come during a query cost one more, which counts them all", async () => {
 	const { restaurant, network, sales, summary, timesAsked } = await followToday();
 	const reply = network.holdNextReply(isSalesRequest);
-	sales.refresh();
+	sales.refetch();
 	await reply.held;
 	const askedBefore = timesAsked();
 
@@ -57,11 +57,11 @@ test("today starts again at the restaurant's midnight", async () => {
 test("a failed query is tried again after the next poll", async () => {
 	const { network, clock, sales } = await followToday();
 	network.once(isSalesRequest, () => Promise.reject(new Error("Network Error")));
-	await sales.refresh();
+	await sales.refetch();
 
 	await clock.advance(NEXT_POLL);
 
-	expect(sales.getState().error).toBeNull();
+	expect(sales.getCurrentResult().error).toBeNull();
 });
 
 test("orders cost no sales query while the app is in the background", async () => {

@@ -1,0 +1,116 @@
+import { startOfMinute } from "@passbell/domain/time.js";
+import { matchQuery, QueriesObserver } from "@tanstack/query-core";
+import * as v from "valibot";
+import { createQueryClient } from "./queryClient.js";
+
+// By default a refetch cancels the one under way, and on a slow link none would ever finish.
+const JOINING = { cancelRefetch: false };
+
+/**
+ * @typedef {object} List Something on the server. A screen reads it with `useList`.
+ * @property {object} query its TanStack Query options
+ * @property {() => any} read its data; undefined until the first copy arrives
+ * @property {(saved: any) => void} restore takes a saved copy, unless the server was quicker
+ */
+
+/** One tenant's query cache, which the order watch keeps up to date. */
+export function createServerLists({ watch, cache }) {
+	const client = createQueryClient();
+	const holders = [];
+	const held = new QueriesObserver(client, []);
+	const letGo = held.subscribe(() => {});
+	let lastRevisions = {};
+
+	/** @returns the names that a list can follow, of those that this update has changed */
+	function changesIn({ revisions, orders, serverTime }) {
+		const before = lastRevisions;
+		lastRevisions = { ...revisions, minute: startOfMinute(Date.parse(serverTime)) };
+		const moved = Object.keys(lastRevisions).filter((name) => lastRevisions[name] !== before[name]);
+		return orders.length > 0 ? [...moved, "orders"] : moved;
+	}
+
+	/** A fetch under way may be older than the change, so a burst of changes costs one more after it. */
+	async function refresh({ queryKey }) {
+		await client.refetchQueries({ queryKey, exact: true, fetchStatus: "fetching" }, JOINING);
+		await client.invalidateQueries({ queryKey, exact: true }, JOINING);
+	}
+
+	watch.on("update", (update) => {
+		const changes = changesIn(update);
+		const isOutdated = ({ meta }) =>
+			update.isWholeList || changes.some((name) => meta?.follows?.includes(name));
+		const outdated = client.getQueryCache().findAll({ predicate: isOutdated });
+
+		held.setQueries(holders.flatMap((wanted) => wanted()));
+		client.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+		// These failed last time, or were not enabled then.
+		client.refetchQueries({ predicate: (query) => query.state.isInvalidated }, JOINING);
+		outdated.forEach(refresh);
+	});
+
+	/**
+	 * A list that is fetched while a screen shows it.
+	 * @param {string[]} [options.follows] names from the feed's `revisions`, "orders" or "minute"
+	 * @returns {List}
+	 */
+	function define({ key, follows, fetch, ...options }) {
+		const read = () => client.getQueryData(key);
+		return {
+			query: { queryKey: key, queryFn: () => fetch(), meta: { follows }, ...options },
+			read,
+			restore(saved) {
+				if (saved && read() === undefined) client.setQueryData(key, saved);
+			},
+		};
+	}
+
+	/** Keeps queries up to date with no screen showing them. `wanted()` gives them after each poll. */
+	function hold(wanted) {
+		holders.push(wanted);
+	}
+
+	/** Restores an offline copy, and saves it again whenever a list under `key` gets new data. */
+	function keepCopy(key, { shape, toSaved, restore }) {
+		const subscribe = (save) =>
+			client.getQueryCache().subscribe(({ query, action }) => {
+				if (action?.type === "success" && matchQuery({ queryKey: key }, query)) save();
+			});
+		cache.keepValue(key.join("/"), { shape, toSaved, restore, subscribe });
+	}
+
+	return {
+		client,
+		define,
+		hold,
+		keepCopy,
+
+		/**
+		 * The usual list: always up to date, and shown offline.
+		 * @param [options.trim] shortens a list that could outgrow the tablet's storage
+		 * @returns {List}
+		 */
+		keep({ key, follows, fetch, shape, trim = (data) => data }) {
+			const list = define({ key, follows, fetch });
+			hold(() => [list.query]);
+			keepCopy(key, {
+				shape: v.object({ data: v.nullable(shape) }),
+				toSaved: () => ({ data: trim(list.read()) }),
+				restore: ({ data }) => list.restore(data),
+			});
+			return list;
+		},
+
+		/** Shows this tablet's own write in the lists under `key`. It outdates any fetch under way. */
+		show(key, change) {
+			const filters = { queryKey: key };
+			client.cancelQueries(filters);
+			client.setQueriesData(filters, (data) => data && change(data));
+			client.invalidateQueries(filters);
+		},
+
+		close() {
+			letGo();
+			client.clear();
+		},
+	};
+}
