@@ -54,7 +54,7 @@ const tablet = (platform) => ({
 
 export default {
 	// Jest would leave one core free, but much of a test's time is spent waiting. Each worker's
-	// server takes up to 11 of PostgreSQL's 100 connections.
+	// server takes up to 10 of PostgreSQL's 100 connections.
 	maxWorkers: Math.min(availableParallelism(), 6),
 	testTimeout: 30_000,
 	projects: [node, tablet("android"), tablet("ios")],

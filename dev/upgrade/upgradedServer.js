@@ -1,6 +1,5 @@
 import { readFile } from "node:fs/promises";
-import pg from "pg";
-import { connectionTo } from "../../server/database/connection.js";
+import { withConnection } from "../../server/database/connection.js";
 import { startServer } from "../../server/start.js";
 import { createCertificate } from "../certificate.js";
 import { createThrowAwayDatabase } from "../database.js";
@@ -17,7 +16,8 @@ const HOST = "127.0.0.1";
  */
 export async function startUpgradedServer() {
 	const database = await createThrowAwayDatabase();
-	await loadDump(database.url);
+	const dump = await readFile(new URL("format1/database.sql", import.meta.url), "utf8");
+	await withConnection(database.url, (client) => client.query(dump));
 	const clock = createManualClock(platform.savedAt);
 	const tls = await createCertificate([HOST]);
 	const options = { databaseUrl: database.url, host: HOST, port: 0, tls, clock, logger: false };
@@ -41,14 +41,4 @@ export async function startUpgradedServer() {
 			await database.drop();
 		},
 	};
-}
-
-async function loadDump(databaseUrl) {
-	const client = new pg.Client(connectionTo(databaseUrl));
-	await client.connect();
-	try {
-		await client.query(await readFile(new URL("format1/database.sql", import.meta.url), "utf8"));
-	} finally {
-		await client.end();
-	}
 }

@@ -1,22 +1,16 @@
 import { fileURLToPath } from "node:url";
 import { runner } from "node-pg-migrate";
-import pg from "pg";
-import { connectionTo } from "./connection.js";
-
-const CONNECT_TIMEOUT = 10_000;
+import { checkDatabase } from "./checks.js";
+import { withConnection } from "./connection.js";
 
 // The runner narrates every statement, and throws whatever it would log as an error.
 const QUIET = { info() {}, warn() {}, error() {} };
 
-/** Applies the migrations that are missing, and returns their names. */
+/** Refuses a database that can't serve Passbell. Applies missing migrations, and names them. */
 export async function migrate(databaseUrl) {
-	const client = new pg.Client({
-		...connectionTo(databaseUrl),
-		connectionTimeoutMillis: CONNECT_TIMEOUT,
-	});
-	await client.connect();
-	try {
-		const applied = await runner({
+	await checkDatabase(databaseUrl);
+	const applied = await withConnection(databaseUrl, (client) =>
+		runner({
 			dbClient: client,
 			dir: fileURLToPath(new URL("../migrations", import.meta.url)),
 			direction: "up",
@@ -25,9 +19,7 @@ export async function migrate(databaseUrl) {
 			// Several processes may start at once.
 			advisoryLockMode: "wait",
 			logger: QUIET,
-		});
-		return applied.map(({ name }) => name);
-	} finally {
-		await client.end();
-	}
+		}),
+	);
+	return applied.map(({ name }) => name);
 }

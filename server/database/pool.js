@@ -3,13 +3,14 @@ import { SECOND } from "@passbell/domain/time.js";
 import pg from "pg";
 import { connectionTo } from "./connection.js";
 
+// With one more each for LISTEN, two processes and the admin command fit in stock PgBouncer's 20.
+const POOL_SIZE = 8;
+
 // All below the tablet's 10 s, so that it hears a 503 rather than nothing.
-const TIMEOUTS = {
-	connectionTimeoutMillis: 4 * SECOND,
-	statement_timeout: 4 * SECOND,
-	// A process that hangs in a transaction would otherwise keep its tenant locked.
-	idle_in_transaction_session_timeout: 4 * SECOND,
-};
+const CONNECT_TIMEOUT = 4 * SECOND;
+// The second is for a process that hangs in a transaction, which would keep its tenant locked. As
+// options of the pool they would be start-up parameters, which PgBouncer refuses.
+const SET_TIMEOUTS = "SET statement_timeout = '4s'; SET idle_in_transaction_session_timeout = '4s'";
 // Ours, for a link that has stalled, over which PostgreSQL's own timeout can't be heard.
 const REPLY_TIMEOUT = 5 * SECOND;
 
@@ -21,7 +22,12 @@ const OUTAGE_CODES = /^(08|25|53|57)/;
  * `query`. While the database is away, both throw an `unavailable` refusal.
  */
 export function openDatabase(databaseUrl) {
-	const pool = new pg.Pool({ ...connectionTo(databaseUrl), ...TIMEOUTS });
+	const pool = new pg.Pool({
+		...connectionTo(databaseUrl),
+		max: POOL_SIZE,
+		connectionTimeoutMillis: CONNECT_TIMEOUT,
+		onConnect: (client) => rowsOf(client, SET_TIMEOUTS),
+	});
 	const statementNames = new Map();
 
 	// Unheard, these events would end the process. The pool drops the connection, and a query that
