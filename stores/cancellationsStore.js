@@ -1,6 +1,8 @@
+import isEqual from "fast-deep-equal";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { textOrNull } from "../services/api/shapes.js";
+import { createSavedValue } from "../services/storage/savedValue.js";
 
 export const CANCELLATIONS_CACHE = {
 	shape: v.object({
@@ -18,11 +20,24 @@ export const CANCELLATIONS_CACHE = {
 };
 
 /** `notices` holds each order cancelled away from this tablet, until staff acknowledge it. */
-export function createCancellationsStore(orders) {
-	// Null until the first list after signing in, whose cancellations are old news.
+export function createCancellationsStore({ orders, storage, log, tenantId }) {
+	// `seenIds` is null until the first list after signing in.
 	const store = createStore(() => ({ seenIds: null, notices: [] }));
+	// The open orders and those with a notice. Only these ids outlast a sign-out.
+	const saved = createSavedValue(
+		{ storage, log },
+		`tenant/${tenantId}/followedOrders`,
+		v.array(v.string()),
+	);
+	let followedIds = [];
 
-	orders.onReceived((received) => {
+	function follow(ids) {
+		if (isEqual(ids, followedIds)) return;
+		followedIds = ids;
+		saved.save(ids).catch((error) => log.warn("Followed orders not saved", error));
+	}
+
+	function noteCancellations(received) {
 		const { seenIds, notices } = store.getState();
 		const { byId, pending } = orders.getState();
 		const unseen = received.filter(
@@ -30,15 +45,30 @@ export function createCancellationsStore(orders) {
 		);
 		if (seenIds && unseen.length === 0) return;
 
-		const isNews = (order) => seenIds !== null && pending.get(order.id)?.what !== "cancelled";
+		// The first list's other cancellations are old news, and later ones may be this tablet's own.
+		const isNews = ({ id }) =>
+			seenIds === null ? followedIds.includes(id) : pending.get(id)?.what !== "cancelled";
 		store.setState({
 			seenIds: [...(seenIds ?? []).filter((id) => byId.has(id)), ...unseen.map(({ id }) => id)],
 			notices: [...notices, ...unseen.filter(isNews).map(toNotice)],
 		});
+	}
+
+	orders.onReceived((received) => {
+		noteCancellations(received);
+		const openIds = orders.getState().open.map(({ id }) => id);
+		follow([...openIds, ...store.getState().notices.map(({ orderId }) => orderId)]);
 	});
 
 	return {
 		...store,
+
+		async restore() {
+			followedIds = (await saved.load()) ?? [];
+		},
+
+		/** The orders that the first list must account for, however old they are. */
+		idsFromLastLogin: () => (store.getState().seenIds === null ? followedIds : []),
 
 		getNotices: () =>
 			store.getState().notices.map(({ orderId, number, reason, refundDue }) => ({
@@ -53,6 +83,7 @@ export function createCancellationsStore(orders) {
 		acknowledge(orderId) {
 			const notices = store.getState().notices.filter((notice) => notice.orderId !== orderId);
 			store.setState({ notices });
+			follow(followedIds.filter((id) => id !== orderId));
 		},
 	};
 }

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { createOrderWatch } from "../../services/orderWatch.js";
+import { CANCELLATIONS_CACHE, createCancellationsStore } from "../../stores/cancellationsStore.js";
 import { CONNECTIVITY_CACHE, createConnectivityStore } from "../../stores/connectivityStore.js";
 import { ORDERS_CACHE } from "../../stores/ordersCache.js";
 import { createOrdersStore } from "../../stores/ordersStore.js";
@@ -9,9 +10,27 @@ import { createTenantStore, TENANT_CACHE } from "../../stores/tenantStore.js";
 const PRUNE_INTERVAL = 10 * MINUTE;
 
 /** The order watch and the stores that each poll fills. */
-export function wireFeed({ ordersApi, listen, initialTenant, clock, cache, onClose }) {
+export function wireFeed({
+	ordersApi,
+	listen,
+	initialTenant,
+	clock,
+	storage,
+	log,
+	cache,
+	beforeStart,
+	onClose,
+}) {
 	const orders = createOrdersStore();
-	const { unfinishedIds } = orders;
+	const cancellations = createCancellationsStore({
+		orders,
+		storage,
+		log,
+		tenantId: initialTenant.id,
+	});
+	const unfinishedIds = () => [
+		...new Set([...orders.unfinishedIds(), ...cancellations.idsFromLastLogin()]),
+	];
 	const watch = createOrderWatch({ api: ordersApi, listen, unfinishedIds, clock });
 
 	// These three listen first, so whoever hears of an order finds the time and the tenant current.
@@ -25,11 +44,13 @@ export function wireFeed({ ordersApi, listen, initialTenant, clock, cache, onClo
 	cache.keep("tenant", tenant, TENANT_CACHE);
 	cache.keep("link", connectivity, CONNECTIVITY_CACHE);
 	cache.keep("clock", serverClock, SERVER_CLOCK_CACHE).then(serverClock.tick);
+	cache.keep("cancellations", cancellations, CANCELLATIONS_CACHE);
+	beforeStart(cancellations.restore());
 
 	const prune = () => orders.forgetEarlierDays(serverClock.now(), tenant.getState().tenant);
 	onClose(watch.stop);
 	onClose(clock.every(SECOND, serverClock.tick));
 	onClose(clock.every(PRUNE_INTERVAL, prune));
 
-	return { watch, serverClock, tenant, connectivity, orders };
+	return { watch, serverClock, tenant, connectivity, orders, cancellations };
 }

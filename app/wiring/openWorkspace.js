@@ -17,7 +17,7 @@ import { wirePrinting } from "./printing.js";
  * throws all of it away, so a late reply lands in stores that nothing shows any more.
  */
 export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLoginEnded }) {
-	const { appState, clock, log, newId } = device;
+	const { appState, clock, log, newId, storage } = device;
 	const tenantId = initialTenant.id;
 	const { beforeStart, onClose, start, close } = createLifetime({ log });
 	const cache = createCache({ device, tenantId });
@@ -26,12 +26,15 @@ export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLo
 		listenForNudges({ device, apiUrl, token, tenantId, onNudge, onReconnect });
 	const ordersApi = createOrdersApi(request);
 
-	const { watch, serverClock, tenant, connectivity, orders } = wireFeed({
+	const { watch, serverClock, tenant, connectivity, orders, cancellations } = wireFeed({
 		ordersApi,
 		listen,
 		initialTenant,
 		clock,
+		storage,
+		log,
 		cache,
+		beforeStart,
 		onClose,
 	});
 	const lists = createServerLists({ watch, cache });
@@ -42,8 +45,9 @@ export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLo
 		tenant,
 		connectivity,
 		orders,
+		cancellations,
 		lists,
-		...wireOrders({ ordersApi, watch, orders, cache }),
+		...wireOrders({ ordersApi, watch, orders }),
 		...wireFrontOfHouse({ request, lists, serverClock, tenant, newId }),
 		...(hasAdminRights(role) && wireAdmin({ request, lists, serverClock, tenant, appState })),
 		printing: wirePrinting({

@@ -49,6 +49,28 @@ export const TROUBLE_SCENES = {
 		await see("Invalid credentials");
 	},
 
+	async "signed-out-by-server"({ demo: { server }, signIn, see }) {
+		const { logins } = await server.addRestaurant();
+		await signIn(logins.admin);
+		await see("No orders yet today");
+		await server.ask("removeUser", logins.admin);
+		await see("This tablet was signed out");
+	},
+
+	async "board-sound-off"({ open, openTabs, tap }) {
+		await open("Settings", "Alerts");
+		await tap("Sound", "switch");
+		await openTabs("Orders");
+	},
+
+	async "alerts-do-not-disturb"({ open, tap, see, page }) {
+		await open("Settings", "Alerts");
+		await page().keyboard.press("Alt+H");
+		await tap("Do Not Disturb", "checkbox");
+		await tap("Open Passbell");
+		await see("Open Do Not Disturb");
+	},
+
 	async locked({ open, tap, page }) {
 		await open("Settings", "Biometric unlock");
 		await tap("Unlock with", "switch");
