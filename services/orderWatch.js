@@ -17,36 +17,60 @@ const STALLED_AFTER = 1.5 * SECOND;
  */
 export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 	const events = new EventEmitter();
-	// Where the next request reads from; null while stopped. `gathered` holds the orders of the
-	// pages so far. The first reply replaces this object, which outdates all others sent from it.
-	let position = null;
+	let isRunning = false;
 	let stopAll = [];
 
-	function rewind() {
-		position = { cursor: undefined, gathered: [], isWholeList: true };
+	// Where the next request reads from; undefined for a whole list.
+	let cursor;
+	// The next update, as far as its pages have come.
+	let gathered;
+	// Several requests may be sent from one cursor. Moving on cancels those still unanswered.
+	let cancellation = new AbortController();
+
+	let isAsking = false;
+	let lastActiveAt;
+	let wasNudged = false;
+	let isCatchingUp = false;
+
+	function moveTo(nextCursor) {
+		cursor = nextCursor;
+		cancellation.abort();
+		cancellation = new AbortController();
+		isAsking = false;
+		wasNudged = false;
+		isCatchingUp = false;
+	}
+
+	function startOver() {
+		moveTo(undefined);
+		gathered = { orders: [], isWholeList: true };
 		events.emit("loading");
 	}
 
 	async function poll() {
-		const from = position;
-		from.isAsking = true;
+		const { signal } = cancellation;
+		isAsking = true;
 		let page;
 		try {
-			page = await readPage(from);
+			page = await readPage(signal);
 		} catch (error) {
-			if (from === position) handleFailure(error);
+			if (!signal.aborted) takeFailure(error);
 			return;
 		}
-		if (from === position) handlePage(page);
+		if (!signal.aborted) takePage(page);
 	}
 
-	async function readPage(from) {
-		const noteActivity = () => (from.activeAt = clock.now());
+	async function readPage(signal) {
+		const { orders: earlier, isWholeList } = gathered;
+		function noteActivity() {
+			if (!signal.aborted) lastActiveAt = clock.now();
+		}
 		noteActivity();
-		const page = await api.fetchFeed(from.cursor, noteActivity);
-		const orders = [...from.gathered, ...page.orders];
-		const missing = from.isWholeList && !page.hasMore ? await fetchMissingFrom(orders) : [];
-		return { ...page, orders: [...orders, ...missing] };
+		const page = await api.fetchFeed(cursor, noteActivity);
+		if (!isWholeList || page.hasMore || signal.aborted) return page;
+
+		const missing = await fetchMissingFrom([...earlier, ...page.orders]);
+		return { ...page, orders: [...page.orders, ...missing] };
 	}
 
 	/** A whole list leaves out yesterday's order that was cancelled while this tablet was away. */
@@ -64,30 +88,30 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		return missing;
 	}
 
-	function handlePage({ cursor, hasMore, ...update }) {
-		const { isWholeList, wantsAnotherPage, wasNudged } = position;
-		if (hasMore || wantsAnotherPage) {
-			position = { cursor, gathered: update.orders, isWholeList };
-			poll();
-		} else {
-			position = { cursor, gathered: [], isWholeList: false };
-			events.emit("update", { ...update, isWholeList });
-			if (wasNudged) nudge();
-		}
+	/** @param page the changes that follow `cursor` */
+	function takePage({ cursor: nextCursor, hasMore, orders, ...tenantNews }) {
+		const update = { ...gathered, orders: [...gathered.orders, ...orders] };
+		const isComplete = !hasMore && !isCatchingUp;
+		const wantsMore = !isComplete || wasNudged;
+
+		moveTo(nextCursor);
+		gathered = isComplete ? { orders: [], isWholeList: false } : update;
+		if (isComplete) events.emit("update", { ...tenantNews, ...update });
+		if (wantsMore) nudge();
 	}
 
-	function handleFailure(error) {
-		const hadCursor = position.cursor !== undefined;
-		position.isAsking = false;
-		if (hadCursor) rewind();
+	function takeFailure(error) {
+		const hadCursor = cursor !== undefined;
+		isAsking = false;
+		if (hadCursor) startOver();
 		if (hadCursor && error.code === "invalid") poll();
 		else events.emit("failure", error);
 	}
 
 	/** A burst of nudges costs one more request, sent when the one under way is answered. */
 	function nudge() {
-		if (!position) return;
-		if (position.isAsking) position.wasNudged = true;
+		if (!isRunning) return;
+		if (isAsking) wasNudged = true;
 		else poll();
 	}
 
@@ -96,13 +120,12 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 	 * for a page that is still arriving: on a slow link, two copies would both time out.
 	 */
 	function tick() {
-		const quietFor = gapBetween(position.activeAt, clock.now());
-		if (!position.isAsking || quietFor >= STALLED_AFTER) poll();
+		if (!isAsking || gapBetween(lastActiveAt, clock.now()) >= STALLED_AFTER) poll();
 	}
 
 	function reload() {
-		if (!position) return;
-		rewind();
+		if (!isRunning) return;
+		startOver();
 		poll();
 	}
 
@@ -113,15 +136,17 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 
 	return {
 		on,
+		reload,
 
 		start() {
-			rewind();
+			isRunning = true;
+			reload();
 			stopAll = [clock.every(POLL_INTERVAL, tick), listen({ onNudge: nudge, onReconnect: reload })];
-			poll();
 		},
 
 		stop() {
-			position = null;
+			isRunning = false;
+			cancellation.abort();
 			stopAll.forEach((stop) => stop());
 		},
 
@@ -142,7 +167,7 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		 * have heard it, however long that takes. A page under way may be older, so one more follows.
 		 */
 		catchUp() {
-			if (position) position.wantsAnotherPage = true;
+			isCatchingUp = true;
 			nudge();
 			return new Promise((resolve) => events.once("update", resolve));
 		},
