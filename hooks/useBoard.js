@@ -21,7 +21,8 @@ import {
 	useWorkspace,
 } from "./useWorkspace.js";
 
-function useFilter() {
+/** `passes(order)`, by the filters that staff have chosen. */
+export function useFilter() {
 	const filters = useStore(useWorkspace().board, (board) => board.filters);
 	// Only the two-hour filter depends on the time, and once a minute is often enough for it.
 	const now = useServerTime((time) => (filters.period === "today" ? 0 : startOfMinute(time)));

@@ -1,9 +1,20 @@
 import { NO_FILTERS } from "@passbell/domain/orders/board.js";
+import isEqual from "fast-deep-equal";
 import { createStore } from "zustand/vanilla";
 
-/** How staff are looking at the board. */
+/**
+ * How staff are looking at the board.
+ * - `openedIds`: the orders whose detail is open, the topmost last.
+ * - `scrolledAwayIds`: the cards of the New lane that are off screen.
+ */
 export function createBoardStore() {
-	const store = createStore(() => ({ filters: NO_FILTERS, highlight: null }));
+	const store = createStore(() => ({
+		filters: NO_FILTERS,
+		highlight: null,
+		openedIds: [],
+		scrolledAwayIds: [],
+	}));
+	const openedBesides = (orderId) => store.getState().openedIds.filter((id) => id !== orderId);
 
 	return {
 		...store,
@@ -13,5 +24,12 @@ export function createBoardStore() {
 		/** Opens Orders on this order's card. A new object each time, so that a repeat is seen too. */
 		highlight: (orderId) => store.setState({ filters: NO_FILTERS, highlight: { orderId } }),
 		clearHighlight: () => store.setState({ highlight: null }),
+
+		openOrder: (orderId) => store.setState({ openedIds: [...openedBesides(orderId), orderId] }),
+		closeOrder: (orderId) => store.setState({ openedIds: openedBesides(orderId) }),
+
+		noteScrolledAway(ids) {
+			if (!isEqual(ids, store.getState().scrolledAwayIds)) store.setState({ scrolledAwayIds: ids });
+		},
 	};
 }

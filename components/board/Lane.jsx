@@ -2,6 +2,7 @@ import { useCallback } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { LANE_LOOKS } from "../../constants/orderLabels.js";
 import { useLaneOrderIds } from "../../hooks/useBoard.js";
+import { useScrolledAway } from "../../hooks/useOutOfSight.js";
 import { useScrollToHighlight } from "../../hooks/useScrollToHighlight.js";
 import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
@@ -10,21 +11,24 @@ import OrderCard from "./OrderCard.jsx";
 
 const keyOf = (id) => id;
 
-export default function Lane({ lane, onOpenOrder, onReveal }) {
+export default function Lane({ lane, onReveal }) {
 	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
 	const { label, tone } = LANE_LOOKS[lane];
 	const ids = useLaneOrderIds(lane);
 	const guard = useSlideGuard(ids);
 	const scrollProps = useScrollToHighlight(ids, onReveal);
+	const { viewportRef, cardRef } = useScrolledAway(lane, ids);
 
 	const renderCard = useCallback(
 		({ item }) => (
 			<TapGuard among={guard} showing={item}>
-				<OrderCard orderId={item} onOpen={onOpenOrder} />
+				<View ref={cardRef(item)}>
+					<OrderCard orderId={item} />
+				</View>
 			</TapGuard>
 		),
-		[guard, onOpenOrder],
+		[guard, cardRef],
 	);
 
 	return (
@@ -36,16 +40,18 @@ export default function Lane({ lane, onOpenOrder, onReveal }) {
 				</Caption>
 				<Chip label={ids.length} tone={tone} />
 			</Row>
-			<FlatList
-				{...scrollProps}
-				data={ids}
-				keyExtractor={keyOf}
-				renderItem={renderCard}
-				initialNumToRender={6}
-				windowSize={3}
-				strictMode
-				contentContainerStyle={styles.cards}
-			/>
+			<View ref={viewportRef} style={styles.viewport}>
+				<FlatList
+					{...scrollProps}
+					data={ids}
+					keyExtractor={keyOf}
+					renderItem={renderCard}
+					initialNumToRender={6}
+					windowSize={3}
+					strictMode
+					contentContainerStyle={styles.cards}
+				/>
+			</View>
 		</View>
 	);
 }
@@ -56,5 +62,6 @@ const createStyles = ({ space }) =>
 		header: { padding: space.xs },
 		dot: { width: 8, height: 8, borderRadius: 4 },
 		name: { flex: 1 },
+		viewport: { flex: 1 },
 		cards: { padding: space.xs, paddingBottom: space.lg, gap: space.sm },
 	});

@@ -8,7 +8,7 @@ const NARROWEST_LANE = 180;
 const SCROLLING_LANE = 228;
 
 /** The lanes share the width where all fit, and scroll sideways where they do not. */
-function Lanes({ onOpenOrder }) {
+function Lanes() {
 	const { scaled } = useTheme();
 	const styles = useStyles(createStyles);
 	const lanes = useLaneNames();
@@ -28,7 +28,7 @@ function Lanes({ onOpenOrder }) {
 				<Lane
 					key={lane}
 					lane={lane}
-					onOpenOrder={onOpenOrder}
+
 					onReveal={() => scrollView.current?.scrollTo({ x: allFit ? 0 : position * laneWidth })}
 				/>
 			))}

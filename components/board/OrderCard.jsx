@@ -11,7 +11,7 @@ import CardActions from "./CardActions.jsx";
 import OrderSummary from "./OrderSummary.jsx";
 import Pulse from "./Pulse.jsx";
 
-function OrderCard({ orderId, onOpen }) {
+function OrderCard({ orderId }) {
 	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
 	const { board } = useWorkspace();
@@ -41,7 +41,7 @@ function OrderCard({ orderId, onOpen }) {
 				<Tappable
 					accessibilityHint="Opens the order"
 					aria-selected={isHighlighted}
-					onPress={() => onOpen(orderId)}
+					onPress={() => board.openOrder(orderId)}
 					style={styles.summary}
 				>
 					<OrderSummary order={order} timing={timing} />

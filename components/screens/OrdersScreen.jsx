@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { useOrders } from "../../hooks/useWorkspace.js";
+import { useStore } from "zustand";
+import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
 import { AlertsOffBanner, SoundOffBanner } from "../alerts/index.js";
 import { BoardToolbar, EmptyBoard, HiddenOrdersChip, Lanes } from "../board/index.js";
 import { OrderDetail } from "../orders/index.js";
@@ -8,7 +8,8 @@ import { SteadyArea } from "../ui/index.js";
 
 export default function OrdersScreen() {
 	const hasOpenOrders = useOrders(({ open }) => open.length > 0);
-	const [openedId, setOpenedId] = useState(null);
+	const { board } = useWorkspace();
+	const openedIds = useStore(board, (state) => state.openedIds);
 
 	return (
 		<>
@@ -17,10 +18,12 @@ export default function OrdersScreen() {
 			<PrintTroubleBanner />
 			<SteadyArea>
 				<BoardToolbar />
-				{hasOpenOrders ? <Lanes onOpenOrder={setOpenedId} /> : <EmptyBoard />}
+				{hasOpenOrders ? <Lanes /> : <EmptyBoard />}
 				<HiddenOrdersChip />
 			</SteadyArea>
-			{openedId && <OrderDetail orderId={openedId} onClose={() => setOpenedId(null)} />}
+			{openedIds.map((id) => (
+				<OrderDetail key={id} orderId={id} onClose={() => board.closeOrder(id)} />
+			))}
 		</>
 	);
 }

@@ -2,7 +2,7 @@ import { useAction } from "../../hooks/useAction.js";
 import { useSession, useTablet } from "../../hooks/useTablet.js";
 import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
 import { TenantPicker } from "../tenants/index.js";
-import { Button } from "../ui/index.js";
+import { Button, RingingOrder } from "../ui/index.js";
 
 export default function TenantPickerScreen({ navigation }) {
 	const workspace = useWorkspace();
@@ -11,12 +11,18 @@ export default function TenantPickerScreen({ navigation }) {
 
 function FromHeader({ onBack }) {
 	const isOffline = useIsOffline();
+	const { board } = useWorkspace();
 
 	return (
 		<TenantPicker
 			title="Switch restaurant"
 			message="This tablet rings and prints only for the restaurant that it shows."
-			exit={<Button label="Go back" icon="arrow-back" onPress={onBack} />}
+			exit={
+				<>
+					<RingingOrder onPress={board.highlight} />
+					<Button label="Go back" icon="arrow-back" onPress={onBack} />
+				</>
+			}
 			isOffline={isOffline}
 		/>
 	);

@@ -13,19 +13,14 @@ export default function RestaurantName() {
 	const navigation = useNavigation();
 	const name = useTenant((tenant) => tenant.name);
 	const canSwitchTenant = useSession((session) => session.canSwitchTenant);
-	const hasRoomForName = useHasRoom(590);
-	// Where only one fits beside the arrow, an operator needs the name more than the mark.
-	const hasRoomForMark = useHasRoom(640) || !canSwitchTenant || !hasRoomForName;
 	const fitsOneLine = useHasRoom(900) && name.length <= SHORT_NAME && !canSwitchTenant;
 
 	const title = (
 		<Row style={styles.title}>
-			{hasRoomForMark && <IconTile name="notifications" />}
-			{hasRoomForName && (
-				<Text size={fitsOneLine ? "xl" : "sm"} weight="display" numberOfLines={fitsOneLine ? 1 : 2}>
-					{name}
-				</Text>
-			)}
+			<IconTile name="notifications" />
+			<Text size={fitsOneLine ? "xl" : "sm"} weight="display" numberOfLines={fitsOneLine ? 1 : 2}>
+				{name}
+			</Text>
 			{canSwitchTenant && <Icon name="chevron-down" tone="muted" />}
 		</Row>
 	);
@@ -44,5 +39,5 @@ export default function RestaurantName() {
 
 const createStyles = ({ touch }) =>
 	StyleSheet.create({
-		title: { flexShrink: 1, minHeight: touch },
+		title: { flexShrink: 1, minHeight: touch, overflow: "hidden" },
 	});

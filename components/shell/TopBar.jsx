@@ -1,19 +1,24 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useNewOrderCount } from "../../hooks/useBoard.js";
 import { useDraftCount } from "../../hooks/useDrafts.js";
 import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { NoticeStrip } from "../notices/index.js";
 import { OrderingControls, PausedBanner } from "../pause/index.js";
-import { PillTabs, Row } from "../ui/index.js";
+import { Column, PillTabs, RingingOrder, Row } from "../ui/index.js";
 import OfflineBanner from "./OfflineBanner.jsx";
 import RestaurantName from "./RestaurantName.jsx";
 
 /** The tabs, and the banners that must be seen from every one of them. */
 export default function TopBar({ tabs, currentTab, onChangeTab }) {
 	const styles = useStyles(createStyles);
+	const { board } = useWorkspace();
+	const { width, height } = useWindowDimensions();
+	// In portrait the tabs have a row of their own, which leaves room to name a ringing order.
+	const isLandscape = width > height;
 	const hasRoomForAllLabels = useHasRoom(1260);
-	const hasRoomForOneLabel = useHasRoom(700);
+	const hasRoomForOneLabel = useHasRoom(isLandscape ? 800 : 500);
 	const counts = { Orders: useNewOrderCount(), "Awaiting Payment": useDraftCount() };
 
 	const options = tabs.map(({ name, icon }) => ({
@@ -23,17 +28,24 @@ export default function TopBar({ tabs, currentTab, onChangeTab }) {
 		count: counts[name],
 		iconOnly: !(name === currentTab ? hasRoomForOneLabel : hasRoomForAllLabels),
 	}));
+	const screens = (
+		<PillTabs label="Screens" options={options} value={currentTab} onChange={onChangeTab} />
+	);
 
 	return (
 		<View>
 			<SafeAreaView edges={["top"]} style={styles.bar}>
-				<Row style={styles.content}>
-					<Row grow>
-						<RestaurantName />
+				<Column style={styles.content}>
+					<Row>
+						<Row grow style={styles.name}>
+							<RestaurantName />
+						</Row>
+						<RingingOrder isBoardShown={currentTab === "Orders"} onPress={board.highlight} />
+						{isLandscape && screens}
+						<OrderingControls />
 					</Row>
-					<PillTabs label="Screens" options={options} value={currentTab} onChange={onChangeTab} />
-					<OrderingControls />
-				</Row>
+					{!isLandscape && <Row>{screens}</Row>}
+				</Column>
 			</SafeAreaView>
 			<PausedBanner />
 			<OfflineBanner />
@@ -42,8 +54,9 @@ export default function TopBar({ tabs, currentTab, onChangeTab }) {
 	);
 }
 
-const createStyles = ({ colors, space }) =>
+const createStyles = ({ colors, space, touch }) =>
 	StyleSheet.create({
 		bar: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.line },
+		name: { minWidth: touch },
 		content: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 	});

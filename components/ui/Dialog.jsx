@@ -6,6 +6,7 @@ import Button from "./Button.jsx";
 import DialogFoot from "./DialogFoot.jsx";
 import OfflineChip from "./OfflineChip.jsx";
 import Overlay from "./Overlay.jsx";
+import RingingOrder from "./RingingOrder.jsx";
 import Row from "./Row.jsx";
 import Text from "./Text.jsx";
 
@@ -46,6 +47,7 @@ export default function Dialog({
 				{chips}
 				{workspace && <OfflineChip />}
 			</Row>
+			{workspace && <RingingOrder onPress={workspace.board.openOrder} style={styles.ringing} />}
 			<Button iconOnly icon="close" label="Close" onPress={onClose} />
 		</Row>
 	);
@@ -80,7 +82,7 @@ export default function Dialog({
 	);
 }
 
-const createStyles = ({ colors, radius, space }) =>
+const createStyles = ({ colors, radius, space, touch }) =>
 	StyleSheet.create({
 		card: {
 			width: "100%",
@@ -99,5 +101,7 @@ const createStyles = ({ colors, radius, space }) =>
 			borderBottomWidth: 1,
 			borderColor: colors.line,
 		},
+		// Out of the flow, or the header could wrap and move the buttons.
+		ringing: { position: "absolute", right: space.xl + touch + space.md },
 		body: { padding: space.xl, gap: space.lg },
 	});

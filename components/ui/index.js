@@ -24,6 +24,7 @@ export { default as Loading } from "./Loading.jsx";
 export { default as Notice } from "./Notice.jsx";
 export { default as Page } from "./Page.jsx";
 export { default as PillTabs } from "./PillTabs.jsx";
+export { default as RingingOrder } from "./RingingOrder.jsx";
 export { default as Row } from "./Row.jsx";
 export { default as SearchField } from "./SearchField.jsx";
 export { default as Select } from "./Select.jsx";

@@ -98,3 +98,42 @@ test("markup in a customer's name stays text on the stand-in page", async () => 
 
 	await expectText(region(shop, "Orders"), "<b>Bo</b> &amp; co");
 });
+
+describe("an order that rings out of sight", () => {
+	const ringing = (page, { number }) =>
+		page.getByRole("button", { name: new RegExp(`^Show new order ${number}\\b`) });
+
+	async function expectAcceptInView(page, { number }) {
+		const accept = page.getByRole("button", { name: `Accept order ${number}` });
+		await eventually(async () => {
+			const { x, y, height } = await accept.boundingBox();
+			expect(x).toBeGreaterThanOrEqual(0);
+			expect(y + height).toBeLessThanOrEqual(page.viewportSize().height);
+		});
+	}
+
+	test("below the fold, it is named without moving a card, and one tap shows it", async () => {
+		const tablet = await demo.openTablet({ role: "staff", width: 960, height: 600 });
+		await ringing(tablet, await demo.restaurant.placeOrder()).waitFor();
+		const firstAccept = tablet.getByRole("button", { name: "Accept order" }).first();
+		const place = await firstAccept.boundingBox();
+
+		const order = await demo.restaurant.placeOrder();
+		await ringing(tablet, order).waitFor();
+		expect(await firstAccept.boundingBox()).toEqual(place);
+
+		await ringing(tablet, order).click();
+		await expectAcceptInView(tablet, order);
+	});
+
+	test("in portrait, scrolled past the New lane, one tap shows it", async () => {
+		// So tall that no card is below the fold.
+		const tablet = await demo.openTablet({ role: "staff", width: 800, height: 3000 });
+		await region(tablet, "Out/Collected lane").scrollIntoViewIfNeeded();
+		const order = await demo.restaurant.placeOrder();
+
+		await ringing(tablet, order).click();
+
+		await expectAcceptInView(tablet, order);
+	});
+});

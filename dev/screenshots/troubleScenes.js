@@ -94,6 +94,11 @@ export const TROUBLE_SCENES = {
 		await tap("Save hours");
 	},
 
+	async "ringing-out-of-sight"({ open, see }) {
+		await open("Dine-in");
+		await see("New #");
+	},
+
 	// These change the demo restaurant, so they come last.
 
 	async "order-complete-unpaid"({ demo: { restaurant }, open, tap }) {

@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import { View } from "react-native";
 import "react-native-gesture-handler/jestSetup.js";
 import { resizeScreen } from "./screenSize.js";
 
@@ -7,6 +8,9 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => require("react-native-safe-area-context/jest/mock.tsx").default,
 );
+
+// Jest lays nothing out, so every view fills the screen.
+View.prototype.getBoundingClientRect = () => ({ top: 0, left: 0, bottom: 800, right: 1280 });
 
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -1,0 +1,27 @@
+// The answer limit: how long a new order may wait for Accept or Reject.
+import { MINUTE, toIso } from "../time.js";
+import { oldestFirst } from "./board.js";
+
+export const DEFAULT_ANSWER_MINUTES = 15;
+export const MIN_ANSWER_MINUTES = 5;
+export const MAX_ANSWER_MINUTES = 120;
+
+const COUNTDOWN = 3 * MINUTE;
+
+/** The `answerBy` of an order that is placed now. */
+export function answerDeadline({ answerMinutes }, now) {
+	return answerMinutes === null ? null : toIso(now + answerMinutes * MINUTE);
+}
+
+/** The milliseconds left in a new order's last three minutes, and null at any other time. */
+export function answerCountdown(order, now) {
+	if (order.status !== "new" || !order.answerBy) return null;
+	const timeLeft = Date.parse(order.answerBy) - now;
+	return timeLeft <= COUNTDOWN ? Math.max(0, timeLeft) : null;
+}
+
+/** Of several new orders, the first that is about to be missed, or else the one that just came. */
+export function mostPressing(orders, now) {
+	const inTurn = [...orders].sort(oldestFirst);
+	return inTurn.find((order) => answerCountdown(order, now) !== null) ?? inTurn.at(-1);
+}
