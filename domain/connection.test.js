@@ -1,4 +1,4 @@
-import { faultsIn } from "../dev/testing/ruleFixtures.js";
+import { faultsOnForm } from "../dev/testing/ruleFixtures.js";
 import { apiUrlFormSchema } from "./connection.js";
 
 test.each([
@@ -11,12 +11,12 @@ test.each([
 });
 
 test.each(["http://x.test", "x.test", "ftp://x.test"])("%s is refused as not HTTPS", (apiUrl) => {
-	expect(faultsIn(apiUrlFormSchema, { apiUrl })).toEqual({ apiUrl: "HTTPS required" });
+	expect(faultsOnForm(apiUrlFormSchema, { apiUrl })).toEqual({ apiUrl: "HTTPS required" });
 });
 
 test.each(["https://", "https://a b.test", "https://shop.test@other.test", "https://x.test?a=1"])(
 	"%s is refused with an example of a good address",
 	(apiUrl) => {
-		expect(faultsIn(apiUrlFormSchema, { apiUrl }).apiUrl).toMatch("https://api.example.com");
+		expect(faultsOnForm(apiUrlFormSchema, { apiUrl }).apiUrl).toMatch("https://api.example.com");
 	},
 );

@@ -1,4 +1,4 @@
-const HTTP_STATUS = {
+export const HTTP_STATUS = {
 	invalid: 400,
 	invalid_credentials: 401,
 	unauthenticated: 401,
@@ -12,6 +12,7 @@ const HTTP_STATUS = {
 	closed: 422,
 	key_reused: 422,
 	rate_limited: 429,
+	internal: 500,
 	unavailable: 503,
 };
 

@@ -1,12 +1,12 @@
-import { ifText, rawText, record, requiredText } from "./validation.js";
+import * as v from "valibot";
+import { rawText, record, requiredText } from "./validation.js";
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_PASSWORD_LENGTH = 1000;
 
-export const signInSchema = record({
-	email: requiredText("Email", MAX_EMAIL_LENGTH).transform(ifText((email) => email.toLowerCase())),
-	password: rawText("Password")
-		.required("Password is required")
-		.notOneOf([""], "Password is required")
-		.test("length", "Password is too long", (password) => password.length <= MAX_PASSWORD_LENGTH),
-});
+export const signInFields = {
+	email: v.pipe(requiredText("Email", MAX_EMAIL_LENGTH), v.toLowerCase()),
+	password: v.pipe(rawText("Password"), v.maxLength(MAX_PASSWORD_LENGTH, "Password is too long")),
+};
+
+export const signInSchema = record(signInFields);

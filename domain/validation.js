@@ -1,12 +1,13 @@
-// The parts that every schema is made of. None of them coerces: left to itself, yup reads "1 2"
-// as 12 and calls whatever `toString` a request supplies.
-import { array, boolean, mixed, number, object, ValidationError } from "yup";
+// The parts that every request's schema is made of. They tidy what was sent, and never coerce it.
+// The OpenAPI document describes the last schema of a pipe, so limits come after any tidying.
+import * as v from "valibot";
 import { Refusal } from "./refusal.js";
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 1000;
 
 const MAX_AMOUNT = 1_000_000_000;
+const NOT_AN_OBJECT = "Expected a JSON object";
 
 // PostgreSQL can store neither a NUL nor half of an emoji. With the u flag, whole pairs don't match.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/gu;
@@ -14,100 +15,137 @@ const NO_BREAK_SPACE = /[\u00A0\u202F]/g;
 
 /** Returns the tidied input, or throws an `invalid` refusal that names each field at fault. */
 export function parse(schema, input) {
-	try {
-		return schema.validateSync(input, { abortEarly: false, disableStackTrace: true });
-	} catch (error) {
-		if (!ValidationError.isError(error)) throw error;
-		const fields = {};
-		for (const { path, message } of error.inner) fields[path || "body"] ??= message;
-		throw new Refusal("invalid", error.inner[0].message, fields);
+	const { output, issues } = v.safeParse(schema, input);
+	if (issues) throw new Refusal("invalid", issues[0].message, messagesByField(issues));
+	return output;
+}
+
+/** The first message for each field at fault, under a path such as "items[0].qty". */
+export function messagesByField(issues, nameOfWhole = "body") {
+	const messages = new Map();
+	for (const { path = [], message } of issues) {
+		const steps = path.map(({ key }) => (typeof key === "number" ? `[${key}]` : `.${key}`));
+		const field = steps.join("").replace(/^\./, "") || nameOfWhole;
+		if (!messages.has(field)) messages.set(field, message);
 	}
+	return Object.fromEntries(messages);
 }
 
 export function invalidField(field, message) {
 	return new Refusal("invalid", message, { [field]: message });
 }
 
-/** A yup transform that changes text, and leaves anything else for the type check to refuse. */
+/** Checks `change(input)` in place of the input, which may be anything. */
+export function tidied(change, schema) {
+	return v.pipe(v.unknown(), v.transform(change), schema);
+}
+
+/** Changes text, and leaves anything else for the schema to refuse. */
 export function ifText(change) {
 	return (value) => (typeof value === "string" ? change(value) : value);
 }
 
+export function isBlank(value) {
+	return typeof value === "string" && tidy(value) === "";
+}
+
 /** Text exactly as it was sent. */
 export function rawText(label) {
-	return mixed((value) => typeof value === "string").typeError(`${label} must be text`);
+	return v.pipe(
+		v.string(requiredOr(label, `${label} must be text`)),
+		v.nonEmpty(`${label} is required`),
+	);
 }
 
-/** Trimmed text; blank or absent text becomes null. */
-export function optionalText(label, maxLength = MAX_NAME_LENGTH) {
-	return rawText(label)
-		.transform(ifText((text) => tidy(text) || null))
-		.nullable()
-		.default(null)
-		.test({
-			name: "length",
-			message: `${label} can have at most ${maxLength} characters`,
-			skipAbsent: true,
-			test: (text) => [...text].length <= maxLength,
-		});
+export function requiredText(label, maxLength = MAX_NAME_LENGTH) {
+	return v.pipe(
+		tidied(ifText(tidy), rawText(label)),
+		v.maxCodePoints(maxLength, `${label} can have at most ${maxLength} characters`),
+	);
 }
 
-export function requiredText(label, maxLength) {
-	return optionalText(label, maxLength).required(`${label} is required`);
+export function optionalText(label, maxLength) {
+	return nullIfBlank(requiredText(label, maxLength));
+}
+
+/** Makes a field optional: when it is blank or absent, it becomes null. */
+export function nullIfBlank(schema) {
+	const blankAsNull = (value) => (isBlank(value) ? null : value);
+	return v.optional(tidied(blankAsNull, v.nullable(schema)), null);
 }
 
 export function wholeNumber(label, min, max) {
 	const message = `${label} must be a whole number from ${min} to ${max}`;
-	return number()
-		.strict()
-		.typeError(message)
-		.required(message)
-		.test({
-			name: "range",
-			message,
-			skipAbsent: true,
-			test: (value) => Number.isInteger(value) && value >= min && value <= max,
-		});
+	return v.pipe(
+		v.number(message),
+		v.integer(message),
+		v.minValue(min, message),
+		v.maxValue(max, message),
+	);
 }
 
 /** Money, in minor units. */
 export function amount(label) {
-	return wholeNumber(label, 0, MAX_AMOUNT);
+	return v.pipe(wholeNumber(label, 0, MAX_AMOUNT), v.description("In minor units"));
 }
 
 export function flag(label) {
-	const message = `${label} must be true or false`;
-	return boolean().strict().typeError(message).required(message);
+	return v.boolean(`${label} must be true or false`);
 }
 
 /** One of `values`, which are lower-case words or numbers. Case and padding don't matter. */
 export function choice(label, values) {
-	return mixed()
-		.transform(ifText((text) => text.trim().toLowerCase()))
-		.oneOf(values, `${label} must be one of: ${values.join(", ")}`)
-		.required(`${label} is required`);
+	return tidied(
+		ifText((text) => text.trim().toLowerCase()),
+		v.picklist(values, requiredOr(label, `${label} must be one of: ${values.join(", ")}`)),
+	);
 }
 
 export function list(label, entry, maxLength) {
 	// One entry too many is enough to refuse the list, however long it is.
 	const cutShort = (value) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value);
-	return array(entry)
-		.transform(cutShort)
-		.typeError(`${label} must be a list`)
-		.required(`${label} must be a list`)
-		.max(maxLength, `${label} can have at most ${maxLength} entries`);
+	return v.pipe(
+		tidied(cutShort, v.array(entry, `${label} must be a list`)),
+		v.maxLength(maxLength, `${label} can have at most ${maxLength} entries`),
+	);
 }
 
-/** An object with these fields. Others are dropped first, as yup trips over a `constructor` key. */
+/** An object with these fields. Any other is dropped. */
 export function record(fields) {
-	const message = "Expected a JSON object";
-	const names = Object.keys(fields);
-	const knownFields = (value) => Object.fromEntries(names.map((name) => [name, value[name]]));
-	return object(fields)
-		.transform((value, _raw, schema) => (schema.isType(value) ? knownFields(value) : value))
-		.default(undefined)
-		.typeError(message)
-		.required(message);
+	return tidied(withEvery(fields), v.object(fields, NOT_AN_OBJECT));
+}
+
+/** An object with these fields. Any other is refused, as it may be an allergy under another name. */
+export function strictRecord(fields) {
+	const message = ({ path }) => (path ? `There is no field named "${path[0].key}"` : NOT_AN_OBJECT);
+	return tidied(withEvery(fields), v.strictObject(fields, message));
+}
+
+/** `first` for input that `isFirst` picks, and `second` for any other. */
+export function either(isFirst, first, second) {
+	const picked = v.lazy((input) => (isFirst(input) ? first : second));
+	// The union is for the OpenAPI document. By itself it would report the faults of both.
+	return v.pipe(picked, v.union([first, second]));
+}
+
+/** For a record's pipe: checks `fields` together once each is sound, and blames the first. */
+export function checkTogether(fields, isSound, message) {
+	const paths = fields.map((field) => [field]);
+	return v.forward(v.partialCheck(paths, isSound, message), paths[0]);
+}
+
+/**
+ * A missing field becomes an undefined one, so that its own message says what is wrong. A list
+ * becomes null, as valibot would take it for an object.
+ */
+function withEvery(fields) {
+	const absent = Object.fromEntries(Object.keys(fields).map((name) => [name, undefined]));
+	const isObject = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
+	return (value) => (isObject(value) ? { ...absent, ...value } : null);
+}
+
+function requiredOr(label, message) {
+	return ({ input }) => (input === undefined || input === null ? `${label} is required` : message);
 }
 
 function tidy(text) {

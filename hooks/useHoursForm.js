@@ -1,5 +1,5 @@
 import { withDays } from "@passbell/domain/settings/hoursEditing.js";
-import { openingHoursSchema } from "@passbell/domain/settings/schemas.js";
+import { hoursFormSchema } from "@passbell/domain/forms.js";
 import isEqual from "fast-deep-equal";
 import { useController } from "react-hook-form";
 import { showMessage } from "react-native-flash-message";
@@ -13,7 +13,7 @@ import { useYupForm } from "./useYupForm.js";
 export function useHoursForm(savedWeek) {
 	const { hours } = useWorkspace();
 	const form = useYupForm({
-		schema: openingHoursSchema,
+		schema: hoursFormSchema,
 		mode: "onChange",
 		defaultValues: { days: [] },
 		async onSubmit({ days }) {

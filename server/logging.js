@@ -9,9 +9,10 @@ export function logFailure(log, error, message) {
 
 /** Successful reads are left out: every tablet makes one every 3 seconds. */
 export async function logCall(request, reply) {
-	const { method, routeOptions, tenantId } = request;
+	const { method, routeOptions, caller } = request;
 	const status = reply.statusCode;
 	if (method === "GET" && status < 400) return;
+	const tenantId = caller?.restaurant?.tenant.id ?? null;
 	const ms = Math.round(reply.elapsedTime);
 	request.log.info({ method, route: routeOptions.url, status, tenantId, ms }, "Call answered");
 }

@@ -1,7 +1,7 @@
 import { HOUR } from "@passbell/domain/time.js";
-import { pruneLogins } from "./accounts/logins.js";
+import { pruneLogins } from "./accounts/queries.js";
+import { pruneIdempotencyKeys } from "./idempotency/queries.js";
 import { logFailure } from "./logging.js";
-import { pruneIdempotencyKeys } from "./tenants/writes.js";
 
 /**
  * Deletes what has expired, now and every hour. Several processes may do so at once.

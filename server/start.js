@@ -1,9 +1,12 @@
+import { createApi } from "./api/createApi.js";
 import { migrate } from "./database/migrate.js";
 import { openDatabase } from "./database/pool.js";
 import { buildApp } from "./http/app.js";
 import { createTlsCheck } from "./http/tls.js";
+import { createLimits } from "./limits.js";
 import { startNudges } from "./nudges/start.js";
 import { startPruning } from "./pruning.js";
+import { createStorage } from "./storage.js";
 
 /**
  * Applies migrations and serves the API.
@@ -17,12 +20,21 @@ import { startPruning } from "./pruning.js";
 export async function startServer({ databaseUrl, host, port, tls, trustProxy, clock, logger }) {
 	const cameOverTls = createTlsCheck(trustProxy);
 	const db = openDatabase(databaseUrl);
-	const app = buildApp({ db, clock, tls, trustProxy, cameOverTls, logger });
+	const api = createApi({ storage: createStorage(db), limits: createLimits(db), clock });
+	const app = buildApp({ api, tls, trustProxy, cameOverTls, logger });
 	const { log, server: httpServer } = app;
 
 	for (const migration of await migrate(databaseUrl)) log.info({ migration }, "Migration applied");
 
-	const stopNudges = await startNudges({ databaseUrl, httpServer, db, clock, cameOverTls, log });
+	const stopNudges = await startNudges({
+		databaseUrl,
+		httpServer,
+		api,
+		db,
+		clock,
+		cameOverTls,
+		log,
+	});
 	const stopPruning = startPruning({ db, clock, log });
 	app.addHook("preClose", stopNudges);
 	app.addHook("onClose", async () => {

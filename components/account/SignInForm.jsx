@@ -1,4 +1,4 @@
-import { signInSchema } from "@passbell/domain/signIn.js";
+import { signInFormSchema } from "@passbell/domain/forms.js";
 import { useTablet } from "../../hooks/useTablet.js";
 import { useYupForm } from "../../hooks/useYupForm.js";
 import { Button, Column, FormError, TextField } from "../ui/index.js";
@@ -6,7 +6,7 @@ import { Button, Column, FormError, TextField } from "../ui/index.js";
 export default function SignInForm() {
 	const { session } = useTablet();
 	const form = useYupForm({
-		schema: signInSchema,
+		schema: signInFormSchema,
 		defaultValues: { email: "", password: "" },
 		onSubmit: session.signIn,
 	});

@@ -1,4 +1,4 @@
-import { reasonSchema } from "@passbell/domain/orders/schemas.js";
+import { reasonFormSchema } from "@passbell/domain/forms.js";
 import { useWatch } from "react-hook-form";
 import { statusLabel } from "../../constants/orderLabels.js";
 import { useCanChangeOrder } from "../../hooks/useBoard.js";
@@ -21,7 +21,7 @@ export default function ReasonDialog({
 	const money = useMoney();
 	const canChange = useCanChangeOrder(order.id);
 	const form = useYupForm({
-		schema: reasonSchema,
+		schema: reasonFormSchema,
 		defaultValues: { reason: "" },
 		async onSubmit(values) {
 			await onConfirm(values.reason);

@@ -3,9 +3,8 @@ import { withIds } from "@passbell/domain/settings/lists.js";
 import { addUser } from "../../server/accounts/manage.js";
 import { openDatabase } from "../../server/database/pool.js";
 import { sha256 } from "../../server/secrets.js";
-import { saveSetting } from "../../server/settings/queries.js";
+import { lockTenant } from "../../server/storage.js";
 import { addTenant } from "../../server/tenants/manage.js";
-import { lockRestaurant } from "../../server/tenants/queries.js";
 import { DEMO_LOGINS, DEMO_PRINT_RULES, DEMO_RESTAURANTS, DEMO_TABLES } from "./restaurants.js";
 import { seedOrders } from "./seedOrders.js";
 import { seedReservations } from "./seedReservations.js";
@@ -31,24 +30,25 @@ export async function seedDemo(databaseUrl, now) {
 
 async function seedRestaurant(tx, restaurant, now) {
 	const [existing] = await tx.query("SELECT id FROM tenants WHERE name = $1", [restaurant.name]);
-	const { id } = existing ?? (await addRestaurant(tx, restaurant));
+	const { id } = existing ?? (await addRestaurant(tx, restaurant, now));
 	// The server keeps only a key's hash, so the stand-in page needs one that it knows already.
 	await tx.query("UPDATE tenants SET storefront_key_hash = $2 WHERE id = $1", [
 		id,
 		sha256(restaurant.storefrontKey),
 	]);
 
-	const context = { ...(await lockRestaurant(tx, id, now)), tx, now };
+	const context = { ...(await lockTenant(tx, id, now)), tx, now };
 	await seedOrders(restaurant, context);
 	await seedReservations(restaurant, context);
 	return { ...restaurant, id };
 }
 
-async function addRestaurant(tx, restaurant) {
+async function addRestaurant(tx, restaurant, now) {
 	const tenant = await addTenant(tx, restaurant);
+	const { stored } = await lockTenant(tx, tenant.id, now);
 	const lists = { zones: restaurant.zones, tables: DEMO_TABLES, rules: DEMO_PRINT_RULES };
 	for (const [name, entries] of Object.entries(lists)) {
-		await saveSetting({ tx, tenant }, name, withIds(entries, randomUUID));
+		await stored.settings.save(name, withIds(entries, randomUUID));
 	}
 	return tenant;
 }

@@ -7,8 +7,6 @@ import { newDraftSchema, newOrderSchema } from "@passbell/domain/orders/schemas.
 import { recordOutcome } from "@passbell/domain/orders/tickets.js";
 import { DAY, MINUTE } from "@passbell/domain/time.js";
 import { parse } from "@passbell/domain/validation.js";
-import { draftsAwaitingPayment, saveDraft } from "../../server/drafts/queries.js";
-import { insertOrder } from "../../server/orders/queries.js";
 import { someDraft } from "./customers.js";
 import { finishedStories, liveStories, LONGEST_STORY } from "./orderStories.js";
 import { DEMO_LOGINS } from "./restaurants.js";
@@ -23,7 +21,7 @@ const DRAFTS = [
 
 /** Fills the time since the restaurant's last order, and its board if that has long been empty. */
 export async function seedOrders(restaurant, context) {
-	const { tx, tenant, now } = context;
+	const { tx, stored, tenant, now } = context;
 	const [{ latest, hasOpenOrders }] = await tx.query(
 		`SELECT max(created_at) AS latest, bool_or(is_open) AS "hasOpenOrders"
 		FROM orders WHERE tenant_id = $1`,
@@ -32,13 +30,7 @@ export async function seedOrders(restaurant, context) {
 	const gap = { start: Math.max(latest ?? 0, now - HISTORY_LENGTH), end: now - LONGEST_STORY };
 	if (gap.start >= gap.end) return;
 
-	let added = 0;
-	async function add(story) {
-		const order = orderFrom(story, String(Number(context.nextOrderNumber) + added), context);
-		await insertOrder({ tx, changeNumber: context.changeNumber + added }, order);
-		added += 1;
-	}
-
+	const add = (story) => stored.orders.save(orderFrom(story, stored.orders.nextNumber(), context));
 	for (const story of finishedStories(restaurant, gap)) await add(story);
 	if (!hasOpenOrders) for (const story of liveStories(restaurant, now)) await add(story);
 	await seedDrafts(restaurant, context);
@@ -66,12 +58,12 @@ function withTicketsPrinted(order) {
 	return order.tickets.reduce((soFar, { id }) => recordOutcome(soFar, id, PRINTED, now), order);
 }
 
-async function seedDrafts(restaurant, { tx, tenant, now }) {
-	if ((await draftsAwaitingPayment(tx, tenant.id)).length > 0) return;
+async function seedDrafts(restaurant, { stored, tenant, now }) {
+	if ((await stored.drafts.awaitingPayment()).length > 0) return;
 	const chance = seededChance(`${restaurant.name} drafts`);
 	for (const { minutesAgo, type } of DRAFTS) {
 		const request = parse(newDraftSchema, someDraft(restaurant, chance, type));
 		const context = { tenant, now: now - minutesAgo * MINUTE };
-		await saveDraft(tx, openDraft({ ...request, id: randomUUID() }, context));
+		await stored.drafts.save(openDraft({ ...request, id: randomUUID() }, context));
 	}
 }

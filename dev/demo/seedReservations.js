@@ -3,7 +3,6 @@ import { changeReservation, createReservation } from "@passbell/domain/reservati
 import { newReservationSchema } from "@passbell/domain/reservations/schemas.js";
 import { addDays, dayBounds, instantAt, localDate, MINUTE, toIso } from "@passbell/domain/time.js";
 import { parse } from "@passbell/domain/validation.js";
-import { reservationsBetween, saveReservation } from "../../server/reservations/queries.js";
 import { someName, somePhone } from "./customers.js";
 import { seededChance } from "./seededChance.js";
 
@@ -27,14 +26,14 @@ const WALK_INS = [
 
 /** Fills each of the next few days that has no reservations. */
 export async function seedReservations(restaurant, context) {
-	const { tx, tenant, now } = context;
+	const { stored, tenant, now } = context;
 	for (const daysAhead of DAYS_AHEAD) {
 		const date = addDays(localDate(now, tenant.timezone), daysAhead);
-		const existing = await reservationsBetween(tx, tenant.id, dayBounds(date, tenant.timezone));
+		const existing = await stored.reservations.between(dayBounds(date, tenant.timezone));
 		if (existing.length > 0) continue;
 
 		const parties = [...bookingsOn(date, restaurant), ...(daysAhead === 0 ? walkIns(now) : [])];
-		for (const party of parties) await saveReservation(tx, reservationFor(party, context));
+		for (const party of parties) await stored.reservations.save(reservationFor(party, context));
 	}
 }
 

@@ -1,46 +1,34 @@
+import { CALLS, successStatus } from "@passbell/domain/api/calls.js";
 import { notFound, Refusal } from "@passbell/domain/refusal.js";
-import { parse } from "@passbell/domain/validation.js";
 import axios, { AxiosError } from "axios";
-import { frontOfHouseRoutes } from "./frontOfHouseRoutes.js";
-import { officeRoutes } from "./officeRoutes.js";
-import { orderRoutes } from "./orderRoutes.js";
-import { storefrontRoutes } from "./storefrontRoutes.js";
+import mapKeys from "lodash/mapKeys.js";
+import { match } from "path-to-regexp";
 
-const SUBJECTS = [orderRoutes, frontOfHouseRoutes, officeRoutes, storefrontRoutes];
+const ROUTES = Object.entries(CALLS).map(([name, call]) => ({
+	name,
+	call,
+	matchPath: match(call.path),
+}));
 
-/** An axios adapter that answers for `apiUrl`, and finds every other address unreachable. */
-export function createHttpAdapter({ apiUrl, accounts }) {
-	const routes = [accounts.routes, ...SUBJECTS].flat();
-
-	function answer(url, { method, headers, data }) {
-		const route = routes.find(
-			(each) => each.method === method.toUpperCase() && each.matchPath(url.pathname),
+/** An axios adapter that hands calls for `apiUrl` to `api`, and finds any other address unreachable. */
+export function createHttpAdapter({ apiUrl, api }) {
+	async function answer(url, config) {
+		const route = ROUTES.find(
+			({ call, matchPath }) =>
+				call.method === config.method.toUpperCase() && matchPath(url.pathname),
 		);
 		if (!route) throw notFound("address");
 
-		const token = headers.Authorization?.replace("Bearer ", "");
-		const caller = accounts.guards[route.access]({ token, tenantId: headers["X-Tenant-Id"] });
-		const sent = data ? JSON.parse(data) : Object.fromEntries(url.searchParams);
-		const input = route.schema && parse(route.schema, sent);
-		const context = { ...caller.restaurant?.context(), who: caller.user?.email };
-		const { id } = route.matchPath(url.pathname).params;
-		const handle = () => route.handle({ ...caller, id, input, token, context });
-
-		if (route.creates) {
-			const request = JSON.stringify([url.pathname, input]);
-			return [201, caller.restaurant.once(headers["Idempotency-Key"], request, handle)];
-		}
-		const body = handle();
-		return [body ? 200 : 204, body];
-	}
-
-	function answerOrRefuse(url, config) {
-		try {
-			return answer(url, config);
-		} catch (error) {
-			if (error instanceof Refusal) return [error.status, error.toReply()];
-			throw error;
-		}
+		const headers = mapKeys(config.headers.toJSON(), (_value, name) => name.toLowerCase());
+		const reply = await api.answer(route.name, {
+			caller: await api.admit(route.name, headers),
+			id: route.matchPath(url.pathname).params.id,
+			query: Object.fromEntries(url.searchParams),
+			body: config.data ? JSON.parse(config.data) : undefined,
+			headers,
+			address: "127.0.0.1",
+		});
+		return [successStatus(route.call), reply];
 	}
 
 	return async function httpAdapter(config) {
@@ -48,10 +36,15 @@ export function createHttpAdapter({ apiUrl, accounts }) {
 		if (url.origin !== apiUrl)
 			throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
 
-		const [status, body] = answerOrRefuse(url, config);
+		const [status, body] = await answer(url, config).catch(refusalAsReply);
 		// As text, so that the caller shares no object with the storage.
 		const response = { config, status, headers: {}, data: JSON.stringify(body) ?? "" };
 		if (config.validateStatus(status)) return response;
 		throw new AxiosError(body.error.message, AxiosError.ERR_BAD_REQUEST, config, null, response);
 	};
+}
+
+function refusalAsReply(error) {
+	if (error instanceof Refusal) return [error.status, error.toReply()];
+	throw error;
 }

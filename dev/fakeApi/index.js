@@ -1,28 +1,37 @@
+import { EventEmitter } from "node:events";
+import { createApi } from "../../server/api/createApi.js";
 import { addOperator, addRestaurant } from "../testing/testRestaurant.js";
-import { createAccounts } from "./accounts.js";
 import { createHttpAdapter } from "./http.js";
 import { createSocketFactory } from "./sockets.js";
+import { createStorageInMemory } from "./storage.js";
 
 const API_URL = "https://api.example.test";
 
+const UNLIMITED = { async spend() {}, async refund() {} };
+const LIMITS = { signInFailures: UNLIMITED, storefrontCalls: UNLIMITED };
+
 /**
- * The API in memory, with the same face as `startServerProcess`. It holds storage and takes every
- * rule from domain/. It uses no timer and no I/O, so it answers while time stands still.
+ * The server's own handlers over storage in memory, with the same face as `startServerProcess`.
+ * It uses no timer and no I/O, so it answers while time stands still.
  */
 export function createFakeApi({ clock }) {
-	const accounts = createAccounts(clock);
+	const changes = new EventEmitter().setMaxListeners(Infinity);
+	const { storage, commands } = createStorageInMemory({
+		onTenantChanged: (id) => changes.emit(id),
+	});
+	const api = createApi({ storage, limits: LIMITS, clock });
 
-	const api = {
+	const server = {
 		apiUrl: API_URL,
 		clock,
 		network: {
-			httpAdapter: createHttpAdapter({ apiUrl: API_URL, accounts }),
-			openSocket: createSocketFactory(accounts),
+			httpAdapter: createHttpAdapter({ apiUrl: API_URL, api }),
+			openSocket: createSocketFactory({ api, changes }),
 		},
-		addRestaurant: (details) => addRestaurant(api, details),
-		addOperator: (restaurants) => addOperator(api, restaurants),
+		addRestaurant: (details) => addRestaurant(server, details),
+		addOperator: (restaurants) => addOperator(server, restaurants),
 		/** Runs addTenant, addUser or removeUser. */
-		ask: async (command, details) => accounts.commands[command](details),
+		ask: async (command, details) => commands[command](details),
 	};
-	return api;
+	return server;
 }

@@ -1,17 +1,17 @@
 import { EventEmitter } from "node:events";
+import { sha256 } from "../../server/secrets.js";
 
-/** As much of socket.io's client as a tablet uses. */
-export function createSocketFactory({ guards }) {
+/** As much of socket.io's client as a tablet uses. `changes` emits a changed tenant's id. */
+export function createSocketFactory({ api, changes }) {
 	return function openSocket(_url, { auth }) {
 		const socket = Object.assign(new EventEmitter(), { active: false, connect, disconnect });
-		let stopListening;
 
 		// The pause lets the write that caused the nudge finish first.
 		const nudge = () => Promise.resolve().then(() => socket.emit("changed"));
 
-		function admit({ restaurant }) {
+		function admit() {
 			if (!socket.active) return;
-			stopListening = restaurant.onChange(nudge);
+			changes.on(auth.tenantId, nudge);
 			socket.emit("connect");
 		}
 
@@ -22,12 +22,14 @@ export function createSocketFactory({ guards }) {
 
 		function connect() {
 			socket.active = true;
-			Promise.resolve(auth).then(guards.staff).then(admit, refuse);
+			api
+				.admitStaff({ tokenHash: sha256(auth.token), tenantId: auth.tenantId })
+				.then(admit, refuse);
 		}
 
 		function disconnect() {
 			socket.active = false;
-			stopListening?.();
+			changes.off(auth.tenantId, nudge);
 		}
 
 		connect();

@@ -5,6 +5,7 @@ import { placeOrder } from "@passbell/domain/orders/placing.js";
 import { newOrderSchema } from "@passbell/domain/orders/schemas.js";
 import { Refusal } from "@passbell/domain/refusal.js";
 import { parse } from "@passbell/domain/validation.js";
+import { ValidationError } from "yup";
 import { anOrderRequest, aPrintRule } from "./requests.js";
 
 /** A Friday, 19:00 in London. */
@@ -61,4 +62,15 @@ export function refusalOf(action) {
 /** The messages that a schema has for an input, by field. */
 export function faultsIn(schema, input) {
 	return refusalOf(() => parse(schema, input))?.fields ?? {};
+}
+
+/** The message that a form shows beside each field. */
+export function faultsOnForm(schema, values) {
+	try {
+		schema.validateSync(values, { abortEarly: false });
+		return {};
+	} catch (error) {
+		if (!ValidationError.isError(error)) throw error;
+		return Object.fromEntries(error.inner.toReversed().map(({ path, message }) => [path, message]));
+	}
 }

@@ -27,11 +27,6 @@ export function placeAcceptedOrder(request, context) {
 	return withTicketsDue(order, rulesForAcceptedArrival(order, context.rules), context.now);
 }
 
-/** An order as a storefront may see it: no tickets, and no names of staff. */
-export function storefrontView({ tickets, changeNumber, timeline, ...order }) {
-	return { ...order, timeline: timeline.map(({ who, ...entry }) => entry) };
-}
-
 function newOrder(request, { tenant, now }) {
 	const createdAt = toIso(now);
 	return {

@@ -1,81 +1,103 @@
+import * as v from "valibot";
 import { PAYMENT_METHODS } from "../money.js";
 import {
 	amount,
+	checkTogether,
 	choice,
 	flag,
+	isBlank,
 	list,
 	MAX_NOTE_LENGTH,
+	nullIfBlank,
 	optionalText,
 	record,
 	requiredText,
+	strictRecord,
+	tidied,
 	wholeNumber,
 } from "../validation.js";
 import { DELAY_MINUTES, MAX_PREP_MINUTES, MIN_PREP_MINUTES } from "./promise.js";
-import { ORDER_STATUSES, ORDER_TYPES } from "./status.js";
+import { ORDER_STATUSES, ORDER_TYPES, PAYMENT_STATUSES } from "./status.js";
 
 const MAX_ITEMS = 200;
 const MAX_QUANTITY = 999;
 const MAX_MODIFIERS = 30;
 const MAX_VERSION = 1_000_000_000;
 
-const item = record({
+const modifiers = tidied(
+	(sent) => (Array.isArray(sent) ? sent.filter((modifier) => !isBlank(modifier)) : sent),
+	list("Modifiers", requiredText("Modifier"), MAX_MODIFIERS),
+);
+
+const item = strictRecord({
 	name: requiredText("Item name"),
 	qty: wholeNumber("Quantity", 1, MAX_QUANTITY),
 	unitPrice: amount("Unit price"),
-	modifiers: list("Modifiers", requiredText("Modifier"), MAX_MODIFIERS)
-		.transform((modifiers) => modifiers ?? [])
-		.default(() => []),
+	modifiers: v.nullish(modifiers, []),
 	note: optionalText("Item note", MAX_NOTE_LENGTH),
 });
 
 /** What an order and a draft have in common. */
 const basket = {
 	type: choice("Order type", ORDER_TYPES),
-	items: list("Items", item, MAX_ITEMS).min(1, "An order needs at least one item"),
-	address: optionalText("Address", MAX_NOTE_LENGTH).test(
-		"delivery",
-		"A delivery needs an address",
-		(address, { parent }) => address !== null || parent.type !== "delivery",
-	),
+	items: v.pipe(list("Items", item, MAX_ITEMS), v.nonEmpty("An order needs at least one item")),
+	address: optionalText("Address", MAX_NOTE_LENGTH),
 	tableLabel: optionalText("Table"),
-	deliveryFee: amount("Delivery fee").notRequired(),
+	deliveryFee: v.nullish(amount("Delivery fee")),
 	customerPhone: optionalText("Phone"),
 	note: optionalText("Note", MAX_NOTE_LENGTH),
 	allergyNote: optionalText("Allergy note", MAX_NOTE_LENGTH),
 };
 
-const version = wholeNumber("Version", 0, MAX_VERSION);
+const deliveryHasAddress = checkTogether(
+	["address", "type"],
+	({ address, type }) => address !== null || type !== "delivery",
+	"A delivery needs an address",
+);
+
 const method = choice("Payment method", PAYMENT_METHODS);
 const reason = requiredText("A reason", MAX_NOTE_LENGTH);
 const deviceId = requiredText("Device ID");
 
-export const newOrderSchema = record({
-	...basket,
-	customerName: requiredText("Customer name"),
-	paymentStatus: choice("Payment status", ["paid", "unpaid"]),
-	draftId: optionalText("Draft ID"),
-});
+export const prepMinutes = wholeNumber("Prep minutes", MIN_PREP_MINUTES, MAX_PREP_MINUTES);
 
-export const newDraftSchema = record({
-	...basket,
-	type: basket.type.notRequired(),
-	label: requiredText("Label"),
-	customerName: optionalText("Customer name"),
-});
+export const newOrderSchema = v.pipe(
+	strictRecord({
+		...basket,
+		customerName: requiredText("Customer name"),
+		paymentStatus: choice("Payment status", PAYMENT_STATUSES),
+		draftId: optionalText("Draft ID"),
+	}),
+	deliveryHasAddress,
+);
 
-export const moveSchema = record({
-	version,
-	status: choice("Status", ORDER_STATUSES),
-	rejectReason: reason.when("status", ([status], schema) =>
-		status === "rejected" ? schema : schema.notRequired(),
+export const newDraftSchema = v.pipe(
+	strictRecord({
+		...basket,
+		type: v.nullish(basket.type),
+		label: requiredText("Label"),
+		customerName: optionalText("Customer name"),
+	}),
+	deliveryHasAddress,
+);
+
+export const moveSchema = v.pipe(
+	orderWrite({
+		status: choice("Status", ORDER_STATUSES),
+		rejectReason: nullIfBlank(reason),
+		prepMinutes: v.nullish(prepMinutes),
+	}),
+	checkTogether(
+		["rejectReason", "status"],
+		({ rejectReason, status }) => rejectReason !== null || status !== "rejected",
+		"A reason is required",
 	),
-	prepMinutes: wholeNumber("Prep minutes", MIN_PREP_MINUTES, MAX_PREP_MINUTES).notRequired(),
-});
+);
 
-export const markPaidSchema = record({ version, method });
-export const delaySchema = record({ version, minutes: choice("Delay", DELAY_MINUTES) });
-export const cancelSchema = record({ version, reason });
-export const undoSchema = record({ version });
+export const markPaidSchema = orderWrite({ method });
+export const delaySchema = orderWrite({ minutes: choice("Delay", DELAY_MINUTES) });
+export const cancelSchema = orderWrite({ reason });
+export const undoSchema = orderWrite({});
 export const reasonSchema = record({ reason });
 export const payDraftSchema = record({ method, tillId: optionalText("Till ID") });
 
@@ -83,7 +105,7 @@ export const claimSchema = record({ deviceId });
 export const outcomeSchema = record({
 	deviceId,
 	state: choice("State", ["printed", "failed"]),
-	reprint: flag("Reprint").notRequired(),
+	reprint: v.nullish(flag("Reprint")),
 });
 
 export const historyQuerySchema = record({
@@ -92,11 +114,12 @@ export const historyQuerySchema = record({
 });
 export const feedQuerySchema = record({ since: cursor(/^\d{1,15}(-\d{1,15})?$/) });
 
+/** The body of a change that staff make to an order. */
+function orderWrite(fields) {
+	return record({ version: wholeNumber("Version", 0, MAX_VERSION), ...fields });
+}
+
 function cursor(pattern) {
-	return optionalText("Cursor").test({
-		name: "cursor",
-		message: "This cursor is not one that the server gave out",
-		skipAbsent: true,
-		test: (text) => pattern.test(text),
-	});
+	const message = "This cursor is not one that the server gave out";
+	return nullIfBlank(v.pipe(requiredText("Cursor"), v.regex(pattern, message)));
 }

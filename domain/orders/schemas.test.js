@@ -26,8 +26,35 @@ test("an order type is read whatever its case and padding", () => {
 	expect(parsed({ type: " Pickup " }).type).toBe("pickup");
 });
 
-test("fields that the API doesn't know are dropped", () => {
-	expect(parsed({ total: 1, status: "completed", constructor: "x" })).toEqual(parsed());
+test.each([
+	["allergy_note", { allergy_note: "Peanuts" }],
+	["allergies", { allergies: ["Peanuts"] }],
+	["items[0].notes", withItem({ notes: "No nuts" })],
+	["delivery_fee", { delivery_fee: 250 }],
+	["draft_id", { draft_id: "draft-1" }],
+	["constructor", { constructor: "x" }],
+])("an order with the unknown field %s is refused, naming it", (field, overrides) => {
+	expect(Object.entries(faultsIn(newOrderSchema, anOrderRequest(overrides)))).toEqual([
+		[field, `There is no field named "${field.split(".").at(-1)}"`],
+	]);
+});
+
+test("a blank modifier is dropped, and the order kept", () => {
+	const { items } = parsed(withItem({ modifiers: ["", "Hot", " \u00A0"] }));
+
+	expect(items[0].modifiers).toEqual(["Hot"]);
+});
+
+test("a field that is left out is named in its own words", () => {
+	const { customerName, ...nameless } = anOrderRequest();
+
+	expect(faultsIn(newOrderSchema, nameless)).toEqual({ customerName: "Customer name is required" });
+});
+
+test("the entries past a list's limit are not even read", () => {
+	const faults = faultsIn(newOrderSchema, anOrderRequest({ items: Array(50_000).fill(0) }));
+
+	expect(Object.keys(faults).length).toBeLessThanOrEqual(202);
 });
 
 test("an order at every limit is taken", () => {

@@ -1,6 +1,7 @@
 import { MINUTE } from "../time.js";
 
 export const ORDER_TYPES = ["delivery", "pickup", "dinein"];
+export const PAYMENT_STATUSES = ["paid", "unpaid"];
 const FINAL_STATUSES = ["completed", "rejected", "cancelled"];
 export const ORDER_STATUSES = [
 	"new",

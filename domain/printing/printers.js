@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { mixed, object, string } from "yup";
+import { formRule } from "../forms.js";
 import { choice, invalidField, requiredText } from "../validation.js";
 import { CHARACTER_SETS, DEFAULT_CHARACTER_SET } from "./characterSets.js";
 
@@ -47,9 +48,9 @@ export function newPrinter(details) {
 }
 
 const commonFields = {
-	name: requiredText("Name", MAX_PRINTER_NAME_LENGTH),
-	widthMm: choice("Paper width", PAPER_WIDTHS),
-	characterSet: choice("Character set", Object.keys(CHARACTER_SETS)),
+	name: formRule(requiredText("Name", MAX_PRINTER_NAME_LENGTH)),
+	widthMm: formRule(choice("Paper width", PAPER_WIDTHS)),
+	characterSet: formRule(choice("Character set", Object.keys(CHARACTER_SETS))),
 	backupId: mixed().nullable(),
 };
 

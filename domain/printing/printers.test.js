@@ -1,4 +1,4 @@
-import { faultsIn, refusalOf } from "../../dev/testing/ruleFixtures.js";
+import { faultsOnForm, refusalOf } from "../../dev/testing/ruleFixtures.js";
 import {
 	networkAddress,
 	newPrinter,
@@ -11,7 +11,7 @@ const KITCHEN = newPrinter({ id: "1", name: "Kitchen", host: "kitchen.test", por
 const BAR = newPrinter({ id: "2", name: "Bar", host: "bar.test", port: 9100 });
 
 const faultsInForm = (typed) =>
-	faultsIn(PRINTER_FORM_SCHEMAS.tcp, { ...KITCHEN, port: "9100", ...typed });
+	faultsOnForm(PRINTER_FORM_SCHEMAS.tcp, { ...KITCHEN, port: "9100", ...typed });
 
 test.each([
 	["192.168.1.50", "", "192.168.1.50", 9100],

@@ -1,37 +1,38 @@
 // A form holds text, and a date and a time on the restaurant's wall clock. A request holds numbers,
 // nulls and one instant.
+import * as v from "valibot";
+import { object } from "yup";
+import { formRule } from "../forms.js";
 import { instantAt, localDate, localTime, toIso } from "../time.js";
-import { invalidField, record, requiredText } from "../validation.js";
+import { invalidField, nullIfBlank, requiredText, tidied } from "../validation.js";
 import { reservationFields } from "./schemas.js";
 import { reservationWarnings, tableKey } from "./tables.js";
 import { readTypedTime } from "./typedTime.js";
 
-const { name, phone, tableLabel, note } = reservationFields;
+const { name, partySize, phone, tableLabel, note } = reservationFields;
 
-// Left to itself, yup would read "1 2" as 12.
-const partySize = reservationFields.partySize
-	.strict(false)
-	.transform((size, typed) => (/^\s*\d+\s*$/.test(typed) ? size : NaN));
+const digitsAsNumber = (typed) => (/^\s*\d+\s*$/.test(typed) ? Number(typed) : typed);
 
-const time = requiredText("Time").test({
-	name: "readable",
-	skipAbsent: true,
-	test(typed, { createError }) {
-		const { problem } = readTypedTime(typed);
-		return !problem || createError({ message: problem });
-	},
+const typedTime = v.pipe(
+	requiredText("Time"),
+	v.check(
+		(typed) => !readTypedTime(typed).problem,
+		({ input }) => readTypedTime(input).problem,
+	),
+);
+
+export const walkInFormSchema = object({
+	name: formRule(nullIfBlank(name)),
+	partySize: formRule(tidied(digitsAsNumber, partySize)),
+	tableLabel: formRule(tableLabel),
+	note: formRule(note),
 });
 
-export const walkInFormSchema = record({ name: name.notRequired(), partySize, tableLabel, note });
-
-export const bookingFormSchema = record({
-	name,
-	partySize,
-	date: requiredText("Date"),
-	time,
-	phone,
-	tableLabel,
-	note,
+export const bookingFormSchema = walkInFormSchema.shape({
+	name: formRule(name),
+	date: formRule(requiredText("Date")),
+	time: formRule(typedTime),
+	phone: formRule(phone),
 });
 
 /** @param reservation the one to edit, or as much as is known of a new one */

@@ -1,6 +1,5 @@
 import { FRIDAY, londonTime } from "../../dev/testing/reservations.js";
-import { faultsIn, refusalOf } from "../../dev/testing/ruleFixtures.js";
-import { parse } from "../validation.js";
+import { faultsOnForm, refusalOf } from "../../dev/testing/ruleFixtures.js";
 import { bookingFields, bookingFormSchema, bookingFormValues, tableWarning } from "./form.js";
 
 const LONDON = "Europe/London";
@@ -8,7 +7,7 @@ const LONDON = "Europe/London";
 const typed = (values) => ({ name: "Ben", partySize: "2", date: FRIDAY, time: "20:00", ...values });
 
 function saved(values, { booking = { date: FRIDAY }, timezone = LONDON } = {}) {
-	return bookingFields(parse(bookingFormSchema, typed(values)), booking, timezone);
+	return bookingFields(bookingFormSchema.validateSync(typed(values)), booking, timezone);
 }
 
 test.each([
@@ -35,7 +34,7 @@ test.each([
 	["19:30 am", "Enter a time such as 19:30 or 7:30 pm"],
 	["half seven", "Enter a time such as 19:30 or 7:30 pm"],
 ])("the time %j is refused with %j", (time, message) => {
-	expect(faultsIn(bookingFormSchema, typed({ time }))).toEqual({ time: message });
+	expect(faultsOnForm(bookingFormSchema, typed({ time }))).toEqual({ time: message });
 });
 
 test("a time is read on the restaurant's clock", () => {
@@ -69,7 +68,7 @@ test.each([
 test.each(["", "0", "51", "2.5", "1 2", "1e1", "four"])(
 	"the party size %j is refused",
 	(partySize) => {
-		expect(faultsIn(bookingFormSchema, typed({ partySize }))).toEqual({
+		expect(faultsOnForm(bookingFormSchema, typed({ partySize }))).toEqual({
 			partySize: "Party size must be a whole number from 1 to 50",
 		});
 	},

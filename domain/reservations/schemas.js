@@ -1,14 +1,17 @@
-import { lazy } from "yup";
+import * as v from "valibot";
 import { isDate, isInstant } from "../time.js";
 import {
 	choice,
+	either,
 	MAX_NOTE_LENGTH,
+	nullIfBlank,
 	optionalText,
 	record,
 	requiredText,
+	strictRecord,
 	wholeNumber,
 } from "../validation.js";
-import { RESERVATION_STATES } from "./states.js";
+import { RESERVATION_KINDS, RESERVATION_STATES } from "./states.js";
 
 const MAX_PARTY_SIZE = 50;
 
@@ -16,49 +19,61 @@ const MAX_PARTY_SIZE = 50;
 export const reservationFields = {
 	name: requiredText("Name"),
 	partySize: wholeNumber("Party size", 1, MAX_PARTY_SIZE),
-	time: requiredText("Time").test({
-		name: "instant",
-		message: "Time must be ISO 8601 with an offset, such as 2030-06-05T19:30:00+01:00",
-		skipAbsent: true,
-		test: isInstant,
-	}),
+	time: v.pipe(
+		requiredText("Time"),
+		v.check(isInstant, "Time must be ISO 8601 with an offset, such as 2030-06-05T19:30:00+01:00"),
+		v.metadata({ format: "date-time" }),
+	),
 	phone: optionalText("Phone"),
 	tableLabel: optionalText("Table"),
 	note: optionalText("Note", MAX_NOTE_LENGTH),
 };
 
 const { name, partySize, time, phone, tableLabel, note } = reservationFields;
-const kind = choice("Kind", ["booking", "walkin"]).notRequired();
-const booking = record({ kind, ...reservationFields });
-const walkIn = record({ kind, name: name.notRequired(), partySize, phone, tableLabel, note });
+const walkInKind = choice("Kind", ["walkin"]);
+const walkIn = record({
+	kind: walkInKind,
+	name: nullIfBlank(name),
+	partySize,
+	phone,
+	tableLabel,
+	note,
+});
+const booking = record({
+	kind: v.nullish(choice("Kind", RESERVATION_KINDS)),
+	...reservationFields,
+});
 
-export const newReservationSchema = lazy((request) =>
-	request?.kind === "walkin" ? walkIn : booking,
+export const newReservationSchema = either(
+	(request) => v.is(walkInKind, request?.kind),
+	walkIn,
+	booking,
 );
 
-export const storefrontBookingSchema = record({ name, partySize, time, phone, note });
+export const storefrontBookingSchema = strictRecord({ name, partySize, time, phone, note });
 
+/** A field that is left out stays as it is, and null clears it. */
 export const reservationChangeSchema = record({
-	state: unlessAbsent(choice("State", RESERVATION_STATES)),
-	name: unlessAbsent(name.nullable()),
-	partySize: unlessAbsent(partySize),
-	time: unlessAbsent(time),
-	phone: unlessAbsent(phone),
-	tableLabel: unlessAbsent(tableLabel),
-	note: unlessAbsent(note),
+	state: v.optional(choice("State", RESERVATION_STATES)),
+	name: withoutDefault(nullIfBlank(name)),
+	partySize: v.optional(partySize),
+	time: v.optional(time),
+	phone: withoutDefault(phone),
+	tableLabel: withoutDefault(tableLabel),
+	note: withoutDefault(note),
 });
 
 /** With no date, the day is today. */
 export const reservationsQuerySchema = record({
-	date: optionalText("Date").test({
-		name: "date",
-		message: "Date must be written YYYY-MM-DD",
-		skipAbsent: true,
-		test: isDate,
-	}),
+	date: nullIfBlank(
+		v.pipe(
+			requiredText("Date"),
+			v.check(isDate, "Date must be written YYYY-MM-DD"),
+			v.metadata({ format: "date" }),
+		),
+	),
 });
 
-/** In a change, a field that is left out stays as it is, and null clears it. */
-function unlessAbsent(field) {
-	return field.optional().default(undefined);
+function withoutDefault(optionalField) {
+	return v.optional(v.unwrap(optionalField));
 }

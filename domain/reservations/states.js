@@ -1,3 +1,4 @@
+export const RESERVATION_KINDS = ["booking", "walkin"];
 export const RESERVATION_STATES = ["booked", "seated", "completed", "cancelled", "no_show"];
 
 const MOVES = { booked: ["seated", "cancelled", "no_show"], seated: ["completed"] };

@@ -6,6 +6,7 @@ export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const MAX_INTERVALS = 3;
 export const DAY_START = "00:00";
 export const DAY_END = "24:00";
+export const CLOCK_TIME = /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
 
 export const ALWAYS_OPEN = WEEKDAYS.map((day) => ({
 	day,
@@ -53,7 +54,7 @@ export function tidyClockTime(text) {
 }
 
 export function isClockTime(text) {
-	return typeof text === "string" && /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/.test(text);
+	return typeof text === "string" && CLOCK_TIME.test(text);
 }
 
 function intervalsOn(day, days) {

@@ -1,3 +1,9 @@
+/** What was sent, with the stored value of each field that it leaves out. */
+export function withStoredFields(sent, stored) {
+	const given = Object.entries(sent).filter(([, value]) => value !== undefined);
+	return { ...stored, ...Object.fromEntries(given) };
+}
+
 /** Zones, tables and rules are replaced whole, and a new entry comes without an id. */
 export function withIds(entries, newId) {
 	return entries.map((entry) => ({ ...entry, id: entry.id ?? newId() }));

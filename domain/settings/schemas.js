@@ -1,10 +1,13 @@
+import * as v from "valibot";
 import { PAUSE_MINUTES } from "../ordering.js";
-import { MAX_PREP_MINUTES, MIN_PREP_MINUTES } from "../orders/promise.js";
+import { prepMinutes } from "../orders/schemas.js";
 import { ORDER_TYPES } from "../orders/status.js";
 import { tableKey } from "../reservations/tables.js";
 import {
 	amount,
+	checkTogether,
 	choice,
+	either,
 	flag,
 	ifText,
 	list,
@@ -13,7 +16,16 @@ import {
 	requiredText,
 	wholeNumber,
 } from "../validation.js";
-import { intervalsOverlap, isClockTime, MAX_INTERVALS, tidyClockTime, WEEKDAYS } from "./hours.js";
+import {
+	CLOCK_TIME,
+	intervalsOverlap,
+	isClockTime,
+	MAX_INTERVALS,
+	tidyClockTime,
+	WEEKDAYS,
+} from "./hours.js";
+
+export const PRINT_TRIGGERS = ["on_new", "on_accept"];
 
 const MAX_ZONES = 200;
 const MAX_TABLES = 500;
@@ -23,44 +35,30 @@ const MAX_COPIES = 10;
 const MAX_BUSY_EXTRA_MINUTES = 120;
 const MAX_BUSY_MINUTES = 24 * 60;
 
-const interval = record({
-	open: clockTime("Opening time"),
-	close: clockTime("Closing time").test(
-		"afterOpen",
-		"Close must be after open",
-		(close, { parent: { open } }) => !isClockTime(open) || !isClockTime(close) || open < close,
-	),
-});
+const interval = v.pipe(
+	record({ open: clockTime("Opening time"), close: clockTime("Closing time") }),
+	checkTogether(["close", "open"], ({ open, close }) => open < close, "Close must be after open"),
+);
 
-/** One day's intervals. An overlap is reported on the `open` of the later entry. */
-const intervals = list("A day", interval, MAX_INTERVALS).test(
-	"overlap",
-	(entries, { path, createError }) => {
-		// yup runs a list's tests even when its entries are at fault.
-		const isSound = (entry) =>
-			isClockTime(entry?.open) && isClockTime(entry.close) && entry.open < entry.close;
-		const index = indexOfClash(
-			entries,
-			(first, second) => isSound(first) && isSound(second) && intervalsOverlap(first, second),
-		);
-		return (
-			index === -1 ||
-			createError({ path: `${path}[${index}].open`, message: "Intervals may not overlap" })
-		);
-	},
+/** One day's intervals. */
+const intervals = v.pipe(
+	list("A day", interval, MAX_INTERVALS),
+	checkEntries("open", "Intervals may not overlap", indexOfOverlap),
 );
 
 export const openingHoursSchema = record({
-	days: list("Days", record({ day: wholeNumber("Day", 0, 6), intervals }), WEEKDAYS.length).test(
+	days: v.pipe(
+		list("Days", record({ day: wholeNumber("Day", 0, 6), intervals }), WEEKDAYS.length),
 		unique("day", "This day is listed twice"),
 	),
 });
 
+/** No field has a default, so one that is left out keeps its stored value. */
 export const workflowSchema = record({
-	autoAccept: flag("Auto-accept"),
-	defaultPrepMinutes: wholeNumber("Prep minutes", MIN_PREP_MINUTES, MAX_PREP_MINUTES),
-	usePreparing: flag("The Preparing step"),
-	pauseWhenUnwatched: flag("Pause when unwatched"),
+	autoAccept: v.optional(flag("Auto-accept")),
+	defaultPrepMinutes: v.optional(prepMinutes),
+	usePreparing: v.optional(flag("The Preparing step")),
+	pauseWhenUnwatched: v.optional(flag("Pause when unwatched")),
 });
 
 export const zonesSchema = record({
@@ -73,53 +71,75 @@ export const zonesSchema = record({
 });
 
 export const tablesSchema = record({
-	tables: listWithIds("Tables", MAX_TABLES, {
-		label: requiredText("Table label"),
-		seats: wholeNumber("Seats", 1, MAX_SEATS),
-	}).test(unique("label", "Another table has this label", tableKey)),
+	tables: v.pipe(
+		listWithIds("Tables", MAX_TABLES, {
+			label: requiredText("Table label"),
+			seats: wholeNumber("Seats", 1, MAX_SEATS),
+		}),
+		unique("label", "Another table has this label", tableKey),
+	),
 });
 
 export const printRulesSchema = record({
 	rules: listWithIds("Rules", MAX_RULES, {
 		remotePrinterId: requiredText("Printer ID"),
-		trigger: choice("Trigger", ["on_new", "on_accept"]),
-		orderTypes: list("Order types", choice("Order type", ORDER_TYPES), ORDER_TYPES.length).min(
-			1,
-			"Choose at least one order type",
+		trigger: choice("Trigger", PRINT_TRIGGERS),
+		orderTypes: v.pipe(
+			list("Order types", choice("Order type", ORDER_TYPES), ORDER_TYPES.length),
+			v.nonEmpty("Choose at least one order type"),
 		),
 		copies: wholeNumber("Copies", 1, MAX_COPIES),
 	}),
 });
 
 /** Null minutes pause until someone resumes. */
-export const pauseSchema = record({ minutes: choice("Minutes", PAUSE_MINUTES).nullable() });
+export const pauseSchema = record({ minutes: v.nullable(choice("Minutes", PAUSE_MINUTES)) });
 
-export const busySchema = record({
-	extraMinutes: wholeNumber("Extra minutes", 0, MAX_BUSY_EXTRA_MINUTES),
-	minutes: wholeNumber("Minutes", 1, MAX_BUSY_MINUTES).when("extraMinutes", {
-		is: 0,
-		then: () => wholeNumber("Minutes", 0, MAX_BUSY_MINUTES).notRequired(),
-	}),
-});
+const extraMinutes = wholeNumber("Extra minutes", 0, MAX_BUSY_EXTRA_MINUTES);
+const busyStart = record({ extraMinutes, minutes: wholeNumber("Minutes", 1, MAX_BUSY_MINUTES) });
+const busyEnd = record({ extraMinutes: v.literal(0) });
+
+export const busySchema = either((request) => request?.extraMinutes === 0, busyEnd, busyStart);
 
 function clockTime(label) {
-	return requiredText(label)
-		.transform(ifText(tidyClockTime))
-		.test("clockTime", `${label} must be a 24-hour time, such as 18:30`, isClockTime);
+	return v.pipe(
+		requiredText(label),
+		v.transform(tidyClockTime),
+		v.regex(CLOCK_TIME, `${label} must be a 24-hour time, such as 18:30`),
+	);
 }
 
 function listWithIds(label, maxLength, fields) {
 	const entry = record({ id: optionalText("ID"), ...fields });
-	return list(label, entry, maxLength).test(unique("id", "Another entry has this ID"));
+	return v.pipe(list(label, entry, maxLength), unique("id", "Another entry has this ID"));
 }
 
-/** A list's test that no two entries share a value in `field`. Text is compared by `keyOf`. */
+/** No two entries share a value in `field`. Text is compared by `keyOf`. */
 function unique(field, message, keyOf = String) {
-	return (entries, { path, createError }) => {
+	return checkEntries(field, message, (entries) => {
 		const keys = entries.map((entry) => entry?.[field] ?? null).map(ifText(keyOf));
-		const index = indexOfClash(keys, (first, second) => first !== null && first === second);
-		return index === -1 || createError({ path: `${path}[${index}].${field}`, message });
-	};
+		return indexOfClash(keys, (first, second) => first !== null && first === second);
+	});
+}
+
+function indexOfOverlap(entries) {
+	const isSound = (entry) =>
+		isClockTime(entry?.open) && isClockTime(entry.close) && entry.open < entry.close;
+	return indexOfClash(
+		entries,
+		(first, second) => isSound(first) && isSound(second) && intervalsOverlap(first, second),
+	);
+}
+
+/**
+ * For a list's pipe: blames `field` of the entry that `indexOfFault` finds. It runs even when other
+ * entries are at fault, so that a form shows the fault beside a row that is still being typed.
+ */
+function checkEntries(field, message, indexOfFault) {
+	return v.rawCheck(({ dataset: { value: entries }, addIssue }) => {
+		const index = Array.isArray(entries) ? indexOfFault(entries) : -1;
+		if (index !== -1) addIssue({ message, path: [{ key: index }, { key: field }] });
+	});
 }
 
 /** The index of the first entry that clashes with an earlier one, or -1. */

@@ -1,22 +1,21 @@
 import { hash } from "@node-rs/argon2";
 import { notFound } from "@passbell/domain/refusal.js";
 import { ROLES } from "@passbell/domain/roles.js";
-import { signInSchema } from "@passbell/domain/signIn.js";
+import { signInFields } from "@passbell/domain/signIn.js";
 import { choice, invalidField, parse, record } from "@passbell/domain/validation.js";
+import * as v from "valibot";
 import { uuidOrNull } from "../database/documents.js";
 
 const MIN_PASSWORD_LENGTH = 8;
 
 const fields = {
-	email: signInSchema.fields.email.test(
-		"address",
-		"Email must look like ana@example.com",
-		(email) => /^[^\s@]+@[^\s@]+$/.test(email),
+	email: v.pipe(
+		signInFields.email,
+		v.regex(/^[^\s@]+@[^\s@]+$/, "Email must look like ana@example.com"),
 	),
-	password: signInSchema.fields.password.test(
-		"strength",
-		`Password needs at least ${MIN_PASSWORD_LENGTH} characters`,
-		(password) => password.length >= MIN_PASSWORD_LENGTH,
+	password: v.pipe(
+		signInFields.password,
+		v.minLength(MIN_PASSWORD_LENGTH, `Password needs at least ${MIN_PASSWORD_LENGTH} characters`),
 	),
 };
 const newUserSchema = record({ ...fields, role: choice("Role", ROLES) });

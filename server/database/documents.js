@@ -11,12 +11,10 @@ export function documentsOf(rows) {
 	return rows.map((row) => row.document);
 }
 
-/** Makes the function that finds a row of `table` by id. Another tenant's row is not found. */
-export function documentFinder(table, subject) {
+/** Throws `not_found` for an id that is unknown, or another tenant's. */
+export async function findDocument(db, { table, subject, tenantId, id }) {
 	const sql = `SELECT document FROM ${table} WHERE id = $1 AND tenant_id = $2`;
-	return async (db, tenantId, id) => {
-		const [row] = await db.query(sql, [uuidOrNull(id), tenantId]);
-		if (!row) throw notFound(subject);
-		return row.document;
-	};
+	const [row] = await db.query(sql, [uuidOrNull(id), tenantId]);
+	if (!row) throw notFound(subject);
+	return row.document;
 }

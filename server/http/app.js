@@ -4,10 +4,9 @@ import { SECOND } from "@passbell/domain/time.js";
 import Fastify, { LogController } from "fastify";
 import helmet from "helmet";
 import { logCall } from "../logging.js";
-import { routes } from "../routes.js";
-import { guardRoutes } from "./access.js";
 import { replyNotFound, replyWithError } from "./errors.js";
-import { readInput } from "./input.js";
+import { readBodiesAsJson } from "./input.js";
+import { routes } from "./routes.js";
 
 const MAX_BODY_BYTES = 256 * 1024;
 
@@ -15,7 +14,7 @@ const MAX_BODY_BYTES = 256 * 1024;
 // is, and requests are never unpacked.
 const COMPRESSION = { encodings: ["gzip"], threshold: 8 * 1024, globalDecompression: false };
 
-export function buildApp({ db, clock, tls, trustProxy, cameOverTls, logger }) {
+export function buildApp({ api, tls, trustProxy, cameOverTls, logger }) {
 	const app = Fastify({
 		https: tls,
 		trustProxy,
@@ -46,9 +45,9 @@ export function buildApp({ db, clock, tls, trustProxy, cameOverTls, logger }) {
 	app.setErrorHandler(replyWithError);
 	app.setNotFoundHandler(replyNotFound);
 	endConnectionsWhenStopping(app);
-	readInput(app);
-	guardRoutes(app, { db, clock });
-	app.register(routes, { db, clock });
+	readBodiesAsJson(app);
+	app.decorateRequest("caller", null);
+	app.register(routes, { api });
 	return app;
 }
 

@@ -1,13 +1,10 @@
 import { notFound, Refusal } from "@passbell/domain/refusal.js";
 import { logFailure } from "../logging.js";
 
-const INTERNAL_ERROR = { code: "internal", message: "Something went wrong on the server" };
-
 /** Gives every failure the API's `{ error: { code, message, fields } }` shape. */
 export function replyWithError(error, request, reply) {
 	const refusal = refusalFor(error);
-	if (!refusal || refusal.status >= 500) logFailure(request.log, error, "Call failed");
-	if (!refusal) return reply.code(500).send({ error: INTERNAL_ERROR });
+	if (refusal.status >= 500) logFailure(request.log, error, "Call failed");
 	if (refusal.retryAfter) reply.header("retry-after", refusal.retryAfter);
 	return reply.code(refusal.status).send(refusal.toReply());
 }
@@ -20,5 +17,5 @@ function refusalFor(error) {
 	if (error instanceof Refusal) return error;
 	if (error.statusCode === 413) return new Refusal("too_large", "This request is too large");
 	if (error.statusCode < 500) return new Refusal("invalid", "This request could not be read");
-	return null;
+	return new Refusal("internal", "Something went wrong on the server");
 }

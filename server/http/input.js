@@ -1,10 +1,9 @@
-import { Refusal } from "@passbell/domain/refusal.js";
-import { invalidField, parse } from "@passbell/domain/validation.js";
+import { invalidField } from "@passbell/domain/validation.js";
 
 const utf8 = new TextDecoder("utf-8", { fatal: true });
 
-/** Reads every body as JSON, and checks a route's input against its yup schemas. */
-export function readInput(app) {
+/** Reads every body as JSON. */
+export function readBodiesAsJson(app) {
 	// Whatever its Content-Type, as HTTP clients label an empty body in all sorts of ways.
 	app.removeAllContentTypeParsers();
 	app.addContentTypeParser("*", { parseAs: "buffer" }, async (_request, bytes) => {
@@ -13,15 +12,6 @@ export function readInput(app) {
 			return JSON.parse(utf8.decode(bytes));
 		} catch (error) {
 			throw invalidField("body", `The body must be JSON in UTF-8: ${error.message}`);
-		}
-	});
-
-	app.setValidatorCompiler(({ schema }) => (input) => {
-		try {
-			return { value: parse(schema, input) };
-		} catch (error) {
-			if (error instanceof Refusal) return { error };
-			throw error;
 		}
 	});
 }

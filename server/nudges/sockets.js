@@ -1,7 +1,7 @@
 import { Refusal } from "@passbell/domain/refusal.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { Server } from "socket.io";
-import { authenticateMember, findRevoked } from "../accounts/logins.js";
+import { findRevoked } from "../accounts/queries.js";
 import { logFailure } from "../logging.js";
 import { sha256 } from "../secrets.js";
 
@@ -9,7 +9,7 @@ import { sha256 } from "../secrets.js";
 const MAX_MESSAGE_BYTES = 4096;
 
 /** This process's sockets. Each one is in the room of its tenant. */
-export function openSockets({ httpServer, db, clock, cameOverTls, log }) {
+export function openSockets({ httpServer, api, db, clock, cameOverTls, log }) {
 	const io = new Server(httpServer, {
 		transports: ["websocket"],
 		serveClient: false,
@@ -22,7 +22,7 @@ export function openSockets({ httpServer, db, clock, cameOverTls, log }) {
 	async function admit(socket) {
 		const { token, tenantId } = socket.handshake.auth;
 		socket.data = { tokenHash: sha256(typeof token === "string" ? token : ""), tenantId };
-		const { restaurant } = await authenticateMember(db, socket.data, clock.now());
+		const { restaurant } = await api.admitStaff(socket.data);
 		socket.data.tenantId = restaurant.tenant.id;
 	}
 

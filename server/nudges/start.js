@@ -7,8 +7,8 @@ import { openSockets } from "./sockets.js";
  * Passes PostgreSQL's notifications on to tablets, whichever process made the change.
  * @returns {Promise<() => Promise<void>>} a function that stops it
  */
-export async function startNudges({ databaseUrl, log, ...parts }) {
-	const sockets = openSockets({ ...parts, log });
+export async function startNudges({ databaseUrl, httpServer, api, db, clock, cameOverTls, log }) {
+	const sockets = openSockets({ httpServer, api, db, clock, cameOverTls, log });
 	const dropRevoked = () =>
 		sockets
 			.dropRevoked()

@@ -1,36 +1,95 @@
-import { searchKeys } from "@passbell/domain/orders/history.js";
+import { HISTORY_PAGE_SIZE, searchKeys } from "@passbell/domain/orders/history.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
-import { documentFinder } from "../database/documents.js";
+import { documentsOf, findDocument } from "../database/documents.js";
+import { FEED_PAGE_SIZE } from "./feed.js";
 
-export const findOrder = documentFinder("orders", "order");
+// Each list is a page and one order more, which shows whether another page follows.
 
-// Both writes stamp the order with its tenant's next change number, so a transaction makes one.
+const CHANGES = `
+	SELECT document FROM orders WHERE tenant_id = $1 AND change_number > $2
+	ORDER BY change_number LIMIT ${FEED_PAGE_SIZE + 1}`;
 
-export async function insertOrder({ tx, changeNumber }, placed) {
-	const order = { ...placed, changeNumber: changeNumber + 1 };
+// The third part is for an old order that an earlier page gave as open and that has since closed.
+// As a union, each part uses its own index and none walks through the tenant's history.
+const BOARD = `
+	SELECT document FROM (
+		SELECT id, change_number FROM (
+			SELECT id, change_number FROM orders WHERE tenant_id = $1 AND is_open
+			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND created_at >= $3
+			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND change_number > $4
+		) AS board
+		WHERE change_number > $2 ORDER BY change_number LIMIT ${FEED_PAGE_SIZE + 1}
+	) AS page
+	JOIN orders USING (id) ORDER BY page.change_number`;
+
+// The inner query reads the history index alone; only the page that it picks is fetched whole.
+const finishedWhere = (condition) => `
+	SELECT (SELECT document FROM orders WHERE tenant_id = $1 AND number = page.number) FROM (
+		SELECT number FROM orders
+		WHERE tenant_id = $1 AND NOT is_open AND number < $2 AND (${condition})
+		ORDER BY number DESC LIMIT ${HISTORY_PAGE_SIZE + 1}
+	) AS page ORDER BY number DESC`;
+
+const FINISHED = finishedWhere("true");
+const FINISHED_MATCHING = finishedWhere(
+	"number::text = $3 OR strpos(search_phone, $4) > 0 OR search_name LIKE ALL ($5)",
+);
+
+/** @param [counters] the tenant's `{ changeNumber, orderNumber }`, known only under its lock */
+export function orderQueries(db, tenantId, counters) {
+	const list = async (sql, values) => documentsOf(await db.query(sql, [tenantId, ...values]));
+
+	return {
+		find: (id) => findDocument(db, { table: "orders", subject: "order", tenantId, id }),
+
+		changedAfter: (after) => list(CHANGES, [after]),
+
+		onBoard: ({ after, dayStart, loadStart }) =>
+			list(BOARD, [after, new Date(dayStart), loadStart]),
+
+		/** Highest number first. `terms` come from `searchTerms`; with null, every order matches. */
+		finished({ before, terms }) {
+			if (!terms) return list(FINISHED, [before]);
+			// Search words are letters and digits, so none holds a wildcard.
+			const patterns = terms.words && terms.words.map((word) => `%${word}%`);
+			return list(FINISHED_MATCHING, [before, terms.number, terms.phone, patterns]);
+		},
+
+		nextNumber: () => String(counters.orderNumber + 1),
+
+		/** Inserts or updates an order, and gives it the tenant's next change number. */
+		async save(changed) {
+			counters.changeNumber += 1;
+			counters.orderNumber = Math.max(counters.orderNumber, Number(changed.number));
+			const order = { ...changed, changeNumber: counters.changeNumber };
+			const columns = columnsOf(order);
+			const values = [tenantId, counters.changeNumber, counters.orderNumber, order.id];
+			await db.query(saveStatement(Object.keys(columns)), [...values, ...Object.values(columns)]);
+			return order;
+		},
+	};
+}
+
+function columnsOf(order) {
 	const { name, phone } = searchKeys(order);
-	await tx.query(
-		`WITH counters AS (UPDATE tenants SET change_number = $3, last_order_number = $7 WHERE id = $2)
-		INSERT INTO orders (id, tenant_id, change_number, status, is_open, document,
-			number, created_at, total, type, search_name, search_phone)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
-		[...commonValues(order), order.number, order.createdAt, order.total, order.type, name, phone],
-	);
-	return order;
+	return {
+		number: order.number,
+		change_number: order.changeNumber,
+		created_at: order.createdAt,
+		total: order.total,
+		type: order.type,
+		status: order.status,
+		is_open: isOpen(order),
+		search_name: name,
+		search_phone: phone,
+		document: order,
+	};
 }
 
-/** The rules return the same object when nothing changed. Then no tablet needs to hear of it. */
-export async function updateOrder({ tx, changeNumber }, before, after) {
-	if (after === before) return before;
-	const order = { ...after, changeNumber: changeNumber + 1 };
-	await tx.query(
-		`WITH counter AS (UPDATE tenants SET change_number = $3 WHERE id = $2)
-		UPDATE orders SET change_number = $3, status = $4, is_open = $5, document = $6 WHERE id = $1`,
-		commonValues(order),
-	);
-	return order;
-}
-
-function commonValues(order) {
-	return [order.id, order.tenantId, order.changeNumber, order.status, isOpen(order), order];
+function saveStatement(columns) {
+	return `
+		WITH counters AS (UPDATE tenants SET change_number = $2, last_order_number = $3 WHERE id = $1)
+		INSERT INTO orders (tenant_id, id, ${columns.join(", ")})
+		VALUES ($1, $4, ${columns.map((_name, index) => `$${index + 5}`).join(", ")})
+		ON CONFLICT (id) DO UPDATE SET ${columns.map((name) => `${name} = excluded.${name}`).join(", ")}`;
 }

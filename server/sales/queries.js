@@ -1,23 +1,33 @@
 import { UNSOLD_STATUSES } from "@passbell/domain/sales.js";
 
-/**
- * Gross and count for each day and order type. The days' bounds come ready-made, so the index on
- * `created_at` is used as it is and PostgreSQL needs no time zone data.
- */
-export async function salesByDayAndType(db, tenantId, days) {
-	const starts = days.map(({ start }) => new Date(start));
-	const rows = await db.query(
-		`SELECT width_bucket(created_at, $2::timestamptz[]) - 1 AS day, type,
-			sum(total) AS gross, count(*)::integer AS count
-		FROM orders
-		WHERE tenant_id = $1 AND created_at >= $3 AND created_at < $4 AND status <> ALL ($5)
-		GROUP BY day, type`,
-		[tenantId, starts, starts[0], new Date(days.at(-1).end), UNSOLD_STATUSES],
-	);
-	return rows.map(({ day, type, gross, count }) => ({
-		date: days[day].date,
-		type,
-		gross: Number(gross),
-		count,
-	}));
+// The days' bounds come ready-made, so the index on `created_at` is used as it is and PostgreSQL
+// needs no time zone data.
+const BY_DAY_AND_TYPE = `
+	SELECT width_bucket(created_at, $2::timestamptz[]) - 1 AS day, type,
+		sum(total) AS gross, count(*)::integer AS count
+	FROM orders
+	WHERE tenant_id = $1 AND created_at >= $3 AND created_at < $4 AND status <> ALL ($5)
+	GROUP BY day, type`;
+
+export function salesQueries(db, tenantId) {
+	return {
+		/** Sums of `{ date, type, gross, count }`, as `salesSummary` takes them. */
+		async onDays(days) {
+			const starts = days.map(({ start }) => new Date(start));
+			const end = new Date(days.at(-1).end);
+			const rows = await db.query(BY_DAY_AND_TYPE, [
+				tenantId,
+				starts,
+				starts[0],
+				end,
+				UNSOLD_STATUSES,
+			]);
+			return rows.map(({ day, type, gross, count }) => ({
+				date: days[day].date,
+				type,
+				gross: Number(gross),
+				count,
+			}));
+		},
+	};
 }

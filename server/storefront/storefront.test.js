@@ -8,7 +8,8 @@ import {
 	withKey,
 } from "../../dev/testing/requests.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
-import { createStorefrontCheck } from "./keys.js";
+import { createGuards } from "../api/access.js";
+import { createLimits } from "../limits.js";
 
 const server = setUpTestServer();
 
@@ -191,8 +192,9 @@ describe("the unwatched switch", () => {
 });
 
 test("a key's 6,001st call in a minute is refused", async () => {
-	const checkKey = createStorefrontCheck({ db: { query: async () => [{ id: restaurant.id }] } });
-	const call = () => checkKey(Buffer.from("key hash"));
+	const storage = { accounts: { restaurantWithKey: async () => restaurant } };
+	const guards = createGuards({ storage, limits: createLimits(), clock: Date });
+	const call = () => guards.storefront({ tokenHash: Buffer.from("key hash") });
 	await Promise.all(times(6000, call));
 
 	await expect(call()).rejects.toMatchObject({

@@ -6,10 +6,9 @@ export const RESTAURANT_COLUMNS = `
 	busy_until, workflow, watched_at, change_number, drafts_revision, reservations_revision,
 	settings_revision`;
 
-const WITH_SETTINGS = `
+const LOCK = `
 	SELECT ${RESTAURANT_COLUMNS}, opening_hours, print_rules, last_order_number
-	FROM tenants WHERE id = $1`;
-const WITH_SETTINGS_LOCKED = `${WITH_SETTINGS} FOR NO KEY UPDATE`;
+	FROM tenants WHERE id = $1 FOR NO KEY UPDATE`;
 
 /** A "restaurant" is the API's tenant together with what only the server needs to know of it. */
 export function restaurantOf(row, now) {
@@ -37,35 +36,35 @@ export function restaurantOf(row, now) {
 	};
 }
 
-export async function readRestaurant(db, tenantId, now) {
-	const [row] = await db.query(WITH_SETTINGS, [tenantId]);
-	return withSettings(row, now);
-}
-
 export async function lockRestaurant(tx, tenantId, now) {
-	const [row] = await tx.query(WITH_SETTINGS_LOCKED, [tenantId]);
-	return withSettings(row, now);
-}
-
-export async function savePauseAndBusy(tx, tenant) {
-	await tx.query(
-		`UPDATE tenants SET paused = $2, paused_until = $3, busy_extra_minutes = $4, busy_until = $5
-		WHERE id = $1`,
-		[tenant.id, tenant.paused, tenant.pausedUntil, tenant.busyExtraMinutes, tenant.busyUntil],
-	);
-	return tenant;
-}
-
-export async function recordWatched(db, tenantId, now) {
-	await db.query("UPDATE tenants SET watched_at = $2 WHERE id = $1", [tenantId, new Date(now)]);
-}
-
-function withSettings(row, now) {
-	return {
+	const [row] = await tx.query(LOCK, [tenantId]);
+	const restaurant = {
 		...restaurantOf(row, now),
 		hours: row.opening_hours,
 		rules: row.print_rules,
-		nextOrderNumber: String(Number(row.last_order_number) + 1),
+	};
+	const counters = {
+		changeNumber: restaurant.changeNumber,
+		orderNumber: Number(row.last_order_number),
+	};
+	return { restaurant, counters };
+}
+
+export function tenantQueries(db, tenantId) {
+	return {
+		async savePauseAndBusy(tenant) {
+			await db.query(
+				`UPDATE tenants SET paused = $2, paused_until = $3, busy_extra_minutes = $4, busy_until = $5
+				WHERE id = $1`,
+				[tenantId, tenant.paused, tenant.pausedUntil, tenant.busyExtraMinutes, tenant.busyUntil],
+			);
+			return tenant;
+		},
+
+		/** Needs no lock. */
+		async recordWatched(now) {
+			await db.query("UPDATE tenants SET watched_at = $2 WHERE id = $1", [tenantId, new Date(now)]);
+		},
 	};
 }
 

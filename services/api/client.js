@@ -1,8 +1,9 @@
+import { CALLS } from "@passbell/domain/api/calls.js";
+import { errorShape } from "@passbell/domain/api/shapes.js";
 import { Refusal } from "@passbell/domain/refusal.js";
 import { SECOND } from "@passbell/domain/time.js";
 import axios from "axios";
-import { is } from "valibot";
-import { errorShape } from "./shapes.js";
+import { is, unknown } from "valibot";
 
 const TIMEOUT = 10 * SECOND;
 const LOGIN_ENDED = ["unauthenticated", "admin_login_disabled"];
@@ -13,7 +14,8 @@ export class NoReply extends Error {
 }
 
 /**
- * Returns `request(config)`, which takes an axios config plus the `shape` of a good reply.
+ * Returns `request(name, { id, query, body, key, shape, onDownloadProgress })`, which makes one of
+ * `CALLS`. `key` is its Idempotency-Key, and `shape` takes the place of the call's own `reply`.
  * It resolves to the reply's body, and rejects with a Refusal or a NoReply.
  */
 export function createApiClient({ device, apiUrl, token, tenantId, onLoginEnded }) {
@@ -39,9 +41,20 @@ export function createApiClient({ device, apiUrl, token, tenantId, onLoginEnded 
 		}
 	}
 
-	return async function request({ shape, ...config }) {
-		const { status, data } = await send(config);
-		if (status < 300 && is(shape, data)) return data;
+	return async function request(
+		name,
+		{ id, query, body = {}, key, shape, onDownloadProgress } = {},
+	) {
+		const { method, path, reply = unknown() } = CALLS[name];
+		const { status, data } = await send({
+			method,
+			url: path.replace(":id", encodeURIComponent(id)),
+			params: query,
+			data: method === "GET" ? undefined : body,
+			headers: { "Idempotency-Key": key },
+			onDownloadProgress,
+		});
+		if (status < 300 && is(shape ?? reply, data)) return data;
 		if (status >= 500) throw new NoReply("The server is unavailable right now");
 		// A Wi-Fi login page or a proxy can answer with any status, 200 and 401 included.
 		if (!is(errorShape, data)) throw new NoReply("This address didn’t answer as a Passbell server");

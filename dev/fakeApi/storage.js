@@ -1,0 +1,113 @@
+// server/storage.js, in memory.
+import { randomUUID } from "node:crypto";
+import { DEFAULT_WORKFLOW, tenantAt } from "@passbell/domain/ordering.js";
+import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
+import pLimit from "p-limit";
+import { newSecret, sha256 } from "../../server/secrets.js";
+import { storedIn } from "./tenantData.js";
+
+const hex = (hash) => hash.toString("hex");
+
+/** Gives the storage, and the admin commands that fill it. */
+export function createStorageInMemory({ onTenantChanged }) {
+	const tenants = new Map();
+	const tenantIdsByKey = new Map();
+	const users = new Map();
+	const logins = new Map();
+	const inTurn = pLimit(1);
+
+	const userWithEmail = (email) => [...users.values()].find((user) => user.email === email);
+
+	function restaurantOf(tenantId, now) {
+		const { tenant, settings, watchedAt, changeNumber, revisions } = tenants.get(tenantId);
+		const withWorkflow = { ...tenant, workflow: settings.workflow };
+		return { tenant: tenantAt(withWorkflow, now), watchedAt, changeNumber, revisions };
+	}
+
+	const accounts = {
+		async userWithPassword(email, password) {
+			const user = userWithEmail(email);
+			return user?.password === password ? user : null;
+		},
+		async tenantsOf(userId, now) {
+			const theirs = users.get(userId).tenantIds.map((id) => restaurantOf(id, now).tenant);
+			return theirs.sort((first, second) => first.name.localeCompare(second.name));
+		},
+		async startLogin(tokenHash, user, expiresAt) {
+			logins.set(hex(tokenHash), { userId: user.id, expiresAt });
+			return true;
+		},
+		async findLogin({ tokenHash, tenantId }, now) {
+			const login = logins.get(hex(tokenHash));
+			const user = users.get(login?.userId);
+			if (!user) return null;
+			const restaurant = user.tenantIds.includes(tenantId) ? restaurantOf(tenantId, now) : null;
+			return { user, restaurant, hasAdminLogin: true, expiresAt: login.expiresAt };
+		},
+		async extendLogin(tokenHash, expiresAt) {
+			logins.get(hex(tokenHash)).expiresAt = expiresAt;
+		},
+		async endLogin(tokenHash) {
+			logins.delete(hex(tokenHash));
+		},
+		async restaurantWithKey(keyHash, now) {
+			const tenantId = tenantIdsByKey.get(hex(keyHash));
+			return tenantId ? restaurantOf(tenantId, now) : null;
+		},
+	};
+
+	async function transaction(tenantId, now, work) {
+		const data = tenants.get(tenantId);
+		// What is saved lies over the data, and nobody else sees it until the work is done.
+		const changes = Object.create(data);
+		const { days: hours, rules } = data.settings;
+		const result = await work({
+			...restaurantOf(tenantId, now),
+			hours,
+			rules,
+			stored: storedIn(changes),
+		});
+		Object.assign(data, changes);
+		if (Object.keys(changes).length > 0) onTenantChanged(tenantId);
+		return result;
+	}
+
+	const storage = {
+		accounts,
+		async checkHealth() {},
+		ofTenant: (tenantId) => storedIn(tenants.get(tenantId)),
+		withTenantLocked: (tenantId, now, work) => inTurn(() => transaction(tenantId, now, work)),
+	};
+
+	const commands = {
+		addTenant(details) {
+			const [id, storefrontKey] = [randomUUID(), newSecret()];
+			tenants.set(id, newTenantData({ ...details, id }));
+			tenantIdsByKey.set(hex(sha256(storefrontKey)), id);
+			return { id, storefrontKey };
+		},
+		addUser(details) {
+			const id = randomUUID();
+			users.set(id, { ...details, id });
+		},
+		removeUser({ email }) {
+			users.delete(userWithEmail(email).id);
+		},
+	};
+
+	return { storage, commands };
+}
+
+function newTenantData(details) {
+	return {
+		tenant: { ...details, paused: false, pausedUntil: null, busyExtraMinutes: 0, busyUntil: null },
+		settings: { workflow: DEFAULT_WORKFLOW, days: ALWAYS_OPEN, zones: [], tables: [], rules: [] },
+		watchedAt: null,
+		changeNumber: 0,
+		revisions: { drafts: 0, reservations: 0, settings: 0 },
+		orders: new Map(),
+		drafts: new Map(),
+		reservations: new Map(),
+		idempotencyKeys: new Map(),
+	};
+}

@@ -1,0 +1,121 @@
+import { searchKeys } from "@passbell/domain/orders/history.js";
+import { isOpen } from "@passbell/domain/orders/status.js";
+import { notFound } from "@passbell/domain/refusal.js";
+import { UNSOLD_STATUSES } from "@passbell/domain/sales.js";
+import { toIso } from "@passbell/domain/time.js";
+import sortBy from "lodash/sortBy.js";
+
+/**
+ * The queries of the server's subjects, over one tenant's data. A save replaces a field of `data`
+ * and changes nothing inside one, so that a transaction can be dropped.
+ */
+export function storedIn(data) {
+	const all = (table) => [...data[table].values()];
+
+	function put(table, id, row) {
+		data[table] = new Map(data[table]).set(id, row);
+		return row;
+	}
+
+	function revise(name) {
+		data.revisions = { ...data.revisions, [name]: data.revisions[name] + 1 };
+	}
+
+	const finding = (table, subject) => async (id) => {
+		if (!data[table].has(id)) throw notFound(subject);
+		return data[table].get(id);
+	};
+
+	const saving = (table) => async (row) => {
+		revise(table);
+		return put(table, row.id, row);
+	};
+
+	const changedAfter = (after) =>
+		sortBy(all("orders"), "changeNumber").filter(({ changeNumber }) => changeNumber > after);
+
+	return {
+		orders: {
+			find: finding("orders", "order"),
+			changedAfter: async (after) => changedAfter(after),
+			onBoard: async ({ after, dayStart, loadStart }) =>
+				changedAfter(after).filter(
+					(order) =>
+						isOpen(order) ||
+						Date.parse(order.createdAt) >= dayStart ||
+						order.changeNumber > loadStart,
+				),
+			finished: async ({ before, terms }) =>
+				all("orders")
+					.filter((order) => !isOpen(order) && Number(order.number) < before)
+					.filter((order) => !terms || matches(order, terms))
+					.reverse(),
+			nextNumber: () => String(data.orders.size + 1),
+			async save(order) {
+				data.changeNumber += 1;
+				return put("orders", order.id, { ...order, changeNumber: data.changeNumber });
+			},
+		},
+
+		drafts: {
+			find: finding("drafts", "draft"),
+			awaitingPayment: async () =>
+				all("drafts").filter(({ state }) => state === "awaiting_payment"),
+			save: saving("drafts"),
+		},
+
+		reservations: {
+			find: finding("reservations", "reservation"),
+			between: async (span) =>
+				sortBy(all("reservations"), "time").filter(({ time }) => isWithin(span, time)),
+			save: saving("reservations"),
+		},
+
+		sales: {
+			onDays: async (days) =>
+				days.flatMap((day) =>
+					all("orders")
+						.filter(({ status }) => !UNSOLD_STATUSES.includes(status))
+						.filter(({ createdAt }) => isWithin(day, createdAt))
+						.map(({ type, total }) => ({ date: day.date, type, gross: total, count: 1 })),
+				),
+		},
+
+		settings: {
+			read: async (name) => data.settings[name],
+			async save(name, value) {
+				data.settings = { ...data.settings, [name]: value };
+				revise("settings");
+				return value;
+			},
+		},
+
+		tenant: {
+			async savePauseAndBusy(tenant) {
+				data.tenant = tenant;
+				return tenant;
+			},
+			async recordWatched(now) {
+				data.watchedAt = toIso(now);
+			},
+		},
+
+		idempotencyKeys: {
+			find: async (keyHash) => data.idempotencyKeys.get(keyHash.toString("hex")),
+			save: async (keyHash, first) => put("idempotencyKeys", keyHash.toString("hex"), first),
+		},
+	};
+}
+
+function isWithin({ start, end }, instant) {
+	return start <= Date.parse(instant) && Date.parse(instant) < end;
+}
+
+function matches(order, { number, phone, words }) {
+	const keys = searchKeys(order);
+	return (
+		order.number === number ||
+		(phone !== null && keys.phone.includes(phone)) ||
+		(words !== null && words.every((word) => keys.name.includes(word)))
+	);
+}

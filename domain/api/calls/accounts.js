@@ -1,0 +1,32 @@
+import * as v from "valibot";
+import { ROLES } from "../../roles.js";
+import { signInSchema } from "../../signIn.js";
+import { tenantShape } from "../shapes.js";
+
+const tenants = v.array(tenantShape);
+
+export const accountCalls = {
+	signIn: {
+		method: "POST",
+		path: "/sign-in",
+		access: "anyone",
+		summary: "Sign in",
+		description: "The token lasts 30 days from its last use.",
+		body: signInSchema,
+		reply: v.object({ token: v.string(), userId: v.string(), role: v.picklist(ROLES), tenants }),
+		refusals: ["invalid_credentials", "admin_login_disabled", "rate_limited"],
+	},
+	signOut: {
+		method: "POST",
+		path: "/sign-out",
+		access: "signedIn",
+		summary: "End this login",
+	},
+	listTenants: {
+		method: "GET",
+		path: "/tenants",
+		access: "signedIn",
+		summary: "List the user's tenants whose admin login is on",
+		reply: v.object({ tenants }),
+	},
+};

@@ -1,0 +1,31 @@
+import * as v from "valibot";
+import { payDraftSchema } from "../../orders/schemas.js";
+import { draftShape } from "../shapes.js";
+
+export const draftCalls = {
+	listDrafts: {
+		method: "GET",
+		path: "/drafts",
+		access: "staff",
+		summary: "List the drafts that await payment, oldest first",
+		reply: v.object({ drafts: v.array(draftShape) }),
+	},
+	payDraft: {
+		method: "POST",
+		path: "/drafts/:id/mark-paid",
+		access: "staff",
+		summary: "Mark a draft paid, which makes it an accepted order",
+		description: "A repeat with the same `method` and `tillId` changes nothing.",
+		body: payDraftSchema,
+		reply: draftShape,
+		refusals: ["not_allowed"],
+	},
+	voidDraft: {
+		method: "POST",
+		path: "/drafts/:id/void",
+		access: "admins",
+		summary: "Void a draft",
+		reply: draftShape,
+		refusals: ["not_allowed"],
+	},
+};

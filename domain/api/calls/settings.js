@@ -1,0 +1,86 @@
+import {
+	openingHoursSchema,
+	printRulesSchema,
+	tablesSchema,
+	workflowSchema,
+	zonesSchema,
+} from "../../settings/schemas.js";
+import { hoursShape, printRulesShape, tablesShape, workflowShape, zonesShape } from "../shapes.js";
+
+export const settingsCalls = {
+	getHours: {
+		method: "GET",
+		path: "/opening-hours",
+		access: "staff",
+		summary: "Get the opening hours",
+		reply: hoursShape,
+	},
+	saveHours: {
+		method: "PUT",
+		path: "/opening-hours",
+		access: "admins",
+		summary: "Replace the opening hours; a day left out is closed",
+		body: openingHoursSchema,
+		reply: hoursShape,
+	},
+	getWorkflow: {
+		method: "GET",
+		path: "/workflow",
+		access: "staff",
+		summary: "Get the workflow",
+		reply: workflowShape,
+	},
+	saveWorkflow: {
+		method: "PUT",
+		path: "/workflow",
+		access: "admins",
+		summary: "Change the workflow; a field left out keeps its value",
+		body: workflowSchema,
+		reply: workflowShape,
+	},
+	getZones: {
+		method: "GET",
+		path: "/zones",
+		access: "admins",
+		summary: "Get the delivery zones",
+		reply: zonesShape,
+	},
+	saveZones: {
+		method: "PUT",
+		path: "/zones",
+		access: "admins",
+		summary: "Replace the delivery zones; a new one has no id",
+		body: zonesSchema,
+		reply: zonesShape,
+	},
+	getTables: {
+		method: "GET",
+		path: "/tables",
+		access: "staff",
+		summary: "Get the tables",
+		reply: tablesShape,
+	},
+	saveTables: {
+		method: "PUT",
+		path: "/tables",
+		access: "admins",
+		summary: "Replace the tables; a new one has no id",
+		body: tablesSchema,
+		reply: tablesShape,
+	},
+	getPrintRules: {
+		method: "GET",
+		path: "/auto-print-rules",
+		access: "staff",
+		summary: "Get the auto-print rules",
+		reply: printRulesShape,
+	},
+	savePrintRules: {
+		method: "PUT",
+		path: "/auto-print-rules",
+		access: "admins",
+		summary: "Replace the auto-print rules; a new one has no id",
+		body: printRulesSchema,
+		reply: printRulesShape,
+	},
+};

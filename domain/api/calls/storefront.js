@@ -1,0 +1,71 @@
+import * as v from "valibot";
+import { newDraftSchema, newOrderSchema, reasonSchema } from "../../orders/schemas.js";
+import { storefrontBookingSchema } from "../../reservations/schemas.js";
+import { instant, integer, wordSuchAs } from "../shapes.js";
+import {
+	storefrontBookingShape,
+	storefrontDraftShape,
+	storefrontOrderShape,
+} from "../storefrontViews.js";
+
+export const storefrontCalls = {
+	getStorefrontStatus: {
+		method: "GET",
+		path: "/storefront/status",
+		access: "storefront",
+		summary: "Ask whether the restaurant is taking orders",
+		reply: v.object({
+			accepting: v.boolean(),
+			reason: v.nullable(wordSuchAs(["paused", "closed", "unwatched"])),
+			pausedUntil: v.nullable(instant),
+			prepMinutes: integer,
+		}),
+	},
+	placeOrder: {
+		method: "POST",
+		path: "/storefront/orders",
+		access: "storefront",
+		summary: "Place an order",
+		description: "A delivery needs an `address`. `draftId` names a draft that the order replaces.",
+		creates: true,
+		body: newOrderSchema,
+		reply: storefrontOrderShape,
+		refusals: ["paused", "closed", "not_found", "not_allowed"],
+	},
+	getStorefrontOrder: {
+		method: "GET",
+		path: "/storefront/orders/:id",
+		access: "storefront",
+		summary: "Get an order",
+		reply: storefrontOrderShape,
+	},
+	cancelStorefrontOrder: {
+		method: "POST",
+		path: "/storefront/orders/:id/cancel",
+		access: "storefront",
+		summary: "Cancel an order that is not final; a repeat changes nothing",
+		body: reasonSchema,
+		reply: storefrontOrderShape,
+		refusals: ["not_allowed"],
+	},
+	placeDraft: {
+		method: "POST",
+		path: "/storefront/drafts",
+		access: "storefront",
+		summary: "Leave a draft to be paid at the till",
+		description: "With no `type`, it is dine-in at `label`. A delivery needs an `address`.",
+		creates: true,
+		body: newDraftSchema,
+		reply: storefrontDraftShape,
+		refusals: ["paused", "closed"],
+	},
+	placeBooking: {
+		method: "POST",
+		path: "/storefront/bookings",
+		access: "storefront",
+		summary: "Book a table",
+		creates: true,
+		body: storefrontBookingSchema,
+		reply: storefrontBookingShape,
+	},
+};

@@ -1,0 +1,28 @@
+import { busySchema, pauseSchema } from "../../settings/schemas.js";
+import { tenantShape } from "../shapes.js";
+
+export const tenantCalls = {
+	pause: {
+		method: "POST",
+		path: "/pause",
+		access: "staff",
+		summary: "Pause ordering; with null minutes, until someone resumes",
+		body: pauseSchema,
+		reply: tenantShape,
+	},
+	resume: {
+		method: "POST",
+		path: "/resume",
+		access: "staff",
+		summary: "Resume ordering",
+		reply: tenantShape,
+	},
+	setBusy: {
+		method: "POST",
+		path: "/busy",
+		access: "staff",
+		summary: "Add to the prep time for a while; 0 extra minutes ends that",
+		body: busySchema,
+		reply: tenantShape,
+	},
+};

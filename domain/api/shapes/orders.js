@@ -1,0 +1,78 @@
+import * as v from "valibot";
+import { PAYMENT_METHODS } from "../../money.js";
+import { ORDER_STATUSES, ORDER_TYPES, PAYMENT_STATUSES } from "../../orders/status.js";
+import { described, instant, integer, minorUnits, textOrNull, wordSuchAs } from "./parts.js";
+
+export const paymentMethod = wordSuchAs(PAYMENT_METHODS);
+
+export const itemShape = v.object({
+	name: v.string(),
+	qty: integer,
+	unitPrice: minorUnits,
+	modifiers: v.array(v.string()),
+	note: textOrNull,
+});
+
+/** What an order and a draft have in common. */
+export const basketFields = {
+	type: v.picklist(ORDER_TYPES),
+	customerPhone: textOrNull,
+	address: textOrNull,
+	tableLabel: textOrNull,
+	note: textOrNull,
+	allergyNote: textOrNull,
+	items: v.array(itemShape),
+	subtotal: minorUnits,
+	deliveryFee: minorUnits,
+	total: minorUnits,
+};
+
+export const timelineEntryShape = v.object({
+	what: wordSuchAs(["placed", ...ORDER_STATUSES, "paid", "delayed", "undone"]),
+	when: instant,
+	who: described(v.string(), "An email, `storefront` or `auto-accept`"),
+	method: v.optional(described(paymentMethod, "With `paid`")),
+	minutes: v.optional(described(integer, "With `delayed`")),
+	status: v.optional(described(v.string(), "With `undone`: the status that was taken back")),
+});
+
+export const ticketShape = v.object({
+	id: v.string(),
+	kind: wordSuchAs(["order", "cancellation"]),
+	ruleId: v.string(),
+	remotePrinterId: v.string(),
+	copies: integer,
+	state: wordSuchAs(["due", "claimed", "printed", "failed", "withdrawn"]),
+	dueAt: instant,
+	claimedUntil: v.nullable(instant),
+	claimedBy: described(
+		v.array(v.string()),
+		"The devices that have held the claim, the latest last",
+	),
+});
+
+export const orderShape = v.object({
+	id: v.string(),
+	tenantId: v.string(),
+	number: described(v.string(), "Counts up in each restaurant"),
+	status: v.picklist(ORDER_STATUSES),
+	customerName: v.string(),
+	...basketFields,
+	paymentStatus: v.picklist(PAYMENT_STATUSES),
+	paidMethod: v.nullable(paymentMethod),
+	refundDue: v.boolean(),
+	draftId: textOrNull,
+	createdAt: instant,
+	updatedAt: instant,
+	acceptedAt: v.nullable(instant),
+	prepMinutes: v.nullable(integer),
+	promisedAt: v.nullable(instant),
+	readyAt: v.nullable(instant),
+	cancelledAt: v.nullable(instant),
+	rejectReason: textOrNull,
+	cancelReason: textOrNull,
+	timeline: v.array(timelineEntryShape),
+	tickets: v.array(ticketShape),
+	version: described(integer, "Sent with each write. Printing doesn't raise it."),
+	changeNumber: described(integer, "Of two copies of an order, keep the one where this is higher"),
+});

@@ -1,0 +1,40 @@
+import * as v from "valibot";
+import { ORDER_TYPES } from "../../orders/status.js";
+import { WEEKDAYS } from "../../settings/hours.js";
+import { PRINT_TRIGGERS } from "../../settings/schemas.js";
+import { described, integer, minorUnits } from "./parts.js";
+
+export const workflowShape = v.object({
+	autoAccept: v.boolean(),
+	defaultPrepMinutes: integer,
+	usePreparing: v.boolean(),
+	pauseWhenUnwatched: v.boolean(),
+});
+
+const dayShape = v.object({
+	day: described(v.picklist(WEEKDAYS), "0 is Sunday"),
+	intervals: v.array(v.object({ open: v.string(), close: v.string() })),
+});
+
+export const zoneShape = v.object({
+	id: v.string(),
+	name: v.string(),
+	fee: minorUnits,
+	minOrder: minorUnits,
+	active: v.boolean(),
+});
+
+export const tableShape = v.object({ id: v.string(), label: v.string(), seats: integer });
+
+export const printRuleShape = v.object({
+	id: v.string(),
+	remotePrinterId: v.string(),
+	trigger: v.picklist(PRINT_TRIGGERS),
+	orderTypes: v.array(v.picklist(ORDER_TYPES)),
+	copies: integer,
+});
+
+export const hoursShape = v.object({ days: v.pipe(v.array(dayShape), v.length(WEEKDAYS.length)) });
+export const zonesShape = v.object({ zones: v.array(zoneShape) });
+export const tablesShape = v.object({ tables: v.array(tableShape) });
+export const printRulesShape = v.object({ rules: v.array(printRuleShape) });

@@ -1,0 +1,56 @@
+import { CALLS } from "@passbell/domain/api/calls.js";
+import { parse } from "@passbell/domain/validation.js";
+import { onlyOnce } from "../idempotency/onlyOnce.js";
+import { createGuards, credentialsIn } from "./access.js";
+import { HANDLERS } from "./handlers.js";
+
+/**
+ * The API, apart from how calls arrive and where data is kept.
+ * @param {object} parts
+ * @param {import("../storage.js").Storage} parts.storage
+ * @param {object} parts.limits as `createLimits` makes them
+ */
+export function createApi({ storage, limits, clock }) {
+	const guards = createGuards({ storage, limits, clock });
+
+	/**
+	 * Runs `work(context)` in one transaction that holds the tenant's lock, so that what it reads
+	 * stays true until it commits. Every change to a tenant's data goes through here.
+	 */
+	function changeTenant(tenantId, who, work) {
+		// The clock is read again: waiting for the lock must not put a timeline out of order.
+		return storage.withTenantLocked(tenantId, clock.now(), (locked) =>
+			work({ ...locked, now: clock.now(), who }),
+		);
+	}
+
+	/** Says who makes a call, or refuses them. It comes first, before the body is read. */
+	function admit(name, headers) {
+		return guards[CALLS[name].access](credentialsIn(headers));
+	}
+
+	/** Resolves to the call's reply, or rejects with a Refusal. */
+	async function answer(name, { caller, id, query, body, headers, address }) {
+		const call = CALLS[name];
+		const request = {
+			caller,
+			id,
+			address,
+			query: call.query && parse(call.query, query),
+			body: call.body && parse(call.body, body),
+		};
+		const handle = (context) => HANDLERS[name](request, context);
+
+		const { restaurant, user } = caller;
+		if (!restaurant) return handle({ storage, limits, now: clock.now() });
+		const tenantId = restaurant.tenant.id;
+		if (call.method === "GET" || call.onlyReads) {
+			return handle({ ...restaurant, stored: storage.ofTenant(tenantId), now: clock.now() });
+		}
+		if (!call.creates) return changeTenant(tenantId, user?.email, handle);
+		const creation = { key: headers["idempotency-key"], path: call.path, body: request.body };
+		return changeTenant(tenantId, user?.email, onlyOnce(creation, handle));
+	}
+
+	return { admit, admitStaff: guards.staff, answer };
+}

@@ -1,0 +1,31 @@
+import { accountHandlers } from "../accounts/handlers.js";
+import { draftHandlers } from "../drafts/handlers.js";
+import { orderHandlers } from "../orders/handlers.js";
+import { ticketHandlers } from "../orders/ticketHandlers.js";
+import { reservationHandlers } from "../reservations/handlers.js";
+import { salesHandlers } from "../sales/handlers.js";
+import { serviceHandlers } from "../service/handlers.js";
+import { settingsHandlers } from "../settings/handlers.js";
+import { storefrontHandlers } from "../storefront/handlers.js";
+import { tenantHandlers } from "../tenants/handlers.js";
+
+/**
+ * One `async (request, context) => reply` for each name in `CALLS`. The request is
+ * `{ id, query, body, caller, address }`, already checked. The context depends on the call:
+ *
+ * - for no tenant: `{ storage, limits, now }`
+ * - a read: `{ tenant, watchedAt, changeNumber, revisions, stored, now }`
+ * - a write, which runs under the tenant's lock: those, and `{ hours, rules, who }`
+ */
+export const HANDLERS = {
+	...serviceHandlers,
+	...storefrontHandlers,
+	...accountHandlers,
+	...orderHandlers,
+	...ticketHandlers,
+	...draftHandlers,
+	...reservationHandlers,
+	...tenantHandlers,
+	...salesHandlers,
+	...settingsHandlers,
+};

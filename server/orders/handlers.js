@@ -1,0 +1,47 @@
+import { shouldRecordPoll } from "@passbell/domain/ordering.js";
+import { HISTORY_PAGE_SIZE, searchTerms } from "@passbell/domain/orders/history.js";
+import {
+	cancelOrder,
+	delayOrder,
+	markOrderPaid,
+	moveOrder,
+	undoMove,
+} from "@passbell/domain/orders/lifecycle.js";
+import { toIso } from "@passbell/domain/time.js";
+import { saveIfChanged } from "../api/saveIfChanged.js";
+import { readFeed } from "./feed.js";
+
+export const orderHandlers = {
+	async getFeed({ query }, context) {
+		const { stored, tenant, revisions, now } = context;
+		const page = await readFeed(query.since, context);
+		if (shouldRecordPoll(context, now)) await stored.tenant.recordWatched(now);
+		return { ...page, serverTime: toIso(now), tenant, revisions };
+	},
+
+	getOrder: ({ id }, { stored }) => stored.orders.find(id),
+
+	async searchHistory({ query: { q, before } }, { stored }) {
+		const found = await stored.orders.finished({
+			before: Number(before ?? Number.MAX_SAFE_INTEGER),
+			terms: q && searchTerms(q),
+		});
+		const orders = found.slice(0, HISTORY_PAGE_SIZE);
+		return { orders, next: found.length > orders.length ? orders.at(-1).number : null };
+	},
+
+	moveOrder: changingOrder(moveOrder),
+	markOrderPaid: changingOrder(markOrderPaid),
+	delayOrder: changingOrder(delayOrder),
+	cancelOrder: changingOrder(cancelOrder),
+	undoMove: changingOrder(undoMove),
+};
+
+/** Makes the handler that applies one of the lifecycle's changes to the order in the URL. */
+export function changingOrder(change) {
+	return async ({ id, body }, context) => {
+		const { orders } = context.stored;
+		const order = await orders.find(id);
+		return saveIfChanged(orders, order, change(order, body, context));
+	};
+}

@@ -1,0 +1,16 @@
+import { claimTicket, orderIdOfTicket, recordOutcome } from "@passbell/domain/orders/tickets.js";
+import { saveIfChanged } from "../api/saveIfChanged.js";
+
+export const ticketHandlers = {
+	async claimTicket({ id, body }, { stored, now }) {
+		const order = await stored.orders.find(orderIdOfTicket(id));
+		const claim = claimTicket(order, id, body, now);
+		return { ...claim, order: await saveIfChanged(stored.orders, order, claim.order) };
+	},
+
+	async reportOutcome({ id, body }, { stored, now }) {
+		const order = await stored.orders.find(orderIdOfTicket(id));
+		const settled = recordOutcome(order, id, body, now);
+		return { order: await saveIfChanged(stored.orders, order, settled) };
+	},
+};

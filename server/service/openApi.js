@@ -1,0 +1,145 @@
+import { STATUS_CODES } from "node:http";
+import { CALLS, successStatus } from "@passbell/domain/api/calls.js";
+import { HTTP_STATUS } from "@passbell/domain/refusal.js";
+import { componentSchemas, jsonSchemaOf } from "./jsonSchemas.js";
+
+const INFO = {
+	title: "Passbell",
+	version: "2",
+	description: [
+		"The storefront API places orders. The staff API is shared by the tablet and a web admin.",
+		"Bodies are JSON in UTF-8. Text is trimmed, and fixed words may be in any case.",
+		"A refused call changes nothing. After a 5xx or a timeout, a write may or may not have been made.",
+	].join("\n\n"),
+};
+
+const SECURITY_SCHEMES = {
+	storefrontKey: {
+		type: "http",
+		scheme: "bearer",
+		description: "The key that `add-tenant` prints",
+	},
+	token: { type: "http", scheme: "bearer", description: "The token that `POST /sign-in` gives" },
+	tenantId: {
+		type: "apiKey",
+		in: "header",
+		name: "X-Tenant-Id",
+		description: "One of the user's tenants",
+	},
+};
+
+const FOR_A_TENANT = {
+	security: [{ token: [], tenantId: [] }],
+	refusals: ["unauthenticated", "forbidden", "admin_login_disabled"],
+};
+
+const ACCESS = {
+	anyone: { tag: "Anyone", security: [], refusals: [] },
+	storefront: {
+		tag: "Storefront",
+		security: [{ storefrontKey: [] }],
+		refusals: ["unauthenticated", "rate_limited"],
+	},
+	signedIn: { tag: "Signed-in users", security: [{ token: [] }], refusals: ["unauthenticated"] },
+	staff: { tag: "Staff", ...FOR_A_TENANT },
+	admins: { tag: "Admins and operators", ...FOR_A_TENANT },
+};
+
+const ID = { name: "id", in: "path", required: true, schema: { type: "string" } };
+
+const IDEMPOTENCY_KEY = {
+	name: "Idempotency-Key",
+	in: "header",
+	required: true,
+	description:
+		"Unique within the restaurant. A repeat of the call with this key gets the first reply.",
+	schema: { type: "string", minLength: 1 },
+};
+
+const RETRY_AFTER = {
+	"Retry-After": { description: "Seconds to wait", schema: { type: "integer" } },
+};
+
+export function openApiDocument() {
+	const paths = {};
+	for (const [name, call] of Object.entries(CALLS)) {
+		const path = call.path.replace(":id", "{id}");
+		paths[path] = { ...paths[path], [call.method.toLowerCase()]: operationOf(name, call) };
+	}
+	return {
+		openapi: "3.1.0",
+		info: INFO,
+		servers: [{ url: "." }],
+		tags: Object.values(ACCESS).map(({ tag }) => ({ name: tag })),
+		paths,
+		components: { schemas: componentSchemas(), securitySchemes: SECURITY_SCHEMES },
+	};
+}
+
+function operationOf(name, call) {
+	const { tag, security } = ACCESS[call.access];
+	const status = successStatus(call);
+	return {
+		operationId: name,
+		summary: call.summary,
+		description: call.description,
+		tags: [tag],
+		security,
+		parameters: [
+			...(hasId(call) ? [ID] : []),
+			...(call.creates ? [IDEMPOTENCY_KEY] : []),
+			...(call.query ? queryParameters(jsonSchemaOf(call.query)) : []),
+		],
+		requestBody: call.body && { required: true, content: asJson(jsonSchemaOf(call.body)) },
+		responses: {
+			[status]: {
+				description: STATUS_CODES[status],
+				content: call.reply && asJson(jsonSchemaOf(call.reply)),
+			},
+			...refusalResponses(refusalsOf(call)),
+		},
+	};
+}
+
+function queryParameters({ properties, required }) {
+	return Object.entries(properties).map(([name, schema]) => ({
+		name,
+		in: "query",
+		required: required.includes(name),
+		schema,
+	}));
+}
+
+function refusalsOf(call) {
+	return [
+		...(call.query || call.body ? ["invalid"] : []),
+		...(call.body ? ["too_large"] : []),
+		...(hasId(call) ? ["not_found"] : []),
+		...ACCESS[call.access].refusals,
+		...(call.refusals ?? []),
+		"internal",
+		"unavailable",
+	];
+}
+
+function refusalResponses(codes) {
+	const responses = codes.map((code) => {
+		const status = HTTP_STATUS[code];
+		const sharingStatus = codes.filter((other) => HTTP_STATUS[other] === status);
+		const response = {
+			description: sharingStatus.map((each) => `\`${each}\``).join(" or "),
+			headers: code === "rate_limited" ? RETRY_AFTER : undefined,
+			content: asJson({ $ref: "#/components/schemas/Error" }),
+		};
+		return [status, response];
+	});
+	return Object.fromEntries(responses);
+}
+
+function hasId({ path }) {
+	return path.includes(":id");
+}
+
+function asJson(schema) {
+	return { "application/json": { schema } };
+}

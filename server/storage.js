@@ -1,0 +1,48 @@
+// What handlers may ask of the database. dev/fakeApi/ keeps the same things in memory.
+import { accountQueries } from "./accounts/queries.js";
+import { draftQueries } from "./drafts/queries.js";
+import { idempotencyQueries } from "./idempotency/queries.js";
+import { orderQueries } from "./orders/queries.js";
+import { reservationQueries } from "./reservations/queries.js";
+import { salesQueries } from "./sales/queries.js";
+import { settingQueries } from "./settings/queries.js";
+import { lockRestaurant, tenantQueries } from "./tenants/queries.js";
+import { createWriteQueues } from "./tenants/writeQueues.js";
+
+/** @typedef {ReturnType<typeof createStorage>} Storage */
+
+export function createStorage(db) {
+	const inTurn = createWriteQueues();
+
+	return {
+		accounts: accountQueries(db),
+		checkHealth: () => db.query("SELECT 1"),
+
+		/** A tenant's data, for reading. */
+		ofTenant: (tenantId) => storedFor(db, tenantId),
+
+		/** Hands `work` what `lockTenant` gives. If it throws, nothing that it saved is kept. */
+		withTenantLocked: (tenantId, now, work) =>
+			inTurn(tenantId, () =>
+				db.transaction(async (tx) => work(await lockTenant(tx, tenantId, now))),
+			),
+	};
+}
+
+/** Takes the tenant's lock. Gives the restaurant's fields, and its data as `stored`. */
+export async function lockTenant(tx, tenantId, now) {
+	const { restaurant, counters } = await lockRestaurant(tx, tenantId, now);
+	return { ...restaurant, stored: storedFor(tx, tenantId, counters) };
+}
+
+function storedFor(db, tenantId, counters) {
+	return {
+		orders: orderQueries(db, tenantId, counters),
+		drafts: draftQueries(db, tenantId),
+		reservations: reservationQueries(db, tenantId),
+		sales: salesQueries(db, tenantId),
+		settings: settingQueries(db, tenantId),
+		tenant: tenantQueries(db, tenantId),
+		idempotencyKeys: idempotencyQueries(db, tenantId),
+	};
+}

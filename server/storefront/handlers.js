@@ -1,0 +1,49 @@
+import { randomUUID } from "node:crypto";
+import { bookingView, draftView, orderView } from "@passbell/domain/api/storefrontViews.js";
+import { checkOutDraft, openDraft } from "@passbell/domain/drafts.js";
+import { assertAccepting, storefrontStatus } from "@passbell/domain/ordering.js";
+import { cancelFromStorefront } from "@passbell/domain/orders/lifecycle.js";
+import { placeOrder } from "@passbell/domain/orders/placing.js";
+import { createReservation } from "@passbell/domain/reservations/lifecycle.js";
+import { changingOrder } from "../orders/handlers.js";
+
+const cancel = changingOrder(cancelFromStorefront);
+
+export const storefrontHandlers = {
+	async getStorefrontStatus(_request, { stored, tenant, watchedAt, now }) {
+		return storefrontStatus({ tenant, watchedAt, hours: await stored.settings.read("days") }, now);
+	},
+
+	async placeOrder({ body }, context) {
+		assertAccepting(context, context.now);
+		const { orders } = context.stored;
+		const request = { ...body, id: randomUUID(), number: orders.nextNumber() };
+		const order = body.draftId
+			? await replaceDraft(request, context)
+			: placeOrder(request, context);
+		return orderView(await orders.save(order));
+	},
+
+	getStorefrontOrder: async ({ id }, { stored }) => orderView(await stored.orders.find(id)),
+
+	cancelStorefrontOrder: async (request, context) => orderView(await cancel(request, context)),
+
+	async placeDraft({ body }, context) {
+		assertAccepting(context, context.now);
+		const draft = openDraft({ ...body, id: randomUUID() }, context);
+		return draftView(await context.stored.drafts.save(draft));
+	},
+
+	/** A booking is for later, so a pause or closed doors don't stop it. */
+	async placeBooking({ body }, context) {
+		const booking = createReservation({ ...body, id: randomUUID() }, context);
+		return bookingView(await context.stored.reservations.save(booking));
+	},
+};
+
+async function replaceDraft(request, context) {
+	const { drafts } = context.stored;
+	const { draft, order } = checkOutDraft(await drafts.find(request.draftId), request, context);
+	await drafts.save(draft);
+	return order;
+}
