@@ -84,6 +84,11 @@ export async function stock(restaurant) {
 	};
 }
 
+/** The restaurant's web admin or its storefront, whichever may make the call. */
+export function allowedClient({ callers }, { webAdmin, storefront }) {
+	return callers.includes("admin") ? webAdmin : storefront;
+}
+
 /** An input that is a Buffer is sent as it is. */
 export function callRoute(client, { route, input }, ids) {
 	const [method, pattern] = route.split(" ");

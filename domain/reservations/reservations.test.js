@@ -27,6 +27,10 @@ const freeAt = (instant, reservations) =>
 	["T1", "T2"].filter((label) => !tableHolder(label, reservations, Date.parse(instant), TIMEZONE));
 
 describe("creating", () => {
+	test("a walk-in needs no name or time, whatever the case of its kind", () => {
+		expect(create({ kind: " WalkIn ", partySize: 4 })).toMatchObject({ kind: "walkin" });
+	});
+
 	test("a walk-in is seated now", () => {
 		expect(walkIn()).toMatchObject({ state: "seated", time: toIso(NOW), name: null });
 	});

@@ -1,6 +1,12 @@
 import { CALLS } from "@passbell/domain/api/calls.js";
 import { outcomeOf, signedIn } from "../../dev/testing/apiChecks.js";
-import { CALLERS, callRoute, EVERY_ROUTE, stock } from "../../dev/testing/everyRoute.js";
+import {
+	allowedClient,
+	CALLERS,
+	callRoute,
+	EVERY_ROUTE,
+	stock,
+} from "../../dev/testing/everyRoute.js";
 import { apiClient } from "../../dev/testing/serverNetwork.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 
@@ -78,7 +84,7 @@ test.each(FOR_ONE_TENANT)("$route refuses an admin who names another tenant", as
 });
 
 test.each(WITH_AN_ID)("$route doesn't find another tenant's id", async (row) => {
-	const client = row.callers.includes("storefront") ? ours.storefront : ours.webAdmin;
+	const client = allowedClient(row, ours);
 
 	expect(await outcomeOf(callRoute(client, row, theirIds))).toBe("404 not_found");
 });

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { outcomeOf, responseTo } from "../../dev/testing/apiChecks.js";
-import { callRoute, EVERY_ROUTE, stock } from "../../dev/testing/everyRoute.js";
+import { allowedClient, callRoute, EVERY_ROUTE, stock } from "../../dev/testing/everyRoute.js";
 import { anOrderRequest } from "../../dev/testing/requests.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 
@@ -55,9 +55,9 @@ function spoiltQuery(query) {
 	return fc.array(pair, { minLength: 1, maxLength: 2 }).map((pairs) => new URLSearchParams(pairs));
 }
 
-async function restaurantFor({ callers }) {
+async function restaurantFor(row) {
 	const restaurant = await server.addRestaurant();
-	const client = callers.includes("admin") ? restaurant.webAdmin : restaurant.storefront;
+	const client = allowedClient(row, restaurant);
 	return { id: restaurant.id, client, ids: await stock(restaurant) };
 }
 
@@ -95,12 +95,7 @@ describe("on one restaurant", () => {
 		restaurant = await server.addRestaurant();
 	});
 
-	const call = (row, ids) =>
-		callRoute(
-			row.callers.includes("admin") ? restaurant.webAdmin : restaurant.storefront,
-			row,
-			ids,
-		);
+	const call = (row, ids) => callRoute(allowedClient(row, restaurant), row, ids);
 	const allIds = (id) => ({ orders: id, tickets: id, drafts: id, reservations: id });
 	const postOrder = (text) =>
 		callRoute(restaurant.storefront, {

@@ -71,3 +71,11 @@ test("the next order follows a changed workflow", async () => {
 
 	expect(await restaurant.placeOrder()).toMatchObject({ status: "accepted", prepMinutes: 35 });
 });
+
+test("a workflow field that is left out keeps its stored value", async () => {
+	await put("/workflow", WORKFLOW);
+
+	await put("/workflow", { defaultPrepMinutes: 10 });
+
+	expect(await get("/workflow")).toMatchObject({ ...WORKFLOW, defaultPrepMinutes: 10 });
+});

@@ -1,6 +1,6 @@
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
 import { MINUTE } from "@passbell/domain/time.js";
-import { dataOf, outcomeOf, times, walk } from "../../dev/testing/apiChecks.js";
+import { dataOf, outcomeOf, responseTo, times, walk } from "../../dev/testing/apiChecks.js";
 import {
 	aBookingRequest,
 	aDraftRequest,
@@ -49,6 +49,19 @@ describe("orders", () => {
 		const order = await walk(tablet, await restaurant.placeOrder(), "accepted");
 
 		expect(JSON.stringify(await reload(order))).not.toMatch(/tickets|@example\.test/);
+	});
+});
+
+test.each([
+	["/storefront/orders", anOrderRequest],
+	["/storefront/drafts", aDraftRequest],
+	["/storefront/bookings", aBookingRequest],
+])("%s refuses an unknown field, and names it", async (url, aRequest) => {
+	const body = aRequest({ allergy_note: "Peanuts" });
+
+	expect(await responseTo(storefront.post(url, body, withKey()))).toMatchObject({
+		status: 400,
+		data: { error: { fields: { allergy_note: 'There is no field named "allergy_note"' } } },
 	});
 });
 

@@ -1,0 +1,105 @@
+import { randomUUID } from "node:crypto";
+import { searchTerms } from "@passbell/domain/orders/history.js";
+import { salesDays } from "@passbell/domain/sales.js";
+import { createThrowAwayDatabase } from "../dev/database.js";
+import { createStorageInMemory } from "../dev/fakeApi/storage.js";
+import { aPlacedOrder, NOW } from "../dev/testing/ruleFixtures.js";
+import { migrate } from "./database/migrate.js";
+import { openDatabase } from "./database/pool.js";
+import { createStorage } from "./storage.js";
+import { addTenant } from "./tenants/manage.js";
+
+const TENANT = { name: "The Copper Pot", timezone: "UTC", currency: "GBP", locale: "en-GB" };
+
+let database;
+let db;
+
+beforeAll(async () => {
+	database = await createThrowAwayDatabase();
+	await migrate(database.url);
+	db = openDatabase(database.url);
+});
+
+afterAll(async () => {
+	await db?.close();
+	await database?.drop();
+});
+
+async function inPostgres() {
+	return { storage: createStorage(db), tenant: await addTenant(db, TENANT) };
+}
+
+async function inMemory() {
+	const { storage, commands } = createStorageInMemory({ onTenantChanged() {} });
+	return { storage, tenant: commands.addTenant(TENANT) };
+}
+
+const addOrder = (orders, fields) =>
+	orders.save({ ...aPlacedOrder(), id: randomUUID(), number: orders.nextNumber(), ...fields });
+
+test("storage in memory has every query of a tenant that PostgreSQL has", async () => {
+	const queriesOf = ({ storage, tenant }) =>
+		Object.entries(storage.ofTenant(tenant.id))
+			.flatMap(([subject, queries]) => Object.keys(queries).map((name) => `${subject}.${name}`))
+			.sort();
+
+	expect(queriesOf(await inMemory())).toEqual(queriesOf(await inPostgres()));
+});
+
+describe.each([
+	["in PostgreSQL", inPostgres],
+	["in memory", inMemory],
+])("%s", (_place, open) => {
+	let changeOrders;
+	let stored;
+
+	beforeEach(async () => {
+		const { storage, tenant } = await open();
+		changeOrders = (work) =>
+			storage.withTenantLocked(tenant.id, NOW, (locked) => work(locked.stored.orders));
+		stored = storage.ofTenant(tenant.id);
+	});
+
+	test("each order saved in one transaction gets the next numbers", async () => {
+		await changeOrders(async (orders) => {
+			const first = await addOrder(orders);
+			await addOrder(orders);
+			await orders.save(first);
+		});
+		await changeOrders(addOrder);
+
+		expect(await stored.orders.changedAfter(0)).toMatchObject([
+			{ number: "2", changeNumber: 2 },
+			{ number: "1", changeNumber: 3 },
+			{ number: "3", changeNumber: 4 },
+		]);
+	});
+
+	test("a transaction that fails keeps nothing", async () => {
+		const failing = changeOrders(async (orders) => {
+			await addOrder(orders);
+			throw new Error("Refused");
+		});
+
+		await expect(failing).rejects.toThrow("Refused");
+		expect(await stored.orders.changedAfter(0)).toEqual([]);
+	});
+
+	test("sales follow an order's changed total", async () => {
+		const order = await changeOrders((orders) => addOrder(orders, { status: "accepted" }));
+
+		await changeOrders((orders) => orders.save({ ...order, total: 500 }));
+
+		expect(await stored.sales.onDays(salesDays("today", NOW, "UTC"))).toMatchObject([
+			{ gross: 500 },
+		]);
+	});
+
+	test("a search follows an order's changed name", async () => {
+		const order = await changeOrders((orders) => addOrder(orders, { status: "completed" }));
+
+		await changeOrders((orders) => orders.save({ ...order, customerName: "Zoë Laurent" }));
+
+		expect(await stored.orders.finished({ before: 2, terms: searchTerms("zoe") })).toHaveLength(1);
+	});
+});
