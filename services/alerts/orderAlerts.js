@@ -63,11 +63,11 @@ export function createOrderAlerts({
 	}
 
 	function followCauses() {
-		const now = causes.read();
-		if (!now) return;
-		const waiting = now.waiting.map(arrivalMessage);
-		const notices = announced.newestLast(now.notices.map(noticeMessage));
-		const messages = announced.newestLast([...now.chimes, ...waiting, ...notices]);
+		const due = causes.read();
+		if (!due) return;
+		const waiting = due.waiting.map(arrivalMessage);
+		const notices = announced.newestLast(due.notices.map(noticeMessage));
+		const messages = announced.newestLast([...due.chimes, ...waiting, ...notices]);
 		const latest = messages.slice(-MOST_SHOWING);
 
 		leaveShowing(appState.isOpen() ? [] : idsOf(latest));
