@@ -68,10 +68,10 @@ describe.each([
 		});
 		await changeOrders(addOrder);
 
-		expect(await stored.orders.changedAfter(0)).toMatchObject([
-			{ number: "2", changeNumber: 2 },
-			{ number: "1", changeNumber: 3 },
-			{ number: "3", changeNumber: 4 },
+		expect(await stored.orders.changedAfter({ number: 0 })).toMatchObject([
+			{ order: { number: "2", changeNumber: 2 } },
+			{ order: { number: "1", changeNumber: 3 } },
+			{ order: { number: "3", changeNumber: 4 } },
 		]);
 	});
 
@@ -82,7 +82,7 @@ describe.each([
 		});
 
 		await expect(failing).rejects.toThrow("Refused");
-		expect(await stored.orders.changedAfter(0)).toEqual([]);
+		expect(await stored.orders.changedAfter({ number: 0 })).toEqual([]);
 	});
 
 	test("sales follow an order's changed total", async () => {

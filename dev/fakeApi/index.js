@@ -16,7 +16,7 @@ const LIMITS = { signInFailures: UNLIMITED, storefrontCalls: UNLIMITED };
  */
 export function createFakeApi({ clock }) {
 	const changes = new EventEmitter().setMaxListeners(Infinity);
-	const { storage, commands } = createStorageInMemory({
+	const { storage, commands, takeBackup } = createStorageInMemory({
 		onTenantChanged: (id) => changes.emit(id),
 	});
 	const api = createApi({ storage, limits: LIMITS, clock });
@@ -30,6 +30,7 @@ export function createFakeApi({ clock }) {
 		},
 		addRestaurant: (details) => addRestaurant(server, details),
 		addOperator: (restaurants) => addOperator(server, restaurants),
+		takeBackup,
 		/** Runs addTenant, addUser or removeUser. */
 		ask: async (command, details) => commands[command](details),
 	};

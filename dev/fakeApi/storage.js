@@ -19,9 +19,15 @@ export function createStorageInMemory({ onTenantChanged }) {
 	const userWithEmail = (email) => [...users.values()].find((user) => user.email === email);
 
 	function restaurantOf(tenantId, now) {
-		const { tenant, settings, watchedAt, changeNumber, revisions } = tenants.get(tenantId);
+		const { tenant, settings, watchedAt, changeNumber, stamps, revisions } = tenants.get(tenantId);
 		const withWorkflow = { ...tenant, workflow: settings.workflow };
-		return { tenant: tenantAt(withWorkflow, now), watchedAt, changeNumber, revisions };
+		return {
+			tenant: tenantAt(withWorkflow, now),
+			watchedAt,
+			changeNumber,
+			changeStamp: stamps.at(-1),
+			revisions,
+		};
 	}
 
 	const accounts = {
@@ -95,7 +101,13 @@ export function createStorageInMemory({ onTenantChanged }) {
 		},
 	};
 
-	return { storage, commands };
+	/** Gives the function that takes every tenant's data back to what it is now. */
+	function takeBackup() {
+		const copies = [...tenants].map(([id, data]) => [id, { ...data }]);
+		return () => copies.forEach(([id, data]) => tenants.set(id, { ...data }));
+	}
+
+	return { storage, commands, takeBackup };
 }
 
 function newTenantData(details) {
@@ -104,6 +116,7 @@ function newTenantData(details) {
 		settings: { workflow: DEFAULT_WORKFLOW, days: ALWAYS_OPEN, zones: [], tables: [], rules: [] },
 		watchedAt: null,
 		changeNumber: 0,
+		stamps: ["0"],
 		revisions: { drafts: 0, reservations: 0, settings: 0 },
 		orders: new Map(),
 		drafts: new Map(),

@@ -4,6 +4,7 @@ import { notFound } from "@passbell/domain/refusal.js";
 import { UNSOLD_STATUSES } from "@passbell/domain/sales.js";
 import { toIso } from "@passbell/domain/time.js";
 import sortBy from "lodash/sortBy.js";
+import uniqueId from "lodash/uniqueId.js";
 
 /**
  * The queries of the server's subjects, over one tenant's data. A save replaces a field of `data`
@@ -31,19 +32,25 @@ export function storedIn(data) {
 		return put(table, row.id, row);
 	};
 
-	const changedAfter = (after) =>
-		sortBy(all("orders"), "changeNumber").filter(({ changeNumber }) => changeNumber > after);
+	function changes(basis, isWanted) {
+		if (basis.number > 0 && data.stamps[basis.number] !== basis.stamp) return null;
+		const changeOf = ({ changeNumber: number }) => ({ number, stamp: data.stamps[number] });
+		const orders = sortBy(all("orders").filter(isWanted), "changeNumber");
+		return orders.map((order) => ({ order, change: changeOf(order) }));
+	}
 
 	return {
 		orders: {
 			find: finding("orders", "order"),
-			changedAfter: async (after) => changedAfter(after),
-			onBoard: async ({ after, dayStart, loadStart }) =>
-				changedAfter(after).filter(
+			changedAfter: async (basis) => changes(basis, (order) => order.changeNumber > basis.number),
+			onBoard: async ({ basis, after, dayStart, loadStart }) =>
+				changes(
+					basis,
 					(order) =>
-						isOpen(order) ||
-						Date.parse(order.createdAt) >= dayStart ||
-						order.changeNumber > loadStart,
+						order.changeNumber > after &&
+						(isOpen(order) ||
+							Date.parse(order.createdAt) >= dayStart ||
+							order.changeNumber > loadStart),
 				),
 			finished: async ({ before, terms }) =>
 				all("orders")
@@ -53,6 +60,7 @@ export function storedIn(data) {
 			nextNumber: () => String(data.orders.size + 1),
 			async save(order) {
 				data.changeNumber += 1;
+				data.stamps = [...data.stamps, uniqueId()];
 				return put("orders", order.id, { ...order, changeNumber: data.changeNumber });
 			},
 		},

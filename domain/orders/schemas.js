@@ -112,7 +112,7 @@ export const historyQuerySchema = record({
 	q: optionalText("Search"),
 	before: cursor(/^\d{1,15}$/),
 });
-export const feedQuerySchema = record({ since: cursor(/^\d{1,15}(-\d{1,15})?$/) });
+export const feedQuerySchema = record({ since: cursor(/^\d{1,15}(-\d{1,15})?(\.\d{1,18})?$/) });
 
 /** The body of a change that staff make to an order. */
 function orderWrite(fields) {

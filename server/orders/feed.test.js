@@ -114,7 +114,7 @@ test("a tablet that polls during eight writers' work misses no change", async ()
 });
 
 test.each([
-	["from before a restored backup", "999"],
+	["from before a restored backup", "999.1"],
 	["that is malformed", "yesterday"],
 ])("a cursor %s is refused", async (_flaw, since) => {
 	const { status, data } = await responseTo(tablet.get("/orders", { params: { since } }));

@@ -5,22 +5,34 @@ import { FEED_PAGE_SIZE } from "./feed.js";
 
 // Each list is a page and one order more, which shows whether another page follows.
 
-const CHANGES = `
-	SELECT document FROM orders WHERE tenant_id = $1 AND change_number > $2
-	ORDER BY change_number LIMIT ${FEED_PAGE_SIZE + 1}`;
+// No rows unless change $2 has the stamp $3, and otherwise at least one. The order that had that
+// change is at $2 or has changed since. One statement, so both parts see the same history.
+const feedPage = (orders) => `
+	SELECT page.document, page.change_stamps[1] AS stamp FROM (
+		SELECT WHERE $2::bigint = 0 OR (
+			SELECT true FROM orders
+			WHERE tenant_id = $1 AND change_number >= $2 AND $3 = ANY (change_stamps)
+			ORDER BY change_number LIMIT 1
+		)
+	) AS known
+	LEFT JOIN (${orders}) AS page ON true ORDER BY page.change_number`;
+
+const CHANGES = feedPage(`
+	SELECT * FROM orders WHERE tenant_id = $1 AND change_number > $2
+	ORDER BY change_number LIMIT ${FEED_PAGE_SIZE + 1}`);
 
 // The third part is for an old order that an earlier page gave as open and that has since closed.
 // As a union, each part uses its own index and none walks through the tenant's history.
-const BOARD = `
-	SELECT document FROM (
+const BOARD = feedPage(`
+	SELECT orders.* FROM (
 		SELECT id, change_number FROM (
 			SELECT id, change_number FROM orders WHERE tenant_id = $1 AND is_open
-			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND created_at >= $3
-			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND change_number > $4
+			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND created_at >= $5
+			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND change_number > $6
 		) AS board
-		WHERE change_number > $2 ORDER BY change_number LIMIT ${FEED_PAGE_SIZE + 1}
-	) AS page
-	JOIN orders USING (id) ORDER BY page.change_number`;
+		WHERE change_number > $4 ORDER BY change_number LIMIT ${FEED_PAGE_SIZE + 1}
+	) AS ids
+	JOIN orders USING (id)`);
 
 // The inner query reads the history index alone; only the page that it picks is fetched whole.
 const finishedWhere = (condition) => `
@@ -39,13 +51,24 @@ const FINISHED_MATCHING = finishedWhere(
 export function orderQueries(db, tenantId, counters) {
 	const list = async (sql, values) => documentsOf(await db.query(sql, [tenantId, ...values]));
 
+	async function changes(sql, basis, values) {
+		const rows = await db.query(sql, [tenantId, basis.number, basis.stamp, ...values]);
+		if (rows.length === 0) return null;
+		return rows
+			.filter(({ document }) => document)
+			.map(({ document: order, stamp }) => ({
+				order,
+				change: { number: order.changeNumber, stamp },
+			}));
+	}
+
 	return {
 		find: (id) => findDocument(db, { table: "orders", subject: "order", tenantId, id }),
 
-		changedAfter: (after) => list(CHANGES, [after]),
-
-		onBoard: ({ after, dayStart, loadStart }) =>
-			list(BOARD, [after, new Date(dayStart), loadStart]),
+		/** These two give each order as `{order, change}`, or null if the change `basis` is unknown. */
+		changedAfter: (basis) => changes(CHANGES, basis, []),
+		onBoard: ({ basis, after, dayStart, loadStart }) =>
+			changes(BOARD, basis, [after, new Date(dayStart), loadStart]),
 
 		/** Highest number first. `terms` come from `searchTerms`; with null, every order matches. */
 		finished({ before, terms }) {

@@ -3,8 +3,8 @@ import { tenantAt } from "@passbell/domain/ordering.js";
 /** The columns that `restaurantOf` reads. */
 export const RESTAURANT_COLUMNS = `
 	tenants.id, name, timezone, currency, locale, paused, paused_until, busy_extra_minutes,
-	busy_until, workflow, watched_at, change_number, drafts_revision, reservations_revision,
-	settings_revision`;
+	busy_until, workflow, watched_at, change_number, change_stamp, drafts_revision,
+	reservations_revision, settings_revision`;
 
 const LOCK = `
 	SELECT ${RESTAURANT_COLUMNS}, opening_hours, print_rules, last_order_number
@@ -28,6 +28,7 @@ export function restaurantOf(row, now) {
 		tenant: tenantAt(tenant, now),
 		watchedAt: isoOrNull(row.watched_at),
 		changeNumber: Number(row.change_number),
+		changeStamp: row.change_stamp,
 		revisions: {
 			drafts: row.drafts_revision,
 			reservations: row.reservations_revision,
