@@ -55,9 +55,9 @@ export function createPrintSetupStore({ device, tenantId, serverClock }) {
 		map: (station, printerIds) =>
 			change("mappings", (setup) => withMapping(setup, { station, printerIds }, serverClock.now())),
 
-		noteAbility: (id, ability) =>
+		amendPrinter: (id, changes) =>
 			change("printers", ({ printers }) =>
-				printers.map((printer) => (printer.id === id ? { ...printer, ...ability } : printer)),
+				printers.map((printer) => (printer.id === id ? { ...printer, ...changes } : printer)),
 			),
 
 		noteStatus(id, status) {

@@ -15,7 +15,7 @@ import { typedHost } from "./wording.js";
 export default function PrinterDialog({ printer, onClose }) {
 	const { setup } = usePrinting();
 	const [isAskingToDelete, setIsAskingToDelete] = useState(false);
-	const { id, name, connection, host, port, widthMm, characterSet, backupId } = printer;
+	const { id, name, connection, host, port, widthMm, characterSet, buzzer, backupId } = printer;
 	const isNetwork = connection === "tcp";
 	const typedAddress = isNetwork && {
 		host: typedHost(host ?? ""),
@@ -24,7 +24,7 @@ export default function PrinterDialog({ printer, onClose }) {
 
 	const form = useYupForm({
 		schema: PRINTER_FORM_SCHEMAS[connection],
-		defaultValues: { name, widthMm, characterSet, backupId, ...typedAddress },
+		defaultValues: { name, widthMm, characterSet, buzzer, backupId, ...typedAddress },
 		async onSubmit(values) {
 			await setup.savePrinter({ ...printer, ...values, ...(isNetwork && networkAddress(values)) });
 			onClose();

@@ -1,5 +1,5 @@
 import { CHARACTER_SETS } from "@passbell/domain/printing/characterSets.js";
-import { PAPER_WIDTHS } from "@passbell/domain/printing/printers.js";
+import { BUZZERS, PAPER_WIDTHS } from "@passbell/domain/printing/printers.js";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { usePrintSetup } from "../../hooks/usePrinting.js";
@@ -10,6 +10,7 @@ const CHARACTER_SET_OPTIONS = Object.entries(CHARACTER_SETS).map(([value, { labe
 	value,
 	label,
 }));
+const BUZZER_OPTIONS = Object.entries(BUZZERS).map(([value, label]) => ({ value, label }));
 const NO_BACKUP = { value: null, label: "None" };
 
 export default function PrinterFields({ control, printer }) {
@@ -52,7 +53,7 @@ export default function PrinterFields({ control, printer }) {
 					control={control}
 					name="characterSet"
 					label="Character set"
-					hint="Try another if a test print shows wrong letters."
+					hint="Test print checks this. Letters outside it print too."
 					options={CHARACTER_SET_OPTIONS}
 					style={styles.wide}
 				/>
@@ -64,6 +65,13 @@ export default function PrinterFields({ control, printer }) {
 					style={styles.narrow}
 				/>
 			</Row>
+			<SelectField
+				control={control}
+				name="buzzer"
+				label="Buzzer"
+				hint="Sounds with each ticket. Epson’s and Star’s run off the cash drawer’s socket, so a drawer there would open."
+				options={BUZZER_OPTIONS}
+			/>
 			{backups.length > 0 && (
 				<SelectField
 					control={control}

@@ -14,8 +14,17 @@ export default function PrinterRow({ printer, children }) {
 	return (
 		<ListRow
 			{...look}
-			detail={dotted(look.detail, backup && `Backup: ${backup.name}`)}
-			chip={status && <Chip label={PRINT_STATUSES[status].label} tone={toneOf(status)} />}
+			detail={dotted(
+				look.detail,
+				printer.columns && `${printer.columns} columns`,
+				backup && `Backup: ${backup.name}`,
+			)}
+			chip={
+				<>
+					{status && <Chip label={PRINT_STATUSES[status].label} tone={toneOf(status)} />}
+					{!printer.language && <Chip label="Not tested" />}
+				</>
+			}
 		>
 			{children}
 		</ListRow>

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useStore } from "zustand";
 import { usePrinterChecks, usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
 import { Button, Heading, Loading, Page } from "../ui/index.js";
+import LocalNetworkHint from "./LocalNetworkHint.jsx";
 import NoPrinters from "./NoPrinters.jsx";
 import PrinterDialog from "./PrinterDialog.jsx";
 import PrinterRow from "./PrinterRow.jsx";
@@ -54,6 +55,7 @@ export default function PrintersSection() {
 					/>
 				</PrinterRow>
 			))}
+			<LocalNetworkHint printers={printers} />
 			<PrintRules />
 			{isScanning && (
 				<ScanDialog onPick={addBluetoothPrinter} onClose={() => setIsScanning(false)} />

@@ -1,27 +1,35 @@
-import { canPrintWith, PRINT_STATUSES } from "@passbell/domain/printing/status.js";
-import { showMessage } from "react-native-flash-message";
+import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { usePrinting } from "../../hooks/usePrinting.js";
+import { createTestPrintStore } from "../../stores/testPrintStore.js";
 import { Button } from "../ui/index.js";
+import TestPrintDialog from "./TestPrintDialog.jsx";
 
 export default function TestPrintButton({ printer }) {
-	const { driver } = usePrinting();
-	const [testPrint, isPrinting] = useAction(async () => {
-		const status = await driver.testPrint(printer);
-		const { label, advice } = PRINT_STATUSES[status];
-		showMessage(
-			canPrintWith(status)
-				? { type: "success", message: `Test page sent to ${printer.name}` }
-				: { type: "danger", message: `${label}. ${advice}` },
-		);
+	const { setup, driver } = usePrinting();
+	const [testPrint, setTestPrint] = useState(null);
+
+	const [start, isStarting] = useAction(() => {
+		const started = createTestPrintStore({ printerId: printer.id, setup, driver });
+		setTestPrint(started);
+		return started.start();
 	});
 
+	function close() {
+		testPrint.stop();
+		setTestPrint(null);
+	}
+
 	return (
-		<Button
-			label="Test print"
-			aria-label={`Test print on ${printer.name}`}
-			busy={isPrinting}
-			onPress={testPrint}
-		/>
+		<>
+			<Button
+				label="Test print"
+				aria-label={`Test print on ${printer.name}`}
+				tone={printer.language ? "text" : "brand"}
+				busy={isStarting}
+				onPress={start}
+			/>
+			{testPrint && <TestPrintDialog printer={printer} testPrint={testPrint} onClose={close} />}
+		</>
 	);
 }

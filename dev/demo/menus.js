@@ -43,9 +43,9 @@ export const DINER_MENU = {
 
 export const RAMEN_MENU = {
 	mains: [
-		dish("Shōyu ramen", 980, "Firm noodles", "No spring onion"),
-		dish("Miso ramen", 1100, "Extra spicy"),
-		dish("Tsukemen", 1250),
+		dish("醤油ラーメン", 980, "麺かため", "ネギ抜き"),
+		dish("味噌ラーメン", 1100, "辛さ増し"),
+		dish("つけ麺", 1250),
 	],
-	extras: [dish("Gyōza", 480), dish("Karaage", 580), dish("Barley tea", 250)],
+	extras: [dish("餃子", 480), dish("鶏の唐揚げ", 580), dish("麦茶", 250)],
 };

@@ -23,8 +23,8 @@ export function ticketsOn(printer) {
 }
 
 /** The papers that these bytes would make. */
-export function papersFrom(bytes) {
-	const printer = createPrinterModel();
+export function papersFrom(bytes, model) {
+	const printer = createPrinterModel(model);
 	const session = printer.connect(() => {});
 	session.receive(bytes);
 	session.end();

@@ -2,22 +2,24 @@ import path from "node:path";
 import serveFolder from "@fastify/static";
 import { LOOPBACK_NAMES } from "../preview/relay.js";
 import { socketBridge, startEvents } from "./bridge.js";
+import { drawText } from "./drawText.js";
 import { BLUETOOTH_PRINTER } from "./pretendBluetooth.js";
-import { CONDITIONS } from "./printerModel.js";
+import { CONDITIONS, MODELS } from "./printerModel.js";
 import { startVirtualPrinter } from "./virtualPrinter.js";
 
 const PAPERS_SHOWN = 20;
 
 const PRINTERS = [
-	{ name: "Kitchen", connection: "tcp", columns: 48 },
-	{ name: BLUETOOTH_PRINTER.name, connection: "bluetooth", columns: 32 },
+	{ name: "Kitchen", connection: "tcp" },
+	{ name: BLUETOOTH_PRINTER.name, connection: "bluetooth" },
 ];
 
 const conditionsSchema = {
 	params: { type: "object", properties: { position: { enum: Object.keys(PRINTERS) } } },
 	body: {
 		type: "object",
-		propertyNames: { enum: Object.keys(CONDITIONS) },
+		propertyNames: { enum: ["model", ...Object.keys(CONDITIONS)] },
+		properties: { model: { enum: Object.keys(MODELS) } },
 		additionalProperties: { type: "boolean" },
 	},
 };
@@ -30,6 +32,7 @@ export async function printerPlugin(app, { ports }) {
 	const printers = [];
 	app.addHook("onClose", () => Promise.all(printers.map((printer) => printer.close())));
 	for (const port of ports) printers.push(await startVirtualPrinter({ port }));
+	printers.at(-1).setState({ model: BLUETOOTH_PRINTER.name });
 
 	function printerAt({ host, port }) {
 		if (host === BLUETOOTH_PRINTER.id) return printers.at(-1);
@@ -39,12 +42,25 @@ export async function printerPlugin(app, { ports }) {
 	const describeAll = () =>
 		printers.map(({ host, port, getState }, position) => {
 			const { papers, ...conditions } = getState();
-			return { ...PRINTERS[position], host, port, conditions, papers: papers.slice(-PAPERS_SHOWN) };
+			return {
+				...PRINTERS[position],
+				host,
+				port,
+				conditions,
+				models: Object.keys(MODELS),
+				columns: MODELS[conditions.model].columns,
+				papers: papers.slice(-PAPERS_SHOWN),
+			};
 		});
 
 	app.register(serveFolder, { root: path.join(import.meta.dirname, "page"), prefix: "/printers/" });
 	app.register(socketBridge, { printerAt });
 	app.get("/printers/all", async () => describeAll());
+
+	app.post("/printers/drawings", async ({ body }) => {
+		const rows = await drawText(body);
+		return rows.map((row) => Buffer.from(row).toString("base64"));
+	});
 
 	app.get("/printers/changes", (_request, reply) => {
 		const send = startEvents(reply);

@@ -1,19 +1,9 @@
-// An ESC/POS printer without its cable. It shares no code with the app's encoder, and runs
-// anywhere: behind a TCP port, behind pretend Bluetooth, or in a test's memory.
-import CodepageEncoder from "@point-of-sale/codepage-encoder";
+// A printer without its cable. It shares no code with the app's renderers, and runs anywhere:
+// behind a TCP port, behind pretend Bluetooth, or in a test's memory.
 import { createStore } from "zustand/vanilla";
-
-const CODE_PAGES = {
-	0: "cp437",
-	13: "cp857",
-	14: "cp737",
-	16: "windows1252",
-	17: "cp866",
-	18: "cp852",
-	19: "cp858",
-};
-const PLAIN = { width: 1, height: 1, bold: false, centred: false, inverted: false };
-const STATUS_BITS = 0x12;
+import { impactCommands, thermalCommands } from "./escposCommands.js";
+import { createMechanism } from "./mechanism.js";
+import { starGraphicsCommands, starPrntCommands } from "./starCommands.js";
 
 /** The conditions that can be switched on and off with `setState`. */
 export const CONDITIONS = {
@@ -27,94 +17,80 @@ export const CONDITIONS = {
 	isStalled: false,
 	/** The roll ends after the first line of the next ticket. */
 	isAboutToRunOut: false,
+	/** Tells of the roll's end with a status frame that nobody asked for, and then says no more. */
+	sendsFrames: false,
 };
 
-/** A store of the conditions and of `papers`, each `{lines, isCut}`. */
-export function createPrinterModel() {
-	const store = createStore(() => ({ ...CONDITIONS, papers: [], questionsAsked: 0 }));
-	return { ...store, connect: (reply) => startSession(store, reply) };
+/** What `model` can be set to. */
+export const MODELS = {
+	"Epson TM-T20": { columns: 48, commands: thermalCommands },
+	"Epson TM-T88": { columns: 42, commands: thermalCommands },
+	"Epson TM-U220": { columns: 40, commands: impactCommands, columnWidth: 5 },
+	"Star mC-Print3": { columns: 48, commands: starPrntCommands },
+	"Star TSP100": { columns: 48, commands: starGraphicsCommands },
+	"PT-210": { columns: 32, commands: thermalCommands },
+};
+
+/** The first bytes of a command that has a longer name. */
+const PREFIXES = ["10", "1b", "1c", "1d", "1b 1d", "1b 1e", "1b 2a", "1b 2a 72"];
+
+/**
+ * A store of the conditions, the `model`, a count of `buzzes`, and `papers`. A paper is
+ * `{lines, isCut}`, and a line is `{text, ...style}`. A drawn one has a `picture`: rows of "#" and " ".
+ */
+export function createPrinterModel(model = "Epson TM-T20") {
+	const store = createStore(() => ({
+		...CONDITIONS,
+		model,
+		papers: [],
+		questionsAsked: 0,
+		buzzes: 0,
+	}));
+	// Like a real printer, it still waits for the rest of a picture when the next connection comes.
+	const awaited = { length: 0 };
+	return { ...store, connect: (reply) => startSession(store, awaited, reply) };
 }
 
-/** One connection: `receive(bytes)` any number of times, then `end()`. */
-function startSession(store, reply) {
-	let style = PLAIN;
-	let codepoints = [];
-	let command = [];
-	let text = "";
-	let lines = [];
+/**
+ * One connection: `receive(bytes)` any number of times, then `end()`.
+ *
+ * Commands are listed by their first bytes, in hex. Each takes as many further bytes as it has
+ * parameters, and may return `{length, take(data)}` to be given that many more.
+ */
+function startSession(store, awaited, reply) {
+	const model = MODELS[store.getState().model];
+	const mechanism = createMechanism(store, model, reply);
+	const { letter = mechanism.addLetter, ...commands } = model.commands(mechanism);
+	let name = "";
+	let parameters = [];
 
-	const restyle = (change) => (style = { ...style, ...change });
-
-	/** By their first bytes, in hex. Each takes as many further bytes as it has parameters. */
-	const commands = {
-		a: endLine,
-		"1b 40": () => restyle(PLAIN),
-		"1c 2e": () => {},
-		"1b 52": (_country) => {},
-		"1b 64": (_lineCount) => {},
-		"1b 74": (page) => (codepoints = CodepageEncoder.getEncoding(CODE_PAGES[page]).codepoints),
-		"1b 61": (alignment) => restyle({ centred: alignment === 1 }),
-		"1b 45": (isOn) => restyle({ bold: isOn === 1 }),
-		"1d 42": (isOn) => restyle({ inverted: isOn === 1 }),
-		"1d 21": (size) => restyle({ width: (size >> 4) + 1, height: (size & 0x0f) + 1 }),
-		"1d 56": (_mode, _feed) => endPaper({ isCut: !hasStopped(store.getState()) }),
-		"1d 72": (_sensor) => confirm(store.getState()),
-		"10 4": (question) => answer(statusByte(question, store.getState())),
-	};
-
-	function answer(byte) {
-		store.setState(({ questionsAsked }) => ({ questionsAsked: questionsAsked + 1 }));
-		if (!store.getState().isMute) reply(Uint8Array.of(byte));
+	function takeData(byte) {
+		awaited.data.push(byte);
+		awaited.length -= 1;
+		if (awaited.length === 0) awaited.take(awaited.data);
 	}
 
-	function confirm({ isCoverOpen, isOutOfPaper }) {
-		if (!isCoverOpen) answer(isOutOfPaper ? 0x0c : 0);
-	}
-
-	function endLine() {
-		const state = store.getState();
-		if (!hasStopped(state)) lines.push({ text, ...style });
-		if (state.isAboutToRunOut) store.setState({ isAboutToRunOut: false, isOutOfPaper: true });
-		text = "";
-	}
-
-	function endPaper({ isCut }) {
-		const paper = { lines, isCut };
-		lines = [];
-		if (paper.lines.length > 0) store.setState(({ papers }) => ({ papers: [...papers, paper] }));
-	}
-
-	function takeCommandByte(byte) {
-		command.push(byte);
-		const name = command
-			.slice(0, 2)
-			.map((part) => part.toString(16))
-			.join(" ");
-		const parameters = command.slice(2);
+	function takeByte(byte) {
+		if (commands[name]) parameters.push(byte);
+		else name = `${name} ${byte.toString(16)}`.trim();
 		const run = commands[name];
-		if (run ? parameters.length < run.length : command.length < 2) return;
-		command = [];
-		if (run) run(...parameters);
-		else text += `<unknown command ${name}>`;
+		if (run ? parameters.length < run.length : PREFIXES.includes(name)) return;
+
+		if (run) Object.assign(awaited, { data: [] }, run(...parameters));
+		else if (byte >= 0x20 && !name.includes(" ")) letter(byte);
+		else if (name !== "0") [...`<unknown command ${name}>`].forEach((c) => letter(c.charCodeAt(0)));
+		name = "";
+		parameters = [];
 	}
 
 	return {
 		receive(bytes) {
 			if (store.getState().isStalled) return;
 			for (const byte of bytes) {
-				if (command.length > 0 || byte < 0x20) takeCommandByte(byte);
-				else text += String.fromCodePoint(codepoints[byte] ?? byte);
+				if (awaited.length > 0) takeData(byte);
+				else takeByte(byte);
 			}
 		},
-		end: () => endPaper({ isCut: false }),
+		end: mechanism.tearOff,
 	};
-}
-
-function hasStopped({ isOutOfPaper, isCoverOpen }) {
-	return isOutOfPaper || isCoverOpen;
-}
-
-function statusByte(question, { isCoverOpen, isOutOfPaper, isPaperLow }) {
-	if (question === 2) return STATUS_BITS | (isCoverOpen ? 0x04 : 0) | (isOutOfPaper ? 0x20 : 0);
-	return STATUS_BITS | (isPaperLow ? 0x0c : 0) | (isOutOfPaper ? 0x60 : 0);
 }

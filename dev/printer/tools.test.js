@@ -15,6 +15,21 @@ describe("the ticket command", () => {
 		expect(readPaper(papersFrom(stdout)[0]).text).toMatch(/^#41\nPICKUP\n-{32}\n/);
 	});
 
+	test("it writes for the chosen kind of printer and number of columns", () => {
+		const flags = ["--printer", "star-prnt", "--columns", "42"];
+
+		const { stdout } = run({ order: aPlacedOrder(), tenant: aTenant() }, ...flags);
+
+		const [paper] = papersFrom(stdout, "Star mC-Print3");
+		expect(readPaper(paper).text).toMatch(/^#41\nPICKUP\n-{42}\n/);
+	});
+
+	test("it refuses a number of columns that no ticket fits", () => {
+		const { stderr } = run({ order: aPlacedOrder(), tenant: aTenant() }, "--columns", "3");
+
+		expect(String(stderr)).toContain("columns");
+	});
+
 	test("it fails, naming what its input lacks", () => {
 		const { status, stderr } = run({ order: aPlacedOrder(), tenant: {} });
 

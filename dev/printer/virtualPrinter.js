@@ -28,6 +28,7 @@ export async function startVirtualPrinter({ port = 0 } = {}) {
 		socket.on("error", () => socket.destroy());
 		if (model.getState().isUnplugged) return socket.resetAndDestroy();
 		sockets.add(socket);
+		model.setState(({ connectionsTaken = 0 }) => ({ connectionsTaken: connectionsTaken + 1 }));
 		const closed = new Promise((resolve) => socket.once("close", resolve));
 		inTurn(serve, socket, closed).then(() => sockets.delete(socket));
 	});

@@ -67,7 +67,8 @@ async function setUpPrinters() {
 async function addPrinter(details) {
 	const id = await printing.setup.savePrinter(newPrinter(details));
 	await printing.setup.map(details.name, [id]);
-	await printing.driver.testPrint(printing.setup.findPrinter(id));
+	const { abilities } = await printing.driver.testPrint(printing.setup.findPrinter(id));
+	await printing.setup.amendPrinter(id, abilities);
 	return id;
 }
 

@@ -1,3 +1,5 @@
+import axios from "axios";
+import { toByteArray } from "base64-js";
 import { clock } from "../../device/clock.js";
 import { createTcpTransport } from "../../services/printing/tcpTransport.js";
 import { BLUETOOTH_PRINTER, createPretendBluetooth } from "../printer/pretendBluetooth.js";
@@ -12,9 +14,17 @@ export function createPrintingStandIns({ relayUrl }) {
 		log: console,
 	});
 
+	// The relay runs the app's drawing code, which spares the browser 40 MB of Skia and fonts.
+	async function drawText(request) {
+		const { data: rows } = await axios.post(`${relayUrl}/printers/drawings`, request);
+		return rows.map(toByteArray);
+	}
+
 	return {
 		printerTransports: { tcp, bluetooth: bluetooth.transport },
 		scanForPrinters: bluetooth.scan,
+		drawText,
+		needsLocalNetworkPermission: false,
 		openAppSettings: async () => bluetooth.radio.setState({ isAllowed: true }),
 	};
 }

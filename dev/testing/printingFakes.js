@@ -38,10 +38,20 @@ export function createPrintingFakes(clock) {
 	});
 
 	return {
-		printerTransports: { tcp: { connectDeadline: 5000, open }, bluetooth: bluetooth.transport },
+		printerTransports: {
+			tcp: { connectDeadline: 5000, timePerByte: 0, open },
+			bluetooth: bluetooth.transport,
+		},
 		scanForPrinters: bluetooth.scan,
+		drawText: drawBar,
+		needsLocalNetworkPermission: false,
 		openAppSettings: async () => bluetooth.radio.setState({ isAllowed: true }),
 		bluetoothRadio: bluetooth.radio,
 		printerAt,
 	};
+}
+
+/** Skia takes a second to load. A test that looks at letters hands in dev/printer/drawText.js. */
+async function drawBar({ letterSize }) {
+	return Array.from({ length: letterSize.height }, () => new Uint8Array(letterSize.width).fill(1));
 }

@@ -1,4 +1,4 @@
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 import { BleManager } from "react-native-ble-plx";
 import TcpSocket from "react-native-tcp-socket";
 import { createBluetoothScanner } from "../../services/printing/bluetoothScanner.js";
@@ -6,6 +6,7 @@ import { createBluetoothTransport } from "../../services/printing/bluetoothTrans
 import { createTcpTransport } from "../../services/printing/tcpTransport.js";
 import { clock } from "../clock.js";
 import { askBluetoothPermission } from "./bluetoothPermission.js";
+import { drawText } from "./drawText.js";
 
 // Making the manager is what brings up an iPad's prompt. After that, `new` gives the same one.
 const getManager = () => new BleManager();
@@ -20,5 +21,7 @@ export const printingParts = {
 		askPermission: askBluetoothPermission,
 		log: console,
 	}),
+	drawText,
+	needsLocalNetworkPermission: Platform.OS === "ios",
 	openAppSettings: () => Linking.openSettings(),
 };

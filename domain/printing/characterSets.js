@@ -1,18 +1,28 @@
 import CodepageEncoder from "@point-of-sale/codepage-encoder";
 
-/** `page` is the number under which Epson, and most makes after it, keep each set. */
+const aSet = (label, epsonPage, starPage, sample) => ({ label, epsonPage, starPage, sample });
+
+/** The pages are the numbers under which Epson, and most makes after it, and Star keep each set. */
 export const CHARACTER_SETS = {
-	windows1252: { page: 16, label: "Western (Windows-1252)", sample: "é ñ ü ß ø £ €" },
-	cp858: { page: 19, label: "Western (PC858)", sample: "é ñ ü ß ø £ €" },
-	cp437: { page: 0, label: "US (PC437)", sample: "é ñ ü £" },
-	cp852: { page: 18, label: "Central European (PC852)", sample: "č ł ő ř ş ż" },
-	cp866: { page: 17, label: "Cyrillic (PC866)", sample: "б ж ф щ я" },
-	cp737: { page: 14, label: "Greek (PC737)", sample: "α β γ δ ω" },
-	cp857: { page: 13, label: "Turkish (PC857)", sample: "ç ğ ı ö ş ü" },
-	ascii: { page: 0, label: "Plain ASCII", sample: "a b c $ #" },
+	windows1252: aSet("Western (Windows-1252)", 16, 32, "é ñ ü ß ø £ €"),
+	cp858: aSet("Western (PC858)", 19, 4, "é ñ ü ß ø £ €"),
+	cp437: aSet("US (PC437)", 0, 1, "é ñ ü £ ¥"),
+	cp852: aSet("Central European (PC852)", 18, 5, "č ł ő ř ş ż"),
+	cp866: aSet("Cyrillic (PC866)", 17, 10, "б ж ф щ я"),
+	cp737: aSet("Greek (PC737)", 14, 15, "α β γ δ ω"),
+	cp857: aSet("Turkish (PC857)", 13, 12, "ç ğ ı ö ş ü"),
+	ascii: aSet("Plain ASCII", 0, 1, "a b c $ #"),
 };
 
 export const DEFAULT_CHARACTER_SET = "windows1252";
+
+/**
+ * What to try when a printer lacks a set, or keeps it under another number. Every make agrees on
+ * PC437's, and letters outside the set are drawn, so a plainer one loses nothing.
+ */
+export function plainerSet(characterSet) {
+	return characterSet === "cp437" ? "ascii" : "cp437";
+}
 
 const UNASSIGNED_OR_UNSEEN = /[\uFFFD\p{C}]/u;
 const tables = new Map();

@@ -1,4 +1,4 @@
-// What is to be printed, in no printer's language. `documentBytes` turns it into one's.
+// What is to be printed, in no printer's language. `renderDocument` turns it into one's.
 
 /**
  * @typedef {object} Document
@@ -11,6 +11,7 @@
  * @property {string} [amount] stands at the right edge, beside the text's first line
  * @property {1 | 2 | 3} [width] a multiple of the printer's normal letters
  * @property {1 | 2 | 3} [height]
+ * @property {number} [columns] lays it out for paper of another width than the printer's
  * @property {boolean} [bold]
  * @property {boolean} [centred]
  * @property {boolean} [inverted] only through `MARK`

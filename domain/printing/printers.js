@@ -3,8 +3,14 @@ import { mixed, object, string } from "yup";
 import { formRule } from "../forms.js";
 import { choice, invalidField, requiredText } from "../validation.js";
 import { CHARACTER_SETS, DEFAULT_CHARACTER_SET } from "./characterSets.js";
+import { languageOf, LANGUAGES } from "./languages/index.js";
 
 export const PAPER_WIDTHS = [58, 80];
+export const BUZZERS = {
+	none: "None",
+	built_in: "Built in",
+	drawer_socket: "On the drawer socket",
+};
 export const DEFAULT_PORT = 9100;
 const MAX_PRINTER_NAME_LENGTH = 40;
 
@@ -14,8 +20,12 @@ const ADDRESS_MESSAGE = "Enter an address like 192.168.1.50 or kitchen.local";
 const PORT_MESSAGE = "Port must be a whole number from 1 to 65535";
 
 /** Null until a print shows whether the printer does these. */
-export const UNKNOWN_ABILITIES = { answersStatus: null, confirmsTickets: null };
+const UNKNOWN_ABILITIES = { answersStatus: null, confirmsTickets: null };
 
+/** CANCELLED takes 27, at three times the normal width. */
+export const columnsShape = v.pipe(v.number(), v.integer(), v.minValue(27), v.maxValue(96));
+
+/** `language` and `columns` are null until a test print shows them. The usual ones serve meanwhile. */
 export const printerShape = v.object({
 	id: v.string(),
 	name: v.string(),
@@ -25,6 +35,10 @@ export const printerShape = v.object({
 	btAddress: v.nullable(v.string()),
 	widthMm: v.picklist(PAPER_WIDTHS),
 	characterSet: v.picklist(Object.keys(CHARACTER_SETS)),
+	language: v.nullish(v.picklist(Object.keys(LANGUAGES)), null),
+	columns: v.nullish(columnsShape, null),
+	printsPictures: v.optional(v.boolean(), true),
+	buzzer: v.optional(v.picklist(Object.keys(BUZZERS)), "none"),
 	backupId: v.nullable(v.string()),
 	answersStatus: v.nullable(v.boolean()),
 	confirmsTickets: v.nullable(v.boolean()),
@@ -41,16 +55,47 @@ export function newPrinter(details) {
 		btAddress: null,
 		widthMm: 80,
 		characterSet: DEFAULT_CHARACTER_SET,
+		language: null,
+		columns: null,
+		printsPictures: true,
+		buzzer: "none",
 		backupId: null,
 		...UNKNOWN_ABILITIES,
 		...details,
 	};
 }
 
+/** Which questions the printer must answer (true), is not asked (false) or may answer (null). */
+export function expectedAbilities(printer) {
+	const { connection, language, answersStatus, confirmsTickets } = printer;
+	if (connection === "tcp" && languageOf(printer).questions.isAlwaysAnsweredOnNetwork) {
+		return { answersStatus: true, confirmsTickets };
+	}
+	// Until someone has seen its paper, a silent printer may be a Star, or may just have hung.
+	return { answersStatus: language ? answersStatus : answersStatus || null, confirmsTickets };
+}
+
+/**
+ * The printer as a test print in this language takes it. What it has answered before it must still
+ * answer, and everything else gets another chance.
+ */
+export function onTrial(printer, language) {
+	const isAskedAlike = languageOf(printer).questions === LANGUAGES[language].questions;
+	const tried = {
+		...printer,
+		language,
+		printsPictures: true,
+		answersStatus: (isAskedAlike && printer.answersStatus) || null,
+		confirmsTickets: (isAskedAlike && printer.confirmsTickets) || null,
+	};
+	return { ...tried, ...expectedAbilities(tried) };
+}
+
 const commonFields = {
 	name: formRule(requiredText("Name", MAX_PRINTER_NAME_LENGTH)),
 	widthMm: formRule(choice("Paper width", PAPER_WIDTHS)),
 	characterSet: formRule(choice("Character set", Object.keys(CHARACTER_SETS))),
+	buzzer: formRule(choice("Buzzer", Object.keys(BUZZERS))),
 	backupId: mixed().nullable(),
 };
 
@@ -89,7 +134,11 @@ export function withPrinter(printers, printer) {
 	}
 
 	if (!earlier) return [...printers, printer];
-	const changed = hasSameAddress(earlier, printer) ? printer : { ...printer, ...UNKNOWN_ABILITIES };
+	const changed = {
+		...printer,
+		...(!hasSameAddress(earlier, printer) && UNKNOWN_ABILITIES),
+		...(earlier.widthMm !== printer.widthMm && { columns: null }),
+	};
 	return printers.map((other) => (other === earlier ? changed : other));
 }
 

@@ -57,6 +57,14 @@ test("a printer at a new address is no longer expected to answer", () => {
 	expect(moved.answersStatus).toBeNull();
 });
 
+test("other paper brings back the usual columns", () => {
+	const measured = { ...KITCHEN, widthMm: 80, columns: 42 };
+
+	const [narrowed] = withPrinter([measured], { ...measured, widthMm: 58 });
+
+	expect(narrowed.columns).toBeNull();
+});
+
 test("a deleted printer is nobody's backup", () => {
 	expect(withoutPrinter([{ ...KITCHEN, backupId: BAR.id }, BAR], BAR.id)).toEqual([KITCHEN]);
 });

@@ -2,7 +2,11 @@ import anyAscii from "any-ascii";
 import { byteTable } from "./characterSets.js";
 
 const GAPS = /[\p{Cc}\s\u200B\u2064]+/gu;
-const UNSEEN = /\p{Cf}/gu;
+const UNSEEN = /[\p{Cf}\p{Variation_Selector}]/gu;
+// Persian and Indian scripts are spelt with these two.
+const UNSEEN_BUT_JOINERS = /(?!\u200C|\u200D)[\p{Cf}\p{Variation_Selector}]/gu;
+const WRITING = /[\p{L}\p{Mn}\p{Mc}\p{Nd}\p{Nl}\p{Sc}]/u;
+const DRAWN_WITH_WRITING = /[ -\u00FF\p{P}]|\u200C|\u200D/u;
 const FRACTION_OR_SUPERSCRIPT = /\p{No}/u;
 const LETTER_OR_ACCENT = /[\p{L}\p{M}]/u;
 const STRIKE_THROUGH = "\u0338";
@@ -16,14 +20,45 @@ const SPELLINGS = {
 	[STRIKE_THROUGH]: " (not) ",
 };
 
+/** The text's lines, without the blank ones. There is always at least one. */
+export function paragraphsOf(text) {
+	const paragraphs = text.split("\n").filter((paragraph) => tidy(paragraph, UNSEEN));
+	return paragraphs.length > 0 ? paragraphs : [""];
+}
+
+/** Whether the set lacks part of a word or a price. A missing sign or emoji is spelt instead. */
+export function needsDrawing(text, characterSet) {
+	const table = byteTable(characterSet);
+	return [...tidy(text, UNSEEN)].some(
+		(character) => !table.has(character) && !SPELLINGS[character] && WRITING.test(character),
+	);
+}
+
 /** One line of any text, as characters that the set can print, each one column wide. */
 export function printable(text, characterSet) {
 	const table = byteTable(characterSet);
-	const characters = [...text.normalize("NFC").replace(GAPS, " ").replace(UNSEEN, "")];
-	const spelt = characters.map((character) =>
-		table.has(character) ? character : transliterate(character),
+	return spelt(tidy(text, UNSEEN), (character) => table.has(character));
+}
+
+/**
+ * One line of any text, with its signs and emoji spelt out. Drawn, an emoji would be a blot, and
+ * boxed letters such as 🅰 could pass for a mark.
+ */
+export function drawable(text) {
+	const isKept = (character) =>
+		!SPELLINGS[character] && (WRITING.test(character) || DRAWN_WITH_WRITING.test(character));
+	return spelt(tidy(text, UNSEEN_BUT_JOINERS), isKept);
+}
+
+function tidy(text, unseen) {
+	return text.normalize("NFC").replace(GAPS, " ").replace(unseen, "").trim();
+}
+
+function spelt(text, isKept) {
+	const characters = Array.from(text, (character) =>
+		isKept(character) ? character : transliterate(character),
 	);
-	return spelt.join("").replace(GAPS, " ").trim();
+	return characters.join("").replace(GAPS, " ").trim();
 }
 
 function transliterate(character) {
@@ -33,17 +68,4 @@ function transliterate(character) {
 	if (FRACTION_OR_SUPERSCRIPT.test(character)) return ` ${plain} `;
 	if (character.normalize("NFD").endsWith(STRIKE_THROUGH)) return ` not ${plain} `;
 	return plain || LETTER_OR_ACCENT.test(character) ? plain : "?";
-}
-
-/** Breaks text at its spaces, and inside a word only if that is longer than a whole line. */
-export function wrap(text, columns) {
-	const lines = [];
-	let start = 0;
-	while (text.length - start > columns) {
-		const space = text.slice(start, start + columns + 1).lastIndexOf(" ");
-		const length = space === -1 ? columns : space;
-		lines.push(text.slice(start, start + length));
-		start += space === -1 ? length : length + 1;
-	}
-	return start < text.length ? [...lines, text.slice(start)] : lines;
 }

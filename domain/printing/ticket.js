@@ -1,7 +1,6 @@
 import { firstName, itemCount } from "../orders/board.js";
 import { isCalledOff } from "../orders/status.js";
 import { formatDate, localDate, localTime } from "../time.js";
-import { CHARACTER_SETS } from "./characterSets.js";
 import { HEADING, MARK, RULE, STRONG } from "./document.js";
 
 const TYPE_HEADINGS = { delivery: "DELIVERY", pickup: "PICKUP", dinein: "DINE-IN" };
@@ -34,19 +33,6 @@ export function ticketDocument({
 		...blocks,
 	]);
 	return { papers, locale: tenant.locale };
-}
-
-export function testPageDocument(printer) {
-	const { label, sample } = CHARACTER_SETS[printer.characterSet];
-	const blocks = [
-		{ text: "TEST PRINT", ...MARK },
-		{ text: printer.name, ...HEADING },
-		{ text: `${printer.widthMm} mm paper. This line should fill one row:` },
-		RULE,
-		{ text: `${label}:` },
-		{ text: sample, ...STRONG },
-	];
-	return { papers: [blocks] };
 }
 
 function orderBlocks(order, items, { timezone }) {

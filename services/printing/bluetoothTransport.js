@@ -9,6 +9,9 @@ const MAX_CHUNK = 100;
 const PACKET_HEADER = 3;
 const SMALLEST_MTU = 23;
 
+// An acknowledged write takes two turns of the radio, which may come 60 ms apart.
+const SLOWEST_WRITE = 120;
+
 // For writes that are not acknowledged, which may still be on their way when the call returns.
 const PAUSE_BETWEEN_CHUNKS = 20;
 const PAUSE_BEFORE_CLOSING = 500;
@@ -73,7 +76,11 @@ export function createBluetoothTransport({ getManager, clock }) {
 		};
 	}
 
-	return { connectDeadline: 12 * SECOND, open };
+	return {
+		connectDeadline: 12 * SECOND,
+		timePerByte: SLOWEST_WRITE / (SMALLEST_MTU - PACKET_HEADER),
+		open,
+	};
 }
 
 async function characteristicsOf(device) {

@@ -1,79 +1,72 @@
-import {
-	canPrintWith,
-	faultIn,
-	FINISHED,
-	PAPER_LEVEL,
-	paperStatusIn,
-	saysPaperEnded,
-	WHY_STOPPED,
-} from "@passbell/domain/printing/status.js";
+import { languageOf } from "@passbell/domain/printing/languages/index.js";
+import { expectedAbilities } from "@passbell/domain/printing/printers.js";
+import { isFromStar } from "@passbell/domain/printing/replies.js";
+import { canPrintWith } from "@passbell/domain/printing/status.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { PrinterFault } from "./PrinterFault.js";
-import { timeToPrint } from "./printerLink.js";
 
 const LONG_WAIT = 3 * SECOND;
 const SHORT_WAIT = SECOND;
 
 /**
- * What is said to a printer over one open link.
+ * What is said to a printer over one open connection.
  *
- * Cheap printers answer no questions, so silence is a fault only in one that has answered before.
+ * Cheap printers answer no questions, so silence is a fault only in one that is expected to answer.
  * Each ability is true, false (don't ask) or null (ask, but don't wait long).
  */
-export function createConversation(link, { answersStatus, confirmsTickets }, onLearned) {
-	const abilities = { answersStatus, confirmsTickets };
+export function createConversation(connection, printer, onLearned) {
+	const { questions } = languageOf(printer);
+	const abilities = expectedAbilities(printer);
 
-	function learn(ability, isAble) {
-		if (abilities[ability] !== null) return;
-		abilities[ability] = isAble;
-		onLearned({ [ability]: isAble });
+	function learn(ability) {
+		if (abilities[ability]) return;
+		abilities[ability] = true;
+		onLearned({ [ability]: true });
 	}
 
-	async function requireNoFault(patience) {
-		if (abilities.answersStatus === false) return;
-		const isExpected = abilities.answersStatus;
-		const answer = await link.ask(WHY_STOPPED, isExpected ? patience : SHORT_WAIT);
-		if (answer === null && isExpected) throw new PrinterFault("noAnswer");
-		if (answer === null) return;
-		learn("answersStatus", true);
-		if (faultIn(answer)) throw new PrinterFault(faultIn(answer));
-	}
-
-	/** "ready" or "paperLow". */
-	async function requirePaper() {
-		const answer = abilities.answersStatus ? await link.ask(PAPER_LEVEL, SHORT_WAIT) : null;
-		const status = answer === null ? "ready" : paperStatusIn(answer);
+	/** "ready", "paperLow", or null for silence. */
+	async function ask(question, patience, ability) {
+		const status = await connection.ask(question, patience);
+		if (status === null) return null;
+		learn(ability);
 		if (!canPrintWith(status)) throw new PrinterFault(status);
 		return status;
 	}
 
+	/** "ready" or "paperLow". */
 	async function checkStatus(patience = LONG_WAIT) {
-		await requireNoFault(patience);
-		return requirePaper();
+		if (abilities.answersStatus === false) return "ready";
+		const wait = abilities.answersStatus ? patience : SHORT_WAIT;
+		const condition = await ask(questions.condition, wait, "answersStatus");
+		if (condition === null) return statusOfSilence();
+		if (!questions.paperLevel) return condition;
+		return (await ask(questions.paperLevel, SHORT_WAIT, "answersStatus")) ?? condition;
 	}
 
-	async function isConfirmed(bytes) {
+	function statusOfSilence() {
+		// A Star greets each connection with its status, and drops another language without a word.
+		if (connection.hasHeard(isFromStar) && !connection.hasHeard(questions.condition.isReply)) {
+			throw new PrinterFault("wrongLanguage");
+		}
+		if (abilities.answersStatus) throw new PrinterFault("noAnswer");
+		return "ready";
+	}
+
+	async function isConfirmed({ printTime }, timeLimit) {
 		if (abilities.confirmsTickets === false) return false;
-		const patience = abilities.confirmsTickets ? timeToPrint(bytes) : LONG_WAIT;
-		const answer = await link.ask(FINISHED, patience);
-		if (answer === null) return false;
-		learn("confirmsTickets", true);
-		if (saysPaperEnded(answer)) throw new PrinterFault("outOfPaper");
-		return true;
+		const patience = abilities.confirmsTickets ? timeLimit : Math.max(LONG_WAIT, printTime);
+		return (await ask(questions.finished, patience, "confirmsTickets")) !== null;
 	}
 
-	async function print(bytes) {
-		await link.send(bytes);
-		if (await isConfirmed(bytes)) return;
+	/** @param rendered from `renderDocument` */
+	async function print(rendered) {
+		const timeLimit = connection.timeLimitFor(rendered);
+		await connection.send(rendered.bytes, timeLimit);
+		if (await isConfirmed(rendered, timeLimit)) return;
 		// A printer that stops in the middle confirms nothing, but still says why it stopped.
-		await checkStatus(timeToPrint(bytes));
+		await checkStatus(abilities.confirmsTickets ? LONG_WAIT : timeLimit);
 		if (abilities.confirmsTickets) throw new PrinterFault("noAnswer");
 	}
 
-	/** Takes it that the printer can't answer what it has not answered so far. */
-	function acceptSilence() {
-		Object.keys(abilities).forEach((ability) => learn(ability, false));
-	}
-
-	return { checkStatus, print, acceptSilence };
+	return { checkStatus, print };
 }

@@ -1,44 +1,66 @@
-import { UNKNOWN_ABILITIES } from "@passbell/domain/printing/printers.js";
-import { documentBytes } from "@passbell/domain/printing/escpos.js";
-import { testPageDocument } from "@passbell/domain/printing/ticket.js";
+import { joinBytes } from "@passbell/domain/printing/bytes.js";
+import { columnsOf } from "@passbell/domain/printing/languages/index.js";
+import { blankBand } from "@passbell/domain/printing/pictures.js";
+import { renderDocument } from "@passbell/domain/printing/render.js";
+import { testPageDocument } from "@passbell/domain/printing/testPage.js";
 import pLimit from "p-limit";
 import { createConversation } from "./conversation.js";
+import { openPrinterConnection } from "./printerConnection.js";
 import { PrinterFault } from "./PrinterFault.js";
-import { openPrinterLink } from "./printerLink.js";
 
 /**
  * Talks to this tablet's printers, and notes in `setup` what it finds out about them.
  * A printer serves one connection at a time, so each is held only for as long as it is needed.
  */
 export function createPrinterDriver({ device, setup }) {
-	const { clock, log, printerTransports } = device;
+	const { clock, log, printerTransports, drawText } = device;
 	const turns = new Map();
+	const finishedPrinterIds = new Set();
 
 	/** Resolves to the printer's status, after calling `whenReady` with the conversation. */
-	async function visit(printer, whenReady) {
+	async function visit(printer, { onLearned, whenReady }) {
 		const transport = printerTransports[printer.connection];
-		const link = openPrinterLink({ transport, printer, clock });
-		const conversation = createConversation(link, printer, (ability) =>
-			setup.noteAbility(printer.id, ability).catch((error) => log.warn("Printer not saved", error)),
-		);
+		const connection = openPrinterConnection({ transport, printer, clock });
+		const conversation = createConversation(connection, printer, onLearned);
 		try {
-			await link.connect();
+			await connection.connect();
 			const status = await conversation.checkStatus();
-			link.requireOpen();
+			connection.requireOpen();
 			await whenReady?.(conversation);
+			return status;
+		} finally {
+			await connection.close().catch((error) => log.warn("Printer connection not closed", error));
+		}
+	}
+
+	function visitInTurn(printer, listeners) {
+		if (!turns.has(printer.id)) turns.set(printer.id, pLimit(1));
+		return turns.get(printer.id)(visit, printer, listeners);
+	}
+
+	async function visitAndNote(printer, whenReady) {
+		const onLearned = (ability) =>
+			setup
+				.amendPrinter(printer.id, ability)
+				.catch((error) => log.warn("Printer not saved", error));
+		try {
+			const status = await visitInTurn(printer, { onLearned, whenReady });
 			setup.noteStatus(printer.id, status);
 			return status;
 		} catch (error) {
 			if (error instanceof PrinterFault) setup.noteStatus(printer.id, error.status);
 			throw error;
-		} finally {
-			await link.close().catch((error) => log.warn("Printer connection not closed", error));
 		}
 	}
 
-	function visitInTurn(printer, whenReady) {
-		if (!turns.has(printer.id)) turns.set(printer.id, pLimit(1));
-		return turns.get(printer.id)(visit, printer, whenReady);
+	async function send(document, printer, conversation) {
+		const { bytes, printTime, drawingError } = await renderDocument(document, printer, drawText);
+		if (drawingError) log.warn("Text not drawn", drawingError.message);
+		// If its last paper broke off in a picture, the printer would take this one for the rest of it.
+		const hasFinished = finishedPrinterIds.delete(printer.id);
+		const filler = hasFinished ? [] : blankBand(columnsOf(printer));
+		await conversation.print({ bytes: joinBytes([filler, bytes]), printTime });
+		finishedPrinterIds.add(printer.id);
 	}
 
 	return {
@@ -47,21 +69,26 @@ export function createPrinterDriver({ device, setup }) {
 		 * @param getDocument called once the printer is ready; null calls the print off
 		 */
 		print(printer, getDocument) {
-			return visitInTurn(printer, async (conversation) => {
+			return visitAndNote(printer, async (conversation) => {
 				const document = await getDocument();
-				if (document) await conversation.print(documentBytes(document, printer));
+				if (document) await send(document, printer, conversation);
 			});
 		},
 
 		/** Resolves to the printer's status, good or bad. */
-		check: (printer) => visitInTurn(printer).catch(statusOfFault),
+		check: (printer) => visitAndNote(printer).catch(statusOfFault),
 
-		/** Resolves like `check`. Someone is watching the paper, so only here is silence accepted. */
-		testPrint(printer) {
-			return visitInTurn({ ...printer, ...UNKNOWN_ABILITIES }, async (conversation) => {
-				await conversation.print(documentBytes(testPageDocument(printer), printer));
-				conversation.acceptSilence();
+		/**
+		 * Resolves to `{status, abilities}`, with the abilities that the printer newly showed.
+		 * Its settings may be a guess, so nothing is noted.
+		 */
+		async testPrint(printer) {
+			const abilities = {};
+			const status = await visitInTurn(printer, {
+				onLearned: (ability) => Object.assign(abilities, ability),
+				whenReady: (conversation) => send(testPageDocument(printer), printer, conversation),
 			}).catch(statusOfFault);
+			return { status, abilities };
 		},
 	};
 }

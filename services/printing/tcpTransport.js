@@ -7,6 +7,8 @@ export function createTcpTransport(sockets) {
 	return {
 		// Looking up the host's name is outside the socket's own timeout.
 		connectDeadline: CONNECT_TIMEOUT + 2 * SECOND,
+		// Some network cards feed the printer through a serial port, at 11 kB a second.
+		timePerByte: 0.1,
 
 		open({ host, port }, { onData, onLost }) {
 			const socket = sockets.createConnection({ host, port, connectTimeout: CONNECT_TIMEOUT });

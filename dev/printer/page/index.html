@@ -15,6 +15,7 @@
 				<h2></h2>
 				<p class="address"></p>
 				<form>
+					<select name="model" aria-label="Model"></select>
 					<label><input type="checkbox" name="isUnplugged" /> Unplugged</label>
 					<label><input type="checkbox" name="isOutOfPaper" /> Out of paper</label>
 					<label><input type="checkbox" name="isPaperLow" /> Paper low</label>

@@ -32,7 +32,9 @@ form {
 	gap: 6px;
 	margin: 10px 0 14px;
 }
-label {
+label,
+select {
+	border: 0;
 	padding: 6px 10px 6px 6px;
 	border-radius: 10px;
 	background: #1e2433;
@@ -80,6 +82,9 @@ article span {
 	transform: scale(var(--width), var(--height));
 	transform-origin: top left;
 }
+article canvas {
+	display: block;
+}
 .centred {
 	text-align: center;
 }
@@ -92,4 +97,8 @@ article span {
 .inverted span {
 	background: #16161a;
 	color: #fbfaf5;
+}
+.red span {
+	background: none;
+	color: #be123c;
 }
