@@ -1,7 +1,16 @@
 import { pricedBasket } from "./orders/basket.js";
 import { placeAcceptedOrder, placeOrder } from "./orders/placing.js";
 import { Refusal } from "./refusal.js";
-import { toIso } from "./time.js";
+import { DAY, toIso } from "./time.js";
+
+const WHY_CLOSED = {
+	paid: "This draft has already been paid",
+	void: "This draft has been voided",
+	expired: "This draft has expired",
+	replaced: "This draft has become an order that is still to be paid",
+};
+
+export const DRAFT_STATES = ["awaiting_payment", ...Object.keys(WHY_CLOSED)];
 
 /** @param request a parsed newDraftSchema, with the `id` that storage gives it */
 export function openDraft(request, { tenant, now }) {
@@ -48,6 +57,8 @@ export function payDraft(draft, { method, tillId, orderId, orderNumber }, contex
 
 /** The customer checked out online instead. What the order leaves out is kept from the draft. */
 export function checkOutDraft(draft, request, context) {
+	// The customer may have paid already, so a draft that has only expired stops no order.
+	if (draft.state !== "expired") assertAwaitingPayment(draft);
 	const filledIn = {
 		...request,
 		allergyNote: request.allergyNote ?? draft.allergyNote,
@@ -59,9 +70,9 @@ export function checkOutDraft(draft, request, context) {
 	return { draft: closeDraft(draft, order), order };
 }
 
-/** The order takes the draft's place, whether it was paid at the till or online. */
+/** The order takes the draft's place, whether it was paid at the till, online or not yet. */
 function closeDraft(draft, order) {
-	assertAwaitingPayment(draft);
+	if (order.paymentStatus !== "paid") return { ...draft, state: "replaced", orderId: order.id };
 	return {
 		...draft,
 		state: "paid",
@@ -78,7 +89,14 @@ export function voidDraft(draft) {
 	return { ...draft, state: "void" };
 }
 
+export function draftExpiry({ createdAt }) {
+	return toIso(Date.parse(createdAt) + DAY);
+}
+
+export function expireDraft(draft) {
+	return { ...draft, state: "expired" };
+}
+
 function assertAwaitingPayment({ state }) {
-	if (state === "paid") throw new Refusal("not_allowed", "This draft has already been paid");
-	if (state === "void") throw new Refusal("not_allowed", "This draft has been voided");
+	if (state !== "awaiting_payment") throw new Refusal("not_allowed", WHY_CLOSED[state]);
 }

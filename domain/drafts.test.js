@@ -1,6 +1,6 @@
 import { aDraftRequest, anOrderRequest } from "../dev/testing/requests.js";
 import { aContext, refusalOf } from "../dev/testing/ruleFixtures.js";
-import { checkOutDraft, openDraft, payDraft, voidDraft } from "./drafts.js";
+import { checkOutDraft, expireDraft, openDraft, payDraft, voidDraft } from "./drafts.js";
 import { newDraftSchema, newOrderSchema } from "./orders/schemas.js";
 import { parse } from "./validation.js";
 
@@ -8,6 +8,13 @@ const aDraft = (overrides) =>
 	openDraft({ ...parse(newDraftSchema, aDraftRequest(overrides)), id: "draft-1" }, aContext());
 const pay = (draft, method = "cash", tillId = "front") =>
 	payDraft(draft, { method, tillId, orderId: "order-1", orderNumber: "41" }, aContext());
+
+function checkOut(draft, fields) {
+	const request = parse(newOrderSchema, anOrderRequest({ draftId: draft.id, ...fields }));
+	return checkOutDraft(draft, { ...request, id: "order-1" }, aContext());
+}
+
+const aReplacedDraft = () => checkOut(aDraft(), { paymentStatus: "unpaid" }).draft;
 
 test("a draft with no type is dine-in at its label", () => {
 	expect(aDraft({ label: "T4" })).toMatchObject({ type: "dinein", tableLabel: "T4" });
@@ -41,14 +48,25 @@ test("a pickup with no customer name keeps its whole label", () => {
 });
 
 test("an online order keeps the allergy and the table that only its draft gave", () => {
-	const request = parse(newOrderSchema, anOrderRequest({ type: "dinein", draftId: "draft-1" }));
-
-	const { order } = checkOutDraft(aDraft({ allergyNote: "Peanuts" }), request, aContext());
+	const { order } = checkOut(aDraft({ allergyNote: "Peanuts" }), { type: "dinein" });
 
 	expect(order).toMatchObject({ allergyNote: "Peanuts", tableLabel: "T4" });
 });
 
+test("an unpaid order leaves its draft replaced, and not paid", () => {
+	expect(aReplacedDraft()).toMatchObject({ state: "replaced", orderId: "order-1", paidAt: null });
+});
+
+test("an online order that names an expired draft is still taken", () => {
+	const { draft, order } = checkOut(expireDraft(aDraft()), { paymentStatus: "paid" });
+
+	expect([order.status, draft.state]).toEqual(["new", "paid"]);
+});
+
 test.each([
+	["paying an expired draft at the till", () => pay(expireDraft(aDraft()))],
+	["paying a replaced draft at the till", () => pay(aReplacedDraft())],
+	["a second order for a replaced draft", () => checkOut(aReplacedDraft())],
 	["paying a paid draft at another till", () => pay(pay(aDraft()).draft, "cash", "bar")],
 	["paying a paid draft another way", () => pay(pay(aDraft()).draft, "card_terminal")],
 	["paying a void draft", () => pay(voidDraft(aDraft()))],

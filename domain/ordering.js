@@ -1,9 +1,10 @@
 // Whether a restaurant takes orders: pause, busy mode, opening hours and the unwatched switch.
 // A spell ends by comparison with the clock, so nothing has to run at that moment.
+import { DEFAULT_ANSWER_MINUTES } from "./orders/answering.js";
 import { currentPrepMinutes, isBusy } from "./orders/promise.js";
 import { Refusal } from "./refusal.js";
 import { isOpenAt } from "./settings/hours.js";
-import { MINUTE, SECOND, toIso } from "./time.js";
+import { gapBetween, MINUTE, SECOND, toIso } from "./time.js";
 
 export const PAUSE_MINUTES = [15, 30, 60];
 
@@ -11,7 +12,8 @@ export const DEFAULT_WORKFLOW = {
 	autoAccept: false,
 	defaultPrepMinutes: 20,
 	usePreparing: true,
-	pauseWhenUnwatched: false,
+	pauseWhenUnwatched: true,
+	answerMinutes: DEFAULT_ANSWER_MINUTES,
 };
 
 const UNWATCHED_AFTER = 5 * MINUTE;
@@ -47,12 +49,18 @@ export function setBusy(tenant, { extraMinutes, minutes }, now) {
 	return { ...tenant, busyExtraMinutes: extraMinutes, busyUntil: toIso(now + minutes * MINUTE) };
 }
 
+/** Polls are recorded only now and again, so that most of them write nothing. */
+export function shouldRecordPoll({ watchedAt }, now) {
+	return watchedAt === null || gapBetween(Date.parse(watchedAt), now) >= WATCH_RECORD_INTERVAL;
+}
+
 /**
- * Polls are recorded only for the unwatched switch, and then only now and again.
- * @param {{ tenant: object, watchedAt: string | null }} restaurant
+ * The switch applies once a tablet has first watched. A time in the future came from a clock that
+ * ran fast, and shows no more than an old one that a tablet is there now.
  */
-export function shouldRecordPoll({ tenant, watchedAt }, now) {
-	return tenant.workflow.pauseWhenUnwatched && timeSince(watchedAt, now) >= WATCH_RECORD_INTERVAL;
+export function isUnwatched({ tenant, watchedAt }, now) {
+	if (!tenant.workflow.pauseWhenUnwatched || watchedAt === null) return false;
+	return gapBetween(Date.parse(watchedAt), now) >= UNWATCHED_AFTER;
 }
 
 /** @param {{ tenant: object, hours: object[], watchedAt: string | null }} restaurant */
@@ -76,10 +84,5 @@ export function assertAccepting(restaurant, now) {
 function reasonToRefuse({ tenant, hours, watchedAt }, now) {
 	if (isPaused(tenant, now)) return "paused";
 	if (!isOpenAt(hours, now, tenant.timezone)) return "closed";
-	const isUnwatched = timeSince(watchedAt, now) >= UNWATCHED_AFTER;
-	return tenant.workflow.pauseWhenUnwatched && isUnwatched ? "unwatched" : null;
-}
-
-function timeSince(instant, now) {
-	return instant === null ? Infinity : now - Date.parse(instant);
+	return isUnwatched({ tenant, watchedAt }, now) ? "unwatched" : null;
 }

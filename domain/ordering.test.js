@@ -1,14 +1,20 @@
 import { aTenant, NOW } from "../dev/testing/ruleFixtures.js";
-import { isPaused, pauseOrdering, setBusy, storefrontStatus, tenantAt } from "./ordering.js";
+import {
+	isPaused,
+	pauseOrdering,
+	setBusy,
+	shouldRecordPoll,
+	storefrontStatus,
+	tenantAt,
+} from "./ordering.js";
 import { ALWAYS_OPEN } from "./settings/hours.js";
 import { DAY, MINUTE, toIso } from "./time.js";
 
-const pausedFor = (minutes, tenant = aTenant()) => pauseOrdering(tenant, { minutes }, NOW);
+const pausedFor = (minutes) => pauseOrdering(aTenant(), { minutes }, NOW);
 const busy = (tenant) => setBusy(tenant, { extraMinutes: 10, minutes: 30 }, NOW);
-const needsWatching = aTenant({ workflow: { pauseWhenUnwatched: true } });
 
 function reasonToRefuse(tenant, minutesSincePoll) {
-	const watchedAt = toIso(NOW - minutesSincePoll * MINUTE);
+	const watchedAt = minutesSincePoll === null ? null : toIso(NOW - minutesSincePoll * MINUTE);
 	return storefrontStatus({ tenant, hours: ALWAYS_OPEN, watchedAt }, NOW).reason;
 }
 
@@ -29,15 +35,27 @@ test("0 extra minutes ends busy mode", () => {
 	expect(setBusy(busy(aTenant()), { extraMinutes: 0 }, NOW)).toEqual(aTenant());
 });
 
-test("by default, orders are taken with no tablet watching", () => {
-	expect(reasonToRefuse(aTenant(), 60)).toBeNull();
+test("by default, orders stop 5 minutes after the last poll", () => {
+	expect(reasonToRefuse(aTenant(), 4)).toBeNull();
+	expect(reasonToRefuse(aTenant(), 5)).toBe("unwatched");
 });
 
-test("with the unwatched switch on, orders stop 5 minutes after the last poll", () => {
-	expect(reasonToRefuse(needsWatching, 4)).toBeNull();
-	expect(reasonToRefuse(needsWatching, 5)).toBe("unwatched");
+test("a restaurant that no tablet has ever watched takes orders", () => {
+	expect(reasonToRefuse(aTenant(), null)).toBeNull();
+});
+
+test("with the unwatched switch off, orders are taken with no tablet watching", () => {
+	expect(reasonToRefuse(aTenant({ workflow: { pauseWhenUnwatched: false } }), 60)).toBeNull();
+});
+
+test("a poll stamped by a clock that ran fast does not keep the storefront open", () => {
+	expect(reasonToRefuse(aTenant(), -60)).toBe("unwatched");
+});
+
+test("the next poll replaces a stamp from a clock that ran fast", () => {
+	expect(shouldRecordPoll({ watchedAt: toIso(NOW + DAY) }, NOW)).toBe(true);
 });
 
 test("a tablet that returns doesn't lift a manual pause", () => {
-	expect(reasonToRefuse(pausedFor(null, needsWatching), 0)).toBe("paused");
+	expect(reasonToRefuse(pausedFor(null), 0)).toBe("paused");
 });

@@ -1,6 +1,7 @@
 import { createApi } from "./api/createApi.js";
 import { migrate } from "./database/migrate.js";
 import { openDatabase } from "./database/pool.js";
+import { startDeadlineTimer } from "./deadlines/timer.js";
 import { buildApp } from "./http/app.js";
 import { createTlsCheck } from "./http/tls.js";
 import { createLimits } from "./limits.js";
@@ -20,7 +21,8 @@ import { createStorage } from "./storage.js";
 export async function startServer({ databaseUrl, host, port, tls, trustProxy, clock, logger }) {
 	const cameOverTls = createTlsCheck(trustProxy);
 	const db = openDatabase(databaseUrl);
-	const api = createApi({ storage: createStorage(db), limits: createLimits(db), clock });
+	const storage = createStorage(db);
+	const api = createApi({ storage, limits: createLimits(db), clock });
 	const app = buildApp({ api, tls, trustProxy, cameOverTls, logger });
 	const { log, server: httpServer } = app;
 
@@ -36,9 +38,10 @@ export async function startServer({ databaseUrl, host, port, tls, trustProxy, cl
 		log,
 	});
 	const stopPruning = startPruning({ db, clock, log });
+	const stopTimer = startDeadlineTimer({ storage, changeTenant: api.changeTenant, clock, log });
 	app.addHook("preClose", stopNudges);
 	app.addHook("onClose", async () => {
-		await stopPruning();
+		await Promise.all([stopPruning(), stopTimer()]);
 		await db.close();
 	});
 

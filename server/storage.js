@@ -1,5 +1,6 @@
 // What handlers may ask of the database. dev/fakeApi/ keeps the same things in memory.
 import { accountQueries } from "./accounts/queries.js";
+import { deadlineQueries, tenantsWithDue } from "./deadlines/queries.js";
 import { draftQueries } from "./drafts/queries.js";
 import { idempotencyQueries } from "./idempotency/queries.js";
 import { orderQueries } from "./orders/queries.js";
@@ -17,6 +18,8 @@ export function createStorage(db) {
 	return {
 		accounts: accountQueries(db),
 		checkHealth: () => db.query("SELECT 1"),
+
+		tenantsWithDue: (now) => tenantsWithDue(db, now),
 
 		/** A tenant's data, for reading. */
 		ofTenant: (tenantId) => storedFor(db, tenantId),
@@ -39,6 +42,7 @@ function storedFor(db, tenantId, counters) {
 	return {
 		orders: orderQueries(db, tenantId, counters),
 		drafts: draftQueries(db, tenantId),
+		deadlines: deadlineQueries(db, tenantId),
 		reservations: reservationQueries(db, tenantId),
 		sales: salesQueries(db, tenantId),
 		settings: settingQueries(db, tenantId),

@@ -69,6 +69,9 @@ export const DEMO_RESTAURANTS = [
 	},
 ];
 
+/** With these off, the board waits for whoever is trying it. */
+export const PATIENT_WORKFLOW = { answerMinutes: null, pauseWhenUnwatched: false };
+
 export const DEMO_TABLES = [2, 4, 2, 4, 6, 4, 2, 8].map((seats, index) => ({
 	label: `T${index + 1}`,
 	seats,

@@ -1,11 +1,18 @@
 import { randomUUID } from "node:crypto";
+import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
 import { withIds } from "@passbell/domain/settings/lists.js";
 import { addUser } from "../../server/accounts/manage.js";
 import { openDatabase } from "../../server/database/pool.js";
 import { sha256 } from "../../server/secrets.js";
 import { lockTenant } from "../../server/storage.js";
 import { addTenant } from "../../server/tenants/manage.js";
-import { DEMO_LOGINS, DEMO_PRINT_RULES, DEMO_RESTAURANTS, DEMO_TABLES } from "./restaurants.js";
+import {
+	DEMO_LOGINS,
+	DEMO_PRINT_RULES,
+	DEMO_RESTAURANTS,
+	DEMO_TABLES,
+	PATIENT_WORKFLOW,
+} from "./restaurants.js";
 import { seedOrders } from "./seedOrders.js";
 import { seedReservations } from "./seedReservations.js";
 
@@ -50,6 +57,7 @@ async function addRestaurant(tx, restaurant, now) {
 	for (const [name, entries] of Object.entries(lists)) {
 		await stored.settings.save(name, withIds(entries, randomUUID));
 	}
+	await stored.settings.save("workflow", { ...DEFAULT_WORKFLOW, ...PATIENT_WORKFLOW });
 	return tenant;
 }
 

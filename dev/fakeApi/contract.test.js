@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
 import { DAY, MINUTE } from "@passbell/domain/time.js";
 import { createManualClock } from "../standIns/manualClock.js";
+import { eventually } from "../testing/apiChecks.js";
 import { aPrintRule, withKey } from "../testing/requests.js";
 import { apiClient } from "../testing/serverNetwork.js";
 import { tokenFor } from "../testing/testRestaurant.js";
@@ -132,9 +133,31 @@ describe.each([
 	});
 
 	test("moves only the revision of the list that changed", async () => {
+		const { revisions } = await get("/orders");
+
 		await restaurant.placeBooking();
 
-		expect((await get("/orders")).revisions).toEqual({ drafts: 0, reservations: 1, settings: 0 });
+		expect((await get("/orders")).revisions).toEqual({ ...revisions, reservations: 1 });
+	});
+
+	test("rejects unanswered orders, and lists them for a week", async () => {
+		await restaurant.webAdmin.put("/workflow", { answerMinutes: 5 });
+		const { id, number } = await restaurant.placeOrder({ paymentStatus: "paid" });
+		const missed = async () => (await get("/missed-orders")).orders;
+
+		await server.clock.advance(5 * MINUTE);
+		await eventually(async () => expect(await missed()).toEqual([{ id, number, refundDue: true }]));
+
+		await server.clock.advance(8 * DAY);
+		expect(await missed()).toEqual([]);
+	});
+
+	test("takes an order for a draft that has expired", async () => {
+		const { id: draftId } = await restaurant.placeDraft();
+		await server.clock.advance(DAY);
+		await eventually(async () => expect((await get("/drafts")).drafts).toEqual([]));
+
+		expect(await restaurant.placeOrder({ draftId })).toMatchObject({ status: "new", draftId });
 	});
 
 	test("refuses orders until a pause runs out", async () => {

@@ -1,6 +1,7 @@
 import { EventEmitter } from "node:events";
 import { createApi } from "../../server/api/createApi.js";
 import { addOperator, addRestaurant } from "../testing/testRestaurant.js";
+import { createSleepingTimer } from "./deadlines.js";
 import { createHttpAdapter } from "./http.js";
 import { createSocketFactory } from "./sockets.js";
 import { createStorageInMemory } from "./storage.js";
@@ -12,14 +13,19 @@ const LIMITS = { signInFailures: UNLIMITED, storefrontCalls: UNLIMITED };
 
 /**
  * The server's own handlers over storage in memory, with the same face as `startServerProcess`.
- * It uses no timer and no I/O, so it answers while time stands still.
+ * It waits for nothing, so it answers while time stands still.
  */
 export function createFakeApi({ clock }) {
 	const changes = new EventEmitter().setMaxListeners(Infinity);
-	const { storage, commands, takeBackup } = createStorageInMemory({
-		onTenantChanged: (id) => changes.emit(id),
+	const { storage, commands, takeBackup, nextDeadline } = createStorageInMemory({
+		onTenantChanged(id) {
+			changes.emit(id);
+			resetTimer();
+		},
 	});
 	const api = createApi({ storage, limits: LIMITS, clock });
+	const { changeTenant } = api;
+	const resetTimer = createSleepingTimer({ storage, nextDeadline, changeTenant, clock });
 
 	const server = {
 		apiUrl: API_URL,

@@ -1,14 +1,15 @@
 // server/storage.js, in memory.
 import { randomUUID } from "node:crypto";
+import { hasPassed } from "@passbell/domain/deadlines.js";
 import { DEFAULT_WORKFLOW, tenantAt } from "@passbell/domain/ordering.js";
 import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
 import pLimit from "p-limit";
 import { newSecret, sha256 } from "../../server/secrets.js";
-import { storedIn } from "./tenantData.js";
+import { deadlinesIn, storedIn } from "./tenantData.js";
 
 const hex = (hash) => hash.toString("hex");
 
-/** Gives the storage, and the admin commands that fill it. */
+/** Gives the storage, the admin commands that fill it, and the time of its next deadline. */
 export function createStorageInMemory({ onTenantChanged }) {
 	const tenants = new Map();
 	const tenantIdsByKey = new Map();
@@ -78,9 +79,13 @@ export function createStorageInMemory({ onTenantChanged }) {
 		return result;
 	}
 
+	const deadlines = () => [...tenants.values()].flatMap(deadlinesIn);
+	const nextDeadline = () => Math.min(...deadlines().map(({ at }) => Date.parse(at)));
+
 	const storage = {
 		accounts,
 		async checkHealth() {},
+		tenantsWithDue: async (now) => deadlines().filter(({ at }) => hasPassed(at, now)),
 		ofTenant: (tenantId) => storedIn(tenants.get(tenantId)),
 		withTenantLocked: (tenantId, now, work) => inTurn(() => transaction(tenantId, now, work)),
 	};
@@ -107,7 +112,7 @@ export function createStorageInMemory({ onTenantChanged }) {
 		return () => copies.forEach(([id, data]) => tenants.set(id, { ...data }));
 	}
 
-	return { storage, commands, takeBackup };
+	return { storage, commands, takeBackup, nextDeadline };
 }
 
 function newTenantData(details) {

@@ -1,3 +1,5 @@
+import { draftDeadline, hasPassed, orderDeadline } from "@passbell/domain/deadlines.js";
+import { MAX_MISSED_LISTED, missedAt } from "@passbell/domain/orders/answering.js";
 import { searchKeys } from "@passbell/domain/orders/history.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { notFound } from "@passbell/domain/refusal.js";
@@ -39,6 +41,11 @@ export function storedIn(data) {
 		return orders.map((order) => ({ order, change: changeOf(order) }));
 	}
 
+	const dueIds = (table, now) =>
+		sortBy(deadlinesIn(data), "at")
+			.filter((deadline) => deadline.table === table && hasPassed(deadline.at, now))
+			.map(({ id }) => id);
+
 	return {
 		orders: {
 			find: finding("orders", "order"),
@@ -57,6 +64,11 @@ export function storedIn(data) {
 					.filter((order) => !isOpen(order) && Number(order.number) < before)
 					.filter((order) => !terms || matches(order, terms))
 					.reverse(),
+			missedSince: async (instant) =>
+				sortBy(all("orders"), missedAt)
+					.filter((order) => Date.parse(missedAt(order)) >= instant)
+					.reverse()
+					.slice(0, MAX_MISSED_LISTED),
 			nextNumber: () => String(data.orders.size + 1),
 			async save(order) {
 				data.changeNumber += 1;
@@ -70,6 +82,12 @@ export function storedIn(data) {
 			awaitingPayment: async () =>
 				all("drafts").filter(({ state }) => state === "awaiting_payment"),
 			save: saving("drafts"),
+		},
+
+		deadlines: {
+			dueIds: async (table, now) => dueIds(table, now),
+			findDue: async (table, id, now) =>
+				dueIds(table, now).includes(id) ? data[table].get(id) : undefined,
 		},
 
 		reservations: {
@@ -113,6 +131,20 @@ export function storedIn(data) {
 			save: async (keyHash, first) => put("idempotencyKeys", keyHash.toString("hex"), first),
 		},
 	};
+}
+
+/** `{table, tenantId, id, at}` for each order and draft that has a deadline. */
+export function deadlinesIn(data) {
+	return Object.entries({ orders: orderDeadline, drafts: draftDeadline })
+		.flatMap(([table, deadlineOf]) =>
+			[...data[table].values()].map((row) => ({
+				table,
+				tenantId: row.tenantId,
+				id: row.id,
+				at: deadlineOf(row),
+			})),
+		)
+		.filter(({ at }) => at !== null);
 }
 
 function isWithin({ start, end }, instant) {

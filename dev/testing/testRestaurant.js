@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { HOUR, toIso } from "@passbell/domain/time.js";
+import { PATIENT_WORKFLOW } from "../demo/restaurants.js";
 import { aBookingRequest, aDraftRequest, anOrderRequest, withKey } from "./requests.js";
 import { apiClient } from "./serverNetwork.js";
 
@@ -10,15 +11,21 @@ const DEFAULTS = {
 	locale: "en-GB",
 };
 
-/** A new tenant with a staff and an admin login, and the two clients that the platform would run. */
-export async function addRestaurant(server, overrides) {
+/**
+ * A new tenant with a staff and an admin login, and the two clients that the platform would run.
+ * Time may pass without closing it or rejecting its orders; `workflow: {}` keeps the real defaults.
+ */
+export async function addRestaurant(server, { workflow = PATIENT_WORKFLOW, ...overrides } = {}) {
 	const details = { ...DEFAULTS, ...overrides };
 	const { id, storefrontKey } = await server.ask("addTenant", details);
 	const [staff, admin] = await Promise.all([
 		addLogin(server, "staff", [id]),
 		addLogin(server, "admin", [id]),
 	]);
-	return withPlatformClients(server, { ...details, id, storefrontKey, logins: { staff, admin } });
+	const logins = { staff, admin };
+	const restaurant = await withPlatformClients(server, { ...details, id, storefrontKey, logins });
+	await restaurant.webAdmin.put("/workflow", workflow);
+	return restaurant;
 }
 
 /** Adds a storefront and a signed-in web admin to a restaurant that exists. */

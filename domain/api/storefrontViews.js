@@ -33,6 +33,8 @@ const ORDER = [
 	"draftId",
 	"createdAt",
 	"updatedAt",
+	"answerBy",
+	"missed",
 	"acceptedAt",
 	"prepMinutes",
 	"promisedAt",

@@ -1,16 +1,31 @@
 // The answer limit: how long a new order may wait for Accept or Reject.
-import { MINUTE, toIso } from "../time.js";
+import { DAY, MINUTE, toIso } from "../time.js";
 import { oldestFirst } from "./board.js";
+import { finished } from "./steps.js";
 
 export const DEFAULT_ANSWER_MINUTES = 15;
 export const MIN_ANSWER_MINUTES = 5;
 export const MAX_ANSWER_MINUTES = 120;
+
+/** A tablet that was off hears of the orders missed in this long. */
+export const MISSED_NEWS_FOR = 7 * DAY;
+export const MAX_MISSED_LISTED = 100;
 
 const COUNTDOWN = 3 * MINUTE;
 
 /** The `answerBy` of an order that is placed now. */
 export function answerDeadline({ answerMinutes }, now) {
 	return answerMinutes === null ? null : toIso(now + answerMinutes * MINUTE);
+}
+
+export function missOrder(order, context) {
+	const missed = { ...order, missed: true, rejectReason: "Not answered in time" };
+	return finished(missed, "rejected", context);
+}
+
+/** When a missed order was rejected, which after an outage is later than its `answerBy`. */
+export function missedAt({ missed, timeline }) {
+	return missed ? timeline.find(({ what }) => what === "rejected").when : null;
 }
 
 /** The milliseconds left in a new order's last three minutes, and null at any other time. */

@@ -1,4 +1,5 @@
 import { toIso } from "../time.js";
+import { answerDeadline } from "./answering.js";
 import { pricedBasket } from "./basket.js";
 import { accepted } from "./steps.js";
 import { rulesFiredBy, rulesForAcceptedArrival, withTicketsDue } from "./tickets.js";
@@ -17,7 +18,7 @@ export function placeOrder(request, context) {
 	if (tenant.workflow.autoAccept) {
 		return placeAcceptedOrder(request, { ...context, who: AUTO_ACCEPT });
 	}
-	const order = newOrder(request, context);
+	const order = { ...newOrder(request, context), answerBy: answerDeadline(tenant.workflow, now) };
 	return withTicketsDue(order, rulesFiredBy("on_new", order, rules), now);
 }
 
@@ -39,6 +40,8 @@ function newOrder(request, { tenant, now }) {
 		paidMethod: request.paidMethod ?? null,
 		draftId: request.draftId,
 		createdAt,
+		answerBy: null,
+		missed: false,
 		acceptedAt: null,
 		prepMinutes: null,
 		promisedAt: null,

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { PAUSE_MINUTES } from "../ordering.js";
+import { MAX_ANSWER_MINUTES, MIN_ANSWER_MINUTES } from "../orders/answering.js";
 import { prepMinutes } from "../orders/schemas.js";
 import { ORDER_TYPES } from "../orders/status.js";
 import { tableKey } from "../reservations/tables.js";
@@ -59,6 +60,7 @@ export const workflowSchema = record({
 	defaultPrepMinutes: v.optional(prepMinutes),
 	usePreparing: v.optional(flag("The Preparing step")),
 	pauseWhenUnwatched: v.optional(flag("Pause when unwatched")),
+	answerMinutes: v.nullish(wholeNumber("Answer limit", MIN_ANSWER_MINUTES, MAX_ANSWER_MINUTES)),
 });
 
 export const zonesSchema = record({

@@ -52,5 +52,5 @@ export function createApi({ storage, limits, clock }) {
 		return changeTenant(tenantId, user?.email, onlyOnce(creation, handle));
 	}
 
-	return { admit, admitStaff: guards.staff, answer };
+	return { admit, admitStaff: guards.staff, answer, changeTenant };
 }

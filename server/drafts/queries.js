@@ -1,3 +1,4 @@
+import { draftDeadline } from "@passbell/domain/deadlines.js";
 import { documentsOf, findDocument } from "../database/documents.js";
 
 export function draftQueries(db, tenantId) {
@@ -17,9 +18,10 @@ export function draftQueries(db, tenantId) {
 		async save(draft) {
 			await db.query(
 				`WITH revision AS (UPDATE tenants SET drafts_revision = drafts_revision + 1 WHERE id = $2)
-				INSERT INTO drafts (id, tenant_id, created_at, state, document) VALUES ($1, $2, $3, $4, $5)
-				ON CONFLICT (id) DO UPDATE SET state = excluded.state, document = excluded.document`,
-				[draft.id, tenantId, draft.createdAt, draft.state, draft],
+				INSERT INTO drafts (id, tenant_id, created_at, state, deadline_at, document)
+				VALUES ($1, $2, $3, $4, $5, $6)
+				ON CONFLICT (id) DO UPDATE SET state = $4, deadline_at = $5, document = $6`,
+				[draft.id, tenantId, draft.createdAt, draft.state, draftDeadline(draft), draft],
 			);
 			return draft;
 		},

@@ -1,4 +1,5 @@
 import { shouldRecordPoll } from "@passbell/domain/ordering.js";
+import { MISSED_NEWS_FOR } from "@passbell/domain/orders/answering.js";
 import { HISTORY_PAGE_SIZE, searchTerms } from "@passbell/domain/orders/history.js";
 import {
 	cancelOrder,
@@ -28,6 +29,11 @@ export const orderHandlers = {
 		});
 		const orders = found.slice(0, HISTORY_PAGE_SIZE);
 		return { orders, next: found.length > orders.length ? orders.at(-1).number : null };
+	},
+
+	async listMissedOrders(_request, { stored, now }) {
+		const missed = await stored.orders.missedSince(now - MISSED_NEWS_FOR);
+		return { orders: missed.map(({ id, number, refundDue }) => ({ id, number, refundDue })) };
 	},
 
 	moveOrder: changingOrder(moveOrder),

@@ -1,3 +1,5 @@
+import { orderDeadline } from "@passbell/domain/deadlines.js";
+import { MAX_MISSED_LISTED, missedAt } from "@passbell/domain/orders/answering.js";
 import { HISTORY_PAGE_SIZE, searchKeys } from "@passbell/domain/orders/history.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { documentsOf, findDocument } from "../database/documents.js";
@@ -47,6 +49,10 @@ const FINISHED_MATCHING = finishedWhere(
 	"number::text = $3 OR strpos(search_phone, $4) > 0 OR search_name LIKE ALL ($5)",
 );
 
+const MISSED = `
+	SELECT document FROM orders WHERE tenant_id = $1 AND missed_at >= $2
+	ORDER BY missed_at DESC LIMIT ${MAX_MISSED_LISTED}`;
+
 /** @param [counters] the tenant's `{ changeNumber, orderNumber }`, known only under its lock */
 export function orderQueries(db, tenantId, counters) {
 	const list = async (sql, values) => documentsOf(await db.query(sql, [tenantId, ...values]));
@@ -78,6 +84,8 @@ export function orderQueries(db, tenantId, counters) {
 			return list(FINISHED_MATCHING, [before, terms.number, terms.phone, patterns]);
 		},
 
+		missedSince: (instant) => list(MISSED, [new Date(instant)]),
+
 		nextNumber: () => String(counters.orderNumber + 1),
 
 		/** Inserts or updates an order, and gives it the tenant's next change number. */
@@ -105,6 +113,8 @@ function columnsOf(order) {
 		is_open: isOpen(order),
 		search_name: name,
 		search_phone: phone,
+		deadline_at: orderDeadline(order),
+		missed_at: missedAt(order),
 		document: order,
 	};
 }

@@ -18,9 +18,7 @@ export const settingsHandlers = {
 
 	getWorkflow: async (_request, { tenant }) => tenant.workflow,
 
-	async saveWorkflow({ body }, { stored, tenant, now }) {
-		// Polls aren't recorded while the unwatched switch is off, so its five minutes start here.
-		if (!tenant.workflow.pauseWhenUnwatched) await stored.tenant.recordWatched(now);
+	async saveWorkflow({ body }, { stored, tenant }) {
 		return stored.settings.save("workflow", withStoredFields(body, tenant.workflow));
 	},
 };

@@ -10,6 +10,7 @@ const WORKFLOW = {
 	defaultPrepMinutes: 35,
 	usePreparing: false,
 	pauseWhenUnwatched: false,
+	answerMinutes: 30,
 };
 const EVENINGS = ALWAYS_OPEN.map(({ day }) => ({
 	day,
@@ -27,6 +28,18 @@ const put = (url, body) => dataOf(restaurant.webAdmin.put(url, body));
 
 test("a new restaurant is open all day", async () => {
 	expect(await get("/opening-hours")).toEqual({ days: ALWAYS_OPEN });
+});
+
+test("a new restaurant has a 15-minute answer limit, and pauses when unwatched", async () => {
+	restaurant = await server.addRestaurant({ workflow: {} });
+
+	expect(await get("/workflow")).toMatchObject({ answerMinutes: 15, pauseWhenUnwatched: true });
+});
+
+test.each([0, 4, 121, "15"])("an answer limit of %p is refused", async (answerMinutes) => {
+	const { data } = await responseTo(restaurant.webAdmin.put("/workflow", { answerMinutes }));
+
+	expect(data.error.message).toBe("Answer limit must be a whole number from 5 to 120");
 });
 
 test.each([

@@ -172,7 +172,18 @@ test.each([
 });
 
 describe("the unwatched switch", () => {
-	beforeEach(() => tablet.put("/workflow", { ...DEFAULT_WORKFLOW, pauseWhenUnwatched: true }));
+	beforeEach(async () => {
+		await tablet.get("/orders");
+		await tablet.put("/workflow", DEFAULT_WORKFLOW);
+	});
+
+	test("doesn't apply before a tablet has first watched", async () => {
+		const { placeOrder } = await server.addRestaurant({ workflow: {} });
+
+		await server.clock.advance(60 * MINUTE);
+
+		expect((await placeOrder()).status).toBe("new");
+	});
 
 	test("doesn't stop orders the moment it is turned on", async () => {
 		expect(await outcomeOf(postOrder())).toBe("ok");

@@ -8,7 +8,15 @@ import {
 	moveSchema,
 	undoSchema,
 } from "../../orders/schemas.js";
-import { described, instant, integer, orderShape, tenantShape, textOrNull } from "../shapes.js";
+import {
+	described,
+	instant,
+	integer,
+	missedOrdersShape,
+	orderShape,
+	tenantShape,
+	textOrNull,
+} from "../shapes.js";
 
 const orders = v.array(orderShape);
 const revisions = described(
@@ -49,6 +57,14 @@ export const orderCalls = {
 		description: "The highest number comes first. Pass `next` as `before` until it is null.",
 		query: historyQuerySchema,
 		reply: v.object({ orders, next: textOrNull }),
+	},
+	listMissedOrders: {
+		method: "GET",
+		path: "/missed-orders",
+		access: "staff",
+		summary: "List the orders that were missed in the last 7 days",
+		description: "The latest 100, with the latest first.",
+		reply: missedOrdersShape,
 	},
 	moveOrder: {
 		method: "PATCH",

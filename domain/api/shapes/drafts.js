@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { DRAFT_STATES } from "../../drafts.js";
 import { basketFields, paymentMethod } from "./orders.js";
 import { described, instant, textOrNull, wordSuchAs } from "./parts.js";
 
@@ -6,7 +7,7 @@ export const draftShape = v.object({
 	id: v.string(),
 	tenantId: v.string(),
 	label: v.string(),
-	state: wordSuchAs(["awaiting_payment", "paid", "void"]),
+	state: wordSuchAs(DRAFT_STATES),
 	customerName: textOrNull,
 	...basketFields,
 	paidMethod: v.nullable(paymentMethod),

@@ -30,7 +30,7 @@ export const basketFields = {
 export const timelineEntryShape = v.object({
 	what: wordSuchAs(["placed", ...ORDER_STATUSES, "paid", "delayed", "undone"]),
 	when: instant,
-	who: described(v.string(), "An email, `storefront` or `auto-accept`"),
+	who: described(v.string(), "An email, `storefront`, `auto-accept` or `timer`"),
 	method: v.optional(described(paymentMethod, "With `paid`")),
 	minutes: v.optional(described(integer, "With `delayed`")),
 	status: v.optional(described(v.string(), "With `undone`: the status that was taken back")),
@@ -64,6 +64,11 @@ export const orderShape = v.object({
 	draftId: textOrNull,
 	createdAt: instant,
 	updatedAt: instant,
+	answerBy: described(
+		v.nullish(instant, null),
+		"When it is rejected as missed, if it is still new",
+	),
+	missed: described(v.optional(v.boolean(), false), "It was rejected because nobody answered"),
 	acceptedAt: v.nullable(instant),
 	prepMinutes: v.nullable(integer),
 	promisedAt: v.nullable(instant),
@@ -75,4 +80,8 @@ export const orderShape = v.object({
 	tickets: v.array(ticketShape),
 	version: described(integer, "Sent with each write. Printing doesn't raise it."),
 	changeNumber: described(integer, "Of two copies of an order, keep the one where this is higher"),
+});
+
+export const missedOrdersShape = v.object({
+	orders: v.array(v.pick(orderShape, ["id", "number", "refundDue"])),
 });

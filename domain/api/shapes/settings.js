@@ -9,6 +9,7 @@ export const workflowShape = v.object({
 	defaultPrepMinutes: integer,
 	usePreparing: v.boolean(),
 	pauseWhenUnwatched: v.boolean(),
+	answerMinutes: described(v.nullish(integer), "How long a new order may wait; null for no limit"),
 });
 
 const dayShape = v.object({
