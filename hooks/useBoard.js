@@ -1,3 +1,4 @@
+import { answerCountdown } from "@passbell/domain/orders/answering.js";
 import {
 	averagePrepMinutes,
 	LANES,
@@ -6,7 +7,7 @@ import {
 	wasPlacedSince,
 } from "@passbell/domain/orders/board.js";
 import { punctuality } from "@passbell/domain/orders/promise.js";
-import { dayBounds, startOfMinute } from "@passbell/domain/time.js";
+import { dayBounds, formatStopwatch, startOfMinute } from "@passbell/domain/time.js";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -67,6 +68,12 @@ export function useCanChangeOrder(id) {
 	const isOffline = useIsOffline();
 	const isPending = useOrders(({ pending }) => pending.has(id));
 	return !isOffline && !isPending;
+}
+
+/** "2:59" in a new order's last three minutes, and otherwise null. */
+export function useAnswerCountdown(order) {
+	const timeLeft = useServerTime((now) => answerCountdown(order, now));
+	return timeLeft === null ? null : formatStopwatch(timeLeft);
 }
 
 export function useNewOrderCount() {

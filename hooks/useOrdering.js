@@ -1,9 +1,12 @@
-import { isPaused } from "@passbell/domain/ordering.js";
+import { isPaused, isUnwatched } from "@passbell/domain/ordering.js";
 import { isBusy } from "@passbell/domain/orders/promise.js";
-import { localTime } from "@passbell/domain/time.js";
-import { useServerTime, useTenant } from "./useWorkspace.js";
+import { isOpenAt, nextOpening } from "@passbell/domain/settings/hours.js";
+import { localTime, startOfMinute, toIso } from "@passbell/domain/time.js";
+import { useStore } from "zustand";
+import { useList } from "./useList.js";
+import { useServerTime, useTenant, useTimezone, useWorkspace } from "./useWorkspace.js";
 
-// Both follow the clock, so they end on time between polls and while offline.
+// All follow the clock, so they end on time between polls and while offline.
 
 export function useIsPaused() {
 	const tenant = useTenant((current) => current);
@@ -19,4 +22,22 @@ export function useBusySpell() {
 		extraMinutes: tenant.busyExtraMinutes,
 		endsAt: localTime(tenant.busyUntil, tenant.timezone),
 	};
+}
+
+/** `{opening}` while the opening hours keep the storefront closed, and otherwise null. */
+export function useClosure() {
+	const days = useList(useWorkspace().hours).data?.days;
+	const timezone = useTimezone();
+	const minute = useServerTime(startOfMinute);
+	if (!days || isOpenAt(days, minute, timezone)) return null;
+	return { opening: nextOpening(days, minute, timezone) };
+}
+
+/** This tablet has been offline for so long that, if it is the only one, ordering has stopped. */
+export function useMayBeUnwatched() {
+	const tenant = useTenant((current) => current);
+	const watchedAt = useStore(useWorkspace().connectivity, ({ isOffline, lastUpdateAt }) =>
+		isOffline && lastUpdateAt ? toIso(lastUpdateAt) : null,
+	);
+	return useServerTime((now) => isUnwatched({ tenant, watchedAt }, now));
 }

@@ -1,3 +1,4 @@
+import { answerCountdown } from "@passbell/domain/orders/answering.js";
 import { punctuality } from "@passbell/domain/orders/promise.js";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -17,6 +18,7 @@ function OrderCard({ orderId }) {
 	const { board } = useWorkspace();
 	const order = useShownOrder(orderId);
 	const timing = useServerTime((now) => order && punctuality(order, now));
+	const isRunningOut = useServerTime((now) => order && answerCountdown(order, now) !== null);
 	const isHighlighted = useStore(board, ({ highlight }) => highlight?.orderId === orderId);
 	if (!order) return null;
 
@@ -29,7 +31,7 @@ function OrderCard({ orderId }) {
 	const isNew = order.status === "new";
 	const outline = [
 		(isNew || timing === "dueSoon") && styles.amber,
-		timing === "late" && styles.late,
+		(isRunningOut || timing === "late") && styles.late,
 		isHighlighted && styles.highlighted,
 	];
 

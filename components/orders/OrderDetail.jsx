@@ -6,6 +6,7 @@ import { useShownOrder } from "../../hooks/useBoard.js";
 import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
 import { TicketChip } from "../printers/index.js";
 import { Column, Dialog } from "../ui/index.js";
+import AnswerChip from "./AnswerChip.jsx";
 import Basket from "./Basket.jsx";
 import CustomerPanel from "./CustomerPanel.jsx";
 import DetailActions from "./DetailActions.jsx";
@@ -27,6 +28,7 @@ export default function OrderDetail({ orderId, pastOrder, onClose }) {
 			chips={
 				<>
 					<OrderChips order={order} />
+					<AnswerChip order={order} />
 					<TicketChip order={order} />
 				</>
 			}

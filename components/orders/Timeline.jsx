@@ -1,3 +1,4 @@
+import { TIMER } from "@passbell/domain/deadlines.js";
 import { AUTO_ACCEPT, STOREFRONT } from "@passbell/domain/orders/placing.js";
 import { StyleSheet, View } from "react-native";
 import { PAYMENT_METHOD_LABELS, STATUS_LOOKS, statusLabel } from "../../constants/orderLabels.js";
@@ -6,7 +7,11 @@ import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { useWhen } from "../../hooks/useWorkspace.js";
 import { Card, Row, Text } from "../ui/index.js";
 
-const NOT_STAFF = { [STOREFRONT]: "Online", [AUTO_ACCEPT]: "Automatically" };
+const NOT_STAFF = {
+	[STOREFRONT]: "Online",
+	[AUTO_ACCEPT]: "Automatically",
+	[TIMER]: "Automatically",
+};
 
 export default function Timeline({ order }) {
 	const { colors } = useTheme();

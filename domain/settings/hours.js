@@ -1,6 +1,6 @@
 // Opening hours are [{ day, intervals: [{ open, close }] }]. Day 0 is Sunday. Times are "HH:MM",
 // which sort as text, and "24:00" closes a day.
-import { localDate, localTime, weekday } from "../time.js";
+import { addDays, localDate, localTime, weekday } from "../time.js";
 
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const MAX_INTERVALS = 3;
@@ -17,6 +17,19 @@ export function isOpenAt(days, instant, timezone) {
 	const time = localTime(instant, timezone);
 	const intervals = intervalsOn(weekday(localDate(instant, timezone)), days);
 	return intervals.some(({ open, close }) => open <= time && time < close);
+}
+
+/** The `{date, time}` at which the next interval opens, or null if no day has one. */
+export function nextOpening(days, instant, timezone) {
+	const today = localDate(instant, timezone);
+	const time = localTime(instant, timezone);
+	for (let ahead = 0; ahead <= WEEKDAYS.length; ahead += 1) {
+		const date = addDays(today, ahead);
+		const intervals = intervalsOn(weekday(date), wholeWeek(days));
+		const next = intervals.find(({ open }) => ahead > 0 || open > time);
+		if (next) return { date, time: next.open };
+	}
+	return null;
 }
 
 /** All seven days in order, each with its intervals in order. A day left out is closed. */

@@ -1,6 +1,13 @@
 import { faultsIn } from "../../dev/testing/ruleFixtures.js";
 import { parse } from "../validation.js";
-import { isOpenAt, isOvernight, splitOvernight, tidyClockTime, wholeWeek } from "./hours.js";
+import {
+	isOpenAt,
+	isOvernight,
+	nextOpening,
+	splitOvernight,
+	tidyClockTime,
+	wholeWeek,
+} from "./hours.js";
 import { openingHoursSchema } from "./schemas.js";
 
 function interval(span) {
@@ -21,6 +28,16 @@ test.each([
 	const days = [on(5, "18:00–24:00"), on(6, "00:00–02:00")];
 
 	expect(isOpenAt(days, instant, "Europe/Paris")).toBe(expected);
+});
+
+test.each([
+	["09:00", { date: "2026-06-05", time: "12:00" }],
+	["15:00", { date: "2026-06-05", time: "18:00" }],
+	["23:00", { date: "2026-06-12", time: "12:00" }],
+])("open for lunch and dinner on Fridays alone, at %s the next opening is %o", (time, opening) => {
+	const days = [on(5, "18:00–22:00", "12:00–14:00")];
+
+	expect(nextOpening(days, `2026-06-05T${time}+02:00`, "Europe/Paris")).toEqual(opening);
 });
 
 test.each([
