@@ -134,14 +134,16 @@ export function checkTogether(fields, isSound, message) {
 	return v.forward(v.partialCheck(paths, isSound, message), paths[0]);
 }
 
-/**
- * A missing field becomes an undefined one, so that its own message says what is wrong. A list
- * becomes null, as valibot would take it for an object.
- */
+/** A missing field becomes an undefined one, so that its own message says what is wrong. */
 function withEvery(fields) {
-	const absent = Object.fromEntries(Object.keys(fields).map((name) => [name, undefined]));
-	const isObject = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
-	return (value) => (isObject(value) ? { ...absent, ...value } : null);
+	const names = Object.keys(fields);
+	return (value) => {
+		// valibot would take a list for an object.
+		if (typeof value !== "object" || value === null || Array.isArray(value)) return null;
+		// One name too many is enough to find an unknown one, however many were sent.
+		const sent = Object.keys(value).slice(0, names.length + 1);
+		return Object.fromEntries([...names, ...sent].map((name) => [name, value[name]]));
+	};
 }
 
 function requiredOr(label, message) {

@@ -39,6 +39,12 @@ test.each([
 	]);
 });
 
+test("an unknown field is found after every known one", () => {
+	const order = anOrderRequest(withItem({ ...parsed().items[0], allergens: "Nuts", spice: 3 }));
+
+	expect(Object.keys(faultsIn(newOrderSchema, order))).toEqual(["items[0].allergens"]);
+});
+
 test("a blank modifier is dropped, and the order kept", () => {
 	const { items } = parsed(withItem({ modifiers: ["", "Hot", " \u00A0"] }));
 
