@@ -13,11 +13,13 @@ const HOST = "127.0.0.1";
 /**
  * Today's server, started on the database that 1.0.0 left. Its clock stands still at the moment of
  * the dump, so that every time in a reply can be compared.
+ * @param [options.sqlBefore] changes that database before the upgrade
  */
-export async function startUpgradedServer() {
+export async function startUpgradedServer({ sqlBefore } = {}) {
 	const database = await createThrowAwayDatabase();
 	const dump = await readFile(new URL("format1/database.sql", import.meta.url), "utf8");
 	await withConnection(database.url, (client) => client.query(dump));
+	if (sqlBefore) await withConnection(database.url, (client) => client.query(sqlBefore));
 	const clock = createManualClock(platform.savedAt);
 	const tls = await createCertificate([HOST]);
 	const options = { databaseUrl: database.url, host: HOST, port: 0, tls, clock, logger: false };
