@@ -1,17 +1,14 @@
-import { printersServing } from "@passbell/domain/printing/mappings.js";
-import { troublesIn } from "@passbell/domain/printing/progress.js";
-import { stationOf } from "@passbell/domain/printing/stations.js";
-import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
+import { printingProblem } from "@passbell/domain/printing/readiness.js";
 import { SECOND } from "@passbell/domain/time.js";
-import { useEffect, useMemo } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import { counted } from "../constants/wording.js";
 import { useList } from "./useList.js";
 import { useTablet } from "./useTablet.js";
-import { useOrders, useServerTime, useWorkspace } from "./useWorkspace.js";
+import { useWorkspace } from "./useWorkspace.js";
 
 const RECHECK_INTERVAL = 30 * SECOND;
-const TROUBLE_INTERVAL = 5 * SECOND;
 
 export function usePrinting() {
 	return useWorkspace().printing;
@@ -22,34 +19,13 @@ export function usePrintSetup() {
 	return useStore(usePrinting().setup);
 }
 
-/** The `tablet` that domain/printing/progress.js works from. */
-export function usePrintingTablet() {
-	const { printers, mappings } = usePrintSetup();
-	const { jobs, stationsElsewhere } = useStore(usePrinting().jobs);
-	return useMemo(
-		() => ({ printers, mappings, jobs, stationsElsewhere }),
-		[printers, mappings, jobs, stationsElsewhere],
-	);
+/** The facts change every second, so select what is to be shown. */
+export function usePrintFacts(select) {
+	return useStore(usePrinting().facts, select);
 }
 
-/** `[troubles, dismissAll]`. A dismissed trouble is back if it gets worse. */
-export function usePrintTroubles() {
-	const { jobs } = usePrinting();
-	const tablet = usePrintingTablet();
-	const byId = useOrders((orders) => orders.byId);
-	const now = useServerTime((time) => time - (time % TROUBLE_INTERVAL));
-	const dismissedIds = useStore(jobs, (queue) => queue.dismissedIds);
-	const all = useMemo(() => troublesIn(byId, tablet, now), [byId, tablet, now]);
-	const idOf = ({ id, progress }) => `${id} ${progress}`;
-
-	return [
-		all.filter((trouble) => !dismissedIds.includes(idOf(trouble))),
-		() => jobs.setDismissed(all.map(idOf)),
-	];
-}
-
-/** Asks every printer for its status, and keeps asking those with a fault for as long as it's on. */
-export function usePrinterChecks(isOn = true) {
+/** Keeps asking every printer for its status, for as long as it's on. */
+export function usePrinterChecks(isOn) {
 	const { clock, log } = useTablet().device;
 	const { records, setup, driver } = usePrinting();
 	const isRestored = useStore(records, (state) => state.isRestored);
@@ -58,33 +34,28 @@ export function usePrinterChecks(isOn = true) {
 		if (!isOn || !isRestored) return;
 		const check = (printer) =>
 			driver.check(printer).catch((error) => log.warn("Printer not checked", error));
-		setup.getState().printers.forEach(check);
-		return clock.every(RECHECK_INTERVAL, () => {
-			const { printers, statuses } = setup.getState();
-			printers.filter(({ id }) => statuses[id] !== "ready").forEach(check);
-		});
+		const checkAll = () => setup.getState().printers.forEach(check);
+		// An unplugged printer takes seconds to find out, and must not show as ready meanwhile.
+		setup.doubtReadyPrinters();
+		checkAll();
+		return clock.every(RECHECK_INTERVAL, checkAll);
 	}, [isOn, isRestored, clock, log, setup, driver]);
 }
 
 /** `{isReady, summary}`: whether tickets would print if an order came in now. */
 export function usePrinterReadiness() {
-	const { records, rules } = usePrinting();
-	const setup = usePrintSetup();
-	const { error } = useStore(records);
-	const allRules = useList(rules).data?.rules ?? [];
-	usePrinterChecks();
+	const printing = usePrinting();
+	const { printers, statuses } = usePrintSetup();
+	const { error } = useStore(printing.records);
+	const rules = useList(printing.rules).data?.rules;
+	const problem = usePrintFacts((facts) => printingProblem(rules ?? [], statuses, facts));
+	usePrinterChecks(useIsFocused());
 
-	const { printers, statuses } = setup;
 	const notReady = (summary) => ({ isReady: false, summary });
 	if (error) return notReady(error.message);
-	if (printers.length === 0) return { isReady: true, summary: "No printers on this tablet" };
-
-	const faulty = printers.find(({ id }) => statuses[id] && statuses[id] !== "ready");
-	if (faulty) return notReady(`${faulty.name}: ${PRINT_STATUSES[statuses[faulty.id]].label}`);
+	if (problem) return notReady(problem);
+	if (!rules) return notReady("The auto-print rules haven’t loaded");
 	if (printers.some(({ id }) => !statuses[id])) return notReady("Checking printers…");
-
-	const isMapped = (rule) => printersServing(stationOf(rule), setup).length > 0;
-	if (allRules.length > 0 && !allRules.some(isMapped))
-		return notReady("No auto-print rule has a printer");
+	if (printers.length === 0) return { isReady: true, summary: "No printers on this tablet" };
 	return { isReady: true, summary: `${counted(printers.length, "printer")} ready` };
 }

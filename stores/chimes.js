@@ -2,7 +2,7 @@
 // lists a Message for each thing that is still news. Each sounds once, also across a restart.
 import { oldestFirst } from "@passbell/domain/orders/board.js";
 import { AUTO_ACCEPT } from "@passbell/domain/orders/placing.js";
-import { arrivalMessage, unprintedMessage } from "../services/alerts/messages.js";
+import { arrivalMessage } from "../services/alerts/messages.js";
 
 export function orderChimes(orders) {
 	return {
@@ -13,17 +13,6 @@ export function orderChimes(orders) {
 				.open.filter(isUntouchedSinceAutoAccept)
 				.sort(oldestFirst)
 				.map(arrivalMessage),
-	};
-}
-
-export function unprintedChimes(jobs) {
-	return {
-		subscribe: jobs.subscribe,
-		getChimes: () =>
-			jobs
-				.all()
-				.filter((job) => job.state === "failed")
-				.map(unprintedMessage),
 	};
 }
 

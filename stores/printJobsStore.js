@@ -1,12 +1,15 @@
+import { paperShape, textOrNull } from "@passbell/domain/api/shapes.js";
 import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
-import pLimit from "p-limit";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
-import { textOrNull } from "../services/api/shapes.js";
 import { createSavedValue } from "../services/storage/savedValue.js";
+import { createSharedSave } from "../services/storage/sharedSave.js";
 
-const REMEMBERED_TICKETS = 100;
+const unreportedPaperShape = v.object({
+	...v.omit(paperShape, ["deviceId"]).entries,
+	orderId: v.string(),
+});
 
 const queueShape = v.object({
 	jobs: v.array(
@@ -29,39 +32,21 @@ const queueShape = v.object({
 			isReported: v.boolean(),
 		}),
 	),
-	sent: v.array(v.object({ ticketId: textOrNull, printerId: v.string() })),
-	stationsElsewhere: v.array(v.string()),
+	papers: v.optional(v.array(unreportedPaperShape)),
 	dismissedIds: v.array(v.string()),
 });
 
 /**
  * One tenant's print jobs, saved at every change and kept through a sign-out.
- * - `sent`: where the last tickets went. A slip follows them, and a restored backup can make them
- *   due again.
- * - `stationsElsewhere`: the stations that another tablet has been seen to serve.
+ * - `papers`: what has gone to a printer, until the server has its record.
  * - `dismissedIds`: the troubles that staff have put away.
  */
 export function createPrintJobsStore({ device, tenantId }) {
-	const store = createStore(() => ({
-		jobs: [],
-		sent: [],
-		stationsElsewhere: [],
-		dismissedIds: [],
-	}));
+	const store = createStore(() => ({ jobs: [], papers: [], dismissedIds: [] }));
 	const saved = createSavedValue(device, `tenant/${tenantId}/printJobs`, queueShape);
 	const all = () => store.getState().jobs;
 	const warnNotSaved = (error) => device.log.warn("Print jobs not saved", error);
-	const inTurn = pLimit(1);
-	let nextSave = null;
-
-	/** Changes made during a write share the next one, or a backlog would swamp the storage. */
-	function save() {
-		nextSave ??= inTurn(() => {
-			nextSave = null;
-			return saved.save(store.getState());
-		});
-		return nextSave;
-	}
+	const save = createSharedSave(saved, store.getState);
 
 	function change(state) {
 		store.setState(state);
@@ -78,13 +63,17 @@ export function createPrintJobsStore({ device, tenantId }) {
 		revise((job) => (job.id === id ? { ...job, ...fields } : job));
 	}
 
+	function forgetPapers(forgotten) {
+		change({ papers: store.getState().papers.filter((paper) => !forgotten.includes(paper)) });
+	}
+
 	return {
 		...store,
 		all,
 		revise,
 		update,
+		forgetPapers,
 		find: (id) => all().find((job) => job.id === id),
-		wasSent: (id) => store.getState().sent.some(({ ticketId }) => ticketId === id),
 		replace: (id, job) => change({ jobs: [...all().filter((old) => old.id !== id), job] }),
 		setDismissed: (dismissedIds) => change({ dismissedIds }),
 
@@ -92,31 +81,28 @@ export function createPrintJobsStore({ device, tenantId }) {
 			if (jobs.length > 0) change({ jobs: [...all(), ...jobs] });
 		},
 
-		noteServedElsewhere(stations) {
-			const known = store.getState().stationsElsewhere;
-			const stationsElsewhere = [...new Set([...known, ...stations])];
-			if (stationsElsewhere.length > known.length) change({ stationsElsewhere });
-		},
-
 		async restore() {
 			const queue = await saved.load();
 			if (!queue) return;
+			const { papers = [], dismissedIds } = queue;
 			// Each job asks for its claim again, as its order may have been rejected since.
-			store.setState({ ...queue, jobs: queue.jobs.map((job) => ({ ...job, claimedUntil: 0 })) });
+			const jobs = queue.jobs.map((job) => ({ ...job, claimedUntil: 0 }));
+			store.setState({ jobs, papers, dismissedIds });
 		},
 
 		/**
 		 * Resolves once a restart would know that this job's bytes may have gone out. If that can't be
 		 * saved it rejects, except for a reprint, every copy of which is marked anyway.
+		 * @param papers what the server is to be told of it
 		 */
-		async noteSending({ id, ticketId, printerId, isReprint, mayHavePrinted }) {
-			const sent = [...store.getState().sent, { ticketId, printerId }];
-			store.setState({ sent: sent.slice(-REMEMBERED_TICKETS) });
+		async noteSending({ id, isReprint, mayHavePrinted }, papers) {
+			change({ papers: [...store.getState().papers, ...papers] });
 			update(id, { mayHavePrinted: true });
 			if (isReprint) return;
 			try {
 				await save();
 			} catch (error) {
+				forgetPapers(papers);
 				update(id, { mayHavePrinted });
 				throw error;
 			}

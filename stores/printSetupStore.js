@@ -1,5 +1,6 @@
 import { withMapping } from "@passbell/domain/printing/mappings.js";
 import { printerShape, withoutPrinter, withPrinter } from "@passbell/domain/printing/printers.js";
+import { canPrintWith, PRINT_STATUSES } from "@passbell/domain/printing/status.js";
 import pLimit from "p-limit";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
@@ -13,14 +14,19 @@ const mappingsShape = v.array(
  * - `printers`: this tablet's hardware, the same for every tenant.
  * - `mappings`: which of them serve this tenant's stations.
  * - `statuses`: by printer id, what it last said. Not saved.
+ * - `outages`: `{printerId, isAcknowledged}` for each printer whose backup has had to take a job,
+ *   until it works again. Not saved.
  */
 export function createPrintSetupStore({ device, tenantId, serverClock }) {
-	const store = createStore(() => ({ printers: [], mappings: [], statuses: {} }));
+	const store = createStore(() => ({ printers: [], mappings: [], statuses: {}, outages: [] }));
 	const saved = {
 		printers: createSavedValue(device, "printers", v.array(printerShape)),
 		mappings: createSavedValue(device, `tenant/${tenantId}/printerMappings`, mappingsShape),
 	};
 	const inTurn = pLimit(1);
+	const findPrinter = (id) => store.getState().printers.find((printer) => printer.id === id);
+	const isDown = (id) => store.getState().outages.some(({ printerId }) => printerId === id);
+	const outagesBut = (id) => store.getState().outages.filter(({ printerId }) => printerId !== id);
 
 	/** A change shows only once it is saved, so a restart never takes a printer away. */
 	function change(list, getChanged) {
@@ -31,9 +37,23 @@ export function createPrintSetupStore({ device, tenantId, serverClock }) {
 		});
 	}
 
+	function setOutage(outage) {
+		store.setState({ outages: [...outagesBut(outage.printerId), outage] });
+	}
+
+	function noticesOf({ printerId, isAcknowledged }) {
+		const printer = findPrinter(printerId);
+		const backup = findPrinter(printer?.backupId);
+		if (isAcknowledged || !backup) return [];
+		const { label } = PRINT_STATUSES[store.getState().statuses[printerId]];
+		const detail = `${label}. Its tickets print on ${backup.name}.`;
+		return [{ kind: "printerDown", id: printerId, title: `${printer.name} is down`, detail }];
+	}
+
 	return {
 		...store,
-		findPrinter: (id) => store.getState().printers.find((printer) => printer.id === id),
+		findPrinter,
+		isDown,
 
 		async restore() {
 			const [printers = [], mappings = []] = await Promise.all([
@@ -53,7 +73,9 @@ export function createPrintSetupStore({ device, tenantId, serverClock }) {
 		deletePrinter: (id) => change("printers", ({ printers }) => withoutPrinter(printers, id)),
 
 		map: (station, printerIds) =>
-			change("mappings", (setup) => withMapping(setup, { station, printerIds }, serverClock.now())),
+			change("mappings", ({ mappings }) =>
+				withMapping(mappings, { station, printerIds }, serverClock.now()),
+			),
 
 		amendPrinter: (id, changes) =>
 			change("printers", ({ printers }) =>
@@ -63,6 +85,22 @@ export function createPrintSetupStore({ device, tenantId, serverClock }) {
 		noteStatus(id, status) {
 			const { statuses } = store.getState();
 			if (statuses[id] !== status) store.setState({ statuses: { ...statuses, [id]: status } });
+			if (canPrintWith(status) && isDown(id)) store.setState({ outages: outagesBut(id) });
 		},
+
+		doubtReadyPrinters() {
+			const faults = Object.entries(store.getState().statuses).filter(
+				([, status]) => status !== "ready",
+			);
+			store.setState({ statuses: Object.fromEntries(faults) });
+		},
+
+		noteDown(printerId) {
+			if (!isDown(printerId)) setOutage({ printerId, isAcknowledged: false });
+		},
+
+		acknowledgeOutage: (printerId) => setOutage({ printerId, isAcknowledged: true }),
+
+		getNotices: () => store.getState().outages.flatMap(noticesOf),
 	};
 }

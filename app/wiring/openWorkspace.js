@@ -65,7 +65,10 @@ export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLo
 			onClose,
 		}),
 	};
-	const notices = createNoticesStore([workspace.cancellations]);
+	const notices = createNoticesStore([
+		workspace.cancellations,
+		...workspace.printing.noticeSources,
+	]);
 
 	beforeStart(cache.restored());
 	onClose(cache.close);

@@ -6,9 +6,12 @@ import { createReprints } from "../../services/printing/reprints.js";
 import { createTicketClaims } from "../../services/printing/ticketClaims.js";
 import { createTicketIntake } from "../../services/printing/ticketIntake.js";
 import { createClosableStorage } from "../../services/storage/closableStorage.js";
+import { createPrintFactsStore } from "../../stores/printFactsStore.js";
 import { createPrintJobsStore } from "../../stores/printJobsStore.js";
+import { createPrintMemoryStore } from "../../stores/printMemoryStore.js";
 import { createPrintRecordsStore } from "../../stores/printRecordsStore.js";
 import { createPrintSetupStore } from "../../stores/printSetupStore.js";
+import { createPrintTroublesStore } from "../../stores/printTroublesStore.js";
 
 /** A ticket's road: order watch → intake → jobs → claims → queue → driver → printer. */
 export function wirePrinting({
@@ -32,7 +35,9 @@ export function wirePrinting({
 
 	const setup = createPrintSetupStore({ device, tenantId, serverClock });
 	const jobs = createPrintJobsStore({ device, tenantId });
-	const records = createPrintRecordsStore({ device, setup, jobs });
+	const memory = createPrintMemoryStore({ device, tenantId, serverClock });
+	const records = createPrintRecordsStore({ device, setup, memory, jobs });
+	const facts = createPrintFactsStore({ records, setup, memory, jobs, serverClock });
 	const api = createPrintingApi(request, () => records.getState().deviceId);
 	const rules = lists.keep({
 		key: ["printRules"],
@@ -42,20 +47,33 @@ export function wirePrinting({
 	});
 	const orders = createPrintableOrders({ board, jobs, api: ordersApi });
 	const driver = createPrinterDriver({ device, setup });
-	const intake = createTicketIntake({ device, records, setup, jobs, orders, serverClock });
+	const intake = createTicketIntake({ device, records, setup, memory, jobs, orders, serverClock });
 	const claims = createTicketClaims({
 		device,
 		api,
 		records,
+		setup,
 		jobs,
 		orders,
 		connectivity,
 		serverClock,
 	});
-	const queue = createPrintQueue({ device, setup, jobs, orders, driver, tenant, serverClock });
-	const reprints = createReprints({ device, setup, jobs, orders, serverClock });
+	const queue = createPrintQueue({
+		device,
+		setup,
+		memory,
+		jobs,
+		orders,
+		driver,
+		tenant,
+		serverClock,
+	});
+	const reprints = createReprints({ device, facts, jobs, orders, serverClock });
+	const troubles = createPrintTroublesStore({ facts, jobs, orders });
 
 	orders.onReceived(intake.takeIn);
+	orders.onReceived(troubles.lookAgain);
+	facts.subscribe(troubles.lookAgain);
 	jobs.subscribe(claims.tellServer);
 	jobs.subscribe(queue.advance);
 	watch.on("update", records.restore);
@@ -67,5 +85,6 @@ export function wirePrinting({
 	onClose(intake.stop);
 	onClose(queue.stop);
 
-	return { records, setup, jobs, rules, driver, ...reprints };
+	const noticeSources = [records, troubles, setup];
+	return { records, setup, jobs, facts, troubles, rules, driver, noticeSources, ...reprints };
 }

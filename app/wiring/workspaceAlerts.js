@@ -3,18 +3,18 @@ import { startLeavingWarning } from "../../services/alerts/leavingWarning.js";
 import { createOrderAlerts } from "../../services/alerts/orderAlerts.js";
 import { startWatchdog } from "../../services/alerts/watchdog.js";
 import { createAlertCauses } from "../../stores/alertCauses.js";
-import { orderChimes, unprintedChimes } from "../../stores/chimes.js";
+import { orderChimes } from "../../stores/chimes.js";
 
 /** Starts the alerts of a workspace that has just opened. Returns a function that ends them. */
 export function startWorkspaceAlerts({
 	device: { backgroundWork, clock, log, storage },
-	workspace: { tenantId, watch, orders, notices, printing },
+	workspace: { tenantId, watch, orders, notices },
 	notifier,
 	sounds,
 	appState,
 	preferences,
 }) {
-	const chimeSources = [orderChimes(orders), unprintedChimes(printing.jobs)];
+	const chimeSources = [orderChimes(orders)];
 	const orderAlerts = createOrderAlerts({
 		causes: createAlertCauses({ watch, orders, notices, chimeSources }),
 		announced: createAnnounced({ storage, log, tenantId }),

@@ -1,3 +1,5 @@
+import { PRINT_DELAY_KINDS, PRINT_FAILURE_KINDS } from "../printers/index.js";
+
 /**
  * Every kind of notice, the worst first. A button has a `label` and one of:
  * - `run(workspace, notice)`, with `needsServer` if it is of no use offline;
@@ -11,6 +13,8 @@ export const NOTICE_KINDS = {
 			{ label: "Got it", run: ({ cancellations }, { id }) => cancellations.acknowledge(id) },
 		],
 	},
+	...PRINT_FAILURE_KINDS,
+	...PRINT_DELAY_KINDS,
 };
 
 const RANKED = Object.keys(NOTICE_KINDS);

@@ -1,12 +1,13 @@
-import { printersServing } from "@passbell/domain/printing/mappings.js";
+import { hasLostItsPrinter, printersServing } from "@passbell/domain/printing/mappings.js";
 import { stationOf } from "@passbell/domain/printing/stations.js";
 import { useState } from "react";
+import { useAction } from "../../hooks/useAction.js";
 import { useList } from "../../hooks/useList.js";
 import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
 import { NotLoaded, OutOfDateBanner } from "../lists/index.js";
 import { Button, Chip, Heading, ListRow } from "../ui/index.js";
 import MappingDialog from "./MappingDialog.jsx";
-import { ruleTitle, TRIGGER_LOOKS } from "./wording.js";
+import { ruleItems, ruleTitle, TRIGGER_LOOKS } from "./wording.js";
 
 /** The web admin's auto-print rules, each with the printers that serve it here. */
 export default function PrintRules() {
@@ -42,25 +43,34 @@ export default function PrintRules() {
 function RuleRow({ rule, onMap }) {
 	const setup = usePrintSetup();
 	const station = stationOf(rule);
-	const names = printersServing(station, setup)
-		.map(({ name }) => name)
-		.join(" and ");
-	const action = names ? "Change" : "Choose printer";
+	const isMapped = printersServing(station, setup).length > 0;
+	const action = isMapped ? "Change" : "Choose printer";
 
 	return (
 		<ListRow
 			icon={TRIGGER_LOOKS[rule.trigger].icon}
 			title={ruleTitle(rule)}
-			chip={!names && <Chip label="Not mapped" icon="warning" tone="brand" />}
-			detail={
-				names
-					? `Printer ID “${station}” prints on ${names}`
-					: `No printer here has the ID “${station}”, so this rule is skipped.`
-			}
+			chip={!isMapped && <Chip label="Not mapped" icon="warning" tone="brand" />}
+			detail={[ruleItems(rule), whereItPrints(station, setup)].filter(Boolean).join("\n")}
 		>
+			{hasLostItsPrinter(station, setup) && <SkipButton station={station} />}
 			{setup.printers.length > 0 && (
 				<Button label={action} aria-label={`${action} for ${station}`} onPress={onMap} />
 			)}
 		</ListRow>
 	);
+}
+
+function SkipButton({ station }) {
+	const { setup } = usePrinting();
+	const [skip, isSaving] = useAction(() => setup.map(station, []));
+	return <Button label="Skip" aria-label={`Skip ${station}`} busy={isSaving} onPress={skip} />;
+}
+
+function whereItPrints(station, setup) {
+	const names = printersServing(station, setup).map(({ name }) => name);
+	if (names.length > 0) return `Printer ID “${station}” prints on ${names.join(" and ")}`;
+	return hasLostItsPrinter(station, setup)
+		? `The printer for “${station}” was deleted. Its tickets wait for another.`
+		: `No printer here has the ID “${station}”, so this rule is skipped.`;
 }

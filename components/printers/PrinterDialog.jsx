@@ -7,7 +7,8 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { usePrinting } from "../../hooks/usePrinting.js";
 import { useYupForm } from "../../hooks/useYupForm.js";
-import { Button, ConfirmDialog, FormDialog } from "../ui/index.js";
+import { Button, FormDialog } from "../ui/index.js";
+import DeletePrinterDialog from "./DeletePrinterDialog.jsx";
 import PrinterFields from "./PrinterFields.jsx";
 import { typedHost } from "./wording.js";
 
@@ -54,11 +55,9 @@ export default function PrinterDialog({ printer, onClose }) {
 				<PrinterFields control={form.control} printer={printer} />
 			</FormDialog>
 			{isAskingToDelete && (
-				<ConfirmDialog
-					title={`Delete ${name}?`}
-					message="Its rules will be skipped, and tickets that are waiting for it will show as failed."
-					confirmLabel="Delete printer"
-					onConfirm={() => setup.deletePrinter(id).then(onClose)}
+				<DeletePrinterDialog
+					printer={printer}
+					onDeleted={onClose}
 					onClose={() => setIsAskingToDelete(false)}
 				/>
 			)}

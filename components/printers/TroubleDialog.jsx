@@ -1,33 +1,40 @@
-import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
-import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { useAction } from "../../hooks/useAction.js";
-import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
-import { useSlideGuard } from "../../hooks/useSlideGuard.js";
-import { Button, Chip, Choices, Column, Dialog, Field, ListRow, TapGuard } from "../ui/index.js";
-import NoPrinters from "./NoPrinters.jsx";
 import {
-	printerLook,
-	PROGRESS_LOOKS,
 	troubleCause,
 	troublePrinter,
+	troubleStatus,
 	troubleTitle,
-} from "./wording.js";
+} from "@passbell/domain/printing/troubleWords.js";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { useAction } from "../../hooks/useAction.js";
+import { usePrintFacts, usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
+import { useSlideGuard } from "../../hooks/useSlideGuard.js";
+import { Button, Chip, Choices, Column, Dialog, Field, ListRow, TapGuard } from "../ui/index.js";
+import LocalNetworkHint from "./LocalNetworkHint.jsx";
+import NoPrinters from "./NoPrinters.jsx";
+import { printerLook, PROGRESS_LOOKS } from "./wording.js";
 
 /** The tickets that have not printed, to send one by one or all at once to any printer. */
-export default function TroubleDialog({ troubles, onDismiss, onClose }) {
-	const { reprintTroubles } = usePrinting();
-	const setup = usePrintSetup();
-	const { printers } = setup;
-	const [chosenId, setChosenId] = useState(troublePrinter(troubles[0], setup)?.id);
+export default function TroubleDialog() {
+	const { troubles, isListOpen } = useStore(usePrinting().troubles);
+	return isListOpen && <OpenDialog troubles={troubles} />;
+}
+
+function OpenDialog({ troubles }) {
+	const printing = usePrinting();
+	const { printers } = usePrintSetup();
+	const [chosenId, setChosenId] = useState(
+		() => troublePrinter(troubles[0], printing.facts.getState())?.id,
+	);
 	const chosen = printers.find(({ id }) => id === chosenId) ?? printers[0];
-	const [reprint] = useAction((some) => reprintTroubles(some, chosen.id));
+	const [reprint] = useAction((some) => printing.reprintTroubles(some, chosen.id));
 	const guard = useSlideGuard(troubles.map(({ id }) => id));
 	const isSeveral = troubles.length > 1;
 
 	const actions = (
 		<>
-			<Button label="Dismiss" onPress={onDismiss} style={styles.apart} />
+			<Button label="Dismiss" onPress={printing.troubles.dismissAll} style={styles.apart} />
 			{chosen && (
 				<Button
 					primary
@@ -40,7 +47,14 @@ export default function TroubleDialog({ troubles, onDismiss, onClose }) {
 	);
 
 	return (
-		<Dialog title="Not printed" tone="danger" width={620} actions={actions} onClose={onClose}>
+		<Dialog
+			title="Not printed"
+			tone="danger"
+			width={620}
+			actions={actions}
+			onClose={printing.troubles.closeList}
+		>
+			<LocalNetworkHint printers={printers} />
 			{chosen ? (
 				<PrinterChoices printers={printers} value={chosen.id} onChange={setChosenId} />
 			) : (
@@ -48,7 +62,7 @@ export default function TroubleDialog({ troubles, onDismiss, onClose }) {
 			)}
 			<Column>
 				{troubles.map((trouble) => (
-					<TroubleRow key={trouble.id} trouble={trouble} setup={setup}>
+					<TroubleRow key={trouble.id} trouble={trouble}>
 						{chosen && isSeveral && (
 							<TapGuard among={guard} showing={trouble.id}>
 								<Button
@@ -79,14 +93,15 @@ function PrinterChoices({ printers, ...choicesProps }) {
 	);
 }
 
-function TroubleRow({ trouble, setup, children }) {
-	const advice = PRINT_STATUSES[trouble.job?.lastError]?.advice;
+function TroubleRow({ trouble, children }) {
+	const cause = usePrintFacts((facts) => troubleCause(trouble, facts));
+	const advice = usePrintFacts((facts) => troubleStatus(trouble, facts)?.advice);
 
 	return (
 		<ListRow
 			title={troubleTitle(trouble)}
 			chip={<Chip {...PROGRESS_LOOKS[trouble.progress]} />}
-			detail={[troubleCause(trouble, setup), advice].filter(Boolean).join(". ")}
+			detail={[cause, advice].filter(Boolean).join(". ")}
 		>
 			{children}
 		</ListRow>

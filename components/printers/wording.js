@@ -1,7 +1,4 @@
 import { ORDER_TYPES } from "@passbell/domain/orders/status.js";
-import { printersServing } from "@passbell/domain/printing/mappings.js";
-import { stationOf } from "@passbell/domain/printing/stations.js";
-import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
 
@@ -43,21 +40,7 @@ export function ruleTitle({ trigger, orderTypes, copies }) {
 	);
 }
 
-export function troubleTitle({ orderNumber, ticket }) {
-	return ticket?.kind === "cancellation"
-		? `Cancellation slip for #${orderNumber}`
-		: `Ticket for #${orderNumber}`;
-}
-
-/** The printer that tried the ticket or, if another tablet tried, this one's for that station. */
-export function troublePrinter({ job, ticket }, setup) {
-	if (job) return setup.printers.find(({ id }) => id === job.printerId);
-	return printersServing(stationOf(ticket), setup)[0];
-}
-
-/** Where it should have printed and, if this tablet tried, why it didn't. */
-export function troubleCause(trouble, setup) {
-	const place =
-		troublePrinter(trouble, setup)?.name ?? (trouble.ticket && stationOf(trouble.ticket));
-	return [place, PRINT_STATUSES[trouble.job?.lastError]?.label].filter(Boolean).join(": ");
+/** Null for a rule that prints every item. */
+export function ruleItems({ categories = [] }) {
+	return categories.length > 0 ? `Categories: ${categories.join(", ")}` : null;
 }

@@ -3,7 +3,6 @@ import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
 import { AlertsOffBanner, SoundOffBanner } from "../alerts/index.js";
 import { BoardToolbar, EmptyBoard, HiddenOrdersChip, Lanes } from "../board/index.js";
 import { OrderDetail } from "../orders/index.js";
-import { PrintTroubleBanner } from "../printers/index.js";
 import { SteadyArea } from "../ui/index.js";
 
 export default function OrdersScreen() {
@@ -15,7 +14,6 @@ export default function OrdersScreen() {
 		<>
 			<AlertsOffBanner />
 			<SoundOffBanner />
-			<PrintTroubleBanner />
 			<SteadyArea>
 				<BoardToolbar />
 				{hasOpenOrders ? <Lanes /> : <EmptyBoard />}

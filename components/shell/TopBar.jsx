@@ -6,6 +6,7 @@ import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { NoticeStrip } from "../notices/index.js";
 import { OrderingControls, PausedBanner } from "../pause/index.js";
+import { TroubleDialog } from "../printers/index.js";
 import { Column, PillTabs, RingingOrder, Row } from "../ui/index.js";
 import OfflineBanner from "./OfflineBanner.jsx";
 import RestaurantName from "./RestaurantName.jsx";
@@ -50,6 +51,7 @@ export default function TopBar({ tabs, currentTab, onChangeTab }) {
 			<PausedBanner />
 			<OfflineBanner />
 			<NoticeStrip />
+			<TroubleDialog />
 		</View>
 	);
 }

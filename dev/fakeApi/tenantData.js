@@ -1,6 +1,7 @@
 import { draftDeadline, hasPassed, orderDeadline } from "@passbell/domain/deadlines.js";
 import { MAX_MISSED_LISTED, missedAt } from "@passbell/domain/orders/answering.js";
 import { searchKeys } from "@passbell/domain/orders/history.js";
+import { awaitsSlip } from "@passbell/domain/orders/slips.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { notFound } from "@passbell/domain/refusal.js";
 import { UNSOLD_STATUSES } from "@passbell/domain/sales.js";
@@ -57,6 +58,7 @@ export function storedIn(data) {
 						order.changeNumber > after &&
 						(isOpen(order) ||
 							Date.parse(order.createdAt) >= dayStart ||
+							awaitsSlip(order, dayStart) ||
 							order.changeNumber > loadStart),
 				),
 			finished: async ({ before, terms }) =>

@@ -5,6 +5,14 @@ import { element } from "./dom.js";
 export const textField = (label) => (value) =>
 	labelled(label, element("input", { value }), (input) => input.value);
 
+/** A list, typed with commas. */
+export const wordsField =
+	(label) =>
+	(words = []) =>
+		labelled(label, element("input", { value: words.join(", ") }), (input) =>
+			input.value.split(/[,、]/).filter((word) => word.trim()),
+		);
+
 export const numberField = (label) => (value) =>
 	labelled(label, element("input", { type: "number", value }), (input) => input.valueAsNumber);
 

@@ -6,6 +6,7 @@ import {
 	textField,
 	tickField,
 	ticksField,
+	wordsField,
 } from "./fields.js";
 import { createListEditor } from "./listEditor.js";
 
@@ -39,12 +40,14 @@ export function createSettingsEditors({ restaurant, webAdmin }) {
 				remotePrinterId: textField("Printer ID"),
 				trigger: choiceField("Prints", { on_new: "On new", on_accept: "On accept" }),
 				copies: numberField("Copies"),
+				categories: wordsField("Categories (none for all)"),
 				orderTypes: ticksField(TYPE_LOOKS),
 			},
 			newEntry: {
 				remotePrinterId: "",
 				trigger: "on_accept",
 				copies: 1,
+				categories: [],
 				orderTypes: Object.keys(TYPE_LOOKS),
 			},
 		},

@@ -1,5 +1,4 @@
 import { nextStatus } from "@passbell/domain/orders/status.js";
-import { troublesIn } from "@passbell/domain/printing/progress.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { NoReply } from "../../services/api/client.js";
 
@@ -13,11 +12,8 @@ const isToBeCancelled = (number) => number % 20 === 10;
 const isLeftFailed = (number) => number % 5 === 1;
 
 /** What the board shows as failed, with its Reprint prompt. */
-export function failedPrintouts({ orders, printing, serverClock }) {
-	const tablet = { ...printing.setup.getState(), ...printing.jobs.getState() };
-	return troublesIn(orders.getState().byId, tablet, serverClock.now()).filter(
-		({ progress }) => progress === "failed",
-	);
+export function failedPrintouts({ printing }) {
+	return printing.troubles.getState().troubles.filter(({ progress }) => progress === "failed");
 }
 
 /**

@@ -1,6 +1,13 @@
 import { CALLS } from "@passbell/domain/api/calls.js";
 import { walk } from "./apiChecks.js";
-import { aBookingRequest, aDraftRequest, anOrderRequest, aPrintRule, withKey } from "./requests.js";
+import {
+	aBookingRequest,
+	aPaperRequest,
+	aDraftRequest,
+	anOrderRequest,
+	aPrintRule,
+	withKey,
+} from "./requests.js";
 
 const ADMINS = ["admin", "operator"];
 const STAFF = ["staff", ...ADMINS];
@@ -44,6 +51,7 @@ const INPUTS = {
 	undoMove: { version },
 	claimTicket: { deviceId: "A" },
 	reportOutcome: { deviceId: "A", state: "printed", reprint: true },
+	reportPapers: { deviceId: "A", papers: [aPaperRequest()] },
 	payDraft: { method: "cash" },
 	listReservations: { date: "2026-06-05" },
 	addReservation: aBookingRequest({ kind: "booking", tableLabel: "T1" }),

@@ -22,6 +22,19 @@ export function aBookingRequest(overrides) {
 	return { name: "Ben Okafor", partySize: 2, time: "2099-06-05T18:00:00.000Z", ...overrides };
 }
 
+export function aPaperRequest({ host = "kitchen", ...overrides } = {}) {
+	return {
+		id: randomUUID(),
+		kind: "order",
+		ticketId: null,
+		printer: { id: host, address: `${host}:9100`, name: host },
+		isOnBackup: false,
+		version: 1,
+		when: "2026-06-05T18:00:00.000Z",
+		...overrides,
+	};
+}
+
 export function aPrintRule(overrides) {
 	return {
 		remotePrinterId: "kitchen",

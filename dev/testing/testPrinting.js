@@ -1,6 +1,5 @@
 import * as net from "node:net";
 import { newPrinter } from "@passbell/domain/printing/printers.js";
-import { troublesIn } from "@passbell/domain/printing/progress.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { createTcpTransport } from "../../services/printing/tcpTransport.js";
 import { startVirtualPrinter } from "../printer/virtualPrinter.js";
@@ -25,17 +24,25 @@ export async function aVirtualPrinter(conditions = {}) {
 	return printer;
 }
 
-/** @param rules overrides for `aPrintRule`, whose printer ID is "kitchen" */
+/** @param rules overrides for `aPrintRule`, whose station is "kitchen" */
 export function setRules({ webAdmin }, rules = [{}]) {
 	return webAdmin.put("/auto-print-rules", { rules: rules.map((rule) => aPrintRule(rule)) });
 }
 
-/** Adds a printer as Settings would, maps it to the printer ID `station`, and returns it. */
+/** Adds a printer as Settings would, maps it to `station`, and returns it. */
 export async function addPrinter(rig, { station, host, port = 9100, name = host, ...details }) {
 	const { setup } = rig.workspace.printing;
 	const id = await setup.savePrinter(newPrinter({ name, host, port, ...details }));
 	if (station) await setup.map(station, [id]);
 	return setup.findPrinter(id);
+}
+
+/** Adds a printer to `aKitchen`, and makes it and the kitchen's each other's backup. */
+export async function addBackup(rig, host) {
+	const { setup } = rig.workspace.printing;
+	const backup = await addPrinter(rig, { host, backupId: rig.kitchenId });
+	await setup.savePrinter({ ...setup.findPrinter(rig.kitchenId), backupId: backup.id });
+	return backup;
 }
 
 /** A restaurant on the fake API with print rules, and fake printers that all its tablets reach. */
@@ -46,7 +53,7 @@ export async function aPrintingVenue(rules) {
 	return { ...venue, fakes, printerAt: fakes.printerAt, kitchen: fakes.printerAt("kitchen") };
 }
 
-/** A rig whose printer ID "kitchen" prints on the venue's `kitchen`, which it saved as `kitchenId`. */
+/** A rig whose station "kitchen" prints on the venue's `kitchen`, which it saved as `kitchenId`. */
 export async function aKitchen(rules) {
 	return aKitchenTablet(await aPrintingVenue(rules));
 }
@@ -70,8 +77,7 @@ export async function ticketStatesOf({ webAdmin }, { id }) {
 	return data.tickets.map((ticket) => ticket.state);
 }
 
-/** What the board's banner would list. */
-export function troublesOn({ workspace: { orders, printing, serverClock } }) {
-	const tablet = { ...printing.setup.getState(), ...printing.jobs.getState() };
-	return troublesIn(orders.getState().byId, tablet, serverClock.now());
+/** What Reprint in the notice strip would list. */
+export function troublesOn({ workspace }) {
+	return workspace.printing.troubles.getState().troubles;
 }

@@ -72,7 +72,9 @@ const BOOKING = [
 	"note",
 ];
 
-const items = v.array(v.pick(itemShape, ["name", "qty", "unitPrice", "modifiers", "note"]));
+const items = v.array(
+	v.pick(itemShape, ["name", "qty", "unitPrice", "modifiers", "note", "category"]),
+);
 const timeline = v.array(
 	v.pick(timelineEntryShape, ["what", "when", "method", "minutes", "status"]),
 );

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from "../time.js";
+import { awaitsSlip } from "./slips.js";
 import { isInKitchen, isOpen } from "./status.js";
 
 /** The board's lanes, left to right, each with the statuses that it holds. */
@@ -27,10 +28,13 @@ export function wasPlacedSince(order, instant) {
 	return Date.parse(order.createdAt) >= instant;
 }
 
-/** An earlier day's order is kept for an hour after it ends, as a slip may still have to print. */
+/** An earlier day's order is kept for an hour after it ends, and until its slip has printed. */
 export function isWorthKeeping(order, todayStart, now) {
 	return (
-		isOpen(order) || wasPlacedSince(order, todayStart) || now - Date.parse(order.updatedAt) < HOUR
+		isOpen(order) ||
+		wasPlacedSince(order, todayStart) ||
+		awaitsSlip(order, todayStart) ||
+		now - Date.parse(order.updatedAt) < HOUR
 	);
 }
 

@@ -13,7 +13,7 @@ import {
 	ORDER_STATUSES,
 } from "./status.js";
 import { accepted, finished, withEntry, withStatus } from "./steps.js";
-import { rulesFiredBy, withTicketsDue } from "./tickets.js";
+import { withTicketsDue } from "./tickets.js";
 
 export function moveOrder(current, { version, status, rejectReason, prepMinutes }, context) {
 	const order = nextVersion(current, version);
@@ -22,10 +22,8 @@ export function moveOrder(current, { version, status, rejectReason, prepMinutes 
 		throw notAllowed(order, `moved to ${inWords(status)}`);
 	}
 	switch (status) {
-		case "accepted": {
-			const firedRules = rulesFiredBy("on_accept", order, context.rules);
-			return withTicketsDue(accepted(order, prepMinutes, context), firedRules, context.now);
-		}
+		case "accepted":
+			return withTicketsDue(accepted(order, prepMinutes, context), "on_accept", context);
 		case "ready":
 			return withStatus({ ...order, readyAt: toIso(context.now) }, status, context);
 		case "rejected":

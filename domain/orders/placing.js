@@ -2,7 +2,7 @@ import { toIso } from "../time.js";
 import { answerDeadline } from "./answering.js";
 import { pricedBasket } from "./basket.js";
 import { accepted } from "./steps.js";
-import { rulesFiredBy, rulesForAcceptedArrival, withTicketsDue } from "./tickets.js";
+import { withAllTicketsDue, withTicketsDue } from "./tickets.js";
 
 /** The two names in a timeline that are not a member of staff. */
 export const STOREFRONT = "storefront";
@@ -14,18 +14,18 @@ export const AUTO_ACCEPT = "auto-accept";
  * @param {{ tenant: object, rules: object[], now: number }} context
  */
 export function placeOrder(request, context) {
-	const { tenant, rules, now } = context;
+	const { tenant, now } = context;
 	if (tenant.workflow.autoAccept) {
 		return placeAcceptedOrder(request, { ...context, who: AUTO_ACCEPT });
 	}
 	const order = { ...newOrder(request, context), answerBy: answerDeadline(tenant.workflow, now) };
-	return withTicketsDue(order, rulesFiredBy("on_new", order, rules), now);
+	return withTicketsDue(order, "on_new", context);
 }
 
 /** An order that never waits in New, because `context.who` accepts it as it arrives. */
 export function placeAcceptedOrder(request, context) {
 	const order = accepted(newOrder(request, context), null, context);
-	return withTicketsDue(order, rulesForAcceptedArrival(order, context.rules), context.now);
+	return withAllTicketsDue(order, context);
 }
 
 function newOrder(request, { tenant, now }) {
@@ -52,6 +52,7 @@ function newOrder(request, { tenant, now }) {
 		refundDue: false,
 		timeline: [{ what: "placed", when: createdAt, who: STOREFRONT }],
 		tickets: [],
+		papers: [],
 		version: 1,
 		updatedAt: createdAt,
 	};

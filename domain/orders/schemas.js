@@ -4,7 +4,6 @@ import {
 	amount,
 	checkTogether,
 	choice,
-	flag,
 	isBlank,
 	list,
 	MAX_NOTE_LENGTH,
@@ -35,6 +34,7 @@ const item = strictRecord({
 	unitPrice: amount("Unit price"),
 	modifiers: v.nullish(modifiers, []),
 	note: optionalText("Item note", MAX_NOTE_LENGTH),
+	category: optionalText("Category"),
 });
 
 /** What an order and a draft have in common. */
@@ -57,8 +57,8 @@ const deliveryHasAddress = checkTogether(
 
 const method = choice("Payment method", PAYMENT_METHODS);
 const reason = requiredText("A reason", MAX_NOTE_LENGTH);
-const deviceId = requiredText("Device ID");
 
+export const orderVersion = wholeNumber("Version", 0, MAX_VERSION);
 export const prepMinutes = wholeNumber("Prep minutes", MIN_PREP_MINUTES, MAX_PREP_MINUTES);
 
 export const newOrderSchema = v.pipe(
@@ -101,13 +101,6 @@ export const undoSchema = orderWrite({});
 export const reasonSchema = record({ reason });
 export const payDraftSchema = record({ method, tillId: optionalText("Till ID") });
 
-export const claimSchema = record({ deviceId });
-export const outcomeSchema = record({
-	deviceId,
-	state: choice("State", ["printed", "failed"]),
-	reprint: v.nullish(flag("Reprint")),
-});
-
 export const historyQuerySchema = record({
 	q: optionalText("Search"),
 	before: cursor(/^\d{1,15}$/),
@@ -116,7 +109,7 @@ export const feedQuerySchema = record({ since: cursor(/^\d{1,15}(-\d{1,15})?(\.\
 
 /** The body of a change that staff make to an order. */
 function orderWrite(fields) {
-	return record({ version: wholeNumber("Version", 0, MAX_VERSION), ...fields });
+	return record({ version: orderVersion, ...fields });
 }
 
 function cursor(pattern) {

@@ -1,16 +1,19 @@
-import { stationOf } from "../printing/stations.js";
+import { itemIndexesFor, itemIndexesLeft, stationOf } from "../printing/stations.js";
 import { notFound } from "../refusal.js";
 import { MINUTE, toIso } from "../time.js";
-import { isCalledOff } from "./status.js";
+import { papersOf, paperSomewhere } from "./papers.js";
+import { cancellationSlipsFor } from "./slips.js";
 
 /**
  * The server's record that one station is owed one piece of paper for an order.
  *
  * @typedef {object} Ticket
  * @property {string} id
- * @property {"order" | "cancellation"} kind
- * @property {string} ruleId the auto-print rule that asked for it
+ * @property {string} kind one of TICKET_KINDS
+ * @property {?string} ruleId the auto-print rule that asked for it
  * @property {string} remotePrinterId its station
+ * @property {?object} printer for a slip, the one that has the paper which it follows
+ * @property {?number[]} itemIndexes the places in the order's items of what it prints; null for all
  * @property {number} copies
  * @property {"due" | "claimed" | "printed" | "failed" | "withdrawn"} state
  * @property {string} dueAt
@@ -18,6 +21,7 @@ import { isCalledOff } from "./status.js";
  * @property {string[]} claimedBy every tablet that has held the claim, the current holder last
  */
 
+export const TICKET_KINDS = ["order", "cancellation", "change", "receipt"];
 export const CLAIM_LENGTH = 2 * MINUTE;
 
 /** A ticket's id is its order's id and its place in that order's list. */
@@ -25,26 +29,19 @@ export function orderIdOfTicket(ticketId) {
 	return ticketId.replace(/_\d+$/, "");
 }
 
-export function rulesFiredBy(trigger, order, rules) {
-	return rules.filter((rule) => rule.trigger === trigger && rule.orderTypes.includes(order.type));
+/** @param {"on_new" | "on_accept"} trigger */
+export function withTicketsDue(order, trigger, { rules, now }) {
+	return withNewTickets(order, ticketsFiredBy(trigger, order, rules), now);
 }
 
-/** Both triggers come at once, and a printer with a rule for each must not print twice. */
-export function rulesForAcceptedArrival(order, rules) {
-	const onAccept = rulesFiredBy("on_accept", order, rules);
-	const served = new Set(onAccept.map(stationOf));
-	const onNew = rulesFiredBy("on_new", order, rules);
-	return [...onAccept, ...onNew.filter((rule) => !served.has(stationOf(rule)))];
-}
-
-export function withTicketsDue(order, firedRules, now) {
-	const tickets = firedRules.map(({ id, remotePrinterId, copies }) => ({
-		kind: "order",
-		ruleId: id,
-		remotePrinterId,
-		copies,
-	}));
-	return withNewTickets(order, tickets, now);
+/** Both triggers come at once, and a station with a rule for each must get no item twice. */
+export function withAllTicketsDue(order, { rules, now }) {
+	const onAccept = ticketsFiredBy("on_accept", order, rules);
+	const onNew = ticketsFiredBy("on_new", order, rules).map((ticket) => {
+		const atStation = onAccept.filter((other) => stationOf(other) === stationOf(ticket));
+		return { ...ticket, itemIndexes: itemIndexesLeft(ticket, atStation, order) };
+	});
+	return withNewTickets(order, [...onAccept, ...onNew.filter(hasItems)], now);
 }
 
 /** For an order that has just become final. */
@@ -52,13 +49,18 @@ export function withTicketsClosed(order, now) {
 	const tickets = order.tickets.map((ticket) =>
 		ticket.state === "printed" ? ticket : { ...ticket, state: "withdrawn", claimedUntil: null },
 	);
-	return withCancellationSlips({ ...order, tickets }, now);
+	return withSlipsFor(papersOf(order), { ...order, tickets }, now);
 }
 
-/** When the claim is not granted, `order` is the very object that was passed in. */
-export function claimTicket(order, ticketId, { deviceId }, now) {
+/**
+ * When the claim is not granted, `order` is the very object that was passed in.
+ * @param {{deviceId: string, kinds: string[], printerAddresses: string[]}} tablet
+ */
+export function claimTicket(order, ticketId, tablet, now) {
+	const { deviceId } = tablet;
 	const ticket = ticketOf(order, ticketId);
-	if (!isUnclaimed(ticket, now) && !isHeldBy(deviceId, ticket)) {
+	const isFree = isUnclaimed(ticket, now) || isHeldBy(deviceId, ticket);
+	if (!isFree || !canPrint(tablet, ticket)) {
 		return { claimed: false, possibleDuplicate: false, order };
 	}
 	const otherHolders = ticket.claimedBy.filter((holder) => holder !== deviceId);
@@ -68,19 +70,35 @@ export function claimTicket(order, ticketId, { deviceId }, now) {
 		claimedUntil: toIso(now + CLAIM_LENGTH),
 		claimedBy: [...otherHolders, deviceId],
 	};
+	const hasPaper = papersOf(order).some((paper) => paper.ticketId === ticketId);
 	return {
 		claimed: true,
-		possibleDuplicate: otherHolders.length > 0,
+		possibleDuplicate: otherHolders.length > 0 || hasPaper,
 		order: withTicket(order, claimed),
 	};
 }
 
-/** An outcome that doesn't count returns the very order that was passed in. */
-export function recordOutcome(order, ticketId, outcome, now) {
-	const ticket = ticketOf(order, ticketId);
+/** An outcome that tells nothing new returns the very order that was passed in. */
+export function recordOutcome(current, ticketId, outcome, now) {
+	const { deviceId, state } = outcome;
+	const ticket = ticketOf(current, ticketId);
+	const order = recordPapers(current, outcome, now);
 	if (!outcomeCounts(outcome, ticket)) return order;
-	const settled = { ...ticket, state: outcome.state, claimedUntil: null };
-	return withCancellationSlips(withTicket(order, settled), now);
+
+	const settled = withTicket(order, { ...ticket, state, claimedUntil: null });
+	const isItsPaper = (paper) => paper.ticketId === ticketId && paper.deviceId === deviceId;
+	if (state === "failed" || papersOf(order).some(isItsPaper)) return settled;
+	return recordPapers(settled, { deviceId, papers: [paperSomewhere(ticket, deviceId)] }, now);
+}
+
+/** A repeated report returns the very order that was passed in. */
+export function recordPapers(order, { deviceId, papers }, now) {
+	const knownIds = new Set(papersOf(order).map(({ id }) => id));
+	const added = papers
+		.filter(({ id }) => !knownIds.has(id))
+		.map((paper) => ({ ...paper, deviceId }));
+	if (added.length === 0) return order;
+	return withSlipsFor(added, { ...order, papers: [...papersOf(order), ...added] }, now);
 }
 
 export function isUnclaimed({ state, claimedUntil }, now) {
@@ -91,6 +109,12 @@ function isHeldBy(deviceId, { state, claimedBy }) {
 	return state === "claimed" && claimedBy[claimedBy.length - 1] === deviceId;
 }
 
+/** A tablet would print a kind that it doesn't know as an order, and a slip on the wrong printer. */
+function canPrint({ deviceId, kinds, printerAddresses }, { kind, printer }) {
+	if (!kinds.includes(kind)) return false;
+	return !printer || printer.deviceId === deviceId || printerAddresses.includes(printer.address);
+}
+
 /** Paper that came out is a fact, whatever has become of the claim. A failure is only one try. */
 function outcomeCounts({ deviceId, state, reprint }, ticket) {
 	if (ticket.state === "printed") return false;
@@ -98,18 +122,26 @@ function outcomeCounts({ deviceId, state, reprint }, ticket) {
 	return reprint || ticket.claimedBy.includes(deviceId);
 }
 
-/** Each station that printed an order which is now called off gets one slip saying so. */
-function withCancellationSlips(order, now) {
-	if (!isCalledOff(order)) return order;
-	const slips = new Map();
-	for (const { kind, state, ruleId, remotePrinterId } of order.tickets) {
-		// Slips stand after the order's own tickets, so this drops those that exist already.
-		if (kind === "cancellation") slips.delete(remotePrinterId);
-		else if (state === "printed") {
-			slips.set(remotePrinterId, { kind: "cancellation", ruleId, remotePrinterId, copies: 1 });
-		}
-	}
-	return withNewTickets(order, [...slips.values()], now);
+function ticketsFiredBy(trigger, order, rules) {
+	return rules
+		.filter((rule) => rule.trigger === trigger && rule.orderTypes.includes(order.type))
+		.map((rule) => ({
+			kind: "order",
+			ruleId: rule.id,
+			remotePrinterId: stationOf(rule),
+			printer: null,
+			itemIndexes: itemIndexesFor(rule, order, rules),
+			copies: rule.copies,
+		}))
+		.filter(hasItems);
+}
+
+function hasItems({ itemIndexes }) {
+	return itemIndexes === null || itemIndexes.length > 0;
+}
+
+function withSlipsFor(papers, order, now) {
+	return withNewTickets(order, cancellationSlipsFor(papers, order), now);
 }
 
 function withNewTickets(order, tickets, now) {

@@ -6,8 +6,10 @@ import {
 	NOW,
 } from "../../dev/testing/ruleFixtures.js";
 import { toIso } from "../time.js";
+import { parse } from "../validation.js";
 import { cancelOrder } from "./lifecycle.js";
 import { CLAIM_LENGTH, claimTicket, recordOutcome } from "./tickets.js";
+import { claimSchema } from "./ticketSchemas.js";
 
 const LAPSED = NOW + CLAIM_LENGTH;
 
@@ -17,13 +19,13 @@ function acceptedUnder(rules = [{}]) {
 }
 
 const claim = (order, deviceId, now = NOW) =>
-	claimTicket(order, order.tickets[0].id, { deviceId }, now);
+	claimTicket(order, order.tickets[0].id, parse(claimSchema, { deviceId }), now);
 const heldByA = () => claim(acceptedUnder(), "A").order;
 const takenOverByB = () => claim(heldByA(), "B", LAPSED).order;
 const report = (order, deviceId, state) =>
-	recordOutcome(order, order.tickets[0].id, { deviceId, state }, NOW);
+	recordOutcome(order, order.tickets[0].id, { deviceId, state, papers: [] }, NOW);
 const reprint = (order, { id }) =>
-	recordOutcome(order, id, { deviceId: "C", state: "printed", reprint: true }, NOW);
+	recordOutcome(order, id, { deviceId: "C", state: "printed", reprint: true, papers: [] }, NOW);
 const printAll = (order) => order.tickets.reduce(reprint, order);
 const cancel = (order) => changed(order, cancelOrder, { reason: "Oven broke" });
 const summary = ({ tickets }) =>

@@ -1,6 +1,7 @@
 import { isCalledOff, isOpen } from "../orders/status.js";
 import { CLAIM_LENGTH } from "../orders/tickets.js";
-import { DAY, SECOND } from "../time.js";
+import { DAY, SECOND, toIso } from "../time.js";
+import { addressOf } from "./mappings.js";
 import { stationOf } from "./stations.js";
 
 /**
@@ -26,6 +27,9 @@ import { stationOf } from "./stations.js";
  * @property {number} claimedUntil 0 until the server grants the claim
  * @property {boolean} isReported whether the server has its outcome
  */
+
+/** The kinds of ticket that this release can lay out. */
+export const PRINTABLE_KINDS = ["order", "cancellation"];
 
 const RETRY_DELAYS = [5 * SECOND, 15 * SECOND, 45 * SECOND];
 const RENEW_CLAIM_AFTER = 30 * SECOND;
@@ -54,6 +58,25 @@ export function newJob({ id, order, ticket, printerId, now, ...marks }) {
 		isReported: false,
 		...marks,
 	};
+}
+
+/** The Paper that a job is about to put out, with its order's id in place of the tablet's. */
+export function newPaper({ id, job, order, printer, now }) {
+	return {
+		id,
+		orderId: order.id,
+		kind: isCalledOff(order) ? "cancellation" : "order",
+		ticketId: job.ticketId,
+		printer: { id: printer.id, address: addressOf(printer), name: printer.name },
+		isOnBackup: job.isOnBackup,
+		version: order.version,
+		when: toIso(now),
+	};
+}
+
+/** No slip can follow a reprint of a finished order, and its record would wake every tablet. */
+export function isWorthRecording(job, order) {
+	return job.ticketId !== null || isOpen(order);
 }
 
 export function isSettled(ticket) {
@@ -96,12 +119,17 @@ export function retryDelay(job) {
 	return RETRY_DELAYS[job.attempts - 1];
 }
 
-/** Once its retries are used up a job moves to the backup printer, and from there nowhere. */
-export function afterFailedAttempt(job, lastError, backupId) {
+/**
+ * A job moves to the backup printer once its retries are used up, or at once if an earlier job has
+ * found its printer down. From there it goes nowhere.
+ */
+export function afterFailedAttempt(job, lastError, { backupId, isDown }) {
 	const attempts = job.attempts + 1;
-	if (attempts <= RETRY_DELAYS.length) return { ...job, attempts, lastError };
-	if (!backupId || job.isOnBackup) return { ...job, attempts, lastError, state: "failed" };
-	return { ...job, printerId: backupId, isOnBackup: true, attempts: 0, lastError: null };
+	const hasRetriesLeft = attempts <= RETRY_DELAYS.length;
+	if (backupId && !job.isOnBackup && (isDown || !hasRetriesLeft)) {
+		return { ...job, printerId: backupId, isOnBackup: true, attempts: 0, lastError: null };
+	}
+	return { ...job, attempts, lastError, state: hasRetriesLeft ? "queued" : "failed" };
 }
 
 /**

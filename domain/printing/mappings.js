@@ -1,6 +1,12 @@
 // A mapping, `{remotePrinterId, printerIds, since}`, says which of this tablet's printers serve one
 // station. A `setup` is `{mappings, printers}`.
+import { isSamePrinter } from "../orders/papers.js";
 import { stationOf } from "./stations.js";
+
+/** The same on every tablet that has this printer. */
+export function addressOf({ connection, host, port, btAddress }) {
+	return connection === "tcp" ? `${host}:${port}` : btAddress;
+}
 
 /** A mapping may still name a printer that has been deleted. */
 export function printersServing(station, { mappings, printers }) {
@@ -8,44 +14,44 @@ export function printersServing(station, { mappings, printers }) {
 	return printers.filter((printer) => mapping?.printerIds.includes(printer.id));
 }
 
-/** None for a ticket from before the mapping, or mapping at 20:00 would print the whole evening. */
-export function printersForTicket(ticket, setup) {
-	const station = stationOf(ticket);
-	const mapping = mappingOf(station, setup.mappings);
-	return mapping && Date.parse(ticket.dueAt) >= mapping.since
-		? printersServing(station, setup)
-		: [];
+export function stationsServedBy(printerId, { mappings }) {
+	return mappings.filter(({ printerIds }) => printerIds.includes(printerId)).map(stationOf);
 }
 
-/** A slip goes where this tablet sent the station's ticket, which may have been a backup printer. */
-export function printersToUse(ticket, order, { sent, ...setup }) {
-	if (ticket.kind !== "cancellation") return printersForTicket(ticket, setup);
-	const stationTicketIds = order.tickets
-		.filter((other) => stationOf(other) === stationOf(ticket))
-		.map(({ id }) => id);
-	const sends = sent.filter(({ ticketId }) => stationTicketIds.includes(ticketId));
-	const used = setup.printers.filter(({ id }) => sends.some(({ printerId }) => printerId === id));
-	return used.length > 0 ? used : printersForTicket(ticket, setup);
+/** Such a station's tickets wait for its next printer. */
+export function hasLostItsPrinter(station, setup) {
+	return (
+		Boolean(mappingOf(station, setup.mappings)) && printersServing(station, setup).length === 0
+	);
 }
 
-/** The stations of which another tablet has claimed a ticket. */
-export function stationsClaimedElsewhere(orders, deviceId) {
-	const stations = new Set();
-	for (const order of orders) {
-		for (const ticket of order.tickets) {
-			if (ticket.claimedBy.some((holder) => holder !== deviceId)) stations.add(stationOf(ticket));
-		}
+/** Not a ticket from before the mapping, or mapping at 20:00 would print the whole evening. */
+export function isMappedHere(ticket, { mappings }) {
+	const mapping = mappingOf(stationOf(ticket), mappings);
+	return Boolean(mapping) && Date.parse(ticket.dueAt) >= mapping.since;
+}
+
+/**
+ * Which of this tablet's printers a ticket goes to. A slip goes to the printer that it names, and
+ * to its station's only once the tablet that used that printer has deleted it.
+ */
+export function printersFor(ticket, setup, deviceId) {
+	if (ticket.printer) {
+		const named = setup.printers.find((printer) =>
+			isSamePrinter(ticket.printer, { deviceId, id: printer.id, address: addressOf(printer) }),
+		);
+		if (named) return [named];
+		if (ticket.printer.deviceId !== deviceId) return [];
 	}
-	return [...stations];
+	return isMappedHere(ticket, setup) ? printersServing(stationOf(ticket), setup) : [];
 }
 
-/** Swapping one printer for another keeps `since`, as the station was served all along. */
-export function withMapping(setup, { station, printerIds }, now) {
-	const earlier = mappingOf(station, setup.mappings);
-	const others = setup.mappings.filter((mapping) => mapping !== earlier);
+/** Replacing a printer keeps `since`, so that what fell due in between still prints. */
+export function withMapping(mappings, { station, printerIds }, now) {
+	const earlier = mappingOf(station, mappings);
+	const others = mappings.filter((mapping) => mapping !== earlier);
 	if (printerIds.length === 0) return others;
-	const since = printersServing(station, setup).length > 0 ? earlier.since : now;
-	return [...others, { remotePrinterId: station, printerIds, since }];
+	return [...others, { remotePrinterId: station, printerIds, since: earlier?.since ?? now }];
 }
 
 function mappingOf(station, mappings) {

@@ -1,9 +1,21 @@
 // How far an order's paper has got, from this tablet's jobs and from what the server says of the
-// other tablets. `tablet` is what this one knows: `{jobs, stationsElsewhere, mappings, printers}`.
+// other tablets.
+import { papersOf } from "../orders/papers.js";
 import { MINUTE } from "../time.js";
-import { owesPaper } from "./jobs.js";
-import { printersForTicket } from "./mappings.js";
+import { hasLostItsPrinter, isMappedHere, printersFor } from "./mappings.js";
 import { stationOf } from "./stations.js";
+
+/**
+ * What one tablet knows about printing, at one moment.
+ *
+ * @typedef {object} PrintFacts
+ * @property {?string} deviceId
+ * @property {object[]} printers
+ * @property {object[]} mappings
+ * @property {import("./jobs.js").PrintJob[]} jobs
+ * @property {Map<string, number>} servedElsewhere since when another tablet has served each station
+ * @property {number} now
+ */
 
 const OVERDUE_AFTER = 2 * MINUTE;
 
@@ -12,36 +24,52 @@ const TROUBLES = [...GIVEN_UP, "retrying"];
 const WORST_FIRST = [...TROUBLES, "printing", "printed"];
 
 /** The order's printout that most needs attention, or undefined if it has none. */
-export function worstPrintout(order, tablet, now) {
+export function worstPrintout(order, facts) {
 	const rank = (printout) => WORST_FIRST.indexOf(printout.progress);
-	return printoutsOf(order, tablet, now).sort((a, b) => rank(a) - rank(b))[0];
+	return printoutsOf(order, facts).sort((a, b) => rank(a) - rank(b))[0];
 }
 
-/** Every printout that is in trouble, oldest order first. */
-export function troublesIn(ordersById, tablet, now) {
-	const idsWithJobs = new Set(tablet.jobs.map((job) => job.orderId));
-	const unfinished = [...ordersById.values()].filter(
-		(order) => idsWithJobs.has(order.id) || owesPaper(order),
-	);
-	const offTheBoard = tablet.jobs.filter((job) => !ordersById.has(job.orderId));
+/** The name of the backup printer that took one of the order's tickets, if one did. */
+export function backupUsedFor(order) {
+	return papersOf(order).find((paper) => paper.ticketId && paper.isOnBackup)?.printer.name;
+}
+
+/**
+ * Every printout that is in trouble, oldest order first.
+ * @param orders those that owe paper or have a job, as far as this tablet holds them
+ */
+export function troublesIn(orders, facts) {
+	const heldIds = new Set(orders.map(({ id }) => id));
+	const jobsWithoutOrder = facts.jobs.filter((job) => !heldIds.has(job.orderId));
 	return [
-		...unfinished.flatMap((order) => printoutsOf(order, tablet, now)),
-		...offTheBoard.map((job) => printoutOfJob(job, undefined, now)),
+		...orders.flatMap((order) => printoutsOf(order, facts)),
+		...jobsWithoutOrder.map((job) => printoutOfJob(job, undefined, facts.now)),
 	]
 		.filter(isTrouble)
 		.sort((a, b) => Number(a.orderNumber) - Number(b.orderNumber));
 }
 
+export function isGivenUp({ progress }) {
+	return GIVEN_UP.includes(progress);
+}
+
 /**
- * What a reprint from an order's detail stands in for, so that no unmarked copy follows it: what
- * that printer still owes, or else what another printer has given up on.
+ * What a reprint from an order's detail stands in for, so that no second copy follows it: what that
+ * printer still owes, or else what another printer can't get out.
  */
-export function printoutReplacedBy(printerId, order, tablet, now) {
-	const owed = printoutsOf(order, tablet, now).filter(({ progress }) => progress !== "printed");
+export function printoutReplacedBy(printerId, order, facts) {
+	const owed = printoutsOf(order, facts).filter(({ progress }) => progress !== "printed");
 	const isOwnTicket = (ticket) =>
-		printersForTicket(ticket, tablet).some(({ id }) => id === printerId);
+		printersFor(ticket, facts, facts.deviceId).some(({ id }) => id === printerId);
 	const isOwn = ({ job, ticket }) => (job ? job.printerId === printerId : isOwnTicket(ticket));
-	return owed.find(isOwn) ?? owed.find(({ progress }) => GIVEN_UP.includes(progress));
+	return owed.find(isOwn) ?? owed.find(isGivenUp) ?? owed.find(isTrouble);
+}
+
+/** Whether a ticket waits for a printer that this tablet has deleted. */
+export function isStranded(ticket, facts) {
+	if (!ticket.printer) return hasLostItsPrinter(stationOf(ticket), facts);
+	const { deviceId } = facts;
+	return ticket.printer.deviceId === deviceId && printersFor(ticket, facts, deviceId).length === 0;
 }
 
 function isTrouble({ progress }) {
@@ -49,31 +77,32 @@ function isTrouble({ progress }) {
 }
 
 /** `{id, orderId, orderNumber, progress, job?, ticket?}` for each job, and each ticket without one. */
-function printoutsOf(order, tablet, now) {
-	const jobs = tablet.jobs.filter((job) => job.orderId === order.id);
+function printoutsOf(order, facts) {
+	const jobs = facts.jobs.filter((job) => job.orderId === order.id);
 	const ticketOf = (job) => order.tickets.find(({ id }) => id === job.ticketId);
-	const ticketsElsewhere = order.tickets.filter(
-		(ticket) => isExpected(ticket, tablet) && !jobs.some((job) => job.ticketId === ticket.id),
+	const ticketsWithoutJob = order.tickets.filter(
+		(ticket) => isExpected(ticket, facts) && !jobs.some((job) => job.ticketId === ticket.id),
 	);
 	return [
-		...jobs.map((job) => printoutOfJob(job, ticketOf(job), now)),
-		...ticketsElsewhere.map((ticket) => ({
+		...jobs.map((job) => printoutOfJob(job, ticketOf(job), facts.now)),
+		...ticketsWithoutJob.map((ticket) => ({
 			id: ticket.id,
 			orderId: order.id,
 			orderNumber: order.number,
-			progress: progressOfTicket(ticket, now),
+			progress: progressOfTicket(ticket, facts),
 			ticket,
 		})),
 	];
 }
 
-/** An unclaimed ticket that no tablet is known to serve belongs to a skipped rule. */
-function isExpected(ticket, tablet) {
+/** A ticket that fell due while no tablet was known to serve its station belongs to a skipped rule. */
+function isExpected(ticket, facts) {
 	if (ticket.state !== "due") return ticket.state !== "withdrawn";
-	return (
-		tablet.stationsElsewhere.includes(stationOf(ticket)) ||
-		printersForTicket(ticket, tablet).length > 0
-	);
+	return Boolean(ticket.printer) || isMappedHere(ticket, facts) || isServedElsewhere(ticket, facts);
+}
+
+function isServedElsewhere(ticket, { servedElsewhere }) {
+	return Date.parse(ticket.dueAt) >= (servedElsewhere.get(stationOf(ticket)) ?? Infinity);
 }
 
 function printoutOfJob(job, ticket, now) {
@@ -84,15 +113,15 @@ function printoutOfJob(job, ticket, now) {
 function progressOfJob(job, ticket, now) {
 	if (job.state === "sent") return "printed";
 	if (job.state === "failed") return "failed";
-	if (ticket && !job.isReprint && isOverdue(ticket, now)) return "overdue";
+	// Counted from the job, so that a tablet which has just been signed in gets its turn first.
+	if (ticket && !job.isReprint && now - job.createdAt >= OVERDUE_AFTER) return "overdue";
 	return job.lastError ? "retrying" : "printing";
 }
 
-function progressOfTicket(ticket, now) {
+function progressOfTicket(ticket, facts) {
 	if (ticket.state === "printed" || ticket.state === "failed") return ticket.state;
-	return isOverdue(ticket, now) ? "overdue" : "printing";
-}
-
-function isOverdue(ticket, now) {
-	return now - Date.parse(ticket.dueAt) >= OVERDUE_AFTER;
+	const hasNowhereToGo =
+		ticket.state === "due" && isStranded(ticket, facts) && !isServedElsewhere(ticket, facts);
+	const isLate = facts.now - Date.parse(ticket.dueAt) >= OVERDUE_AFTER;
+	return hasNowhereToGo || isLate ? "overdue" : "printing";
 }

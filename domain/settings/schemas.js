@@ -33,6 +33,7 @@ const MAX_TABLES = 500;
 const MAX_SEATS = 100;
 const MAX_RULES = 50;
 const MAX_COPIES = 10;
+const MAX_CATEGORIES = 100;
 const MAX_BUSY_EXTRA_MINUTES = 120;
 const MAX_BUSY_MINUTES = 24 * 60;
 
@@ -91,6 +92,7 @@ export const printRulesSchema = record({
 			v.nonEmpty("Choose at least one order type"),
 		),
 		copies: wholeNumber("Copies", 1, MAX_COPIES),
+		categories: v.optional(list("Categories", requiredText("Category"), MAX_CATEGORIES)),
 	}),
 });
 

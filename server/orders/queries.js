@@ -1,6 +1,7 @@
 import { orderDeadline } from "@passbell/domain/deadlines.js";
 import { MAX_MISSED_LISTED, missedAt } from "@passbell/domain/orders/answering.js";
 import { HISTORY_PAGE_SIZE, searchKeys } from "@passbell/domain/orders/history.js";
+import { slipDueAt, slipsWantedSince } from "@passbell/domain/orders/slips.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { documentsOf, findDocument } from "../database/documents.js";
 import { FEED_PAGE_SIZE } from "./feed.js";
@@ -31,6 +32,7 @@ const BOARD = feedPage(`
 			SELECT id, change_number FROM orders WHERE tenant_id = $1 AND is_open
 			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND created_at >= $5
 			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND change_number > $6
+			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND slip_due_at >= $7
 		) AS board
 		WHERE change_number > $4 ORDER BY change_number LIMIT ${FEED_PAGE_SIZE + 1}
 	) AS ids
@@ -74,7 +76,12 @@ export function orderQueries(db, tenantId, counters) {
 		/** These two give each order as `{order, change}`, or null if the change `basis` is unknown. */
 		changedAfter: (basis) => changes(CHANGES, basis, []),
 		onBoard: ({ basis, after, dayStart, loadStart }) =>
-			changes(BOARD, basis, [after, new Date(dayStart), loadStart]),
+			changes(BOARD, basis, [
+				after,
+				new Date(dayStart),
+				loadStart,
+				new Date(slipsWantedSince(dayStart)),
+			]),
 
 		/** Highest number first. `terms` come from `searchTerms`; with null, every order matches. */
 		finished({ before, terms }) {
@@ -111,6 +118,7 @@ function columnsOf(order) {
 		type: order.type,
 		status: order.status,
 		is_open: isOpen(order),
+		slip_due_at: slipDueAt(order),
 		search_name: name,
 		search_phone: phone,
 		deadline_at: orderDeadline(order),

@@ -1,4 +1,9 @@
-import { claimTicket, orderIdOfTicket, recordOutcome } from "@passbell/domain/orders/tickets.js";
+import {
+	claimTicket,
+	orderIdOfTicket,
+	recordOutcome,
+	recordPapers,
+} from "@passbell/domain/orders/tickets.js";
 import { saveIfChanged } from "../api/saveIfChanged.js";
 
 export const ticketHandlers = {
@@ -12,5 +17,10 @@ export const ticketHandlers = {
 		const order = await stored.orders.find(orderIdOfTicket(id));
 		const settled = recordOutcome(order, id, body, now);
 		return { order: await saveIfChanged(stored.orders, order, settled) };
+	},
+
+	async reportPapers({ id, body }, { stored, now }) {
+		const order = await stored.orders.find(id);
+		return { order: await saveIfChanged(stored.orders, order, recordPapers(order, body, now)) };
 	},
 };

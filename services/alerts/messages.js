@@ -9,7 +9,7 @@ import { counted, dotted } from "../../constants/wording.js";
  * @property {"newOrder" | "chime" | "cancelled" | "warning"} sound
  * @property {string} title
  * @property {string} body
- * @property {{orderId: string}} [data] the order that a tap highlights
+ * @property {{orderId?: string, noticeKind?: string}} [data] what a tap opens
  */
 
 export function isAboutTheRestaurant(notificationId) {
@@ -30,15 +30,12 @@ export function arrivalMessage(order) {
 
 /** A notice's detail may quote a customer, so it stays in the app. */
 export function noticeMessage({ kind, id, sound, title }) {
-	return { id: `notice/${kind}/${id}`, sound, title, body: "Open Passbell to see what to do." };
-}
-
-export function unprintedMessage({ id, orderId, orderNumber }) {
 	return {
-		id: `order/${orderId}/unprinted/${id}`,
-		sound: "warning",
-		title: `The ticket for #${orderNumber} did not print`,
-		body: "Check the printer, then open Passbell and tap Reprint.",
+		id: `notice/${kind}/${id}`,
+		sound,
+		title,
+		body: "Open Passbell to see what to do.",
+		data: { noticeKind: kind },
 	};
 }
 

@@ -5,17 +5,17 @@ async function failToPrintWhileApp(state) {
 	device.appState.moveTo(state);
 	kitchen.setState({ isOutOfPaper: true });
 	await anAcceptedOrder(restaurant);
-	await clock.advance(2 * ALL_RETRIES);
+	await clock.advance(ALL_RETRIES);
 	return device;
 }
 
 test("a ticket that fails in the background raises a notification", async () => {
 	const { notifications } = await failToPrintWhileApp("background");
 
-	expect(notifications.titles()).toEqual(["The ticket for #1 did not print"]);
+	expect(notifications.titles()).toEqual(["Ticket for #1 not printed"]);
 });
 
-test("a ticket that fails while the app is open sounds one warning", async () => {
+test("a ticket that fails while the app is open sounds a warning", async () => {
 	const { speaker } = await failToPrintWhileApp("active");
 
 	expect(speaker.played).toEqual(["warning"]);

@@ -1,3 +1,5 @@
+import { PRINTABLE_KINDS } from "@passbell/domain/printing/jobs.js";
+
 export { printRulesShape } from "@passbell/domain/api/shapes.js";
 
 export function createPrintingApi(request, getDeviceId) {
@@ -8,9 +10,13 @@ export function createPrintingApi(request, getDeviceId) {
 		fetchRules: () => request("getPrintRules"),
 
 		/** Also renews a claim that this tablet holds. */
-		claim: (ticketId) => write("claimTicket", ticketId),
+		claim: (ticketId, printerAddresses) =>
+			write("claimTicket", ticketId, { kinds: PRINTABLE_KINDS, printerAddresses }),
 
 		/** @param {{state: "printed" | "failed", reprint?: boolean}} outcome */
-		reportOutcome: (ticketId, outcome) => write("reportOutcome", ticketId, outcome),
+		reportOutcome: (ticketId, outcome, papers) =>
+			write("reportOutcome", ticketId, { ...outcome, papers }),
+
+		reportPapers: (orderId, papers) => write("reportPapers", orderId, { papers }),
 	};
 }

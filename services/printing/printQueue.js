@@ -1,12 +1,32 @@
-import { afterFailedAttempt, mayPrint, retryDelay } from "@passbell/domain/printing/jobs.js";
+import {
+	afterFailedAttempt,
+	isWorthRecording,
+	mayPrint,
+	newPaper,
+	retryDelay,
+} from "@passbell/domain/printing/jobs.js";
+import { itemsToPrint } from "@passbell/domain/printing/stations.js";
 import { ticketDocument } from "@passbell/domain/printing/ticket.js";
+import { SECOND } from "@passbell/domain/time.js";
 import { PrinterFault } from "./PrinterFault.js";
 
+const OUTAGE_CHECK_INTERVAL = 30 * SECOND;
+
 /** Sends queued jobs to their printers: oldest first, and one at a time on each printer. */
-export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, serverClock }) {
+export function createPrintQueue({
+	device,
+	setup,
+	memory,
+	jobs,
+	driver,
+	orders,
+	tenant,
+	serverClock,
+}) {
 	const { clock, log } = device;
 	const busyPrinterIds = new Set();
 	const retryTimers = new Map();
+	const stopChecking = clock.every(OUTAGE_CHECK_INTERVAL, checkPrintersThatAreDown);
 	let isStopped = false;
 
 	const isReady = (job) => !retryTimers.has(job.id) && mayPrint(job, serverClock.now());
@@ -31,7 +51,7 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 		try {
 			await orders.load(orderId);
 			await driver.print(printer, async () => {
-				document = await commitToPrinting(id);
+				document = await commitToPrinting(id, printer);
 				return document;
 			});
 			if (document) jobs.update(id, { state: "sent", lastError: null });
@@ -45,23 +65,29 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 			const failed = jobsAt(printerId).filter((job) =>
 				job.id === id ? job.state === "queued" : isShared && isReady(job),
 			);
-			countFailure(new Set(failed), isPrinterFault ? error.status : "tabletError");
+			countFailure(new Set(failed), printerId, isPrinterFault ? error.status : "tabletError");
+			const hasMoved = (job) => !job.isOnBackup && jobs.find(job.id)?.isOnBackup;
+			if (isPrinterFault && failed.some(hasMoved)) noteDown(printerId);
 		}
 	}
 
 	/** The job's document, or null if it was called off while the printer was being reached. */
-	async function commitToPrinting(id) {
+	async function commitToPrinting(id, printer) {
 		const job = jobs.find(id);
 		if (isStopped || !job || !mayPrint(job, serverClock.now())) return null;
+		const order = orders.find(job.orderId);
 		const document = ticketDocument({
-			order: orders.find(job.orderId),
+			order,
 			tenant: tenant.getState().tenant,
 			station: job.station,
+			items: itemsToPrint(job, order),
 			copies: job.copies,
 			isReprint: job.isReprint,
 			possibleDuplicate: job.mayHavePrinted || hasTwin(job),
 		});
-		await jobs.noteSending(job);
+		const paper = newPaper({ id: device.newId(), job, order, printer, now: serverClock.now() });
+		await jobs.noteSending(job, isWorthRecording(job, order) ? [paper] : []);
+		if (job.ticketId) memory.noteSent([job.ticketId]);
 		// Nothing is saved once the workspace has closed, so the next one might not know of this copy.
 		return isStopped ? null : document;
 	}
@@ -72,10 +98,24 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 		return ticketId !== null && jobsAt(printerId).some((job) => isTwin(job) && job.mayHavePrinted);
 	}
 
-	function countFailure(failed, status) {
+	/** The printer's other jobs need not sit out their wait before they follow to the backup. */
+	function noteDown(printerId) {
+		setup.noteDown(printerId);
+		jobsAt(printerId).forEach(endRetryWait);
+	}
+
+	function checkPrintersThatAreDown() {
+		for (const printer of setup.getState().printers.filter(({ id }) => setup.isDown(id))) {
+			driver.check(printer).catch((error) => log.warn("Printer not checked", error));
+		}
+	}
+
+	function countFailure(failed, printerId, status) {
+		const backupId = setup.findPrinter(printerId)?.backupId;
+		const isDown = setup.isDown(printerId);
 		jobs.revise((job) => {
 			if (!failed.has(job)) return job;
-			const next = afterFailedAttempt(job, status, setup.findPrinter(job.printerId)?.backupId);
+			const next = afterFailedAttempt(job, status, { backupId, isDown });
 			if (retryDelay(next)) waitToRetry(next);
 			return next;
 		});
@@ -100,6 +140,7 @@ export function createPrintQueue({ device, jobs, setup, driver, orders, tenant, 
 		/** A ticket that is already coming out is left to finish. */
 		stop() {
 			isStopped = true;
+			stopChecking();
 			retryTimers.forEach((cancel) => cancel());
 		},
 	};

@@ -43,11 +43,13 @@ export function createPrintableOrders({ board, jobs, api }) {
 		/** Calls `listener(orders)` with fresh copies, wherever they are held. */
 		onReceived: (listener) => events.on("received", listener),
 
-		owingPaper() {
+		/** Those that have an unsettled ticket or a job. */
+		awaitingPaper() {
 			for (const id of idsOwingPaper) {
 				if (!find(id)) idsOwingPaper.delete(id);
 			}
-			return [...idsOwingPaper].map(find);
+			const ids = new Set([...idsOwingPaper, ...jobs.all().map((job) => job.orderId)]);
+			return [...ids].map(find).filter(Boolean);
 		},
 
 		/** Takes the copy in a reply. */

@@ -178,7 +178,12 @@ describe("a server restored from a backup", () => {
 	test("a ticket that has become due again is marked", async () => {
 		const { restaurant, clock, kitchen, network, workspace } = await aKitchen();
 		const restored = { ...(await anAcceptedOrder(restaurant)), changeNumber: 100 };
-		const data = claimTicket(restored, restored.tickets[0].id, { deviceId: "a" }, clock.now());
+		const data = claimTicket(
+			restored,
+			restored.tickets[0].id,
+			{ deviceId: "a", kinds: ["order"] },
+			clock.now(),
+		);
 		network.once(isClaim, (config) => ({ config, status: 200, data }));
 
 		workspace.orders.merge([restored]);

@@ -1,12 +1,12 @@
 import { isUnclaimed } from "@passbell/domain/orders/tickets.js";
-import { newJob, reviewed } from "@passbell/domain/printing/jobs.js";
-import { printersToUse, stationsClaimedElsewhere } from "@passbell/domain/printing/mappings.js";
+import { newJob, PRINTABLE_KINDS, reviewed } from "@passbell/domain/printing/jobs.js";
+import { printersFor } from "@passbell/domain/printing/mappings.js";
 
 // Further tickets stay due on the server. Renewing a claim for each would leave no time to print.
 const MAX_JOBS_PER_PRINTER = 50;
 
 /** Queues a job for each due ticket that this tablet serves, and drops those no longer wanted. */
-export function createTicketIntake({ device, records, setup, jobs, orders, serverClock }) {
+export function createTicketIntake({ device, records, setup, memory, jobs, orders, serverClock }) {
 	let isStopped = false;
 
 	/** Jobs are queued before the claim is sent, so that a lost reply can't lose the ticket. */
@@ -15,20 +15,19 @@ export function createTicketIntake({ device, records, setup, jobs, orders, serve
 		if (!isRestored || !orders.areCurrent() || isStopped) return;
 		const now = serverClock.now();
 		jobs.revise((job) => reviewed(job, orders.find(job.orderId), now));
-		jobs.add(jobsFor(received, now));
-		jobs.noteServedElsewhere(stationsClaimedElsewhere(received, deviceId));
+		jobs.add(jobsFor(received, deviceId, now));
+		memory.learnFrom(received, deviceId);
 	}
 
-	function jobsFor(received, now) {
+	function jobsFor(received, deviceId, now) {
 		const { printers, mappings } = setup.getState();
-		const { sent } = jobs.getState();
 		const inHand = new Set(jobs.all().map((job) => job.ticketId));
 		const added = [];
 		let withRoom = printersWithRoom(printers, jobs.all());
 		for (const { ticket, order } of unclaimedIn(received, now)) {
-			const toUse = printersToUse(ticket, order, { printers, mappings, sent });
+			const toUse = printersFor(ticket, { printers, mappings }, deviceId);
 			if (inHand.has(ticket.id) || !toUse.some((printer) => withRoom.includes(printer))) continue;
-			const mayHavePrinted = ticket.state !== "due" || jobs.wasSent(ticket.id);
+			const mayHavePrinted = ticket.state !== "due" || memory.wasSent(ticket.id);
 			for (const { id: printerId } of toUse) {
 				added.push(newJob({ id: device.newId(), order, ticket, printerId, now, mayHavePrinted }));
 			}
@@ -41,7 +40,7 @@ export function createTicketIntake({ device, records, setup, jobs, orders, serve
 		takeIn,
 
 		/** Another tablet's claim lapses with no change to its order. */
-		lookAgain: () => takeIn(orders.owingPaper()),
+		lookAgain: () => takeIn(orders.awaitingPaper()),
 
 		stop() {
 			isStopped = true;
@@ -59,6 +58,6 @@ function printersWithRoom(printers, jobs) {
 function unclaimedIn(orders, now) {
 	return orders
 		.flatMap((order) => order.tickets.map((ticket) => ({ ticket, order })))
-		.filter(({ ticket }) => isUnclaimed(ticket, now))
+		.filter(({ ticket }) => PRINTABLE_KINDS.includes(ticket.kind) && isUnclaimed(ticket, now))
 		.sort((a, b) => Date.parse(a.ticket.dueAt) - Date.parse(b.ticket.dueAt));
 }

@@ -17,7 +17,15 @@ function anOrder(overrides) {
 }
 
 function aPaper(overrides) {
-	return { number: "1", kind: "order", station: "kitchen", marks: [], isCut: true, ...overrides };
+	return {
+		number: "1",
+		kind: "order",
+		station: "kitchen",
+		printer: "kitchen",
+		marks: [],
+		isCut: true,
+		...overrides,
+	};
 }
 
 describe("every acknowledged order exists once", () => {
@@ -121,6 +129,7 @@ describe("every due ticket printed or shows as failed", () => {
 		return { ...owed, state: "printed", claimedBy: [], ...overrides };
 	}
 
+	const aSlipFor = (name) => aTicket({ id: "a_2", kind: "cancellation", printer: { name } });
 	const aTablet = (...failedTicketIds) => ({ failedTicketIds });
 
 	function problemsWith({ status, tickets = [aTicket()], papers = [], tablets = [aTablet()] }) {
@@ -166,20 +175,31 @@ describe("every due ticket printed or shows as failed", () => {
 	});
 
 	test("its cancellation slip is owed", () => {
-		const tickets = [aTicket(), aTicket({ id: "a_2", kind: "cancellation" })];
+		const tickets = [aTicket(), aSlipFor("kitchen")];
 
 		expect(problemsWith({ status: "cancelled", tickets, papers: [aPaper()] })).toHaveLength(1);
 	});
 
+	test.each([
+		["kitchen", 0],
+		["packing", 1],
+	])("a slip for the %s printer leaves %i of the kitchen's papers standing", (printer, count) => {
+		const tickets = [aTicket(), aSlipFor(printer)];
+		const papers = [aPaper(), aPaper({ kind: "cancellation", printer })];
+
+		expect(problemsWith({ status: "cancelled", tickets, papers })).toHaveLength(count);
+	});
+
 	test("a cancelled order's paper that no slip takes back fails", () => {
 		expect(problemsWith({ status: "cancelled", papers: [aPaper()] })).toEqual([
-			"#1 is cancelled, and no slip was due for kitchen",
+			"#1 is cancelled, and no slip was due for kitchen on kitchen",
 		]);
 	});
 });
 
 describe("no second copy is unmarked", () => {
-	const problemsWith = (...papers) => checkCopies({ papers }).problems;
+	const problemsWith = (...papers) =>
+		checkCopies({ orders: [anOrder({ tickets: [] })], papers }).problems;
 
 	test("a plain second copy fails", () => {
 		expect(problemsWith(aPaper(), aPaper())).toEqual([
@@ -193,6 +213,18 @@ describe("no second copy is unmarked", () => {
 
 	test("a mark on the first copy does not cover the second", () => {
 		expect(problemsWith(aPaper({ marks: ["REPRINT"] }), aPaper())).toHaveLength(1);
+	});
+
+	test.each([
+		[2, 0],
+		[3, 1],
+	])("of %i plain slips where two are owed, %i fail", (count, failing) => {
+		const slip = { kind: "cancellation", remotePrinterId: "kitchen" };
+		const papers = Array(count).fill(aPaper({ kind: "cancellation" }));
+
+		const { problems } = checkCopies({ orders: [anOrder({ tickets: [slip, slip] })], papers });
+
+		expect(problems).toHaveLength(failing);
 	});
 
 	test("the two copies that a rule asks for are not repeats", () => {

@@ -1,17 +1,23 @@
+import { stationOf } from "@passbell/domain/printing/stations.js";
 import groupBy from "lodash/groupBy.js";
+import keyBy from "lodash/keyBy.js";
+import sortBy from "lodash/sortBy.js";
 
 const WARNINGS = ["POSSIBLE DUPLICATE", "REPRINT"];
 
-export function checkCopies({ papers }) {
+export function checkCopies({ orders, papers }) {
 	// The roll always ends after a ticket's first line, and nobody can cook from that.
 	const wholePapers = papers.filter((paper) => paper.isCut);
-	const repeats = Object.values(groupBy(wholePapers, titleOf)).flatMap((same) => same.slice(1));
+	const byNumber = keyBy(orders, "number");
+	const repeats = Object.values(groupBy(wholePapers, titleOf)).flatMap((same) =>
+		repeatsAmong(same, byNumber[same[0].number]),
+	);
 	const countMarked = (mark) => wholePapers.filter(({ marks }) => marks.includes(mark)).length;
 
 	return {
 		promise: "No second copy is unmarked",
 		problems: repeats
-			.filter(({ marks }) => !marks.some((mark) => WARNINGS.includes(mark)))
+			.filter((paper) => !isMarked(paper))
 			.map((paper) => `${titleOf(paper)} came out again with no mark`),
 		counts: {
 			papers: wholePapers.length,
@@ -25,6 +31,17 @@ export function checkCopies({ papers }) {
 /** Tells apart the copies that a rule asks for. */
 export function copyLabelOf({ marks }) {
 	return marks.find((mark) => mark.startsWith("COPY ")) ?? "only copy";
+}
+
+/** A station whose paper is on two printers is owed two slips, which may come out in any order. */
+function repeatsAmong(same, { tickets }) {
+	const [{ kind, station }] = same;
+	const owed = tickets.filter((ticket) => ticket.kind === kind && stationOf(ticket) === station);
+	return owed.length > 1 ? sortBy(same, isMarked).slice(owed.length) : same.slice(1);
+}
+
+function isMarked({ marks }) {
+	return marks.some((mark) => WARNINGS.includes(mark));
 }
 
 function titleOf(paper) {

@@ -1,4 +1,5 @@
 import { isCalledOff } from "@passbell/domain/orders/status.js";
+import { stationOf } from "@passbell/domain/printing/stations.js";
 import countBy from "lodash/countBy.js";
 import groupBy from "lodash/groupBy.js";
 import uniqBy from "lodash/uniqBy.js";
@@ -20,7 +21,8 @@ export function checkTickets({ orders, tablets, papers }) {
 					`#${order.number} has no ${kind} paper for ${remotePrinterId}; its ticket is ${state}`,
 			),
 			...papersLeftStanding(order, ownPapers).map(
-				({ station }) => `#${order.number} is ${order.status}, and no slip was due for ${station}`,
+				({ station, printer }) =>
+					`#${order.number} is ${order.status}, and no slip was due for ${station} on ${printer}`,
 			),
 		];
 	}
@@ -54,8 +56,11 @@ function isOnPaper({ kind, remotePrinterId, copies }, papers) {
 /** Papers that a station would go on cooking from, as no slip takes them back. */
 function papersLeftStanding(order, papers) {
 	if (!isCalledOff(order)) return [];
-	const stationsTold = ticketsOwed(order).map((slip) => slip.remotePrinterId);
-	return papers.filter(({ kind, station }) => kind === "order" && !stationsTold.includes(station));
+	const isTakenBack = ({ station, printer }) =>
+		ticketsOwed(order).some(
+			(slip) => stationOf(slip) === station && slip.printer?.name === printer,
+		);
+	return papers.filter((paper) => paper.kind === "order" && !isTakenBack(paper));
 }
 
 function wasTakenOver({ claimedBy }) {

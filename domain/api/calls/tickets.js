@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { claimSchema, outcomeSchema } from "../../orders/schemas.js";
+import { claimSchema, outcomeSchema, papersSchema } from "../../orders/ticketSchemas.js";
 import { orderShape } from "../shapes.js";
 
 export const ticketCalls = {
@@ -17,6 +17,14 @@ export const ticketCalls = {
 		access: "staff",
 		summary: "Say whether a ticket was printed",
 		body: outcomeSchema,
+		reply: v.object({ order: orderShape }),
+	},
+	reportPapers: {
+		method: "POST",
+		path: "/orders/:id/papers",
+		access: "staff",
+		summary: "Say where an order has been printed, so that its slips go there",
+		body: papersSchema,
 		reply: v.object({ order: orderShape }),
 	},
 };

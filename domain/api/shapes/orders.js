@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { PAYMENT_METHODS } from "../../money.js";
 import { ORDER_STATUSES, ORDER_TYPES, PAYMENT_STATUSES } from "../../orders/status.js";
+import { TICKET_KINDS } from "../../orders/tickets.js";
 import { described, instant, integer, minorUnits, textOrNull, wordSuchAs } from "./parts.js";
 
 export const paymentMethod = wordSuchAs(PAYMENT_METHODS);
@@ -11,6 +12,7 @@ export const itemShape = v.object({
 	unitPrice: minorUnits,
 	modifiers: v.array(v.string()),
 	note: textOrNull,
+	category: v.optional(textOrNull),
 });
 
 /** What an order and a draft have in common. */
@@ -36,11 +38,28 @@ export const timelineEntryShape = v.object({
 	status: v.optional(described(v.string(), "With `undone`: the status that was taken back")),
 });
 
+const printerFields = { id: v.string(), address: v.string(), name: v.string() };
+
+export const paperShape = v.object({
+	id: v.string(),
+	kind: wordSuchAs(TICKET_KINDS),
+	ticketId: textOrNull,
+	deviceId: textOrNull,
+	printer: v.nullable(v.object(printerFields)),
+	isOnBackup: v.boolean(),
+	version: v.nullable(integer),
+	when: instant,
+});
+
 export const ticketShape = v.object({
 	id: v.string(),
-	kind: wordSuchAs(["order", "cancellation"]),
-	ruleId: v.string(),
-	remotePrinterId: v.string(),
+	kind: wordSuchAs(TICKET_KINDS),
+	ruleId: textOrNull,
+	remotePrinterId: described(v.string(), "Empty in a slip for a copy that no rule asked for"),
+	printer: v.nullish(
+		described(v.object({ deviceId: v.string(), ...printerFields }), "Where a slip must print"),
+	),
+	itemIndexes: v.nullish(described(v.array(integer), "Which of the items it prints, if not all")),
 	copies: integer,
 	state: wordSuchAs(["due", "claimed", "printed", "failed", "withdrawn"]),
 	dueAt: instant,
@@ -78,6 +97,7 @@ export const orderShape = v.object({
 	cancelReason: textOrNull,
 	timeline: v.array(timelineEntryShape),
 	tickets: v.array(ticketShape),
+	papers: v.optional(described(v.array(paperShape), "What has been printed, or may have been")),
 	version: described(integer, "Sent with each write. Printing doesn't raise it."),
 	changeNumber: described(integer, "Of two copies of an order, keep the one where this is higher"),
 });

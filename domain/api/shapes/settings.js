@@ -33,6 +33,7 @@ export const printRuleShape = v.object({
 	trigger: v.picklist(PRINT_TRIGGERS),
 	orderTypes: v.array(v.picklist(ORDER_TYPES)),
 	copies: integer,
+	categories: v.optional(described(v.array(v.string()), "Empty or absent for every item")),
 });
 
 export const hoursShape = v.object({ days: v.pipe(v.array(dayShape), v.length(WEEKDAYS.length)) });
