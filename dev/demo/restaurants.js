@@ -85,4 +85,11 @@ export const DEMO_PRINT_RULES = [
 		copies: 1,
 	},
 	{ remotePrinterId: "packing", trigger: "on_new", orderTypes: ["delivery"], copies: 2 },
+	{
+		remotePrinterId: "bar",
+		trigger: "on_accept",
+		orderTypes: ["dinein"],
+		copies: 1,
+		categories: ["Drinks", "Desserts"],
+	},
 ];

@@ -13,7 +13,7 @@ import { DEMO_LOGINS } from "./restaurants.js";
 import { seededChance } from "./seededChance.js";
 
 const HISTORY_LENGTH = 30 * DAY;
-const PRINTED = { deviceId: "demo", state: "printed", reprint: true };
+const PRINTED = { deviceId: "demo", state: "printed", reprint: true, papers: [] };
 const DRAFTS = [
 	{ minutesAgo: 12, type: "dinein" },
 	{ minutesAgo: 3, type: "pickup" },
