@@ -25,7 +25,7 @@ export default function TestPrintButton({ printer }) {
 			<Button
 				label="Test print"
 				aria-label={`Test print on ${printer.name}`}
-				tone={printer.language ? "text" : "brand"}
+				tone={printer.columns ? "text" : "brand"}
 				busy={isStarting}
 				onPress={start}
 			/>

@@ -57,6 +57,11 @@ export const EVERYDAY_SCENES = {
 	printers: visit(PRINTERS),
 	"printers-add-network": visit(PRINTERS, "Add network printer"),
 	"printers-add-bluetooth": visit(PRINTERS, "Add Bluetooth printer"),
+	async "printers-test-print"({ open, tap, see }) {
+		await open(...PRINTERS);
+		await tap("Test print on Kitchen");
+		await see("Did it come out?");
+	},
 	"printers-edit": visit(PRINTERS, "Edit Kitchen"),
 	"printers-delete": visit(PRINTERS, "Edit Kitchen", "Delete"),
 	"printers-mapping": visit(PRINTERS, "Choose printer"),

@@ -95,6 +95,16 @@ describe("how it is laid out", () => {
 		expect(heightOfLeftEnd).toBeLessThan(6);
 	});
 
+	test("isolates keep an Arabic price in its own order, and leave no ink", async () => {
+		const inkOf = (picture) => picture.join("").replaceAll(" ", "").length;
+
+		const isolated = await pictureOf("COLLECT \u206839 ريال\u2069");
+		const bare = await pictureOf("COLLECT 39 ريال");
+
+		expect(isolated).not.toEqual(bare);
+		expect(inkOf(isolated) / inkOf(bare)).toBeCloseTo(1, 1);
+	});
+
 	test("any mix of scripts can be drawn, at any size, on any paper", () => {
 		const anyText = fc.string({
 			unit: fc.constantFrom(..."a1 (汤卵アدجשน้ำक्ừ김🥜\u200D\u202E\n"),

@@ -3,10 +3,10 @@ import { byteTable } from "./characterSets.js";
 
 const GAPS = /[\p{Cc}\s\u200B\u2064]+/gu;
 const UNSEEN = /[\p{Cf}\p{Variation_Selector}]/gu;
-// Persian and Indian scripts are spelt with these two.
-const UNSEEN_BUT_JOINERS = /(?!\u200C|\u200D)[\p{Cf}\p{Variation_Selector}]/gu;
+// Persian and Indian scripts are spelt with the joiners. The isolates keep a price in one piece.
+const JOINER_OR_ISOLATE = /\u200C|\u200D|\u2068|\u2069/;
 const WRITING = /[\p{L}\p{Mn}\p{Mc}\p{Nd}\p{Nl}\p{Sc}]/u;
-const DRAWN_WITH_WRITING = /[ -\u00FF\p{P}]|\u200C|\u200D/u;
+const LATIN_1_OR_PUNCTUATION = /[ -\u00FF\p{P}]/u;
 const FRACTION_OR_SUPERSCRIPT = /\p{No}/u;
 const LETTER_OR_ACCENT = /[\p{L}\p{M}]/u;
 const STRIKE_THROUGH = "\u0338";
@@ -22,14 +22,14 @@ const SPELLINGS = {
 
 /** The text's lines, without the blank ones. There is always at least one. */
 export function paragraphsOf(text) {
-	const paragraphs = text.split("\n").filter((paragraph) => tidy(paragraph, UNSEEN));
+	const paragraphs = text.split("\n").filter((paragraph) => tidy(paragraph));
 	return paragraphs.length > 0 ? paragraphs : [""];
 }
 
 /** Whether the set lacks part of a word or a price. A missing sign or emoji is spelt instead. */
 export function needsDrawing(text, characterSet) {
 	const table = byteTable(characterSet);
-	return [...tidy(text, UNSEEN)].some(
+	return [...tidy(text)].some(
 		(character) => !table.has(character) && !SPELLINGS[character] && WRITING.test(character),
 	);
 }
@@ -37,7 +37,7 @@ export function needsDrawing(text, characterSet) {
 /** One line of any text, as characters that the set can print, each one column wide. */
 export function printable(text, characterSet) {
 	const table = byteTable(characterSet);
-	return spelt(tidy(text, UNSEEN), (character) => table.has(character));
+	return spelt(tidy(text), (character) => table.has(character));
 }
 
 /**
@@ -45,13 +45,15 @@ export function printable(text, characterSet) {
  * boxed letters such as 🅰 could pass for a mark.
  */
 export function drawable(text) {
-	const isKept = (character) =>
-		!SPELLINGS[character] && (WRITING.test(character) || DRAWN_WITH_WRITING.test(character));
-	return spelt(tidy(text, UNSEEN_BUT_JOINERS), isKept);
+	const kept = [WRITING, LATIN_1_OR_PUNCTUATION, JOINER_OR_ISOLATE];
+	return spelt(
+		tidy(text, (unseen) => (JOINER_OR_ISOLATE.test(unseen) ? unseen : "")),
+		(character) => !SPELLINGS[character] && kept.some((kind) => kind.test(character)),
+	);
 }
 
-function tidy(text, unseen) {
-	return text.normalize("NFC").replace(GAPS, " ").replace(unseen, "").trim();
+function tidy(text, inPlaceOfUnseen = "") {
+	return text.normalize("NFC").replace(GAPS, " ").replace(UNSEEN, inPlaceOfUnseen).trim();
 }
 
 function spelt(text, isKept) {

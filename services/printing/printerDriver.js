@@ -63,6 +63,12 @@ export function createPrinterDriver({ device, setup }) {
 		finishedPrinterIds.add(printer.id);
 	}
 
+	function statusAfter(error) {
+		if (error instanceof PrinterFault) return error.status;
+		log.warn("Printer not tried", error);
+		return "tabletError";
+	}
+
 	return {
 		/**
 		 * Rejects with a PrinterFault unless the paper came out.
@@ -76,7 +82,7 @@ export function createPrinterDriver({ device, setup }) {
 		},
 
 		/** Resolves to the printer's status, good or bad. */
-		check: (printer) => visitAndNote(printer).catch(statusOfFault),
+		check: (printer) => visitAndNote(printer).catch(statusAfter),
 
 		/**
 		 * Resolves to `{status, abilities}`, with the abilities that the printer newly showed.
@@ -87,13 +93,8 @@ export function createPrinterDriver({ device, setup }) {
 			const status = await visitInTurn(printer, {
 				onLearned: (ability) => Object.assign(abilities, ability),
 				whenReady: (conversation) => send(testPageDocument(printer), printer, conversation),
-			}).catch(statusOfFault);
+			}).catch(statusAfter);
 			return { status, abilities };
 		},
 	};
-}
-
-function statusOfFault(error) {
-	if (error instanceof PrinterFault) return error.status;
-	throw error;
 }
