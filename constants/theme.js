@@ -59,6 +59,8 @@ const COLORS_OF_BOTH_MODES = {
 	brandFillEnd: "#D97706",
 	brandGlow: "rgba(245, 158, 11, 0.45)",
 	onBrand: "#0F172A",
+	paper: "#FBFAF5",
+	ink: "#16161A",
 	alarmFill: "#E11D48",
 	onAlarm: "#FFFFFF",
 	alarmOnWhite: "#9F1239",

@@ -1,6 +1,6 @@
 import { plainerSet } from "@passbell/domain/printing/characterSets.js";
 import { languageOf, languagesToTry } from "@passbell/domain/printing/languages/index.js";
-import { onTrial } from "@passbell/domain/printing/printers.js";
+import { onTrial, UNKNOWN_ABILITIES } from "@passbell/domain/printing/printers.js";
 import { canPrintWith } from "@passbell/domain/printing/status.js";
 import { createStore } from "zustand/vanilla";
 
@@ -20,18 +20,19 @@ export function createTestPrintStore({ printerId, setup, driver }) {
 	const printer = () => setup.findPrinter(printerId);
 	const save = (changes) => setup.amendPrinter(printerId, changes);
 	const goTo = (step) => store.setState({ step });
-	let untriedLanguages, printed;
+	let assumed, untriedLanguages, printed;
 	let isStopped = false;
 
-	async function printIn(language) {
+	async function printPage(tried) {
 		goTo("printing");
-		const tried = onTrial(printer(), language);
 		const { status, abilities } = await driver.testPrint(tried);
 		printed = { ...tried, ...abilities };
 		const pagesSent = store.getState().pagesSent + (canPrintWith(status) ? 1 : 0);
-		store.setState({ status, language, pagesSent });
+		store.setState({ status, language: tried.language, pagesSent });
 		return status;
 	}
+
+	const printInNextLanguage = () => printPage(onTrial(assumed, untriedLanguages.shift()));
 
 	function askUnlessFaulty(question, status) {
 		if (canPrintWith(status)) return goTo(question);
@@ -39,17 +40,18 @@ export function createTestPrintStore({ printerId, setup, driver }) {
 		goTo("fault");
 	}
 
-	async function start() {
+	async function startWith(settings) {
+		assumed = settings;
 		store.setState({ pagesSent: 0 });
-		untriedLanguages = languagesToTry(printer());
-		const status = await printIn(untriedLanguages.shift());
+		untriedLanguages = languagesToTry(assumed);
+		const status = await printInNextLanguage();
 		if (status === "wrongLanguage") await tryNextLanguage();
 		else askUnlessFaulty("paper", status);
 	}
 
 	async function tryNextLanguage() {
 		while (untriedLanguages.length > 0 && !isStopped) {
-			const status = await printIn(untriedLanguages.shift());
+			const status = await printInNextLanguage();
 			const isRuledOut = status === "wrongLanguage" || status === "noAnswer";
 			if (!isRuledOut) return askUnlessFaulty("paper", status);
 		}
@@ -58,13 +60,11 @@ export function createTestPrintStore({ printerId, setup, driver }) {
 
 	async function answerPaper(cameOut) {
 		if (!cameOut) return tryNextLanguage();
-		// It has been seen to print, so it didn't hang: what it left unanswered, it can't answer.
-		await save({
-			language: printed.language,
-			answersStatus: printed.answersStatus ?? false,
-			confirmsTickets: printed.confirmsTickets ?? false,
-		});
-		setup.noteStatus(printerId, store.getState().status);
+		const { language, answersStatus, confirmsTickets } = printed;
+		await save({ language, answersStatus, confirmsTickets: confirmsTickets ?? false });
+		// It may have been busy when it was first asked. Now that it has printed, silence is its way.
+		const status = await driver.check(printer());
+		if (canPrintWith(status)) await save({ answersStatus: printer().answersStatus ?? false });
 		goTo("ruler");
 	}
 
@@ -79,7 +79,7 @@ export function createTestPrintStore({ printerId, setup, driver }) {
 		const characterSet = plainerSet(printer().characterSet);
 		await save({ characterSet });
 		if (characterSet === "ascii") return goTo("signs");
-		askUnlessFaulty("letters", await printIn(printer().language));
+		askUnlessFaulty("letters", await printPage(onTrial(printer(), printer().language)));
 	}
 
 	async function answerSigns(areRight) {
@@ -87,9 +87,19 @@ export function createTestPrintStore({ printerId, setup, driver }) {
 		goTo("done");
 	}
 
-	function stop() {
-		isStopped = true;
-	}
+	return {
+		...store,
+		answerPaper,
+		answerRuler,
+		answerLetters,
+		answerSigns,
+		start: () => startWith(printer()),
 
-	return { ...store, start, stop, answerPaper, answerRuler, answerLetters, answerSigns };
+		/** For another printer in the old one's place, which need not answer as that one did. */
+		startAfresh: () => startWith({ ...printer(), language: null, ...UNKNOWN_ABILITIES }),
+
+		stop() {
+			isStopped = true;
+		},
+	};
 }

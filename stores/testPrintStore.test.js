@@ -66,6 +66,16 @@ describe("finding the kind of printer", () => {
 		]);
 	});
 
+	test("an Epson that replaces a Star can be set up afresh", async () => {
+		const { act, kitchen, check } = await atRuler({ model: "Star mC-Print3" });
+		kitchen.setState({ model: "Epson TM-T20" });
+
+		await act("startAfresh");
+		await act("answerPaper", true);
+
+		expect(await check()).toBe("ready");
+	});
+
 	test("No to every page leaves the printer as it was", async () => {
 		const { act, saved } = await atPrinter();
 		const before = saved();
@@ -140,7 +150,6 @@ describe("a printer that hangs", () => {
 		const rig = await atPrinter();
 		await rig.check();
 		rig.kitchen.setState({ isStalled: true });
-		await rig.pass(0);
 		await rig.act("start");
 		return rig;
 	}
@@ -157,6 +166,16 @@ describe("a printer that hangs", () => {
 		kitchen.setState({ isStalled: false, isOutOfPaper: true });
 
 		expect(await check()).toBe("outOfPaper");
+	});
+
+	test("a new one whose page comes out late is not taken for mute", async () => {
+		const { act, saved, kitchen } = await atPrinter({ isStalled: true });
+		await act("start");
+		kitchen.setState({ isStalled: false });
+
+		await act("answerPaper", true);
+
+		expect(saved().answersStatus).toBe(true);
 	});
 
 	test("silence is put down to the model only once its page has been seen", async () => {

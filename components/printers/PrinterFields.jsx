@@ -69,7 +69,7 @@ export default function PrinterFields({ control, printer }) {
 				control={control}
 				name="buzzer"
 				label="Buzzer"
-				hint="Sounds with each ticket. Epson’s and Star’s run off the cash drawer’s socket, so a drawer there would open."
+				hint="Epson and Star use the drawer socket. A cash drawer on it would open."
 				options={BUZZER_OPTIONS}
 			/>
 			{backups.length > 0 && (

@@ -22,7 +22,7 @@ export default function PrinterRow({ printer, children }) {
 			chip={
 				<>
 					{status && <Chip label={PRINT_STATUSES[status].label} tone={toneOf(status)} />}
-					{!printer.columns && <Chip label="Not tested" />}
+					{!printer.columns && status !== "wrongLanguage" && <Chip label="Not tested" />}
 				</>
 			}
 		>

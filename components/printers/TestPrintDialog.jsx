@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { useAction } from "../../hooks/useAction.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
-import { Button, Card, Column, Dialog, Row, TapGuard, Text } from "../ui/index.js";
+import { Button, Column, Dialog, Row, TapGuard, Text } from "../ui/index.js";
 import LocalNetworkHint from "./LocalNetworkHint.jsx";
 import { testPrintWording } from "./testPrintWording.js";
 
@@ -13,13 +13,13 @@ export default function TestPrintDialog({ printer, testPrint, onClose }) {
 	const styles = useStyles(createStyles);
 	const state = useStore(testPrint);
 	const { step } = state;
-	const { heading, detail, sample } = testPrintWording(state, printer);
+	const { heading, detail, sample, isInverted } = testPrintWording(state, printer);
 	const [run, isRunning] = useAction((answer) => answer());
 
 	// Each question's Yes lies where the last one's did, so a double tap would answer both.
 	const actions = (
 		<TapGuard showing={step}>
-			{answersAt(step, testPrint, onClose).map(({ answer, ...look }) => (
+			{answersAt(state, testPrint, onClose).map(({ answer, ...look }) => (
 				<Button
 					key={look.label}
 					disabled={isRunning || step === "printing"}
@@ -47,11 +47,9 @@ export default function TestPrintDialog({ printer, testPrint, onClose }) {
 				</Row>
 				<Text tone="muted">{detail}</Text>
 				{sample && (
-					<Card>
-						<Text size="xxl" weight="bold" style={styles.sample}>
-							{sample}
-						</Text>
-					</Card>
+					<Text size="xxl" weight="bold" style={[styles.sample, isInverted && styles.inverted]}>
+						{sample}
+					</Text>
 				)}
 				{step === "fault" && <LocalNetworkHint printers={[printer]} />}
 			</Column>
@@ -59,7 +57,7 @@ export default function TestPrintDialog({ printer, testPrint, onClose }) {
 	);
 }
 
-function answersAt(step, testPrint, onClose) {
+function answersAt({ step, status }, testPrint, onClose) {
 	const yesOrNo = (answerWith) => [
 		{ label: "No", icon: "close", answer: () => answerWith(false) },
 		{ label: "Yes", icon: "checkmark", primary: true, answer: () => answerWith(true) },
@@ -67,6 +65,7 @@ function answersAt(step, testPrint, onClose) {
 	const tryAgain = [
 		{ label: "Try again", icon: "refresh", primary: true, answer: testPrint.start },
 	];
+	const replaced = { label: "It’s a new printer", answer: testPrint.startAfresh };
 
 	return {
 		printing: yesOrNo(testPrint.answerPaper),
@@ -79,14 +78,21 @@ function answersAt(step, testPrint, onClose) {
 		signs: yesOrNo(testPrint.answerSigns),
 		done: [{ label: "Done", primary: true, answer: onClose }],
 		nothingWorked: tryAgain,
-		fault: tryAgain,
+		fault: status === "noAnswer" ? [replaced, ...tryAgain] : tryAgain,
 	}[step];
 }
 
-const createStyles = ({ scaled }) =>
+const createStyles = ({ colors, scaled, space }) =>
 	StyleSheet.create({
 		// The buttons stay put from one question to the next.
 		question: { minHeight: scaled(160) },
 		heading: { flex: 1 },
-		sample: { textAlign: "center" },
+		sample: {
+			textAlign: "center",
+			borderWidth: space.md,
+			borderColor: colors.paper,
+			backgroundColor: colors.paper,
+			color: colors.ink,
+		},
+		inverted: { backgroundColor: colors.ink, color: colors.paper },
 	});

@@ -11,18 +11,21 @@ const WORDING_BY_STEP = {
 		detail: "Watch the printer.",
 	}),
 
-	paper: ({ pagesSent, language }) => ({
-		heading: "Did it come out?",
-		detail: joined(
-			pagesSent > 1 && "That was a new page, for another kind of printer.",
-			"It should start with these words,",
-			languageOf({ language }).head.canInvert
-				? "large and white on black."
-				: "large and between two rows of #.",
-			"If it looks any other way, tap No.",
-		),
-		sample: "TEST PRINT",
-	}),
+	paper({ pagesSent, language }) {
+		const isInverted = languageOf({ language }).head.canInvert;
+		return {
+			heading: "Did it come out?",
+			detail: joined(
+				pagesSent > 1 && "That was a new page, for another kind of printer.",
+				isInverted
+					? "It should start like this, white on black."
+					: "It should start like this, between two rows of #.",
+				"If it looks any other way, tap No.",
+			),
+			sample: "TEST PRINT",
+			isInverted,
+		};
+	},
 
 	ruler: () => ({
 		heading: "Where does the ruler end?",
@@ -64,7 +67,7 @@ const WORDING_BY_STEP = {
 	}),
 };
 
-/** `{heading, detail, sample?}` for the state of a test print. */
+/** `{heading, detail, sample?, isInverted?}` for the state of a test print. */
 export function testPrintWording(state, printer) {
 	return WORDING_BY_STEP[state.step](state, printer);
 }

@@ -20,7 +20,7 @@ const ADDRESS_MESSAGE = "Enter an address like 192.168.1.50 or kitchen.local";
 const PORT_MESSAGE = "Port must be a whole number from 1 to 65535";
 
 /** Null until a print shows whether the printer does these. */
-const UNKNOWN_ABILITIES = { answersStatus: null, confirmsTickets: null };
+export const UNKNOWN_ABILITIES = { answersStatus: null, confirmsTickets: null };
 
 /** CANCELLED takes 27, at three times the normal width. */
 export const columnsShape = v.pipe(v.number(), v.integer(), v.minValue(27), v.maxValue(96));
@@ -81,14 +81,13 @@ export function expectedAbilities(printer) {
  */
 export function onTrial(printer, language) {
 	const isAskedAlike = languageOf(printer).questions === LANGUAGES[language].questions;
-	const tried = {
+	return {
 		...printer,
 		language,
 		printsPictures: true,
 		answersStatus: (isAskedAlike && printer.answersStatus) || null,
 		confirmsTickets: (isAskedAlike && printer.confirmsTickets) || null,
 	};
-	return { ...tried, ...expectedAbilities(tried) };
 }
 
 const commonFields = {

@@ -19,9 +19,8 @@ export function createConversation(connection, printer, onLearned) {
 	const abilities = expectedAbilities(printer);
 
 	function learn(ability) {
-		if (abilities[ability]) return;
 		abilities[ability] = true;
-		onLearned({ [ability]: true });
+		if (!printer[ability]) onLearned({ [ability]: true });
 	}
 
 	/** "ready", "paperLow", or null for silence. */

@@ -17,11 +17,16 @@ export function createPrinterDriver({ device, setup }) {
 	const turns = new Map();
 	const finishedPrinterIds = new Set();
 
-	/** Resolves to the printer's status, after calling `whenReady` with the conversation. */
-	async function visit(printer, { onLearned, whenReady }) {
+	/**
+	 * Resolves to the printer's status, after calling `whenReady` with the conversation.
+	 * Abilities that it newly shows are put in `learned`, even if the visit then fails.
+	 */
+	async function visit(printer, { learned, whenReady }) {
 		const transport = printerTransports[printer.connection];
 		const connection = openPrinterConnection({ transport, printer, clock });
-		const conversation = createConversation(connection, printer, onLearned);
+		const conversation = createConversation(connection, printer, (ability) =>
+			Object.assign(learned, ability),
+		);
 		try {
 			await connection.connect();
 			const status = await conversation.checkStatus();
@@ -33,23 +38,26 @@ export function createPrinterDriver({ device, setup }) {
 		}
 	}
 
-	function visitInTurn(printer, listeners) {
+	function visitInTurn(printer, errand) {
 		if (!turns.has(printer.id)) turns.set(printer.id, pLimit(1));
-		return turns.get(printer.id)(visit, printer, listeners);
+		return turns.get(printer.id)(visit, printer, errand);
 	}
 
 	async function visitAndNote(printer, whenReady) {
-		const onLearned = (ability) =>
-			setup
-				.amendPrinter(printer.id, ability)
-				.catch((error) => log.warn("Printer not saved", error));
+		const learned = {};
 		try {
-			const status = await visitInTurn(printer, { onLearned, whenReady });
+			const status = await visitInTurn(printer, { learned, whenReady });
 			setup.noteStatus(printer.id, status);
 			return status;
 		} catch (error) {
 			if (error instanceof PrinterFault) setup.noteStatus(printer.id, error.status);
 			throw error;
+		} finally {
+			if (Object.keys(learned).length > 0) {
+				await setup
+					.amendPrinter(printer.id, learned)
+					.catch((error) => log.warn("Printer not saved", error));
+			}
 		}
 	}
 
@@ -91,7 +99,7 @@ export function createPrinterDriver({ device, setup }) {
 		async testPrint(printer) {
 			const abilities = {};
 			const status = await visitInTurn(printer, {
-				onLearned: (ability) => Object.assign(abilities, ability),
+				learned: abilities,
 				whenReady: (conversation) => send(testPageDocument(printer), printer, conversation),
 			}).catch(statusAfter);
 			return { status, abilities };

@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { connect } from "node:net";
 import { SECOND } from "@passbell/domain/time.js";
+import { drawText } from "../../dev/printer/drawText.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
 import { BLUETOOTH_PRINTER } from "../../dev/printer/pretendBluetooth.js";
 import {
@@ -23,7 +24,9 @@ const untilAttemptFails = ({ workspace }) =>
 
 describe("over a real TCP socket", () => {
 	async function aTabletWithPrinter(conditions, rules) {
-		const rig = await signedInTablet(await aPrintingVenue(rules), { parts: REAL_TCP });
+		const rig = await signedInTablet(await aPrintingVenue(rules), {
+			parts: { ...REAL_TCP, drawText },
+		});
 		return { ...rig, ...(await connectPrinter(rig, "kitchen", conditions)) };
 	}
 
@@ -55,6 +58,17 @@ describe("over a real TCP socket", () => {
 		expect(ticketsOn(printer)).toMatchObject([
 			{ isCut: true, text: expect.stringContaining("no V1 nuts @ <-important") },
 		]);
+	});
+
+	test("an allergy in Japanese arrives as a picture, with no screen up", async () => {
+		const rig = await aTabletWithPrinter();
+		const { restaurant, printer } = rig;
+
+		await anAcceptedOrder(restaurant, { allergyNote: "卵アレルギー" });
+		await untilPrinted(rig);
+
+		const [{ lines }] = printer.getState().papers;
+		expect(lines[lines.findIndex(({ text }) => text === "ALLERGY") + 1]).toHaveProperty("picture");
 	});
 
 	test("a stalled printer does not hold up another", async () => {

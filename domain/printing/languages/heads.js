@@ -31,8 +31,8 @@ export const IMPACT_HEAD = {
 	maxDots: 192,
 	maxScale: 2,
 	canInvert: false,
-	// Always the height of its large letters: its normal 9 dots can't show a Chinese character.
-	letterSize: () => ({ width: 16, height: 16 }),
+	// Always about the height of its large letters: its normal 9 dots can't show a Chinese character.
+	letterSize: () => ({ width: 20, height: 20 }),
 	lineHeight: 8,
 	lineTime: 500,
 };
