@@ -17,7 +17,8 @@ export function createStorage(db) {
 
 	return {
 		accounts: accountQueries(db),
-		checkHealth: () => db.query("SELECT 1"),
+		/** Asks for the lock that every write needs, on no row. A read-only database refuses even that. */
+		checkHealth: () => db.query("SELECT FROM tenants WHERE false FOR UPDATE"),
 
 		tenantsWithDue: (now) => tenantsWithDue(db, now),
 

@@ -93,14 +93,14 @@ describe("for a pooler's sake", () => {
 		expect(names).toEqual(["user", "database", "application_name", "client_encoding"]);
 	});
 
-	test.each(["statement_timeout", "idle_in_transaction_session_timeout"])(
-		"the pool sets %s once it has connected",
-		async (setting) => {
-			const db = aPool(await aDatabaseUrl());
+	test.each([
+		["statement_timeout", "4s"],
+		["idle_in_transaction_session_timeout", "1500ms"],
+	])("the pool sets %s once it has connected", async (setting, value) => {
+		const db = aPool(await aDatabaseUrl());
 
-			expect(await db.query(`SHOW ${setting}`)).toEqual([{ [setting]: "4s" }]);
-		},
-	);
+		expect(await db.query(`SHOW ${setting}`)).toEqual([{ [setting]: value }]);
+	});
 
 	test.each([
 		["two clients are given one session", [1, 1], [1]],

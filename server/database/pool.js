@@ -8,9 +8,12 @@ const POOL_SIZE = 8;
 
 // All below the tablet's 10 s, so that it hears a 503 rather than nothing.
 const CONNECT_TIMEOUT = 4 * SECOND;
-// The second is for a process that hangs in a transaction, which would keep its tenant locked. As
-// options of the pool they would be start-up parameters, which PgBouncer refuses.
-const SET_TIMEOUTS = "SET statement_timeout = '4s'; SET idle_in_transaction_session_timeout = '4s'";
+// A frozen process keeps a tenant locked for the idle limit with each of its two writes, and that
+// must end within the statement limit of another process's waiting write. As options of the pool,
+// these would be start-up parameters, which PgBouncer refuses.
+const SET_TIMEOUTS = `
+	SET statement_timeout = '4s';
+	SET idle_in_transaction_session_timeout = '1500ms'`;
 // Ours, for a link that has stalled, over which PostgreSQL's own timeout can't be heard.
 const REPLY_TIMEOUT = 5 * SECOND;
 
@@ -101,7 +104,7 @@ function isConnectionSuspect(error) {
 function unavailable(cause) {
 	const refusal = new Refusal(
 		"unavailable",
-		"The server can’t reach its database. Try again shortly.",
+		"The server can’t use its database. Try again shortly.",
 	);
 	return Object.assign(refusal, { cause });
 }
