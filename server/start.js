@@ -4,7 +4,8 @@ import { openDatabase } from "./database/pool.js";
 import { startDeadlineTimer } from "./deadlines/timer.js";
 import { buildApp } from "./http/app.js";
 import { createTlsCheck } from "./http/tls.js";
-import { createLimits } from "./limits.js";
+import { createSignInLimit } from "./limits/signIns.js";
+import { createStorefrontLimit } from "./limits/storefront.js";
 import { startNudges } from "./nudges/start.js";
 import { startPruning } from "./pruning.js";
 import { createStorage } from "./storage.js";
@@ -16,13 +17,17 @@ import { createStorage } from "./storage.js";
  * @param {string} [options.trustProxy] comma-separated addresses of a proxy that ends TLS
  * @param {{ now: () => number }} options.clock
  * @param {boolean | object} options.logger Fastify's `logger` option
- * @returns {Promise<{ port: number, close: () => Promise<void> }>}
+ * @returns {Promise<{ port: number, log: object, close: () => Promise<void> }>}
  */
 export async function startServer({ databaseUrl, host, port, tls, trustProxy, clock, logger }) {
 	const cameOverTls = createTlsCheck(trustProxy);
 	const db = openDatabase(databaseUrl);
 	const storage = createStorage(db);
-	const api = createApi({ storage, limits: createLimits(db), clock });
+	const limits = {
+		attemptSignIn: createSignInLimit({ db, clock }),
+		countStorefrontCall: createStorefrontLimit(),
+	};
+	const api = createApi({ storage, limits, clock });
 	const app = buildApp({ api, tls, trustProxy, cameOverTls, logger });
 	const { log, server: httpServer } = app;
 
@@ -51,5 +56,5 @@ export async function startServer({ databaseUrl, host, port, tls, trustProxy, cl
 		await app.close();
 		throw error;
 	}
-	return { port: httpServer.address().port, close: () => app.close() };
+	return { port: httpServer.address().port, log, close: () => app.close() };
 }

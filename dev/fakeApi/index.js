@@ -8,8 +8,10 @@ import { createStorageInMemory } from "./storage.js";
 
 const API_URL = "https://api.example.test";
 
-const UNLIMITED = { async spend() {}, async refund() {} };
-const LIMITS = { signInFailures: UNLIMITED, storefrontCalls: UNLIMITED };
+const NO_LIMITS = {
+	attemptSignIn: (_who, checkPassword) => checkPassword(),
+	async countStorefrontCall() {},
+};
 
 /**
  * The server's own handlers over storage in memory, with the same face as `startServerProcess`.
@@ -23,7 +25,7 @@ export function createFakeApi({ clock }) {
 			resetTimer();
 		},
 	});
-	const api = createApi({ storage, limits: LIMITS, clock });
+	const api = createApi({ storage, limits: NO_LIMITS, clock });
 	const { changeTenant } = api;
 	const resetTimer = createSleepingTimer({ storage, nextDeadline, changeTenant, clock });
 

@@ -42,6 +42,10 @@ export const CALLS = {
 	...settingsCalls,
 };
 
+export function isRead({ method, onlyReads = false }) {
+	return method === "GET" || onlyReads;
+}
+
 export function successStatus({ creates, reply }) {
 	if (creates) return 201;
 	return reply ? 200 : 204;

@@ -4,11 +4,10 @@ import { newSecret, sha256 } from "../secrets.js";
 
 export const accountHandlers = {
 	async signIn({ body: { email, password }, address }, { storage: { accounts }, limits, now }) {
-		const attemptKey = sha256(`${address} ${email}`).toString("hex");
-		await countAttempt(limits.signInFailures, attemptKey);
-		const user = await accounts.userWithPassword(email, password);
+		const user = await limits.attemptSignIn({ email, address }, () =>
+			accounts.userWithPassword(email, password),
+		);
 		if (!user) throw invalidCredentials();
-		await limits.signInFailures.refund(attemptKey);
 
 		const tenants = await accounts.tenantsOf(user.id, now);
 		if (tenants.length === 0) throw adminLoginDisabled();
@@ -26,17 +25,6 @@ export const accountHandlers = {
 		return { tenants: await storage.accounts.tenantsOf(caller.user.id, now) };
 	},
 };
-
-/** A try is counted before it is judged, so that guesses sent all at once are limited too. */
-async function countAttempt(limit, key) {
-	try {
-		await limit.spend(key);
-	} catch (error) {
-		// It was never judged, so it is no failure: a burst of right passwords must not lock anyone out.
-		if (error.code === "rate_limited") await limit.refund(key);
-		throw error;
-	}
-}
 
 function invalidCredentials() {
 	return new Refusal("invalid_credentials", "Invalid credentials");

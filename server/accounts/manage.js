@@ -5,6 +5,7 @@ import { signInFields } from "@passbell/domain/signIn.js";
 import { choice, invalidField, parse, record } from "@passbell/domain/validation.js";
 import * as v from "valibot";
 import { uuidOrNull } from "../database/documents.js";
+import { forgetFailedSignIns } from "../limits/signIns.js";
 
 const MIN_PASSWORD_LENGTH = 8;
 
@@ -33,6 +34,7 @@ export async function addUser(db, details) {
 			[email, role, passwordHash],
 		);
 		if (!user) throw invalidField("email", `There is already a user with the email ${email}`);
+		await forgetFailedSignIns(tx, email);
 		return { ...user, tenantIds: await addMemberships(tx, user.id, details.tenantIds) };
 	});
 }
@@ -47,7 +49,7 @@ export async function grantTenants(db, details) {
 	});
 }
 
-/** Signs the user out everywhere. */
+/** Signs the user out everywhere, and lifts any lock-out. */
 export async function setPassword(db, details) {
 	const { email, password } = parse(passwordSchema, details);
 	const passwordHash = await hash(password);
@@ -58,6 +60,7 @@ export async function setPassword(db, details) {
 		);
 		if (!user) throw notFound("user");
 		await tx.query("DELETE FROM logins WHERE user_id = $1", [user.id]);
+		await forgetFailedSignIns(tx, email);
 		return user;
 	});
 }

@@ -15,8 +15,8 @@ export function credentialsIn(headers) {
 }
 
 /**
- * A guard for each `access` in `CALLS`. It takes `{ tokenHash, tenantId }`, and refuses the caller
- * or gives as much as it knows of `{ user, tokenHash, restaurant }`.
+ * A guard for each `access` in `CALLS`. It takes `{ tokenHash, tenantId }` and the call, and
+ * refuses the caller or gives as much as it knows of `{ user, tokenHash, restaurant }`.
  */
 export function createGuards({ storage: { accounts }, limits, clock }) {
 	async function findLogin({ tokenHash, tenantId }) {
@@ -49,10 +49,10 @@ export function createGuards({ storage: { accounts }, limits, clock }) {
 		throw new Refusal("forbidden", "Only an admin can do this");
 	}
 
-	async function storefront({ tokenHash }) {
+	async function storefront({ tokenHash }, call) {
 		const restaurant = await accounts.restaurantWithKey(tokenHash, clock.now());
 		if (!restaurant) throw new Refusal("unauthenticated", "This storefront key is not valid");
-		await limits.storefrontCalls.spend(tokenHash.toString("hex"));
+		await limits.countStorefrontCall(tokenHash, call);
 		return { restaurant };
 	}
 

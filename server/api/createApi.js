@@ -1,4 +1,4 @@
-import { CALLS } from "@passbell/domain/api/calls.js";
+import { CALLS, isRead } from "@passbell/domain/api/calls.js";
 import { parse } from "@passbell/domain/validation.js";
 import { onlyOnce } from "../idempotency/onlyOnce.js";
 import { createGuards, credentialsIn } from "./access.js";
@@ -8,7 +8,7 @@ import { HANDLERS } from "./handlers.js";
  * The API, apart from how calls arrive and where data is kept.
  * @param {object} parts
  * @param {import("../storage.js").Storage} parts.storage
- * @param {object} parts.limits as `createLimits` makes them
+ * @param {{ attemptSignIn: Function, countStorefrontCall: Function }} parts.limits from limits/
  */
 export function createApi({ storage, limits, clock }) {
 	const guards = createGuards({ storage, limits, clock });
@@ -26,7 +26,8 @@ export function createApi({ storage, limits, clock }) {
 
 	/** Says who makes a call, or refuses them. It comes first, before the body is read. */
 	function admit(name, headers) {
-		return guards[CALLS[name].access](credentialsIn(headers));
+		const call = CALLS[name];
+		return guards[call.access](credentialsIn(headers), call);
 	}
 
 	/** Resolves to the call's reply, or rejects with a Refusal. */
@@ -44,7 +45,7 @@ export function createApi({ storage, limits, clock }) {
 		const { restaurant, user } = caller;
 		if (!restaurant) return handle({ storage, limits, now: clock.now() });
 		const tenantId = restaurant.tenant.id;
-		if (call.method === "GET" || call.onlyReads) {
+		if (isRead(call)) {
 			return handle({ ...restaurant, stored: storage.ofTenant(tenantId), now: clock.now() });
 		}
 		if (!call.creates) return changeTenant(tenantId, user?.email, handle);

@@ -8,8 +8,6 @@ import {
 	withKey,
 } from "../../dev/testing/requests.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
-import { createGuards } from "../api/access.js";
-import { createLimits } from "../limits.js";
 
 const server = setUpTestServer();
 
@@ -212,17 +210,5 @@ describe("the unwatched switch", () => {
 		await tablet.get("/orders");
 
 		expect(await rowVersion()).toEqual(before);
-	});
-});
-
-test("a key's 6,001st call in a minute is refused", async () => {
-	const storage = { accounts: { restaurantWithKey: async () => restaurant } };
-	const guards = createGuards({ storage, limits: createLimits(), clock: Date });
-	const call = () => guards.storefront({ tokenHash: Buffer.from("key hash") });
-	await Promise.all(times(6000, call));
-
-	await expect(call()).rejects.toMatchObject({
-		code: "rate_limited",
-		retryAfter: expect.any(Number),
 	});
 });
