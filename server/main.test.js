@@ -4,8 +4,9 @@ import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { text } from "node:stream/consumers";
+import { DAY, gapBetween, HOUR } from "@passbell/domain/time.js";
 import pg from "pg";
-import { eventually, outcomeOf } from "../dev/testing/apiChecks.js";
+import { dataOf, eventually, outcomeOf } from "../dev/testing/apiChecks.js";
 import { apiClient } from "../dev/testing/serverNetwork.js";
 import { tokenFor } from "../dev/testing/testRestaurant.js";
 import { setUpTestServer } from "../dev/testing/testServer.js";
@@ -72,6 +73,18 @@ test.each([
 
 	expect(await text(child.stderr)).toContain(reason);
 	expect(await exitCode).toBe(1);
+});
+
+test("on a machine whose clock is 31 days fast, it keeps PostgreSQL's time and its logins", async () => {
+	const fastClock = `require(${JSON.stringify(require.resolve("@sinonjs/fake-timers"))})
+		.install({ now: Date.now() + ${31 * DAY}, toFake: ["Date"] });`;
+	const preload = path.join(folder, "fastClock.cjs");
+	await writeFile(preload, fastClock);
+
+	const main = await serve({ ...tlsFiles, NODE_OPTIONS: `--require "${preload}"` });
+
+	const { serverTime } = await dataOf(apiClient(main, auth).get("/orders"));
+	expect(gapBetween(Date.parse(serverTime), Date.now())).toBeLessThan(HOUR);
 });
 
 describe("behind a proxy", () => {

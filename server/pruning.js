@@ -1,6 +1,7 @@
 import { HOUR } from "@passbell/domain/time.js";
 import { pruneLogins } from "./accounts/queries.js";
 import { pruneIdempotencyKeys } from "./idempotency/queries.js";
+import { pruneSignIns } from "./limits/signIns.js";
 import { logFailure } from "./logging.js";
 
 /**
@@ -10,8 +11,10 @@ import { logFailure } from "./logging.js";
 export function startPruning({ db, clock, log }) {
 	async function prune() {
 		try {
-			await pruneLogins(db, clock.now());
-			await pruneIdempotencyKeys(db, clock.now());
+			const now = await earliestTime(db, clock);
+			await pruneLogins(db, now);
+			await pruneIdempotencyKeys(db, now);
+			await pruneSignIns(db, now);
 		} catch (error) {
 			logFailure(log, error, "Pruning failed");
 		}
@@ -23,4 +26,11 @@ export function startPruning({ db, clock, log }) {
 		clearInterval(timer);
 		return latestRun;
 	};
+}
+
+/** Deleting can't be undone, so no single clock that runs fast may bring it on. */
+async function earliestTime(db, clock) {
+	const sql = "SELECT least(now(), $1, $2) AS earliest";
+	const [{ earliest }] = await db.query(sql, [new Date(clock.now()), new Date()]);
+	return earliest.getTime();
 }

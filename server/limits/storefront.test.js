@@ -6,7 +6,11 @@ let api;
 
 beforeEach(() => {
 	const storage = { accounts: { restaurantWithKey: async () => ({}) } };
-	api = createApi({ storage, limits: { countStorefrontCall: createStorefrontLimit() }, clock: Date });
+	api = createApi({
+		storage,
+		limits: { countStorefrontCall: createStorefrontLimit() },
+		clock: Date,
+	});
 });
 
 const admit = (name, key = "a-key") => api.admit(name, { authorization: `Bearer ${key}` });
