@@ -26,20 +26,18 @@ export function usePrintFacts(select) {
 
 /** Keeps asking every printer for its status, for as long as it's on. */
 export function usePrinterChecks(isOn) {
-	const { clock, log } = useTablet().device;
+	const { clock } = useTablet().device;
 	const { records, setup, driver } = usePrinting();
 	const isRestored = useStore(records, (state) => state.isRestored);
 
 	useEffect(() => {
 		if (!isOn || !isRestored) return;
-		const check = (printer) =>
-			driver.check(printer).catch((error) => log.warn("Printer not checked", error));
-		const checkAll = () => setup.getState().printers.forEach(check);
+		const checkAll = () => setup.getState().printers.forEach(driver.check);
 		// An unplugged printer takes seconds to find out, and must not show as ready meanwhile.
 		setup.doubtReadyPrinters();
 		checkAll();
 		return clock.every(RECHECK_INTERVAL, checkAll);
-	}, [isOn, isRestored, clock, log, setup, driver]);
+	}, [isOn, isRestored, clock, setup, driver]);
 }
 
 /** `{isReady, summary}`: whether tickets would print if an order came in now. */
