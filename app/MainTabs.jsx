@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useEffect } from "react";
 import { useStore } from "zustand";
+import { PaymentQuestion } from "../components/orders/index.js";
 import {
 	AwaitingPaymentScreen,
 	OrdersScreen,
@@ -50,6 +51,7 @@ export default function MainTabs({ navigation }) {
 					<Tabs.Screen key={name} name={name} component={screen} />
 				))}
 			</Tabs.Navigator>
+			<PaymentQuestion />
 		</KeyboardSafeArea>
 	);
 }

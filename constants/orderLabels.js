@@ -24,6 +24,13 @@ export const PAYMENT_METHOD_LABELS = {
 	other: "Other",
 };
 
+export const GIVE_MONEY_BACK = "Give back any money taken here.";
+
+/** "Mark #41 paid (Cash)". */
+export function paymentName(subject, method) {
+	return `Mark ${subject} paid (${PAYMENT_METHOD_LABELS[method]})`;
+}
+
 const MOVE_LABELS = {
 	accepted: "Accept",
 	preparing: "Start preparing",

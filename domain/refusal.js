@@ -11,6 +11,7 @@ export const HTTP_STATUS = {
 	paused: 422,
 	closed: 422,
 	key_reused: 422,
+	withdrawn: 422,
 	rate_limited: 429,
 	internal: 500,
 	unavailable: 503,

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
-import { showMessage } from "react-native-flash-message";
 import { useErrorMessage } from "./useErrorMessage.js";
+import { useToast } from "./useToast.js";
 
 /**
  * Turns an async action into `[run, isRunning]` for a control. A failure shows as a toast, and
@@ -8,6 +8,7 @@ import { useErrorMessage } from "./useErrorMessage.js";
  */
 export function useAction(action) {
 	const messageFor = useErrorMessage();
+	const toast = useToast();
 	const [isRunning, setIsRunning] = useState(false);
 	// State alone would let through a second tap that lands before the next render.
 	const hasStarted = useRef(false);
@@ -19,7 +20,8 @@ export function useAction(action) {
 		try {
 			await action(...args);
 		} catch (error) {
-			showMessage({ type: "danger", message: messageFor(error) });
+			// The notice strip has been following a write that got no reply, and now says this.
+			if (error.code !== "withdrawn") toast("danger", messageFor(error));
 		} finally {
 			hasStarted.current = false;
 			setIsRunning(false);

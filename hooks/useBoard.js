@@ -13,7 +13,6 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { newOrders, shownStatus } from "../stores/ordersStore.js";
 import {
-	useIsOffline,
 	useOrders,
 	useServerTime,
 	useTenant,
@@ -61,13 +60,6 @@ export function useShownOrder(id) {
 	const order = useOrders(({ byId }) => byId.get(id));
 	const status = useOrders((state) => order && shownStatus(state, order));
 	return useMemo(() => order && { ...order, status }, [order, status]);
-}
-
-/** An order takes no action while the tablet is offline, or before its last one has an outcome. */
-export function useCanChangeOrder(id) {
-	const isOffline = useIsOffline();
-	const isPending = useOrders(({ pending }) => pending.has(id));
-	return !isOffline && !isPending;
 }
 
 /** "2:59" in a new order's last three minutes, and otherwise null. */

@@ -1,40 +1,46 @@
-import { useState } from "react";
-import { showMessage } from "react-native-flash-message";
-import { NoReply } from "../services/api/client.js";
+import { GIVE_MONEY_BACK, PAYMENT_METHOD_LABELS } from "../constants/orderLabels.js";
+import { isUnsettled } from "../stores/writesStore.js";
 import { useAction } from "./useAction.js";
 import { useList } from "./useList.js";
+import { useToast } from "./useToast.js";
 import { useWorkspace } from "./useWorkspace.js";
+import { useLatestWrite } from "./useWrites.js";
 
-const UNCONFIRMED =
-	"The payment is not confirmed yet. Tap Mark paid again: the order can’t be placed twice.";
-const SETTLED = "This draft is no longer awaiting payment. Don’t take money for it.";
+const CLOSED = "This draft is no longer awaiting payment. Don’t take money for it.";
 
 export function useDraftCount() {
 	return useList(useWorkspace().drafts, { select: (drafts) => drafts.length }).data ?? 0;
 }
 
-/** Marking one draft paid, and the `problem` that staff must know of meanwhile, if there is one. */
-export function useDraftPayment(draft, onPaid) {
-	const { drafts } = useWorkspace();
-	const isListed = useList(drafts).data?.some(({ id }) => id === draft.id);
-	const [isUnconfirmed, setIsUnconfirmed] = useState(false);
+/** This tablet's write that marks a draft paid, for as long as it is held. */
+export function useTillPayment(draft) {
+	return useLatestWrite(draft.id, ({ call }) => call === "payDraft");
+}
 
-	const [markPaid, isPaying] = useAction(async (method) => {
-		try {
-			await drafts.markPaid(draft, method);
-		} catch (error) {
-			setIsUnconfirmed(error instanceof NoReply);
-			throw error;
-		}
-		showMessage({
-			type: "success",
-			message: `${draft.label} is paid, and its order is on the board`,
-		});
-		onPaid();
+/** Marking one draft paid, with the `error` or `warning` that staff must know of meanwhile. */
+export function useDraftPayment(draft) {
+	const { drafts } = useWorkspace();
+	const toast = useToast();
+	const isClosed = !useList(drafts).data?.some(({ id }) => id === draft.id);
+	const payment = useTillPayment(draft);
+
+	const [markPaid] = useAction(async (method) => {
+		await drafts.markPaid(draft, method);
+		toast("success", `${draft.label} is paid, and its order is on the board`);
 	});
 
-	// After a lost reply, only a repeat can tell this tablet's payment from another tablet's void.
-	const isSettled = !isListed && !isPaying && !isUnconfirmed;
-	const problem = (isUnconfirmed && UNCONFIRMED) || (isSettled && SETTLED);
-	return { markPaid, isPaying, isSettled, problem };
+	const words = payment ? wordsAbout(payment, isClosed) : { error: isClosed && CLOSED };
+	return { markPaid, isPaying: payment !== undefined && isUnsettled(payment), isClosed, ...words };
+}
+
+function wordsAbout({ state, body }, isClosed) {
+	const payment = `This till’s payment (${PAYMENT_METHOD_LABELS[body.method]})`;
+	if (state === "sending") return {};
+	if (state === "unknown")
+		return { warning: `${payment} is not confirmed yet. Don’t take it again.` };
+	if (state === "done") return { warning: `${payment} was recorded. Don’t take it again.` };
+	const advice = isClosed
+		? `The draft was paid or closed elsewhere. ${GIVE_MONEY_BACK}`
+		: "If you took it, mark it paid again.";
+	return { error: `${payment} was not recorded. ${advice}` };
 }

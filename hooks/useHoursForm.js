@@ -2,8 +2,9 @@ import { withDays } from "@passbell/domain/settings/hoursEditing.js";
 import { hoursFormSchema } from "@passbell/domain/forms.js";
 import isEqual from "fast-deep-equal";
 import { useController } from "react-hook-form";
-import { showMessage } from "react-native-flash-message";
+import { useToast } from "./useToast.js";
 import { useWorkspace } from "./useWorkspace.js";
+import { useIsWriting, useOnWriteDone } from "./useWrites.js";
 import { useYupForm } from "./useYupForm.js";
 
 /**
@@ -12,16 +13,18 @@ import { useYupForm } from "./useYupForm.js";
  */
 export function useHoursForm(savedWeek) {
 	const { hours } = useWorkspace();
+	const toast = useToast();
 	const form = useYupForm({
 		schema: hoursFormSchema,
 		mode: "onChange",
 		defaultValues: { days: [] },
 		async onSubmit({ days }) {
 			await hours.saveDays(days);
-			form.reset();
-			showMessage({ type: "success", message: "Opening hours saved" });
+			toast("success", "Opening hours saved");
 		},
 	});
+	const isSaving = useIsWriting("hours");
+	useOnWriteDone("hours", () => form.reset());
 	const { field } = useController({ control: form.control, name: "days" });
 	const { errors, isSubmitted } = form.formState;
 	const editedDays = field.value;
@@ -31,7 +34,7 @@ export function useHoursForm(savedWeek) {
 	return {
 		week,
 		hasEdits: editedDays.length > 0,
-		isSaving: form.isSaving,
+		isSaving,
 		saveError: form.formError,
 		/** The days that have held back a save. */
 		faultyDays: isSubmitted ? editedDays.map(({ day }) => day).filter(errorsOn) : [],

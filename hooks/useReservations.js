@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { showMessage } from "react-native-flash-message";
 import { partyName, STATE_LOOKS } from "../constants/reservationLabels.js";
 import { dotted } from "../constants/wording.js";
 import { useList } from "./useList.js";
+import { useTablet } from "./useTablet.js";
+import { useToast } from "./useToast.js";
 import { useToday, useWorkspace } from "./useWorkspace.js";
 
 /** `[date, showDate]` for the day view. Left on today, it turns over at midnight. */
@@ -18,26 +19,38 @@ export function useReservationsOn(date) {
 	return useList(useWorkspace().reservations.on(date)).data?.reservations;
 }
 
-/** One form's `save(fields)`, which is safe to call again after a failure. */
+/** One form's `save(fields)`. A reservation with no id is added. */
 export function useReservationSave(reservation) {
 	const { reservations } = useWorkspace();
-	const [save] = useState(() =>
-		reservation.id ? reservations.startEditing(reservation) : reservations.startAdding(),
-	);
-	return (fields) => save(fields).then(announce);
+	const announce = useAnnouncement();
+	const [formId] = useState(useTablet().device.newId);
+
+	return async (fields) =>
+		announce(
+			await (reservation.id
+				? reservations.edit(reservation, fields)
+				: reservations.add(fields, formId)),
+		);
 }
 
 /** A function that moves this reservation to a state. */
 export function useReservationMove(reservation) {
 	const { reservations } = useWorkspace();
+	const announce = useAnnouncement();
 	return (state) => reservations.move(reservation, state).then(announce);
 }
 
 // On a long day, the row that changed may be out of sight.
-function announce({ reservation, warnings: [warning] }) {
-	showMessage({
-		type: warning ? "warning" : "success",
-		message: dotted(partyName(reservation), STATE_LOOKS[reservation.state].label, warning?.message),
-	});
-	return reservation;
+function useAnnouncement() {
+	const toast = useToast();
+
+	return ({ reservation, warnings: [warning] }) => {
+		const words = dotted(
+			partyName(reservation),
+			STATE_LOOKS[reservation.state].label,
+			warning?.message,
+		);
+		toast(warning ? "warning" : "success", words);
+		return reservation;
+	};
 }

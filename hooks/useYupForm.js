@@ -1,12 +1,15 @@
 import { yupResolver } from "@hookform/resolvers/yup";
+import { useEffect, useRef } from "react";
 import { useForm } from "react-hook-form";
 import { dotted } from "../constants/wording.js";
 import { useAction } from "./useAction.js";
 import { useErrorMessage } from "./useErrorMessage.js";
+import { useTablet } from "./useTablet.js";
 
 /**
  * react-hook-form's `useForm`, checked by a yup schema, plus `submit`, `isSaving` and `formError`.
  * `fieldErrors` repeats the fields' own errors in one line, as those may be scrolled away.
+ * `unsavedSubjectId` is the subject of the write that `formError` is about.
  */
 export function useYupForm({ schema, onSubmit, ...options }) {
 	const form = useForm({ ...options, resolver: yupResolver(schema) });
@@ -14,7 +17,14 @@ export function useYupForm({ schema, onSubmit, ...options }) {
 	const { root, ...errors } = form.formState.errors;
 	const complaints = dotted(...Object.values(errors).map(({ message }) => message));
 	const fieldErrors = complaints ? `Not saved: ${complaints}` : undefined;
-	return { ...form, submit, isSaving, formError: root?.message, fieldErrors };
+	return {
+		...form,
+		submit,
+		isSaving,
+		formError: root?.message,
+		fieldErrors,
+		unsavedSubjectId: root?.subjectId,
+	};
 }
 
 /**
@@ -23,16 +33,36 @@ export function useYupForm({ schema, onSubmit, ...options }) {
  */
 export function useFormAction(form, action) {
 	const messageFor = useErrorMessage();
+	const { writes } = useTablet();
+	const isOpen = useRef(false);
+
+	useEffect(() => {
+		isOpen.current = true;
+		return () => {
+			isOpen.current = false;
+		};
+	}, []);
+
+	function showFailure(error) {
+		const { fields = {}, write } = error;
+		const complaints = Object.entries(fields).filter(
+			([name]) => form.getValues(name) !== undefined,
+		);
+		if (complaints.length === 0) {
+			const message = write ? `Not saved: ${error.message}` : messageFor(error);
+			form.setError("root", { message, subjectId: write?.subjectId });
+			return;
+		}
+		complaints.forEach(([name, message]) => form.setError(name, { message }));
+		// It can only be put right here, so it needs no notice as well.
+		if (write && isOpen.current) writes.dismiss(write.id);
+	}
 
 	const [runOnValues, isRunning] = useAction(async (values) => {
 		try {
 			await action(values);
 		} catch (error) {
-			const complaints = Object.entries(error.fields ?? {}).filter(
-				([name]) => form.getValues(name) !== undefined,
-			);
-			complaints.forEach(([name, message]) => form.setError(name, { message }));
-			if (complaints.length === 0) form.setError("root", { message: messageFor(error) });
+			showFailure(error);
 		}
 	});
 

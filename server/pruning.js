@@ -1,6 +1,6 @@
 import { HOUR } from "@passbell/domain/time.js";
 import { pruneLogins } from "./accounts/queries.js";
-import { pruneIdempotencyKeys } from "./idempotency/queries.js";
+import { pruneKeys } from "./idempotency/queries.js";
 import { pruneSignIns } from "./limits/signIns.js";
 import { logFailure } from "./logging.js";
 
@@ -13,7 +13,8 @@ export function startPruning({ db, clock, log }) {
 		try {
 			const now = await earliestTime(db, clock);
 			await pruneLogins(db, now);
-			await pruneIdempotencyKeys(db, now);
+			await pruneKeys(db, "idempotency_keys", now);
+			await pruneKeys(db, "write_ids", now);
 			await pruneSignIns(db, now);
 		} catch (error) {
 			logFailure(log, error, "Pruning failed");

@@ -5,7 +5,7 @@ import { setUpTestServer } from "../dev/testing/testServer.js";
 import { openDatabase } from "./database/pool.js";
 import { startPruning } from "./pruning.js";
 
-const TABLES = ["logins", "idempotency_keys", "failed_sign_ins", "known_addresses"];
+const TABLES = ["logins", "idempotency_keys", "write_ids", "failed_sign_ins", "known_addresses"];
 
 const server = setUpTestServer();
 
@@ -17,6 +17,7 @@ afterEach(async () => {
 async function fillEveryTable() {
 	const restaurant = await server.addRestaurant();
 	await restaurant.placeOrder();
+	await restaurant.webAdmin.post("/resume", { writeId: "w" });
 	const guess = { ...restaurant.logins.staff, password: "a wrong guess" };
 	await outcomeOf(apiClient(server).post("/sign-in", guess));
 }

@@ -9,6 +9,7 @@ import { salesQueries } from "./sales/queries.js";
 import { settingQueries } from "./settings/queries.js";
 import { lockRestaurant, tenantQueries } from "./tenants/queries.js";
 import { createWriteQueues } from "./tenants/writeQueues.js";
+import { writeIdQueries } from "./writeIds/queries.js";
 
 /** @typedef {ReturnType<typeof createStorage>} Storage */
 
@@ -26,16 +27,16 @@ export function createStorage(db) {
 		ofTenant: (tenantId) => storedFor(db, tenantId),
 
 		/** Hands `work` what `lockTenant` gives. If it throws, nothing that it saved is kept. */
-		withTenantLocked: (tenantId, now, work) =>
+		withTenantLocked: ({ tenantId, now, write }, work) =>
 			inTurn(tenantId, () =>
-				db.transaction(async (tx) => work(await lockTenant(tx, tenantId, now))),
+				db.transaction(async (tx) => work(await lockTenant(tx, tenantId, now, write))),
 			),
 	};
 }
 
 /** Takes the tenant's lock. Gives the restaurant's fields, and its data as `stored`. */
-export async function lockTenant(tx, tenantId, now) {
-	const { restaurant, counters } = await lockRestaurant(tx, tenantId, now);
+export async function lockTenant(tx, tenantId, now, write) {
+	const { restaurant, counters } = await lockRestaurant(tx, tenantId, now, write);
 	return { ...restaurant, stored: storedFor(tx, tenantId, counters) };
 }
 
@@ -49,5 +50,6 @@ function storedFor(db, tenantId, counters) {
 		settings: settingQueries(db, tenantId),
 		tenant: tenantQueries(db, tenantId),
 		idempotencyKeys: idempotencyQueries(db, tenantId),
+		writeIds: writeIdQueries(db, tenantId),
 	};
 }

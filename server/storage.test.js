@@ -56,7 +56,9 @@ describe.each([
 	beforeEach(async () => {
 		const { storage, tenant } = await open();
 		changeOrders = (work) =>
-			storage.withTenantLocked(tenant.id, NOW, (locked) => work(locked.stored.orders));
+			storage.withTenantLocked({ tenantId: tenant.id, now: NOW }, (locked) =>
+				work(locked.stored.orders),
+			);
 		stored = storage.ofTenant(tenant.id);
 	});
 

@@ -69,12 +69,16 @@ export function createServerLists({ watch, cache }) {
 		holders.push(wanted);
 	}
 
+	/** Calls `listener` whenever a list under `key` gets new data. */
+	function onData(key, listener) {
+		return client.getQueryCache().subscribe(({ query, action }) => {
+			if (action?.type === "success" && matchQuery({ queryKey: key }, query)) listener();
+		});
+	}
+
 	/** Restores an offline copy, and saves it again whenever a list under `key` gets new data. */
 	function keepCopy(key, { shape, toSaved, restore }) {
-		const subscribe = (save) =>
-			client.getQueryCache().subscribe(({ query, action }) => {
-				if (action?.type === "success" && matchQuery({ queryKey: key }, query)) save();
-			});
+		const subscribe = (save) => onData(key, save);
 		cache.keepValue(key.join("/"), { shape, toSaved, restore, subscribe });
 	}
 
@@ -83,6 +87,7 @@ export function createServerLists({ watch, cache }) {
 		define,
 		hold,
 		keepCopy,
+		onData,
 
 		/**
 		 * The usual list: always up to date, and shown offline.

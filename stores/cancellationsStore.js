@@ -47,7 +47,7 @@ export function createCancellationsStore({ orders, storage, log, tenantId }) {
 
 		// The first list's other cancellations are old news, and later ones may be this tablet's own.
 		const isNews = ({ id }) =>
-			seenIds === null ? followedIds.includes(id) : pending.get(id)?.what !== "cancelled";
+			seenIds === null ? followedIds.includes(id) : pending.get(id)?.call !== "cancelOrder";
 		store.setState({
 			seenIds: [...(seenIds ?? []).filter((id) => byId.has(id)), ...unseen.map(({ id }) => id)],
 			notices: [...notices, ...unseen.filter(isNews).map(toNotice)],

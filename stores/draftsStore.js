@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { GIVE_MONEY_BACK, paymentName } from "../constants/orderLabels.js";
 import { draftShape } from "../services/api/draftsApi.js";
 import { asManyAsFit } from "./cacheLimit.js";
 
@@ -6,7 +7,7 @@ const KEY = ["drafts"];
 const MAX_CACHED_CHARACTERS = 200_000;
 
 /** The drafts that await payment. The newest come first, so abandoned checkouts sink. */
-export function createDraftsStore({ api, lists }) {
+export function createDraftsStore({ api, lists, write }) {
 	const list = lists.keep({
 		key: KEY,
 		follows: ["drafts"],
@@ -15,10 +16,20 @@ export function createDraftsStore({ api, lists }) {
 		trim: (drafts) => asManyAsFit(drafts, MAX_CACHED_CHARACTERS),
 	});
 	const remove = ({ id }) => lists.show(KEY, (drafts) => drafts.filter((draft) => draft.id !== id));
+	const send = (intent) => write(intent).then(remove);
+
+	function review({ call, subjectId }) {
+		const isGone = list.read()?.every(({ id }) => id !== subjectId);
+		if (!isGone) return {};
+		const advice = call === "payDraft" ? ` ${GIVE_MONEY_BACK}` : "";
+		return { canRetry: false, detail: `Already paid or closed elsewhere.${advice}` };
+	}
 
 	return {
 		...list,
-		markPaid: (draft, method) => api.markPaid(draft.id, method).then(remove),
-		void: (draft) => api.void(draft.id).then(remove),
+		markPaid: ({ id, label }, method) =>
+			send({ name: paymentName(label, method), call: "payDraft", subjectId: id, body: { method } }),
+		void: ({ id, label }) => send({ name: `Void ${label}`, call: "voidDraft", subjectId: id }),
+		reviewer: { review, retry: send, subscribe: (listener) => lists.onData(KEY, listener) },
 	};
 }

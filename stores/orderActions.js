@@ -1,62 +1,76 @@
 import { Refusal } from "@passbell/domain/refusal.js";
-import { NoReply } from "../services/api/client.js";
+import { paymentName, statusLabel } from "../constants/orderLabels.js";
+import { reviewOrderWrite } from "./orderReviews.js";
 
-/** What staff can do to an order. Each action rejects with a message to show when it fails. */
-export function createOrderActions({ api, orders, watch }) {
-	/** @param what the timeline entry that this write makes */
-	async function write(order, { what, shownStatus = order.status }, send) {
-		if (orders.getState().pending.has(order.id)) return;
-		orders.beginWrite(order.id, { what, shownStatus, version: order.version });
+/** What staff can do to an order. Each action rejects with a message to show when it is not done. */
+export function createOrderActions({ api, write, orders, tenant }) {
+	const latest = (id) => orders.getState().byId.get(id);
+
+	/** Sends the version of the copy that staff saw. */
+	async function send({ id, number, version, status }, { name, call, body = {} }) {
+		if (orders.getState().pending.has(id)) {
+			throw new Refusal("not_allowed", `The last change to #${number} is still being saved`);
+		}
+		// The card changes lane at once, and comes back if the move is not done.
+		const shownStatus = body.status && body.status !== "rejected" ? body.status : status;
+		orders.beginWrite(id, { call, shownStatus, version });
 		try {
-			orders.merge([await send()]);
+			orders.merge([await write({ name, call, subjectId: id, body: { ...body, version } })]);
 		} catch (error) {
-			if (error instanceof NoReply) return await confirmByPolling(order, what);
 			if (error.code !== "stale_version") throw error;
-			orders.merge([await api.fetchOrder(order.id)]);
-			throw updatedElsewhere();
+			orders.merge([await api.fetchOrder(id)]);
+			throw Object.assign(error, { message: `Updated elsewhere: #${number}` });
 		} finally {
-			orders.endWrite(order.id);
+			orders.endWrite(id);
 		}
 	}
 
-	async function confirmByPolling(before, what) {
-		await watch.catchUp();
-		const after = orders.getState().byId.get(before.id) ?? before;
-		const newEntries = after.timeline.slice(before.timeline.length);
-		if (newEntries.some((entry) => entry.what === what)) return;
-		if (newEntries.length > 0) throw updatedElsewhere();
-		throw new NoReply(`Order #${before.number} was not updated. Try again.`);
-	}
-
-	/** The card changes lane at once, and comes back if the server refuses. */
-	function move(order, change) {
-		const expected = { what: change.status, shownStatus: change.status };
-		return write(order, expected, () => api.move(order, change));
+	/** @param {{status: string, prepMinutes?: number}} body */
+	function move(order, body) {
+		return send(order, { name: moveName(order, body.status), call: "moveOrder", body });
 	}
 
 	function markPaid(order, method) {
-		return write(order, { what: "paid" }, () => api.markPaid(order, method));
-	}
-
-	async function payAndComplete(order, method) {
-		await markPaid(order, method);
-		await move(orders.getState().byId.get(order.id), { status: "completed" });
+		const name = paymentName(`#${order.number}`, method);
+		return send(order, { name, call: "markOrderPaid", body: { method } });
 	}
 
 	return {
 		move,
 		markPaid,
-		payAndComplete,
+
+		async payAndComplete(order, method) {
+			await markPaid(order, method);
+			await move(latest(order.id), { status: "completed" });
+		},
+
 		reject: (order, rejectReason) =>
-			write(order, { what: "rejected" }, () =>
-				api.move(order, { status: "rejected", rejectReason }),
-			),
-		cancel: (order, reason) => write(order, { what: "cancelled" }, () => api.cancel(order, reason)),
-		delay: (order, minutes) => write(order, { what: "delayed" }, () => api.delay(order, minutes)),
-		undo: (order) => write(order, { what: "undone" }, () => api.undo(order)),
+			send(order, {
+				name: `Reject #${order.number}`,
+				call: "moveOrder",
+				body: { status: "rejected", rejectReason },
+			}),
+		cancel: (order, reason) =>
+			send(order, { name: `Cancel #${order.number}`, call: "cancelOrder", body: { reason } }),
+		delay: (order, minutes) =>
+			send(order, {
+				name: `Delay #${order.number} by ${minutes} min`,
+				call: "delayOrder",
+				body: { minutes },
+			}),
+		undo: (order) =>
+			send(order, { name: `Undo the last move of #${order.number}`, call: "undoMove" }),
+
+		reviewer: {
+			review: (notDone) =>
+				reviewOrderWrite(notDone, latest(notDone.subjectId), tenant.getState().tenant),
+			retry: (notDone) => send(latest(notDone.subjectId), notDone),
+			subscribe: orders.subscribe,
+		},
 	};
 }
 
-function updatedElsewhere() {
-	return new Refusal("stale_version", "Updated elsewhere");
+function moveName({ number, type }, status) {
+	if (status === "accepted") return `Accept #${number}`;
+	return `Mark #${number} ${statusLabel(type, status).toLowerCase()}`;
 }

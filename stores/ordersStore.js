@@ -81,7 +81,7 @@ export function createOrdersStore() {
 			if (kept.length < held.size) store.setState(indexed(new Map(kept)));
 		},
 
-		/** @param {{what: string, version: number, shownStatus: string}} write */
+		/** @param {{call: string, version: number, shownStatus: string}} write */
 		beginWrite: (id, write) => changePending((pending) => pending.set(id, write)),
 		endWrite: (id) => changePending((pending) => pending.delete(id)),
 	};

@@ -1,7 +1,7 @@
 import { addDays, localDate } from "@passbell/domain/time.js";
 import * as v from "valibot";
+import { partyName, STATE_LOOKS } from "../constants/reservationLabels.js";
 import { reservationShape } from "../services/api/reservationsApi.js";
-import { startAdding, startEditing } from "../services/reservationWrites.js";
 import { asManyAsFit } from "./cacheLimit.js";
 
 const KEY = ["reservations"];
@@ -10,7 +10,7 @@ const MAX_CACHED_CHARACTERS = 400_000;
 const dayShape = v.object({ date: v.string(), reservations: v.array(reservationShape) });
 
 /** Today is always held, and so is tomorrow, for a tablet that is offline at midnight. */
-export function createReservationsStore({ api, lists, serverClock, tenant, newId }) {
+export function createReservationsStore({ api, lists, write, serverClock, tenant }) {
 	const dateOf = (instant) => localDate(instant, tenant.getState().tenant.timezone);
 
 	/** One day's list, of `{date, reservations}`. */
@@ -41,7 +41,9 @@ export function createReservationsStore({ api, lists, serverClock, tenant, newId
 		return reply;
 	}
 
-	const showingEach = (save) => (fields) => save(fields).then(show);
+	function change({ id }, name, body) {
+		return write({ name, call: "changeReservation", subjectId: id, body }).then(show);
+	}
 
 	lists.hold(() => todayAndTomorrow().map((list) => list.query));
 	lists.keepCopy(KEY, {
@@ -52,10 +54,27 @@ export function createReservationsStore({ api, lists, serverClock, tenant, newId
 
 	return {
 		on,
-		move: (reservation, state) => api.change(reservation.id, { state }).then(show),
 
-		/** These two give one form's `save(fields)`, which resolves to `{reservation, warnings}`. */
-		startAdding: () => showingEach(startAdding(api, newId())),
-		startEditing: (reservation) => showingEach(startEditing(api, reservation)),
+		// Each write resolves to `{reservation, warnings}`.
+		move(reservation, state) {
+			const name = `Mark ${partyName(reservation)} as ${STATE_LOOKS[state].label.toLowerCase()}`;
+			return change(reservation, name, { state });
+		},
+
+		/** Sends only the fields that differ, so another tablet's edit of the rest stands. */
+		edit(original, fields) {
+			const changed = Object.entries(fields).filter(([name, value]) => value !== original[name]);
+			return change(
+				original,
+				`Save the changes for ${partyName(original)}`,
+				Object.fromEntries(changed),
+			);
+		},
+
+		/** @param formId the same for each attempt from one form, so that only the last has a notice */
+		add(fields, formId) {
+			const name = `Add a ${fields.kind === "walkin" ? "walk-in" : "booking"} for ${partyName(fields)}`;
+			return write({ name, call: "addReservation", subjectId: formId, body: fields }).then(show);
+		},
 	};
 }

@@ -6,6 +6,7 @@ import { createApiClient } from "../services/api/client.js";
 import { textOrNull, tenantShape } from "../services/api/shapes.js";
 import { createQueryClient } from "../services/queryClient.js";
 import { createSavedValue } from "../services/storage/savedValue.js";
+import { createSignOutsStore } from "./signOutsStore.js";
 
 const TOKEN_KEY = "token";
 const TENANTS_KEY = ["tenants"];
@@ -34,7 +35,7 @@ const connectionShape = v.object({
 
 /** Which server this tablet talks to, who is signed in, and for which tenant. */
 export function createSessionStore(device) {
-	const { secrets, log } = device;
+	const { secrets, clock, log } = device;
 	const savedConnection = createSavedValue(device, "connection", connectionShape);
 	const store = createStore(() => ({
 		...SIGNED_OUT,
@@ -46,12 +47,20 @@ export function createSessionStore(device) {
 	// For lists that belong to the login. Each workspace has its own, for those of its tenant.
 	const queryClient = createQueryClient();
 
-	function accountApi({ apiUrl, token }) {
-		const onLoginEnded = () => expire(token);
-		return createAccountApi(createApiClient({ device, apiUrl, token, onLoginEnded }));
+	function clientOf({ apiUrl, token }, tenantId) {
+		return createApiClient({ device, apiUrl, token, tenantId, onLoginEnded: () => expire(token) });
 	}
 
+	const accountApi = (login) => createAccountApi(clientOf(login));
+	const signOuts = createSignOutsStore({
+		signOut: (login) => accountApi(login).signOut(),
+		secrets,
+		clock,
+		log,
+	});
 	const fetchTenants = async () => (await accountApi(store.getState()).fetchTenants()).tenants;
+	const findTenant = (tenantId) =>
+		queryClient.getQueryData(TENANTS_KEY).find(({ id }) => id === tenantId);
 
 	async function update(change) {
 		store.setState(change);
@@ -71,18 +80,16 @@ export function createSessionStore(device) {
 	}
 
 	async function signOut() {
-		if (!store.getState().token) return;
-		// Not awaited: staff must be able to sign out while the server is out of reach.
-		accountApi(store.getState())
-			.signOut()
-			.catch((error) => log.warn("The server was not told of the sign-out", error.message));
-		await forgetLogin({ hasExpired: false });
+		const { apiUrl, token } = store.getState();
+		if (!token) return;
+		await Promise.all([signOuts.add({ apiUrl, token }), forgetLogin({ hasExpired: false })]);
 	}
 
 	return {
 		...store,
 		expire,
 		signOut,
+		signOuts,
 		fetchTenants,
 		queryClient,
 		tenantsQuery: { queryKey: TENANTS_KEY, queryFn: fetchTenants },
@@ -94,7 +101,12 @@ export function createSessionStore(device) {
 			if (token) queryClient.setQueryData(TENANTS_KEY, tenants);
 			const login = token ? { token, tenant: tenants[0] ?? null } : SIGNED_OUT;
 			store.setState({ ...connection, ...login });
+			await signOuts.restore();
 		},
+
+		/** The API client of the present login, for any of its tenants. */
+		requestFor: (tenantId) => clientOf(store.getState(), tenantId),
+		findTenant,
 
 		testApiUrl: (apiUrl) => accountApi({ apiUrl }).checkHealth(),
 
@@ -126,10 +138,7 @@ export function createSessionStore(device) {
 			});
 		},
 
-		chooseTenant(tenantId) {
-			const tenant = queryClient.getQueryData(TENANTS_KEY).find(({ id }) => id === tenantId);
-			return update({ tenantId, tenant });
-		},
+		chooseTenant: (tenantId) => update({ tenantId, tenant: findTenant(tenantId) }),
 
 		setBiometricEnabled: (biometricEnabled) => update({ biometricEnabled }),
 	};

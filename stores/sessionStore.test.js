@@ -1,5 +1,6 @@
 import { SECOND } from "@passbell/domain/time.js";
 import { aVenue, installTablet, settle, signedInTablet } from "../dev/testing/testTablet.js";
+import { createApiClient } from "../services/api/client.js";
 
 const storedText = (storage) => [...storage.items.values()].join();
 
@@ -57,12 +58,54 @@ test("signing out ends the login on the server too", async () => {
 });
 
 test("signing out works while the server is out of reach", async () => {
-	const { tablet, device, network } = await signedInTablet(await aVenue());
+	const { tablet, network } = await signedInTablet(await aVenue());
 	network.stall();
 
 	await tablet.session.signOut();
 
-	expect(storedText(device.secrets)).toBe("");
+	expect(tablet.session.getState().token).toBeNull();
+});
+
+describe("after signing out offline", () => {
+	async function signedOutOffline() {
+		const rig = await signedInTablet();
+		const { apiUrl, token } = rig.tablet.session.getState();
+		const request = createApiClient({
+			device: { ...rig.server.network, clock: rig.clock },
+			apiUrl,
+			token,
+		});
+		rig.network.cut();
+		await rig.signOut();
+		await request("listTenants");
+		return { ...rig, token, useToken: () => request("listTenants") };
+	}
+
+	test("the login ends once the tablet reconnects", async () => {
+		const rig = await signedOutOffline();
+
+		rig.network.restore();
+		await rig.pass(3 * SECOND);
+
+		await expect(rig.useToken()).rejects.toMatchObject({ code: "unauthenticated" });
+	});
+
+	test("the login ends even if the app restarts first", async () => {
+		const rig = await signedOutOffline();
+
+		await rig.restart();
+
+		await expect(rig.useToken()).rejects.toMatchObject({ code: "unauthenticated" });
+	});
+
+	test("the token leaves the tablet once its login has ended", async () => {
+		const { network, pass, device, token } = await signedOutOffline();
+
+		network.restore();
+		await pass(3 * SECOND);
+
+		expect(storedText(device.secrets)).not.toContain(token);
+	});
 });
 
 test("changing the API URL signs out, so the token never goes to the new address", async () => {

@@ -1,53 +1,51 @@
+import { Refusal } from "@passbell/domain/refusal.js";
 import { createStore } from "zustand/vanilla";
 
-/**
- * This tablet's changes to the workflow. The saved workflow is part of the tenant.
- * - `pending`: the fields on their way to the server, or null.
- * - `failure`: `{fields, error}` of the last change, if it was not saved.
- */
-export function createWorkflowStore({ api, tenant }) {
-	const store = createStore(() => ({ pending: null, failure: null }));
+const turning = (title) => (isOn) => `Turn ${title} ${isOn ? "on" : "off"}`;
 
-	/** The server takes only a whole workflow, so the other fields are read afresh and sent back. */
-	async function save(fields) {
-		const workflow = await api.saveWorkflow({ ...(await api.fetchWorkflow()), ...fields });
-		tenant.receive({ ...tenant.getState().tenant, workflow });
-	}
+/** What staff would call a change of each field. */
+const WRITE_NAMES = {
+	autoAccept: turning("Auto-accept"),
+	defaultPrepMinutes: (minutes) => `Set the default prep time to ${minutes} min`,
+	usePreparing: turning("the Preparing step"),
+	pauseWhenUnwatched: turning("Pause when unwatched"),
+	answerMinutes: (minutes) =>
+		minutes ? `Set the answer limit to ${minutes} min` : "Turn the answer limit off",
+};
 
-	/** One save at a time, or the slower of two would undo the other. */
-	async function savePending() {
-		let sent = null;
-		while (sent !== store.getState().pending) {
-			sent = store.getState().pending;
-			await save(sent);
+/** `pending` holds the fields on their way to the server. The saved ones are part of the tenant. */
+export function createWorkflowStore({ write, tenant }) {
+	const store = createStore(() => ({ pending: {} }));
+
+	async function save(field, value) {
+		try {
+			const workflow = await write({
+				name: WRITE_NAMES[field](value),
+				call: "saveWorkflow",
+				subjectId: "workflow",
+				body: { [field]: value },
+			});
+			tenant.receive({ ...tenant.getState().tenant, workflow });
+		} catch (error) {
+			// The notice strip has it.
+			if (!(error instanceof Refusal)) throw error;
 		}
-		store.setState({ pending: null });
 	}
 
-	/** A save whose reply was lost may have worked, and then the feed shows it. */
-	function dropFailureIfSaved() {
-		const { failure } = store.getState();
-		const { workflow } = tenant.getState().tenant;
-		const isSaved = ([name, value]) => workflow[name] === value;
-		if (failure && Object.entries(failure.fields).every(isSaved)) store.setState({ failure: null });
+	/** One save of a field at a time, or the slower of two would undo the other. */
+	async function changeField([field, value]) {
+		const { pending } = store.getState();
+		store.setState({ pending: { ...pending, [field]: value } });
+		if (field in pending) return;
+
+		let sent;
+		while (sent !== store.getState().pending[field]) {
+			sent = store.getState().pending[field];
+			await save(field, sent);
+		}
+		const { [field]: _saved, ...others } = store.getState().pending;
+		store.setState({ pending: others });
 	}
 
-	tenant.subscribe(dropFailureIfSaved);
-
-	return {
-		...store,
-
-		/** Never rejects: what could not be saved is kept as `failure`. */
-		async change(fields) {
-			const { pending } = store.getState();
-			store.setState({ pending: { ...pending, ...fields }, failure: null });
-			if (pending) return;
-			try {
-				await savePending();
-			} catch (error) {
-				store.setState({ pending: null, failure: { fields: store.getState().pending, error } });
-				dropFailureIfSaved();
-			}
-		},
-	};
+	return { ...store, change: (fields) => Promise.all(Object.entries(fields).map(changeField)) };
 }

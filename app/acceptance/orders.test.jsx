@@ -63,6 +63,6 @@ test("when two tablets accept one order, the second shows Updated elsewhere", as
 
 	await tap("Accept order 1");
 
-	expect(await screen.findByText("Updated elsewhere")).toBeOnTheScreen();
+	expect(await screen.findByText("Updated elsewhere: #1")).toBeOnTheScreen();
 	expect(lane("Accepted").getByText("#1")).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { createSalesLists } from "../../stores/salesLists.js";
 import { createWorkflowStore } from "../../stores/workflowStore.js";
 
 /** Sales, zones, opening hours and workflow. Staff get none of these, so ask for none. */
-export function wireAdmin({ request, lists, serverClock, tenant, appState }) {
+export function wireAdmin({ request, write, lists, serverClock, tenant, appState }) {
 	const api = createSettingsApi(request);
 
 	return {
@@ -15,8 +15,8 @@ export function wireAdmin({ request, lists, serverClock, tenant, appState }) {
 			fetch: api.fetchZones,
 			shape: zonesShape,
 		}),
-		hours: createHoursStore({ api, lists }),
-		workflow: createWorkflowStore({ api, tenant }),
+		hours: createHoursStore({ api, lists, write }),
+		workflow: createWorkflowStore({ write, tenant }),
 		salesByRange: createSalesLists({ api: createSalesApi(request), lists, serverClock, appState }),
 	};
 }

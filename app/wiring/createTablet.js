@@ -1,6 +1,8 @@
 import { createStore } from "zustand/vanilla";
+import { createWritesApi } from "../../services/api/writesApi.js";
 import { createPreferencesStore } from "../../stores/preferencesStore.js";
 import { createSessionStore } from "../../stores/sessionStore.js";
+import { createWritesStore } from "../../stores/writesStore.js";
 import { wireAlerts } from "./alerts.js";
 import { openWorkspace } from "./openWorkspace.js";
 
@@ -11,6 +13,7 @@ import { openWorkspace } from "./openWorkspace.js";
 export function createTablet(device) {
 	const session = createSessionStore(device);
 	const preferences = createPreferencesStore(device);
+	const writes = createWritesStore({ device, api: createWritesApi(session.requestFor), session });
 	const current = createStore(() => ({ isStarted: false, workspace: null }));
 	const alerts = wireAlerts({ device, session, preferences, current });
 	let starting = null;
@@ -25,13 +28,22 @@ export function createTablet(device) {
 		const onLoginEnded = () => session.expire(token);
 		current.setState({
 			workspace: tenant
-				? openWorkspace({ device, apiUrl, token, role, initialTenant: tenant, onLoginEnded })
+				? openWorkspace({
+						device,
+						apiUrl,
+						token,
+						role,
+						initialTenant: tenant,
+						writes,
+						onLoginEnded,
+					})
 				: null,
 		});
 	}
 
 	async function restore() {
 		await Promise.all([session.restore(), preferences.restore()]);
+		await writes.restore();
 		await alerts.start();
 		session.subscribe(followSession);
 		followSession();
@@ -42,6 +54,7 @@ export function createTablet(device) {
 		device,
 		session,
 		preferences,
+		writes,
 		current,
 		alerts,
 

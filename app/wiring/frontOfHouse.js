@@ -1,18 +1,17 @@
 import * as v from "valibot";
 import { createDraftsApi } from "../../services/api/draftsApi.js";
-import { createOrderingApi } from "../../services/api/orderingApi.js";
 import { createReservationsApi, tableShape } from "../../services/api/reservationsApi.js";
 import { createDraftsStore } from "../../stores/draftsStore.js";
 import { createOrderingActions } from "../../stores/orderingActions.js";
 import { createReservationsStore } from "../../stores/reservationsStore.js";
 
 /** Drafts, reservations with their tables, and the pause and busy controls. */
-export function wireFrontOfHouse({ request, lists, serverClock, tenant, newId }) {
+export function wireFrontOfHouse({ request, write, lists, serverClock, tenant }) {
 	const reservationsApi = createReservationsApi(request);
 
 	return {
-		drafts: createDraftsStore({ api: createDraftsApi(request, newId()), lists }),
-		ordering: createOrderingActions({ api: createOrderingApi(request), tenant }),
+		drafts: createDraftsStore({ api: createDraftsApi(request), lists, write }),
+		ordering: createOrderingActions({ write, tenant }),
 		tables: lists.keep({
 			key: ["tables"],
 			follows: ["settings"],
@@ -22,9 +21,9 @@ export function wireFrontOfHouse({ request, lists, serverClock, tenant, newId })
 		reservations: createReservationsStore({
 			api: reservationsApi,
 			lists,
+			write,
 			serverClock,
 			tenant,
-			newId,
 		}),
 	};
 }

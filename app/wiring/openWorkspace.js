@@ -6,6 +6,7 @@ import { listenForNudges } from "../../services/nudge.js";
 import { createServerLists } from "../../services/serverLists.js";
 import { createCache } from "../../services/storage/cache.js";
 import { createNoticesStore } from "../../stores/noticesStore.js";
+import { createWriteNotices } from "../../stores/writeNotices.js";
 import { wireAdmin } from "./admin.js";
 import { wireFeed } from "./feed.js";
 import { wireFrontOfHouse } from "./frontOfHouse.js";
@@ -16,14 +17,23 @@ import { wirePrinting } from "./printing.js";
  * Builds the services and stores of one tenant under one login. Switching tenant or signing out
  * throws all of it away, so a late reply lands in stores that nothing shows any more.
  */
-export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLoginEnded }) {
-	const { appState, clock, log, newId, storage } = device;
+export function openWorkspace({
+	device,
+	apiUrl,
+	token,
+	role,
+	initialTenant,
+	writes,
+	onLoginEnded,
+}) {
+	const { appState, clock, log, storage } = device;
 	const tenantId = initialTenant.id;
 	const { beforeStart, onClose, start, close } = createLifetime({ log });
 	const cache = createCache({ device, tenantId });
 	const request = createApiClient({ device, apiUrl, token, tenantId, onLoginEnded });
 	const listen = ({ onNudge, onReconnect }) =>
 		listenForNudges({ device, apiUrl, token, tenantId, onNudge, onReconnect });
+	const write = writes.writerFor(initialTenant);
 	const ordersApi = createOrdersApi(request);
 
 	const { watch, serverClock, tenant, connectivity, orders, cancellations } = wireFeed({
@@ -47,9 +57,10 @@ export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLo
 		orders,
 		cancellations,
 		lists,
-		...wireOrders({ ordersApi, watch, orders }),
-		...wireFrontOfHouse({ request, lists, serverClock, tenant, newId }),
-		...(hasAdminRights(role) && wireAdmin({ request, lists, serverClock, tenant, appState })),
+		...wireOrders({ ordersApi, write, orders, tenant }),
+		...wireFrontOfHouse({ request, write, lists, serverClock, tenant }),
+		...(hasAdminRights(role) &&
+			wireAdmin({ request, write, lists, serverClock, tenant, appState })),
 		printing: wirePrinting({
 			device,
 			tenantId,
@@ -65,13 +76,23 @@ export function openWorkspace({ device, apiUrl, token, role, initialTenant, onLo
 			onClose,
 		}),
 	};
+	const reviewers = { order: workspace.orderActions.reviewer, draft: workspace.drafts.reviewer };
+	const writeNotices = createWriteNotices({ writes, tenantId, reviewers, onClose });
 	const notices = createNoticesStore([
 		workspace.cancellations,
 		...workspace.printing.noticeSources,
+		writeNotices,
 	]);
 
 	beforeStart(cache.restored());
 	onClose(cache.close);
 	onClose(lists.close);
-	return { ...workspace, notices, started: start(watch.start), close, eraseCache: cache.erase };
+	return {
+		...workspace,
+		notices,
+		writeNotices,
+		started: start(watch.start),
+		close,
+		eraseCache: cache.erase,
+	};
 }

@@ -3,9 +3,9 @@ import { createHistoryQuery } from "../../stores/historyQuery.js";
 import { createOrderActions } from "../../stores/orderActions.js";
 
 /** What staff see of the orders and do to them. */
-export function wireOrders({ ordersApi, watch, orders }) {
+export function wireOrders({ ordersApi, write, orders, tenant }) {
 	return {
-		orderActions: createOrderActions({ api: ordersApi, orders, watch }),
+		orderActions: createOrderActions({ api: ordersApi, write, orders, tenant }),
 		board: createBoardStore(),
 		historyQuery: createHistoryQuery({ api: ordersApi }),
 	};

@@ -5,7 +5,8 @@ import { StyleSheet } from "react-native";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
 import { useStyles } from "../../hooks/useTheme.js";
-import { useIsOffline, useMoney, useOrders, useServerTime } from "../../hooks/useWorkspace.js";
+import { useMoney, useServerTime } from "../../hooks/useWorkspace.js";
+import { useIsUnconfirmed } from "../../hooks/useWrites.js";
 import { PromiseChip } from "../orders/index.js";
 import { TicketChip } from "../printers/index.js";
 import { Chip, Column, Icon, Row, Text } from "../ui/index.js";
@@ -16,8 +17,7 @@ const AGE_TONES = { onTime: "muted", dueSoon: "brand", late: "danger" };
 export default function OrderSummary({ order, timing }) {
 	const styles = useStyles(createStyles);
 	const money = useMoney();
-	const isOffline = useIsOffline();
-	const isUnconfirmed = useOrders(({ pending }) => isOffline && pending.has(order.id));
+	const isUnconfirmed = useIsUnconfirmed(order.id);
 	const type = TYPE_LOOKS[order.type];
 	// Until the food is ready, chips come and go by themselves, and must not move the buttons.
 	const keepsRoomForChips = order.status === "new" || isInKitchen(order);

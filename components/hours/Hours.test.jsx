@@ -199,11 +199,22 @@ describe("unsaved edits", () => {
 		await fill("Monday opens", "09:00");
 		network.dropNextWrite();
 		await tap("Save hours");
-		await screen.findByText(/Can’t reach the server/);
+		await screen.findByText(/^Not saved/);
 
 		await save();
 
 		expect(await savedWeek(restaurant)).toContainEqual(on(MONDAY, "09:00–24:00"));
+	});
+
+	test("are no longer unsaved once Try again has saved them", async () => {
+		const { network } = await openHours();
+		await fill("Monday opens", "09:00");
+		network.dropNextWrite();
+		await tap("Save hours");
+
+		await tap("Try again");
+
+		expect(screen.queryByText("Unsaved changes")).toBeNull();
 	});
 
 	test("wait, locked, while the tablet is offline", async () => {

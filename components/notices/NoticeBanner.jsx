@@ -12,6 +12,7 @@ export default function NoticeBanner({ notice, guard, onOpen, children, ...banne
 	const workspace = useWorkspace();
 	const isOffline = useIsOffline();
 	const { tone, icon, buttons } = NOTICE_KINDS[notice.kind];
+	const offered = buttons.filter(({ isFor }) => !isFor || isFor(notice));
 	const [press] = useAction(({ run, opens }) =>
 		opens ? onOpen(opens, notice) : run(workspace, notice),
 	);
@@ -21,7 +22,7 @@ export default function NoticeBanner({ notice, guard, onOpen, children, ...banne
 			{notice.chip && <Chip label={notice.chip} tone="text" />}
 			{children}
 			<TapGuard among={guard} showing={keyOf(notice)}>
-				{buttons.map((button) => (
+				{offered.map((button) => (
 					<Button
 						key={button.label}
 						label={button.label}

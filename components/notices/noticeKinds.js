@@ -1,9 +1,16 @@
 import { PRINT_DELAY_KINDS, PRINT_FAILURE_KINDS } from "../printers/index.js";
 
+const DISMISS_WRITE = {
+	label: "Dismiss",
+	run: ({ writeNotices }, { id }) => writeNotices.dismiss(id),
+};
+
 /**
  * Every kind of notice, the worst first. A button has a `label` and one of:
  * - `run(workspace, notice)`, with `needsServer` if it is of no use offline;
  * - `opens`, a dialog that takes `notice` and `onClose`.
+ *
+ * With `isFor(notice)`, only some notices of the kind have it.
  */
 export const NOTICE_KINDS = {
 	cancelled: {
@@ -14,7 +21,26 @@ export const NOTICE_KINDS = {
 		],
 	},
 	...PRINT_FAILURE_KINDS,
+	notDone: {
+		tone: "danger",
+		icon: "alert-circle",
+		buttons: [
+			{
+				label: "Try again",
+				needsServer: true,
+				isFor: (notice) => notice.canRetry,
+				run: ({ writeNotices }, { id }) => writeNotices.retry(id),
+			},
+			DISMISS_WRITE,
+		],
+	},
+	notConfirmed: {
+		tone: "brand",
+		icon: "hourglass",
+		buttons: [{ ...DISMISS_WRITE, isFor: (notice) => notice.canDismiss }],
+	},
 	...PRINT_DELAY_KINDS,
+	done: { tone: "success", icon: "checkmark-circle", buttons: [DISMISS_WRITE] },
 };
 
 const RANKED = Object.keys(NOTICE_KINDS);

@@ -1,8 +1,8 @@
 import { canStaffCancel, isCalledOff } from "@passbell/domain/orders/status.js";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useCanChangeOrder } from "../../hooks/useBoard.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { useCanWrite } from "../../hooks/useWrites.js";
 import { ReprintButton } from "../printers/index.js";
 import { Button, Row, TapGuard } from "../ui/index.js";
 import MarkPaidDialog from "./MarkPaidDialog.jsx";
@@ -20,7 +20,7 @@ const CANCEL_REASONS = [
 
 export default function DetailActions({ order, prepMinutes }) {
 	const { orderActions } = useWorkspace();
-	const disabled = !useCanChangeOrder(order.id);
+	const disabled = !useCanWrite(order.id);
 	const [dialog, setDialog] = useState(null);
 	const close = () => setDialog(null);
 	const canReject = order.status === "new";

@@ -131,6 +131,24 @@ describe("completing an unpaid order", () => {
 		expect(await saved()).toMatchObject({ status: "completed", paidMethod: "cash" });
 	});
 
+	test("keeps asking, and says why, when the order is completed elsewhere", async () => {
+		const { restaurant, saved } = await tapComplete();
+
+		await moveElsewhere(restaurant, await saved(), "completed");
+
+		expect(await screen.findByText(/#1 is now completed, and still unpaid/)).toBeVisible();
+	});
+
+	test("still records the payment of an order that was completed elsewhere", async () => {
+		const { restaurant, saved } = await tapComplete();
+		await pick("Payment method", "Cash");
+		await moveElsewhere(restaurant, await saved(), "completed");
+
+		await tap("Mark paid");
+
+		expect((await saved()).paidMethod).toBe("cash");
+	});
+
 	test("can leave it unpaid", async () => {
 		const { saved } = await tapComplete();
 

@@ -1,8 +1,8 @@
 import { isCalledOff } from "@passbell/domain/orders/status.js";
 import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
-import { useCanChangeOrder } from "../../hooks/useBoard.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
+import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button, Dialog, Figure } from "../ui/index.js";
 import PaymentMethodSelect from "./PaymentMethodSelect.jsx";
 
@@ -12,11 +12,12 @@ export default function MarkPaidDialog({
 	order,
 	confirmLabel,
 	actions,
+	warning,
 	onConfirm,
 	onClose,
 }) {
 	const money = useMoney();
-	const canChange = useCanChangeOrder(order.id);
+	const canWrite = useCanWrite(order.id);
 	const [method, setMethod] = useState(null);
 	const [confirm, isConfirming] = useAction(async () => {
 		await onConfirm(method);
@@ -32,7 +33,7 @@ export default function MarkPaidDialog({
 				primary
 				label={confirmLabel}
 				busy={isConfirming}
-				disabled={!method || !canChange || Boolean(problem)}
+				disabled={!method || !canWrite || Boolean(problem)}
 				onPress={confirm}
 			/>
 		</>
@@ -44,6 +45,7 @@ export default function MarkPaidDialog({
 			width={460}
 			actions={allActions}
 			error={problem}
+			warning={warning}
 			locked={isConfirming}
 			onClose={onClose}
 		>

@@ -1,44 +1,36 @@
 import { nextStatus } from "@passbell/domain/orders/status.js";
-import { useState } from "react";
 import { moveLabel, STATUS_LOOKS } from "../../constants/orderLabels.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useCanChangeOrder } from "../../hooks/useBoard.js";
 import { useTenant, useWorkspace } from "../../hooks/useWorkspace.js";
+import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button } from "../ui/index.js";
-import CompleteUnpaidDialog from "./CompleteUnpaidDialog.jsx";
 
 /**
  * Moves an order one step along its path.
  * @param props.prepMinutes what to promise on Accept, if not the restaurant's default
  */
 export default function NextStepButton({ order, prepMinutes, ...buttonProps }) {
-	const { orderActions } = useWorkspace();
+	const { orderActions, board } = useWorkspace();
 	const status = useTenant((tenant) => nextStatus(order, tenant.workflow));
-	const canChange = useCanChangeOrder(order.id);
-	const [isAskingAboutPayment, setIsAskingAboutPayment] = useState(false);
+	const canWrite = useCanWrite(order.id);
 	const [move] = useAction(() => orderActions.move(order, { status, prepMinutes }));
 	if (!status) return null;
 
 	function handlePress() {
-		if (status === "completed" && order.paymentStatus === "unpaid") setIsAskingAboutPayment(true);
+		if (status === "completed" && order.paymentStatus === "unpaid") board.askAboutPayment(order.id);
 		else move();
 	}
 
 	const label = moveLabel(order.type, status);
 	return (
-		<>
-			<Button
-				label={label}
-				aria-label={`${label} order ${order.number}`}
-				primary={order.status === "new"}
-				tone={status === "completed" ? "text" : STATUS_LOOKS[order.status].tone}
-				disabled={!canChange}
-				onPress={handlePress}
-				{...buttonProps}
-			/>
-			{isAskingAboutPayment && (
-				<CompleteUnpaidDialog order={order} onClose={() => setIsAskingAboutPayment(false)} />
-			)}
-		</>
+		<Button
+			label={label}
+			aria-label={`${label} order ${order.number}`}
+			primary={order.status === "new"}
+			tone={status === "completed" ? "text" : STATUS_LOOKS[order.status].tone}
+			disabled={!canWrite}
+			onPress={handlePress}
+			{...buttonProps}
+		/>
 	);
 }

@@ -63,7 +63,7 @@ describe("accepting", () => {
 		expect(await lane("Accepted").findByText("#1")).toBeVisible();
 	});
 
-	test("an accept whose reply is lost is confirmed by the next poll", async () => {
+	test("an accept whose reply is lost is confirmed by asking the server", async () => {
 		const { network } = await openBoardWith();
 		network.dropNudges();
 		network.loseNextWriteReply();
@@ -72,7 +72,7 @@ describe("accepting", () => {
 
 		const nextStep = { name: "Start preparing order 1", disabled: false };
 		expect(await screen.findByRole("button", nextStep)).toBeVisible();
-		expect(screen.queryByText(/not updated/)).toBeNull();
+		expect(screen.queryByText(/^Not done/)).toBeNull();
 	});
 
 	test("an accept that never arrived goes back to New, and says so", async () => {
@@ -81,7 +81,7 @@ describe("accepting", () => {
 
 		await tap("Accept order 1");
 
-		expect(await screen.findByText("Order #1 was not updated. Try again.")).toBeOnTheScreen();
+		expect(await screen.findByText(/^Not done: Accept #1/)).toBeOnTheScreen();
 		expect(lane("New").getByText("#1")).toBeVisible();
 	});
 
@@ -92,6 +92,16 @@ describe("accepting", () => {
 		await tap("Accept order 1");
 
 		expect(await lane("Accepted").findByText("Not confirmed")).toBeVisible();
+	});
+
+	test("Order detail does not call an order accepted before the server has", async () => {
+		const { network } = await openDetailOf();
+		network.cut();
+
+		await tap("Accept order 1");
+
+		expect(await screen.findByText("Not confirmed")).toBeVisible();
+		expect(screen.queryByText("Accepted")).toBeNull();
 	});
 });
 

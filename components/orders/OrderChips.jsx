@@ -1,14 +1,26 @@
 import { STATUS_LOOKS, statusLabel, TYPE_LOOKS } from "../../constants/orderLabels.js";
+import { useIsUnconfirmed, useIsWriting } from "../../hooks/useWrites.js";
 import { Chip } from "../ui/index.js";
 
 /** An order's status, type and payment. */
 export default function OrderChips({ order }) {
 	return (
 		<>
-			<Chip label={statusLabel(order.type, order.status)} tone={STATUS_LOOKS[order.status].tone} />
+			<StatusChip order={order} />
 			<Chip {...TYPE_LOOKS[order.type]} />
 			<Chip {...paymentLook(order)} />
 		</>
+	);
+}
+
+/** A move shows in `order` before the server has it, so its status is not stated until then. */
+function StatusChip({ order }) {
+	const isWriting = useIsWriting(order.id);
+	const isUnconfirmed = useIsUnconfirmed(order.id);
+	if (isUnconfirmed) return <Chip label="Not confirmed" icon="hourglass" tone="brand" />;
+	if (isWriting) return <Chip label="Saving…" />;
+	return (
+		<Chip label={statusLabel(order.type, order.status)} tone={STATUS_LOOKS[order.status].tone} />
 	);
 }
 

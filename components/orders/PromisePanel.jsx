@@ -8,8 +8,8 @@ import { isInKitchen } from "@passbell/domain/orders/status.js";
 import { localTime } from "@passbell/domain/time.js";
 import { StyleSheet } from "react-native";
 import { useAction } from "../../hooks/useAction.js";
-import { useCanChangeOrder } from "../../hooks/useBoard.js";
 import { useServerTime, useTenant, useTimezone, useWorkspace } from "../../hooks/useWorkspace.js";
+import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button, Card, Row, Stepper, TapGuard, Text } from "../ui/index.js";
 import PromiseChip from "./PromiseChip.jsx";
 
@@ -42,7 +42,7 @@ function PrepTime({ chosenMinutes, onChange }) {
 function PromisedTime({ order }) {
 	const { orderActions } = useWorkspace();
 	const timezone = useTimezone();
-	const canChange = useCanChangeOrder(order.id);
+	const canWrite = useCanWrite(order.id);
 	const [delay] = useAction((minutes) => orderActions.delay(order, minutes));
 
 	return (
@@ -61,7 +61,7 @@ function PromisedTime({ order }) {
 							key={minutes}
 							label={`+${minutes} min`}
 							aria-label={`Delay by ${minutes} minutes`}
-							disabled={!canChange}
+							disabled={!canWrite}
 							onPress={() => delay(minutes)}
 							style={styles.delay}
 						/>

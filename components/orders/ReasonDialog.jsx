@@ -1,8 +1,8 @@
 import { reasonFormSchema } from "@passbell/domain/forms.js";
 import { useWatch } from "react-hook-form";
 import { statusLabel } from "../../constants/orderLabels.js";
-import { useCanChangeOrder } from "../../hooks/useBoard.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
+import { useCanWrite } from "../../hooks/useWrites.js";
 import { useYupForm } from "../../hooks/useYupForm.js";
 import { Choices, FormDialog, TextField } from "../ui/index.js";
 
@@ -19,7 +19,7 @@ export default function ReasonDialog({
 	onClose,
 }) {
 	const money = useMoney();
-	const canChange = useCanChangeOrder(order.id);
+	const canWrite = useCanWrite(order.id);
 	const form = useYupForm({
 		schema: reasonFormSchema,
 		defaultValues: { reason: "" },
@@ -44,7 +44,7 @@ export default function ReasonDialog({
 				`Already paid: a refund of ${money(order.total)} will be due.`
 			}
 			submitLabel="Confirm"
-			disabled={reason.trim() === "" || !canChange || !isAllowed}
+			disabled={reason.trim() === "" || !canWrite || !isAllowed}
 			onClose={onClose}
 		>
 			<Choices

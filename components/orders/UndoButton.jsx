@@ -1,14 +1,14 @@
 import { canUndo } from "@passbell/domain/orders/status.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useCanChangeOrder } from "../../hooks/useBoard.js";
 import { useServerTime, useWorkspace } from "../../hooks/useWorkspace.js";
+import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button } from "../ui/index.js";
 
 /** Shows for as long as the order's last move can be taken back. */
 export default function UndoButton({ order, iconOnly }) {
 	const { orderActions } = useWorkspace();
 	const isOffered = useServerTime((now) => canUndo(order, now));
-	const canChange = useCanChangeOrder(order.id);
+	const canWrite = useCanWrite(order.id);
 	const [undo] = useAction(() => orderActions.undo(order));
 	if (!isOffered) return null;
 
@@ -19,7 +19,7 @@ export default function UndoButton({ order, iconOnly }) {
 			icon="arrow-undo"
 			iconOnly={iconOnly}
 			tone={iconOnly ? "muted" : "text"}
-			disabled={!canChange}
+			disabled={!canWrite}
 			onPress={() => undo()}
 		/>
 	);

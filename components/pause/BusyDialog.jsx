@@ -2,13 +2,8 @@ import { localTime, MINUTE } from "@passbell/domain/time.js";
 import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusySpell } from "../../hooks/useOrdering.js";
-import {
-	useIsOffline,
-	useServerTime,
-	useTenant,
-	useTimezone,
-	useWorkspace,
-} from "../../hooks/useWorkspace.js";
+import { useServerTime, useTenant, useTimezone, useWorkspace } from "../../hooks/useWorkspace.js";
+import { useCanWrite } from "../../hooks/useWrites.js";
 import { Banner, Button, Chip, Choices, Dialog, Field } from "../ui/index.js";
 
 const EXTRAS = [10, 20, 30, 45].map((minutes) => ({ value: minutes, label: `+${minutes} min` }));
@@ -21,7 +16,7 @@ const DURATIONS = [
 
 export default function BusyDialog({ onClose }) {
 	const { ordering } = useWorkspace();
-	const isOffline = useIsOffline();
+	const canWrite = useCanWrite("busy");
 	const timezone = useTimezone();
 	const spell = useBusySpell();
 	const usualMinutes = useTenant((tenant) => tenant.workflow.defaultPrepMinutes);
@@ -36,12 +31,7 @@ export default function BusyDialog({ onClose }) {
 	const actions = (
 		<>
 			{spell ? (
-				<Button
-					label="End busy mode"
-					busy={isEnding}
-					disabled={isOffline || isStarting}
-					onPress={end}
-				/>
+				<Button label="End busy mode" busy={isEnding} disabled={!canWrite} onPress={end} />
 			) : (
 				<Button label="Go back" onPress={onClose} />
 			)}
@@ -49,7 +39,7 @@ export default function BusyDialog({ onClose }) {
 				primary
 				label={spell ? "Update" : "Start busy mode"}
 				busy={isStarting}
-				disabled={isOffline || isEnding}
+				disabled={!canWrite}
 				onPress={start}
 			/>
 		</>
@@ -61,6 +51,7 @@ export default function BusyDialog({ onClose }) {
 			chips={spell && <Chip label={`On until ${spell.endsAt}`} tone="brand" />}
 			width={480}
 			actions={actions}
+			locked={isStarting || isEnding}
 			onClose={onClose}
 		>
 			<Field label="Extra prep time">

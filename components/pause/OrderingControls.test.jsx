@@ -48,7 +48,7 @@ test("a pause that did not reach the server is not shown as one", async () => {
 	await tap("Pause");
 	await tap("Pause ordering");
 
-	expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
+	expect(await screen.findByText(/^Not done: Pause ordering/)).toBeOnTheScreen();
 	expect(screen.queryByText(/Ordering paused/, { includeHiddenElements: true })).toBeNull();
 });
 

@@ -8,6 +8,7 @@ import {
 	useTimezone,
 	useWorkspace,
 } from "../../hooks/useWorkspace.js";
+import { useIsWriting } from "../../hooks/useWrites.js";
 import { Button, Dialog, Select, Text } from "../ui/index.js";
 
 const DURATIONS = [
@@ -21,7 +22,8 @@ export default function PauseDialog({ onClose }) {
 	const timezone = useTimezone();
 	const [minutes, setMinutes] = useState(PAUSE_MINUTES[0]);
 	const endsAt = useServerTime((now) => minutes && localTime(now + minutes * MINUTE, timezone));
-	const [pause, isPausing] = useAction(() => ordering.pause(minutes).then(onClose));
+	const isPausing = useIsWriting("pause");
+	const [pause] = useAction(() => ordering.pause(minutes).then(onClose));
 
 	const actions = (
 		<>
@@ -38,7 +40,14 @@ export default function PauseDialog({ onClose }) {
 	);
 
 	return (
-		<Dialog title="Pause ordering?" tone="danger" width={480} actions={actions} onClose={onClose}>
+		<Dialog
+			title="Pause ordering?"
+			tone="danger"
+			width={480}
+			actions={actions}
+			locked={isPausing}
+			onClose={onClose}
+		>
 			<Text size="md">
 				Customers won’t be able to place new orders. Those on the board carry on as usual.
 			</Text>

@@ -2,6 +2,7 @@ import { itemCount } from "@passbell/domain/orders/board.js";
 import { StyleSheet, View } from "react-native";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
+import { useTillPayment } from "../../hooks/useDrafts.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
 import { Card, Chip, Column, Icon, Row, Tappable, Text } from "../ui/index.js";
@@ -9,9 +10,15 @@ import DraftAge from "./DraftAge.jsx";
 
 const DISHES_NAMED = 5;
 
+const PAYMENT_LOOKS = {
+	unknown: { label: "Not confirmed", tone: "brand" },
+	notDone: { label: "Not recorded", tone: "danger" },
+};
+
 export default function DraftCard({ draft, onPress }) {
 	const styles = useStyles(createStyles);
 	const money = useMoney();
+	const paymentLook = PAYMENT_LOOKS[useTillPayment(draft)?.state];
 	const type = TYPE_LOOKS[draft.type];
 	const dishes = draft.items.slice(0, DISHES_NAMED).map(({ qty, name }) => `${qty}× ${name}`);
 
@@ -34,10 +41,11 @@ export default function DraftCard({ draft, onPress }) {
 						{dishes.join(", ")}
 					</Text>
 				</Column>
-				<Row style={styles.foot}>
+				<Row wrap style={styles.foot}>
 					<Text size="xl" weight="bold" style={styles.total}>
 						{money(draft.total)}
 					</Text>
+					{paymentLook && <Chip {...paymentLook} />}
 					{draft.allergyNote && <Chip label="Allergy" icon="warning" tone="danger" />}
 					<Icon name="chevron-forward" tone="muted" />
 				</Row>
@@ -57,5 +65,5 @@ const createStyles = ({ colors, space }) =>
 			borderTopWidth: 1,
 			borderColor: colors.line,
 		},
-		total: { flex: 1 },
+		total: { flexGrow: 1 },
 	});

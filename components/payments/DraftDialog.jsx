@@ -4,32 +4,27 @@ import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { useDraftPayment } from "../../hooks/useDrafts.js";
 import { useHasAdminRights } from "../../hooks/useTablet.js";
 import { useStyles } from "../../hooks/useTheme.js";
-import { useIsOffline, useMoney } from "../../hooks/useWorkspace.js";
+import { useMoney } from "../../hooks/useWorkspace.js";
+import { useCanWrite, useOnWriteDone } from "../../hooks/useWrites.js";
 import { Basket, PaymentMethodSelect } from "../orders/index.js";
 import { Button, Card, Chip, Column, Dialog, Figure, Text } from "../ui/index.js";
 import DraftAge from "./DraftAge.jsx";
 import VoidDraftButton from "./VoidDraftButton.jsx";
 
-/** Stays open when its draft is settled elsewhere, since staff may be about to take the money. */
+/** Stays open when its draft is closed elsewhere, since staff may be about to take the money. */
 export default function DraftDialog({ draft, onClose }) {
 	const styles = useStyles(createStyles);
 	const money = useMoney();
-	const isOffline = useIsOffline();
+	const canWrite = useCanWrite(draft.id);
 	const hasAdminRights = useHasAdminRights();
 	const [method, setMethod] = useState(null);
-	const { markPaid, isPaying, isSettled, problem } = useDraftPayment(draft, onClose);
-	const isLocked = isOffline || isSettled || isPaying;
+	const { markPaid, isPaying, isClosed, error, warning } = useDraftPayment(draft);
+	const isLocked = !canWrite || isClosed;
+	useOnWriteDone(draft.id, onClose);
 
 	const actions = (
 		<>
-			{hasAdminRights && (
-				<VoidDraftButton
-					draft={draft}
-					isSettled={isSettled}
-					disabled={isLocked}
-					onVoided={onClose}
-				/>
-			)}
+			{hasAdminRights && <VoidDraftButton draft={draft} isClosed={isClosed} disabled={isLocked} />}
 			<Button
 				primary
 				icon="checkmark"
@@ -53,7 +48,8 @@ export default function DraftDialog({ draft, onClose }) {
 			chips={chips}
 			width={820}
 			actions={actions}
-			error={problem}
+			error={error}
+			warning={warning}
 			locked={isPaying}
 			onClose={onClose}
 		>

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useIsOffline, useMoney, useWorkspace } from "../../hooks/useWorkspace.js";
 import { Button, ConfirmDialog } from "../ui/index.js";
 
-export default function VoidDraftButton({ draft, isSettled, disabled, onVoided }) {
+export default function VoidDraftButton({ draft, isClosed, disabled }) {
 	const { drafts } = useWorkspace();
 	const money = useMoney();
 	const isOffline = useIsOffline();
@@ -19,13 +19,13 @@ export default function VoidDraftButton({ draft, isSettled, disabled, onVoided }
 				onPress={() => setIsAsking(true)}
 				style={styles.apart}
 			/>
-			{isAsking && !isSettled && (
+			{isAsking && !isClosed && (
 				<ConfirmDialog
 					title={`Void ${draft.label}?`}
 					message={`Nothing will be cooked, and ${money(draft.total)} will no longer be owed. This can’t be undone.`}
 					confirmLabel="Void draft"
 					disabled={isOffline}
-					onConfirm={() => drafts.void(draft).then(onVoided)}
+					onConfirm={() => drafts.void(draft)}
 					onClose={() => setIsAsking(false)}
 				/>
 			)}

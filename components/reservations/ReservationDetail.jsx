@@ -3,7 +3,8 @@ import { useState } from "react";
 import { MOVE_LOOKS, partyName, STATE_LOOKS } from "../../constants/reservationLabels.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useReservationMove } from "../../hooks/useReservations.js";
-import { useIsOffline, useWhen } from "../../hooks/useWorkspace.js";
+import { useWhen } from "../../hooks/useWorkspace.js";
+import { useCanWrite } from "../../hooks/useWrites.js";
 import {
 	Banner,
 	Button,
@@ -25,7 +26,7 @@ const QUESTIONS = {
 /** All that is known of a reservation, with a button for each thing that can be done to it. */
 export default function ReservationDetail({ reservation, onEdit, onClose }) {
 	const when = useWhen();
-	const isOffline = useIsOffline();
+	const canWrite = useCanWrite(reservation.id);
 	const moveTo = useReservationMove(reservation);
 	const moveAndClose = (state) => moveTo(state).then(onClose);
 	const [move, isMoving] = useAction(moveAndClose);
@@ -40,17 +41,17 @@ export default function ReservationDetail({ reservation, onEdit, onClose }) {
 					key={other}
 					label={MOVE_LOOKS[other].label}
 					tone="danger"
-					disabled={isOffline}
+					disabled={!canWrite}
 					onPress={() => setStateToConfirm(other)}
 				/>
 			))}
-			<Button label="Edit" icon="create-outline" disabled={isOffline} onPress={onEdit} />
+			<Button label="Edit" icon="create-outline" disabled={!canWrite} onPress={onEdit} />
 			<TapGuard showing={state}>
 				<Button
 					primary
 					label={MOVE_LOOKS[usualState].label}
 					busy={isMoving}
-					disabled={isOffline}
+					disabled={!canWrite}
 					onPress={() => move(usualState)}
 				/>
 			</TapGuard>
@@ -86,7 +87,7 @@ export default function ReservationDetail({ reservation, onEdit, onClose }) {
 				<ConfirmDialog
 					{...QUESTIONS[stateToConfirm]}
 					message={`${partyName(reservation)} will no longer be expected at ${when(time)}. This can’t be undone.`}
-					disabled={isOffline}
+					disabled={!canWrite}
 					onConfirm={() => moveAndClose(stateToConfirm)}
 					onClose={() => setStateToConfirm(null)}
 				/>

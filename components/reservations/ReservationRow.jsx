@@ -6,19 +6,19 @@ import { MOVE_LOOKS, partyName } from "../../constants/reservationLabels.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useReservationMove } from "../../hooks/useReservations.js";
 import { useStyles } from "../../hooks/useTheme.js";
-import { useIsOffline } from "../../hooks/useWorkspace.js";
+import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button, Row, Tappable } from "../ui/index.js";
 import ReservationSummary from "./ReservationSummary.jsx";
 import SwipeMoves from "./SwipeMoves.jsx";
 
 function ReservationRow({ reservation, isLaterDay, onOpen }) {
 	const styles = useStyles(createStyles);
-	const isOffline = useIsOffline();
-	const [move, isMoving] = useAction(useReservationMove(reservation));
+	const canWrite = useCanWrite(reservation.id);
+	const [move] = useAction(useReservationMove(reservation));
 	const [firstState, ...otherStates] = nextStates(reservation);
 	// Seating cannot be taken back, so no stray tap or swipe may seat next week's booking.
 	const usualState = isLaterDay ? undefined : firstState;
-	const canMove = isActive(reservation) && !isOffline && !isMoving;
+	const canMove = isActive(reservation) && canWrite;
 	const name = partyName(reservation);
 
 	// The finger that lifts at the end of a swipe is not a tap.

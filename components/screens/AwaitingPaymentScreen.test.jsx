@@ -1,6 +1,15 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { screen } from "@testing-library/react-native";
-import { killApp, openApp, openTab, pick, showApp, tap } from "../../dev/testing/testApp.jsx";
+import {
+	isInScrollingPart,
+	killApp,
+	openApp,
+	openTab,
+	pick,
+	showApp,
+	tap,
+} from "../../dev/testing/testApp.jsx";
+import { comeBackOnline } from "../../dev/testing/writes.js";
 
 async function openListWithDraft(options) {
 	const rig = await openApp(options);
@@ -63,8 +72,60 @@ test("an open draft that the customer pays online warns staff not to take the mo
 
 	await restaurant.placeOrder({ draftId: draft.id });
 
-	expect(await screen.findByText(/Don’t take money for it/)).toBeVisible();
+	expect(isInScrollingPart(await screen.findByText(/Don’t take money for it/))).toBe(false);
 	expect(markPaidButton()).toBeDisabled();
+});
+
+describe("a payment that is cut off", () => {
+	async function payAsTheLinkDrops(fault) {
+		const rig = await openDraft();
+		await pick("Payment method", "Cash");
+		rig.network[fault]();
+		rig.network.cut();
+		await tap("Mark paid");
+		return rig;
+	}
+
+	test("is still told of when the draft is reopened, which takes no second one", async () => {
+		await payAsTheLinkDrops("dropNextWrite");
+		await tap("Close");
+
+		await tap(/T4.*Not confirmed|^Not confirmed$/);
+
+		expect(await screen.findByText(/payment \(Cash\) is not confirmed yet/)).toBeVisible();
+		expect(markPaidButton()).toBeDisabled();
+	});
+
+	test("is not taken for someone else's when the draft leaves the list", async () => {
+		const { network, workspace } = await payAsTheLinkDrops("loseNextWriteReply");
+
+		network.restore();
+		await workspace.watch.check();
+		await screen.findByText("Nothing is awaiting payment", { includeHiddenElements: true });
+
+		expect(screen.queryByText(/Don’t take money/)).toBeNull();
+	});
+
+	test("can be made by another method once it is known to have failed", async () => {
+		await comeBackOnline(await payAsTheLinkDrops("dropNextWrite"));
+		await screen.findByText(/payment \(Cash\) was not recorded/);
+
+		await pick("Payment method", "Card terminal");
+		await tap("Mark paid");
+
+		expect(await screen.findByText(/T4 is paid/)).toBeOnTheScreen();
+		expect(screen.queryByText(/^Not done/)).toBeNull();
+	});
+
+	test("is to be given back if the customer paid online meanwhile", async () => {
+		const rig = await payAsTheLinkDrops("dropNextWrite");
+		await tap("Close");
+		await rig.restaurant.placeOrder({ draftId: rig.draft.id });
+
+		await comeBackOnline(rig);
+
+		expect(await screen.findByText(/^Not done: Mark T4 paid.*Give back/)).toBeVisible();
+	});
 });
 
 test("the question about voiding gives way when the customer pays online", async () => {

@@ -19,6 +19,7 @@ import {
 	tap,
 	user,
 } from "../../dev/testing/testApp.jsx";
+import { comeBackOnline } from "../../dev/testing/writes.js";
 import { aVenue } from "../../dev/testing/testTablet.js";
 
 const BEN = { name: "Ben" };
@@ -241,8 +242,34 @@ describe("forms", () => {
 
 		await tap("Save booking");
 
-		expect(await screen.findByText(/Can’t reach the server/)).toBeVisible();
+		expect(await screen.findByText(/^Not saved: It didn’t get through/)).toBeVisible();
 		expect(screen.getByLabelText("Name")).toHaveDisplayValue("Cleo");
+	});
+
+	test("closing a form whose reply was lost says that it may have been saved, then that it was", async () => {
+		const rig = await openReservations();
+		await typeBooking("Cleo", "20:00");
+		rig.network.loseNextWriteReply();
+		rig.network.cut();
+		await tap("Save booking");
+
+		await tap("Go back");
+		expect(screen.getByText("May have been saved")).toBeVisible();
+		await tap("Close the form");
+		await comeBackOnline(rig);
+
+		expect(await screen.findByText("Done: Add a booking for Cleo")).toBeVisible();
+	});
+
+	test("a form closes when Try again saves it, so that it can't be saved twice", async () => {
+		const { network } = await openReservations();
+		await typeBooking("Cleo", "20:00");
+		network.dropNextWrite();
+		await tap("Save booking");
+
+		await tap("Try again");
+
+		expect(screen.queryByLabelText("Name")).toBeNull();
 	});
 
 	test("a held table earns its warning before the save", async () => {

@@ -1,5 +1,5 @@
 import { useSession } from "../../hooks/useTablet.js";
-import { SignInForm, WelcomePage } from "../account/index.js";
+import { SignInForm, UnendedLoginBanner, WelcomePage } from "../account/index.js";
 import { SignedOutBanner } from "../alerts/index.js";
 import { Button, Row, Text } from "../ui/index.js";
 
@@ -9,6 +9,7 @@ export default function SignInScreen({ navigation }) {
 	return (
 		<WelcomePage title="Sign in" message="Use the same account as in the web admin.">
 			<SignedOutBanner />
+			<UnendedLoginBanner />
 			<SignInForm />
 			<Row spread gap="md">
 				<Text size="xs" tone="muted" numberOfLines={2}>

@@ -68,7 +68,9 @@ describe("Workflow", () => {
 
 		await tap("Auto-accept", "switch");
 
-		expect(await screen.findByText("Not saved. The server said no")).toBeVisible();
+		expect(
+			await screen.findByText("Not done: Turn Auto-accept on · The server said no"),
+		).toBeVisible();
 		expect(switchNamed("Auto-accept")).not.toBeChecked();
 	});
 

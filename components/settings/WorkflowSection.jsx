@@ -1,66 +1,56 @@
 import { MAX_PREP_MINUTES, MIN_PREP_MINUTES } from "@passbell/domain/orders/promise.js";
 import { useStore } from "zustand";
 import { useIsOffline, useTenant, useWorkspace } from "../../hooks/useWorkspace.js";
-import { Banner, Button, Heading, ListRow, Page, Stepper, SwitchRow } from "../ui/index.js";
+import { Heading, ListRow, Page, Stepper, SwitchRow } from "../ui/index.js";
 
 export default function WorkflowSection() {
 	const { workflow } = useWorkspace();
-	const { pending, failure } = useStore(workflow);
+	const { pending } = useStore(workflow);
+	const isSaving = Object.keys(pending).length > 0;
 	const saved = useTenant((tenant) => tenant.workflow);
 	const isOffline = useIsOffline();
 
 	const controlOf = (name) => ({
-		value: pending?.[name] ?? saved[name],
+		value: { ...saved, ...pending }[name],
 		disabled: isOffline,
 		onChange: (value) => workflow.change({ [name]: value }),
 	});
 
 	return (
-		<>
-			<Page>
-				<Heading title="Workflow" detail={pending ? "Saving…" : "For every tablet"} />
-				<SwitchRow
-					icon="flash-outline"
-					title="Auto-accept"
-					detail="New orders go straight to Accepted, with one chime instead of the alarm."
-					{...controlOf("autoAccept")}
+		<Page>
+			<Heading title="Workflow" detail={isSaving ? "Saving…" : "For every tablet"} />
+			<SwitchRow
+				icon="flash-outline"
+				title="Auto-accept"
+				detail="New orders go straight to Accepted, with one chime instead of the alarm."
+				{...controlOf("autoAccept")}
+			/>
+			<ListRow
+				icon="timer-outline"
+				title="Default prep time"
+				detail="What the customer is promised when an order is accepted."
+			>
+				<Stepper
+					label="default prep time"
+					unit="min"
+					step={5}
+					min={MIN_PREP_MINUTES}
+					max={MAX_PREP_MINUTES}
+					{...controlOf("defaultPrepMinutes")}
 				/>
-				<ListRow
-					icon="timer-outline"
-					title="Default prep time"
-					detail="What the customer is promised when an order is accepted."
-				>
-					<Stepper
-						label="default prep time"
-						unit="min"
-						step={5}
-						min={MIN_PREP_MINUTES}
-						max={MAX_PREP_MINUTES}
-						{...controlOf("defaultPrepMinutes")}
-					/>
-				</ListRow>
-				<SwitchRow
-					icon="flame-outline"
-					title="Preparing step"
-					detail="A lane between Accepted and Ready, for orders that the kitchen has started."
-					{...controlOf("usePreparing")}
-				/>
-				<SwitchRow
-					icon="eye-off-outline"
-					title="Pause when unwatched"
-					detail="The storefront stops taking orders when no tablet has been connected for 5 minutes, and starts again when one is back. Leave it off if you work from the web admin."
-					{...controlOf("pauseWhenUnwatched")}
-				/>
-			</Page>
-			{failure && (
-				<Banner tone="danger" icon="alert-circle" message={`Not saved. ${failure.error.message}`}>
-					<Button
-						label="Try again"
-						disabled={isOffline}
-						onPress={() => workflow.change(failure.fields)}
-					/>
-				</Banner>
-			)}
-		</>
+			</ListRow>
+			<SwitchRow
+				icon="flame-outline"
+				title="Preparing step"
+				detail="A lane between Accepted and Ready, for orders that the kitchen has started."
+				{...controlOf("usePreparing")}
+			/>
+			<SwitchRow
+				icon="eye-off-outline"
+				title="Pause when unwatched"
+				detail="The storefront stops taking orders when no tablet has been connected for 5 minutes, and starts again when one is back. Leave it off if you work from the web admin."
+				{...controlOf("pauseWhenUnwatched")}
+			/>
+		</Page>
 	);
 }

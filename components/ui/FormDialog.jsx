@@ -1,8 +1,23 @@
 import { useState } from "react";
 import { useIsKeyboardUp } from "../../hooks/useIsKeyboardUp.js";
+import { useIsWriting, useOnWriteDone } from "../../hooks/useWrites.js";
 import Button from "./Button.jsx";
 import ConfirmDialog from "./ConfirmDialog.jsx";
 import Dialog from "./Dialog.jsx";
+
+const UNSAVED = {
+	title: "Discard changes?",
+	message: "What you entered has not been saved.",
+	confirmLabel: "Discard",
+	cancelLabel: "Keep editing",
+};
+
+const UNCONFIRMED = {
+	title: "May have been saved",
+	message: "The server hasn’t answered yet. Don’t enter it again: you will be told how it ends.",
+	confirmLabel: "Close the form",
+	cancelLabel: "Keep waiting",
+};
 
 /**
  * A dialog around a form from `useYupForm`. It asks before throwing away what was typed.
@@ -18,8 +33,11 @@ export default function FormDialog({
 	children,
 	...dialogProps
 }) {
-	const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
-	const requestClose = form.formState.isDirty ? () => setIsAskingToDiscard(true) : onClose;
+	// Try again, in the notice strip above, saves what this form could not.
+	const isSaving = useIsWriting(form.unsavedSubjectId) || form.isSaving;
+	useOnWriteDone(form.unsavedSubjectId, onClose);
+	const [isAsking, setIsAsking] = useState(false);
+	const requestClose = form.formState.isDirty || isSaving ? () => setIsAsking(true) : onClose;
 	// The keyboard takes half of a landscape tablet.
 	const isKeyboardUp = useIsKeyboardUp();
 
@@ -30,7 +48,7 @@ export default function FormDialog({
 			<Button
 				primary
 				label={submitLabel}
-				busy={form.isSaving}
+				busy={isSaving}
 				disabled={disabled}
 				onPress={form.submit}
 			/>
@@ -42,21 +60,18 @@ export default function FormDialog({
 			<Dialog
 				{...dialogProps}
 				actions={allActions}
-				error={error || form.formError || form.fieldErrors}
-				locked={form.isSaving}
+				error={!isSaving && (error || form.formError || form.fieldErrors)}
+				locked={isSaving}
 				isCramped={isKeyboardUp}
 				onClose={requestClose}
 			>
 				{children}
 			</Dialog>
-			{isAskingToDiscard && (
+			{isAsking && (
 				<ConfirmDialog
-					title="Discard changes?"
-					message="What you entered has not been saved."
-					confirmLabel="Discard"
-					cancelLabel="Keep editing"
+					{...(isSaving ? UNCONFIRMED : UNSAVED)}
 					onConfirm={onClose}
-					onClose={() => setIsAskingToDiscard(false)}
+					onClose={() => setIsAsking(false)}
 				/>
 			)}
 		</>

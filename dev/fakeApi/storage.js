@@ -5,7 +5,7 @@ import { DEFAULT_WORKFLOW, tenantAt } from "@passbell/domain/ordering.js";
 import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
 import pLimit from "p-limit";
 import { newSecret, sha256 } from "../../server/secrets.js";
-import { deadlinesIn, storedIn } from "./tenantData.js";
+import { deadlinesIn, recordWrite, storedIn } from "./tenantData.js";
 
 const hex = (hash) => hash.toString("hex");
 
@@ -63,7 +63,7 @@ export function createStorageInMemory({ onTenantChanged }) {
 		},
 	};
 
-	async function transaction(tenantId, now, work) {
+	async function transaction({ tenantId, now, write }, work) {
 		const data = tenants.get(tenantId);
 		// What is saved lies over the data, and nobody else sees it until the work is done.
 		const changes = Object.create(data);
@@ -72,6 +72,7 @@ export function createStorageInMemory({ onTenantChanged }) {
 			...restaurantOf(tenantId, now),
 			hours,
 			rules,
+			isRepeat: write && !recordWrite(changes, write),
 			stored: storedIn(changes),
 		});
 		Object.assign(data, changes);
@@ -87,7 +88,7 @@ export function createStorageInMemory({ onTenantChanged }) {
 		async checkHealth() {},
 		tenantsWithDue: async (now) => deadlines().filter(({ at }) => hasPassed(at, now)),
 		ofTenant: (tenantId) => storedIn(tenants.get(tenantId)),
-		withTenantLocked: (tenantId, now, work) => inTurn(() => transaction(tenantId, now, work)),
+		withTenantLocked: (change, work) => inTurn(() => transaction(change, work)),
 	};
 
 	const commands = {
@@ -127,5 +128,6 @@ function newTenantData(details) {
 		drafts: new Map(),
 		reservations: new Map(),
 		idempotencyKeys: new Map(),
+		writeIds: new Map(),
 	};
 }

@@ -128,6 +128,13 @@ export function storedIn(data) {
 			},
 		},
 
+		writeIds: {
+			async settle(keyHash) {
+				recordWrite(data, { keyHash, subject: null });
+				return data.writeIds.get(keyHash.toString("hex"));
+			},
+		},
+
 		idempotencyKeys: {
 			find: async (keyHash) => data.idempotencyKeys.get(keyHash.toString("hex")),
 			save: async (keyHash, first) => put("idempotencyKeys", keyHash.toString("hex"), first),
@@ -147,6 +154,14 @@ export function deadlinesIn(data) {
 			})),
 		)
 		.filter(({ at }) => at !== null);
+}
+
+/** Returns whether the write's id is new. */
+export function recordWrite(data, { keyHash, subject }) {
+	const key = keyHash.toString("hex");
+	if (data.writeIds.has(key)) return false;
+	data.writeIds = new Map(data.writeIds).set(key, subject);
+	return true;
 }
 
 function isWithin({ start, end }, instant) {

@@ -62,7 +62,7 @@ async function outcomeOf(tap) {
 		await tap;
 		return "done";
 	} catch (error) {
-		if (error instanceof NoReply) return "told to try again";
+		if (error instanceof NoReply || error.code === "withdrawn") return "told to try again";
 		if (error.code === "stale_version") return "updated elsewhere";
 		throw error;
 	}

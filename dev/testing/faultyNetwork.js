@@ -39,6 +39,16 @@ export function createFaultyNetwork({ httpAdapter: send, openSocket }) {
 		};
 	}
 
+	/** The tablet sees the write fail, but the request is still on its way until `arrive()`. */
+	function delayNextWrite() {
+		const request = {};
+		once(isWrite, (config) => {
+			request.arrive = () => send(config);
+			return unreachable();
+		});
+		return request;
+	}
+
 	return {
 		/** The axios config of every request so far. */
 		requests,
@@ -80,6 +90,7 @@ export function createFaultyNetwork({ httpAdapter: send, openSocket }) {
 
 		once,
 		holdNextReply,
+		delayNextWrite,
 		holdNextPoll: (params) => holdNextReply(isPoll, params && { params }),
 		holdNextWrite: () => holdNextReply(isWrite),
 		dropNextWrite: () => once(isWrite, unreachable),

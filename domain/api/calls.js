@@ -8,6 +8,7 @@ import { settingsCalls } from "./calls/settings.js";
 import { storefrontCalls } from "./calls/storefront.js";
 import { tenantCalls } from "./calls/tenants.js";
 import { ticketCalls } from "./calls/tickets.js";
+import { writeCalls } from "./calls/writes.js";
 
 /**
  * @typedef {object} Call
@@ -20,6 +21,7 @@ import { ticketCalls } from "./calls/tickets.js";
  * @property {object} [body] the schema of its body
  * @property {object} [reply] the shape of its reply, if it has one
  * @property {string[]} [refusals] the codes that its own rules can refuse it with
+ * @property {string} [changes] what a staff write changes, such as "order"; it then takes a `writeId`
  * @property {boolean} [creates] whether it needs an Idempotency-Key
  * @property {boolean} [onlyReads] for a POST that changes nothing, and so needs no lock
  */
@@ -40,6 +42,7 @@ export const CALLS = {
 	...tenantCalls,
 	...salesCalls,
 	...settingsCalls,
+	...writeCalls,
 };
 
 export function isRead({ method, onlyReads = false }) {

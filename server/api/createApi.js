@@ -1,6 +1,8 @@
 import { CALLS, isRead } from "@passbell/domain/api/calls.js";
 import { parse } from "@passbell/domain/validation.js";
+import { writeIdSchema } from "@passbell/domain/writes.js";
 import { onlyOnce } from "../idempotency/onlyOnce.js";
+import { answerRepeat, recordOf } from "../writeIds/repeats.js";
 import { createGuards, credentialsIn } from "./access.js";
 import { HANDLERS } from "./handlers.js";
 
@@ -16,10 +18,11 @@ export function createApi({ storage, limits, clock }) {
 	/**
 	 * Runs `work(context)` in one transaction that holds the tenant's lock, so that what it reads
 	 * stays true until it commits. Every change to a tenant's data goes through here.
+	 * @param [change.write] a `recordOf`, to keep with the work; the context then has `isRepeat`
 	 */
-	function changeTenant(tenantId, who, work) {
+	function changeTenant({ tenantId, who, write }, work) {
 		// The clock is read again: waiting for the lock must not put a timeline out of order.
-		return storage.withTenantLocked(tenantId, clock.now(), (locked) =>
+		return storage.withTenantLocked({ tenantId, now: clock.now(), write }, (locked) =>
 			work({ ...locked, now: clock.now(), who }),
 		);
 	}
@@ -39,8 +42,10 @@ export function createApi({ storage, limits, clock }) {
 			address,
 			query: call.query && parse(call.query, query),
 			body: call.body && parse(call.body, body),
+			...(call.changes && parse(writeIdSchema, { writeId: body?.writeId })),
 		};
-		const handle = (context) => HANDLERS[name](request, context);
+		const handle = (context) =>
+			context.isRepeat ? answerRepeat(call, request, context) : HANDLERS[name](request, context);
 
 		const { restaurant, user } = caller;
 		if (!restaurant) return handle({ storage, limits, now: clock.now() });
@@ -48,9 +53,14 @@ export function createApi({ storage, limits, clock }) {
 		if (isRead(call)) {
 			return handle({ ...restaurant, stored: storage.ofTenant(tenantId), now: clock.now() });
 		}
-		if (!call.creates) return changeTenant(tenantId, user?.email, handle);
+		const change = {
+			tenantId,
+			who: user?.email,
+			write: request.writeId && recordOf(call, request),
+		};
+		if (!call.creates) return changeTenant(change, handle);
 		const creation = { key: headers["idempotency-key"], path: call.path, body: request.body };
-		return changeTenant(tenantId, user?.email, onlyOnce(creation, handle));
+		return changeTenant(change, onlyOnce(creation, handle));
 	}
 
 	return { admit, admitStaff: guards.staff, answer, changeTenant };

@@ -8,10 +8,11 @@ import { serviceHandlers } from "../service/handlers.js";
 import { settingsHandlers } from "../settings/handlers.js";
 import { storefrontHandlers } from "../storefront/handlers.js";
 import { tenantHandlers } from "../tenants/handlers.js";
+import { writeIdHandlers } from "../writeIds/handlers.js";
 
 /**
  * One `async (request, context) => reply` for each name in `CALLS`. The request is
- * `{ id, query, body, caller, address }`, already checked. The context depends on the call:
+ * `{ id, query, body, writeId, caller, address }`, already checked. The context depends on the call:
  *
  * - for no tenant: `{ storage, limits, now }`
  * - a read: `{ tenant, watchedAt, changeNumber, revisions, stored, now }`
@@ -28,4 +29,5 @@ export const HANDLERS = {
 	...tenantHandlers,
 	...salesHandlers,
 	...settingsHandlers,
+	...writeIdHandlers,
 };

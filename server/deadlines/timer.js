@@ -68,7 +68,7 @@ export function createSweeper({ storage, changeTenant, clock, log }) {
 
 	/** The row is read again under the lock, as staff or another process may have come first. */
 	function applyDeadline(table, tenantId, id) {
-		return changeTenant(tenantId, TIMER, async (context) => {
+		return changeTenant({ tenantId, who: TIMER }, async (context) => {
 			const { stored, now } = context;
 			const due = await stored.deadlines.findDue(table, id, now);
 			if (due) await stored[table].save(tables[table].apply(due, context));

@@ -7,9 +7,10 @@ export const draftHandlers = {
 		return { drafts: await stored.drafts.awaitingPayment() };
 	},
 
-	async payDraft({ id, body }, context) {
+	async payDraft({ id, body, writeId }, context) {
 		const { drafts, orders } = context.stored;
-		const payment = { ...body, orderId: randomUUID(), orderNumber: orders.nextNumber() };
+		const tillId = writeId ?? body.tillId;
+		const payment = { ...body, tillId, orderId: randomUUID(), orderNumber: orders.nextNumber() };
 		const { draft, order } = payDraft(await drafts.find(id), payment, context);
 		if (!order) return draft;
 		await orders.save(order);

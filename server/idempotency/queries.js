@@ -25,13 +25,16 @@ export function idempotencyQueries(db, tenantId) {
 	};
 }
 
-/** In batches, so that a backlog can't outlast the statement timeout. */
-export async function pruneIdempotencyKeys(db, now) {
+/**
+ * In batches, so that a backlog can't outlast the statement timeout.
+ * @param {"idempotency_keys" | "write_ids"} table
+ */
+export async function pruneKeys(db, table, now) {
 	let pruned;
 	do {
 		pruned = await db.query(
-			`DELETE FROM idempotency_keys WHERE (tenant_id, key_hash) IN (
-				SELECT tenant_id, key_hash FROM idempotency_keys
+			`DELETE FROM ${table} WHERE (tenant_id, key_hash) IN (
+				SELECT tenant_id, key_hash FROM ${table}
 				WHERE created_at < $1 ORDER BY created_at LIMIT ${PRUNE_BATCH}
 			) RETURNING true`,
 			[new Date(now - KEY_LIFETIME)],

@@ -30,7 +30,7 @@ async function withTables(context) {
 	return { ...context, tables: await context.stored.settings.read("tables") };
 }
 
-async function withWarnings(reservation, { stored, tenant }) {
+export async function withWarnings(reservation, { stored, tenant }) {
 	const time = Date.parse(reservation.time);
 	const span = { start: time - LONGEST_HOLD, end: time + LONGEST_HOLD };
 	const neighbours = reservation.tableLabel ? await stored.reservations.between(span) : [];

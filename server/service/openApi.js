@@ -1,6 +1,7 @@
 import { STATUS_CODES } from "node:http";
 import { CALLS, successStatus } from "@passbell/domain/api/calls.js";
 import { HTTP_STATUS } from "@passbell/domain/refusal.js";
+import { writeIdSchema } from "@passbell/domain/writes.js";
 import { componentSchemas, jsonSchemaOf } from "./jsonSchemas.js";
 
 const INFO = {
@@ -9,7 +10,7 @@ const INFO = {
 	description: [
 		"The storefront API places orders. The staff API is shared by the tablet and a web admin.",
 		"Bodies are JSON in UTF-8. Text is trimmed, and fixed words may be in any case.",
-		"A refused call changes nothing. After a 5xx or a timeout, a write may or may not have been made.",
+		"A refused call changes nothing. After a 5xx or a timeout, a write may or may not have been made: give it a `writeId`, and `POST /settle-write` says which.",
 	].join("\n\n"),
 };
 
@@ -90,7 +91,7 @@ function operationOf(name, call) {
 			...(call.creates ? [IDEMPOTENCY_KEY] : []),
 			...(call.query ? queryParameters(jsonSchemaOf(call.query)) : []),
 		],
-		requestBody: call.body && { required: true, content: asJson(jsonSchemaOf(call.body)) },
+		requestBody: requestBodyOf(call),
 		responses: {
 			[status]: {
 				description: STATUS_CODES[status],
@@ -99,6 +100,14 @@ function operationOf(name, call) {
 			...refusalResponses(refusalsOf(call)),
 		},
 	};
+}
+
+function requestBodyOf({ body, changes }) {
+	if (!body && !changes) return undefined;
+	const schema = jsonSchemaOf(body ?? writeIdSchema);
+	if (changes)
+		schema.properties = { ...schema.properties, ...jsonSchemaOf(writeIdSchema).properties };
+	return { required: Boolean(body), content: asJson(schema) };
 }
 
 function queryParameters({ properties, required }) {
@@ -112,9 +121,10 @@ function queryParameters({ properties, required }) {
 
 function refusalsOf(call) {
 	return [
-		...(call.query || call.body ? ["invalid"] : []),
+		...(call.query || call.body || call.changes ? ["invalid"] : []),
 		...(call.body ? ["too_large"] : []),
 		...(hasId(call) ? ["not_found"] : []),
+		...(call.changes ? ["key_reused", "withdrawn"] : []),
 		...ACCESS[call.access].refusals,
 		...(call.refusals ?? []),
 		"internal",

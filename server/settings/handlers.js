@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { wholeWeek } from "@passbell/domain/settings/hours.js";
+import { withDays } from "@passbell/domain/settings/hoursEditing.js";
 import {
 	withIds,
 	withSettledPrinterIds,
@@ -9,6 +10,7 @@ import {
 export const settingsHandlers = {
 	getHours: readingList("days"),
 	saveHours: savingList("days", wholeWeek),
+	changeHours: savingList("days", (days, { hours }) => wholeWeek(withDays(hours, days))),
 	getZones: readingList("zones"),
 	saveZones: savingList("zones", (zones) => withIds(zones, randomUUID)),
 	getTables: readingList("tables"),

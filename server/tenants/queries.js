@@ -1,4 +1,5 @@
 import { tenantAt } from "@passbell/domain/ordering.js";
+import { recordingWrite } from "../writeIds/queries.js";
 
 /** The columns that `restaurantOf` reads. */
 export const RESTAURANT_COLUMNS = `
@@ -9,6 +10,7 @@ export const RESTAURANT_COLUMNS = `
 const LOCK = `
 	SELECT ${RESTAURANT_COLUMNS}, opening_hours, print_rules, last_order_number
 	FROM tenants WHERE id = $1 FOR NO KEY UPDATE`;
+const LOCK_AND_RECORD = recordingWrite(LOCK);
 
 /** A "restaurant" is the API's tenant together with what only the server needs to know of it. */
 export function restaurantOf(row, now) {
@@ -37,12 +39,15 @@ export function restaurantOf(row, now) {
 	};
 }
 
-export async function lockRestaurant(tx, tenantId, now) {
-	const [row] = await tx.query(LOCK, [tenantId]);
+export async function lockRestaurant(tx, tenantId, now, write) {
+	const [row] = write
+		? await tx.query(LOCK_AND_RECORD, [tenantId, write.keyHash, write.subject, new Date(now)])
+		: await tx.query(LOCK, [tenantId]);
 	const restaurant = {
 		...restaurantOf(row, now),
 		hours: row.opening_hours,
 		rules: row.print_rules,
+		isRepeat: row.is_repeat,
 	};
 	const counters = {
 		changeNumber: restaurant.changeNumber,

@@ -1,0 +1,38 @@
+import { Refusal } from "@passbell/domain/refusal.js";
+import { withdrawn } from "@passbell/domain/writes.js";
+import { orderHandlers } from "../orders/handlers.js";
+import { withWarnings } from "../reservations/handlers.js";
+import { sha256 } from "../secrets.js";
+import { settingsHandlers } from "../settings/handlers.js";
+
+/** By what a call `changes`, a handler that gives that call's reply and changes nothing. */
+const PRESENT_STATE = {
+	order: orderHandlers.getOrder,
+	draft: ({ id }, { stored }) => stored.drafts.find(id),
+	reservation: async ({ id }, context) =>
+		withWarnings(await context.stored.reservations.find(id), context),
+	tenant: (_request, { tenant }) => tenant,
+	hours: settingsHandlers.getHours,
+	workflow: settingsHandlers.getWorkflow,
+	zones: settingsHandlers.getZones,
+	tables: settingsHandlers.getTables,
+	printRules: settingsHandlers.getPrintRules,
+};
+
+/** All that is stored of a write that has an id. */
+export function recordOf(call, { writeId, id = "" }) {
+	// The path's id is still unchecked, and may hold what PostgreSQL can't store.
+	return { keyHash: sha256(writeId), subject: `${call.changes}/${encodeURIComponent(id)}` };
+}
+
+/** Answers a write whose id was recorded already. */
+export async function answerRepeat(call, request, context) {
+	const { keyHash, subject } = recordOf(call, request);
+	const firstSubject = await context.stored.writeIds.settle(keyHash, context.now);
+	if (firstSubject === null) throw withdrawn();
+	// A creating call's true repeat has its first Idempotency-Key, and so never gets this far.
+	if (firstSubject !== subject || call.creates) {
+		throw new Refusal("key_reused", "This writeId was used for another write");
+	}
+	return PRESENT_STATE[call.changes](request, context);
+}

@@ -1,0 +1,112 @@
+import { signedInTablet } from "../dev/testing/testTablet.js";
+import { cancelElsewhere, moveElsewhere } from "../dev/testing/webAdmin.js";
+import {
+	attempt,
+	comeBackOnline,
+	firstNotice,
+	noticeTitles,
+	tryAgain,
+} from "../dev/testing/writes.js";
+
+/** An accepted, unpaid order, on which `act` is tried just as the link drops. */
+async function cutOff(act) {
+	const rig = await signedInTablet();
+	const { restaurant, workspace } = rig;
+	const order = await moveElsewhere(
+		restaurant,
+		await rig.placeOrder({ paymentStatus: "unpaid" }),
+		"accepted",
+	);
+	await workspace.watch.check();
+	rig.network.cut();
+	await attempt(act(workspace.orderActions, order));
+
+	const path = `/orders/${order.id}`;
+	return Object.assign(rig, {
+		order,
+		saved: async () => (await restaurant.webAdmin.get(path)).data,
+		elsewhere: (action, body) =>
+			restaurant.webAdmin.post(`${path}/${action}`, { ...body, version: order.version }),
+	});
+}
+
+describe("a payment that is lost", () => {
+	const lostPayment = () => cutOff((actions, order) => actions.markPaid(order, "cash"));
+
+	test("says Already paid if another till has taken one, so that the cash goes back", async () => {
+		const rig = await lostPayment();
+		await rig.elsewhere("mark-paid", { method: "card_terminal" });
+
+		await comeBackOnline(rig);
+
+		expect(firstNotice(rig)).toMatchObject({
+			title: "Not done: Mark #1 paid (Cash)",
+			detail: "Already paid. Give back any money taken here.",
+			canRetry: false,
+		});
+	});
+
+	test("says to give the money back if the order has been cancelled", async () => {
+		const rig = await lostPayment();
+		await cancelElsewhere(rig.restaurant, rig.order);
+
+		await comeBackOnline(rig);
+
+		expect(firstNotice(rig).detail).toBe(
+			"The order is now cancelled. Give back any money taken here.",
+		);
+	});
+
+	test("can be tried again though the order has moved on", async () => {
+		const rig = await lostPayment();
+		await moveElsewhere(rig.restaurant, rig.order, "preparing");
+		await comeBackOnline(rig);
+
+		await tryAgain(rig);
+
+		expect((await rig.saved()).paidMethod).toBe("cash");
+	});
+});
+
+test("a lost +20 min is not confirmed by another tablet's +5", async () => {
+	const rig = await cutOff((actions, order) => actions.delay(order, 20));
+	await rig.elsewhere("delay", { minutes: 5 });
+
+	await comeBackOnline(rig);
+
+	expect(noticeTitles(rig)).toEqual(["Not done: Delay #1 by 20 min"]);
+});
+
+test("a lost move is not offered again once the order is past it", async () => {
+	const rig = await cutOff((actions, order) => actions.move(order, { status: "preparing" }));
+	await moveElsewhere(rig.restaurant, rig.order, "preparing", "ready");
+
+	await comeBackOnline(rig);
+
+	expect(firstNotice(rig)).toMatchObject({
+		detail: expect.stringContaining("now ready"),
+		canRetry: false,
+	});
+});
+
+describe("a cancellation that is lost", () => {
+	const lostCancellation = () => cutOff((actions, order) => actions.cancel(order, "No driver"));
+
+	test("is named as not done", async () => {
+		const rig = await lostCancellation();
+
+		await comeBackOnline(rig);
+
+		expect(noticeTitles(rig)).toEqual(["Not done: Cancel #1"]);
+	});
+
+	test("keeps its reason when tried again, and is no news to this tablet", async () => {
+		const rig = await lostCancellation();
+		await comeBackOnline(rig);
+
+		await tryAgain(rig);
+
+		expect((await rig.saved()).cancelReason).toBe("No driver");
+		expect(noticeTitles(rig)).toEqual([]);
+	});
+});

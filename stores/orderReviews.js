@@ -1,0 +1,36 @@
+import {
+	canStaffCancel,
+	isCalledOff,
+	isInKitchen,
+	nextStatus,
+} from "@passbell/domain/orders/status.js";
+import { GIVE_MONEY_BACK, statusLabel } from "../constants/orderLabels.js";
+import { dotted } from "../constants/wording.js";
+
+/** Whether a write can still be right for an order that has changed. One not listed can't. */
+const STILL_FITS = {
+	moveOrder: (order, { status }, { workflow }) =>
+		status === "rejected" ? order.status === "new" : status === nextStatus(order, workflow),
+	markOrderPaid: (order) => order.paymentStatus === "unpaid" && !isCalledOff(order),
+	cancelOrder: canStaffCancel,
+	delayOrder: isInKitchen,
+};
+
+/** What staff should know of a write that was not done, given the order as it is now. */
+export function reviewOrderWrite({ call, body, refusal }, order, tenant) {
+	if (!order) return { canRetry: false };
+	if (order.version === body.version) return {};
+	if (STILL_FITS[call]?.(order, body, tenant)) {
+		return {
+			canRetry: true,
+			detail: dotted(refusal.message, "The order has changed, so check it first"),
+		};
+	}
+
+	const now = `The order is now ${statusLabel(order.type, order.status).toLowerCase()}`;
+	if (call !== "markOrderPaid") return { canRetry: false, detail: dotted(refusal.message, now) };
+	return {
+		canRetry: false,
+		detail: `${isCalledOff(order) ? now : "Already paid"}. ${GIVE_MONEY_BACK}`,
+	};
+}

@@ -1,0 +1,166 @@
+import { Refusal } from "@passbell/domain/refusal.js";
+import { DAY, MINUTE } from "@passbell/domain/time.js";
+import { withdrawn } from "@passbell/domain/writes.js";
+import { EventEmitter } from "eventemitter3";
+import * as v from "valibot";
+import { createStore } from "zustand/vanilla";
+import { keepAsking } from "../services/keepAsking.js";
+import { createSavedValue } from "../services/storage/savedValue.js";
+
+/**
+ * One thing that staff asked the server to do.
+ * @typedef {object} Write
+ * @property {string} id new for each attempt
+ * @property {string} name what staff would call it, such as "Accept #41"
+ * @property {string} call its name in `CALLS`
+ * @property {string} subjectId what it changes: the id in the call's path, or else a word for it
+ * @property {object} body
+ * @property {string} tenantId
+ * @property {string} tenantName
+ * @property {number} sentAt
+ * @property {"sending" | "unknown" | "done" | "notDone"} state
+ * @property {{code: string, message: string} | null} refusal why it was not done
+ */
+
+const DONE_SHOWN_FOR = MINUTE;
+// Well within the time for which the server remembers a write's id.
+const SAVED_FOR = 7 * DAY;
+
+const writeShape = v.object({
+	...v.entriesFromList(["id", "name", "call", "subjectId", "tenantId", "tenantName"], v.string()),
+	body: v.looseObject({}),
+	sentAt: v.number(),
+	state: v.picklist(["sending", "unknown", "notDone"]),
+	refusal: v.nullable(v.object({ code: v.string(), message: v.string() })),
+});
+
+export function isUnsettled({ state }) {
+	return state === "sending" || state === "unknown";
+}
+
+/**
+ * The one way in which this tablet writes. It holds each Write until it is known to be done, or
+ * until staff dismiss it, through a switch of tenant and a restart.
+ */
+export function createWritesStore({ device, api, session }) {
+	const { clock, log, newId } = device;
+	const store = createStore(() => ({ writes: [] }));
+	const saved = createSavedValue(device, "writes", v.array(writeShape));
+	const events = new EventEmitter();
+
+	const all = () => store.getState().writes;
+	const find = (id) => all().find((write) => write.id === id);
+	const keepOnly = (shouldKeep) => store.setState({ writes: all().filter(shouldKeep) });
+	const dismiss = (id) => keepOnly((write) => write.id !== id);
+	const isSignedIn = () => session.getState().token !== null;
+
+	function update({ id }, change) {
+		store.setState({
+			writes: all().map((held) => (held.id === id ? { ...held, ...change } : held)),
+		});
+	}
+
+	function markNotDone(write, { code, message }) {
+		update(write, { state: "notDone", refusal: { code, message } });
+	}
+
+	function askAbout(write, ask) {
+		return keepAsking({
+			ask: () => ask(write),
+			canAsk: () => isSignedIn() && find(write.id),
+			clock,
+			log,
+		});
+	}
+
+	/** Resolves to the write's reply, or to undefined if it was not made. */
+	async function findOut(write) {
+		update(write, { state: "unknown" });
+		if (!(await askAbout(write, api.settle))) return markNotDone(write, withdrawn());
+
+		// A repeat changes nothing, and brings the reply that was lost.
+		const reply = await askAbout(write, api.send);
+		update(write, { state: "done" });
+		clock.after(DONE_SHOWN_FOR, () => dismiss(write.id));
+		events.emit("done", write);
+		return reply;
+	}
+
+	/** Resolves to the reply once the write is known to be done, or rejects with a Refusal. */
+	async function send({ body = {}, ...intent }) {
+		const write = {
+			...intent,
+			body,
+			id: newId(),
+			sentAt: clock.now(),
+			state: "sending",
+			refusal: null,
+		};
+		store.setState({ writes: [...all().filter((held) => !replaces(write, held)), write] });
+		try {
+			const reply = await api.send(write);
+			dismiss(write.id);
+			events.emit("done", write);
+			return reply;
+		} catch (error) {
+			if (error instanceof Refusal) {
+				markNotDone(write, error);
+				throw Object.assign(error, { write });
+			}
+			const reply = await findOut(write);
+			if (reply) return reply;
+			throw Object.assign(withdrawn(), { write });
+		}
+	}
+
+	/** A write may name a customer, so none is left in storage once the login has ended. */
+	function save() {
+		const kept = isSignedIn() ? all().filter(({ state }) => state !== "done") : [];
+		saved.save(kept).catch((error) => log.warn("Writes not saved", error));
+	}
+
+	function followLogin({ token }, before) {
+		if (token === before.token) return;
+		if (token) keepOnly(({ tenantId }) => session.findTenant(tenantId));
+		else save();
+	}
+
+	return {
+		...store,
+		send,
+		find,
+		dismiss,
+
+		/** Gives a workspace its `write({name, call, subjectId, body})`. */
+		writerFor: (tenant) => (intent) =>
+			send({ ...intent, tenantId: tenant.id, tenantName: tenant.name }),
+
+		onDone(listener) {
+			events.on("done", listener);
+			return () => events.off("done", listener);
+		},
+
+		/** Follows `session.restore`. */
+		async restore() {
+			try {
+				const writes = (await saved.load()) ?? [];
+				store.setState({ writes: writes.filter(({ sentAt }) => clock.now() - sentAt < SAVED_FOR) });
+			} catch (error) {
+				// Orders must arrive whatever else could not be read.
+				log.warn("Writes not read", error);
+			}
+			store.subscribe(save);
+			session.subscribe(followLogin);
+			all().filter(isUnsettled).forEach(findOut);
+		},
+	};
+}
+
+/** Doing a thing again by hand answers its notice, just as Try again does. */
+function replaces(write, earlier) {
+	return (
+		earlier.state === "notDone" &&
+		["tenantId", "call", "subjectId"].every((key) => earlier[key] === write[key]) &&
+		Object.keys(earlier.body).every((field) => field in write.body)
+	);
+}
