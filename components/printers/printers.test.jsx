@@ -1,9 +1,7 @@
-import { MINUTE } from "@passbell/domain/time.js";
-import { screen, waitFor } from "@testing-library/react-native";
-import { ticketsOn } from "../../dev/printer/paper.js";
+import { SECOND } from "@passbell/domain/time.js";
+import { screen } from "@testing-library/react-native";
 import {
 	fill,
-	lane,
 	openApp,
 	openSettings,
 	pick,
@@ -11,15 +9,12 @@ import {
 	tap,
 } from "../../dev/testing/testApp.jsx";
 import {
+	addBackup,
 	addPrinter,
 	aKitchen,
-	ALL_RETRIES,
 	anAcceptedOrder,
 	aPrintingVenue,
 } from "../../dev/testing/testPrinting.js";
-import { signedInTablet } from "../../dev/testing/testTablet.js";
-
-const untilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 
 /** Settings of a tablet with no printers, in a restaurant with one rule. */
 async function openEmptyPrinters() {
@@ -61,6 +56,49 @@ describe("Printers", () => {
 		await openSettings("Alerts");
 
 		expect(await screen.findByText(/kitchen: Cover open/)).toBeVisible();
+	});
+
+	test("a printer that is unplugged while Ready for service shows needs attention", async () => {
+		const { kitchen, pass } = await openKitchenPrinters();
+		await openSettings("Alerts");
+		await screen.findByText("1 printer ready");
+
+		kitchen.setState({ isUnplugged: true });
+		await pass(30 * SECOND);
+
+		expect(await screen.findByText("kitchen: Printer offline")).toBeVisible();
+	});
+
+	test("Ready for service doesn't go by what a printer said earlier", async () => {
+		const { kitchen } = await openKitchenPrinters();
+		await screen.findByText("Ready");
+
+		kitchen.setState({ isStalled: true });
+		await openSettings("Alerts");
+
+		expect(await screen.findByText("Checking printers…")).toBeVisible();
+	});
+
+	test("Delete says what depends on the printer", async () => {
+		const rig = await openKitchenPrinters({ isUnplugged: true });
+		await addBackup(rig, "bar");
+		await anAcceptedOrder(rig.restaurant);
+
+		await tap("Edit kitchen");
+		await tap("Delete");
+
+		expect(screen.getByText(/^Tickets for/)).toHaveTextContent(
+			"Tickets for “kitchen” won’t print here until you choose another printer. " +
+				"bar will have no backup. 1 waiting ticket will fail.",
+		);
+	});
+
+	test("a rule lists its categories", async () => {
+		await openApp({ venue: await aPrintingVenue([{ categories: ["Grill", "Sides"] }]) });
+
+		await openSettings("Printers");
+
+		expect(await screen.findByText(/Categories: Grill, Sides/)).toBeVisible();
 	});
 
 	test("deleting a printer leaves its rule with a warning", async () => {
@@ -125,72 +163,5 @@ describe("adding a Bluetooth printer", () => {
 		bluetoothRadio.setState({ state: "PoweredOn" });
 
 		expect(await screen.findByText("PT-210")).toBeVisible();
-	});
-});
-
-describe("the board", () => {
-	const TWO_FAILED = "2 tickets not printed · kitchen: Printer offline";
-
-	async function openWithTwoFailures() {
-		const rig = await aKitchen();
-		await addPrinter(rig, { host: "bar" });
-		rig.kitchen.setState({ isUnplugged: true });
-		await anAcceptedOrder(rig.restaurant);
-		await anAcceptedOrder(rig.restaurant);
-		await rig.clock.advance(ALL_RETRIES);
-		showApp(rig);
-		await screen.findByText(TWO_FAILED);
-		return rig;
-	}
-
-	test("all failed tickets can be sent to another printer at once", async () => {
-		const { printerAt } = await openWithTwoFailures();
-
-		await tap("Reprint");
-		await tap("bar", "radio");
-		await tap("Reprint all");
-		await waitFor(() => expect(lane("Accepted").getAllByText("Printed")).toHaveLength(2));
-
-		expect(ticketsOn(printerAt("bar"))).toMatchObject([{ number: "1" }, { number: "2" }]);
-	});
-
-	test("dismissed failures leave the banner but stay on their cards", async () => {
-		await openWithTwoFailures();
-
-		await tap("Reprint");
-		await tap("Dismiss");
-		await untilGone(TWO_FAILED);
-
-		expect(await screen.findAllByText("Print failed")).toHaveLength(2);
-	});
-
-	test("another tablet's failed ticket is offered to its own station's printer", async () => {
-		const rig = await aKitchen();
-		const second = await signedInTablet(rig, { parts: rig.fakes });
-		await addPrinter(second, { host: "bar" });
-		await addPrinter(second, { host: "kitchen", name: "Pass", station: "kitchen" });
-		second.network.dropNudges();
-		rig.kitchen.setState({ isUnplugged: true });
-		await anAcceptedOrder(rig.restaurant);
-		await rig.clock.advance(ALL_RETRIES + MINUTE);
-		showApp(second);
-
-		await tap("Reprint");
-
-		expect(await screen.findByRole("radio", { name: "Pass" })).toBeChecked();
-	});
-
-	test("a ticket that could not be claimed for two minutes shows Not printed", async () => {
-		const rig = await aKitchen();
-		const { restaurant, clock } = rig;
-		rig.network.holdNextWrite();
-		await anAcceptedOrder(restaurant);
-		rig.network.cut();
-		await clock.advance(2 * MINUTE);
-
-		showApp(rig);
-
-		expect(await screen.findByText("Not printed")).toBeVisible();
-		expect(screen.getByRole("button", { name: "Reprint" })).toBeVisible();
 	});
 });

@@ -40,6 +40,15 @@ export function createStage(demo, look) {
 		await openTabs(...tabs);
 	}
 
+	async function lock() {
+		await openTabs("Settings", "Biometric unlock");
+		await tap("Unlock with", "switch");
+		await tap("Right finger");
+		await page.keyboard.press("Alt+H");
+		await tap("Open Passbell");
+		await tap("Wrong finger");
+	}
+
 	async function goOffline() {
 		await page.context().setOffline(true);
 		await see("Offline — showing");
@@ -56,6 +65,7 @@ export function createStage(demo, look) {
 		openEmpty,
 		openTabs,
 		signIn,
+		lock,
 		goOffline,
 	};
 }

@@ -2,6 +2,7 @@
 import { anAwkwardOrder } from "../demo/customers.js";
 import { seededChance } from "../demo/seededChance.js";
 import { moveElsewhere, TO_READY } from "../testing/webAdmin.js";
+import { TICKET_SCENES } from "./ticketScenes.js";
 
 const empty =
 	(...tabs) =>
@@ -71,13 +72,9 @@ export const TROUBLE_SCENES = {
 		await see("Open Do Not Disturb");
 	},
 
-	async locked({ open, tap, page }) {
-		await open("Settings", "Biometric unlock");
-		await tap("Unlock with", "switch");
-		await tap("Right finger");
-		await page().keyboard.press("Alt+H");
-		await tap("Open Passbell");
-		await tap("Wrong finger");
+	async locked({ open, lock }) {
+		await open();
+		await lock();
 	},
 
 	async "booking-with-errors"({ open, tap, fill }) {
@@ -123,16 +120,7 @@ export const TROUBLE_SCENES = {
 		await tap(`#${order.number}`);
 	},
 
-	async "ticket-not-printed"({ demo, open, tap }) {
-		await fetch(`${demo.url}/printers/0`, {
-			method: "PATCH",
-			headers: { "Content-Type": "application/json" },
-			body: JSON.stringify({ isOutOfPaper: true }),
-		});
-		await open();
-		await tap("Accept order");
-		await tap("Reprint");
-	},
+	...TICKET_SCENES,
 
 	async "board-cancellation"({ demo: { restaurant }, open, see }) {
 		await open();

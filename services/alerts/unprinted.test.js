@@ -1,22 +1,48 @@
+import { SECOND } from "@passbell/domain/time.js";
 import { aKitchen, ALL_RETRIES, anAcceptedOrder } from "../../dev/testing/testPrinting.js";
 
-async function failToPrintWhileApp(state) {
-	const { restaurant, clock, kitchen, device } = await aKitchen();
-	device.appState.moveTo(state);
-	kitchen.setState({ isOutOfPaper: true });
-	await anAcceptedOrder(restaurant);
-	await clock.advance(ALL_RETRIES);
-	return device;
+async function failToPrintWhileApp(state, time = ALL_RETRIES) {
+	const rig = await aKitchen();
+	rig.device.appState.moveTo(state);
+	rig.kitchen.setState({ isOutOfPaper: true });
+	await anAcceptedOrder(rig.restaurant);
+	await rig.pass(time);
+	return rig;
 }
 
 test("a ticket that fails in the background raises a notification", async () => {
-	const { notifications } = await failToPrintWhileApp("background");
+	const { device } = await failToPrintWhileApp("background");
 
-	expect(notifications.titles()).toEqual(["Ticket for #1 not printed"]);
+	expect(device.notifications.titles()).toEqual(["Ticket for #1 not printed"]);
+});
+
+test("a tap on that notification offers Reprint", async () => {
+	const { device, workspace } = await failToPrintWhileApp("background");
+
+	device.notifications.tap("Ticket for #1 not printed");
+
+	expect(workspace.printing.troubles.getState().isListOpen).toBe(true);
 });
 
 test("a ticket that fails while the app is open sounds a warning", async () => {
-	const { speaker } = await failToPrintWhileApp("active");
+	const { device } = await failToPrintWhileApp("active");
 
-	expect(speaker.played).toEqual(["warning"]);
+	expect(device.speaker.played).toEqual(["warning"]);
+});
+
+test("a ticket that is still being retried makes no sound", async () => {
+	const { device } = await failToPrintWhileApp("active", ALL_RETRIES - SECOND);
+
+	expect(device.speaker.played).toEqual([]);
+});
+
+test("an old ticket that prints as soon as the tablet is back makes no sound", async () => {
+	const rig = await aKitchen();
+	rig.switchOff();
+	await anAcceptedOrder(rig.restaurant);
+	await rig.pass(2 * ALL_RETRIES);
+
+	const { device } = await rig.restart();
+
+	expect(device.speaker.played).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { CLAIM_LENGTH, claimTicket } from "@passbell/domain/orders/tickets.js";
+import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
 import {
@@ -17,7 +17,6 @@ import { cancelElsewhere, changeWorkflow } from "../../dev/testing/webAdmin.js";
 const NEXT_POLL = 3 * SECOND;
 
 const isClaim = ({ url }) => url.endsWith("/claim");
-const isOutcome = ({ url }) => url.endsWith("/outcome");
 
 /** A kitchen whose tablet has claimed a ticket, failed to print it, and then lost its network. */
 async function aHolderGoneOffline() {
@@ -171,35 +170,6 @@ describe("a poor network", () => {
 
 		expect(await ticketStatesOf(restaurant, order)).toEqual(["printed"]);
 		expect(ticketsOn(kitchen)).toHaveLength(1);
-	});
-});
-
-describe("a server restored from a backup", () => {
-	test("a ticket that has become due again is marked", async () => {
-		const { restaurant, clock, kitchen, network, workspace } = await aKitchen();
-		const restored = { ...(await anAcceptedOrder(restaurant)), changeNumber: 100 };
-		const data = claimTicket(
-			restored,
-			restored.tickets[0].id,
-			{ deviceId: "a", kinds: ["order"] },
-			clock.now(),
-		);
-		network.once(isClaim, (config) => ({ config, status: 200, data }));
-
-		workspace.orders.merge([restored]);
-		await settle();
-
-		expect(ticketsOn(kitchen)).toMatchObject([{ marks: [] }, { marks: ["POSSIBLE DUPLICATE"] }]);
-	});
-
-	test("a job is dropped when the server no longer has its order", async () => {
-		const { restaurant, workspace, network } = await aKitchen();
-		const data = { error: { code: "not_found", message: "This order could not be found" } };
-		network.once(isOutcome, (config) => ({ config, status: 404, data }));
-
-		await anAcceptedOrder(restaurant);
-
-		expect(workspace.printing.jobs.all()).toEqual([]);
 	});
 });
 

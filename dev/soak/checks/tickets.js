@@ -56,9 +56,10 @@ function isOnPaper({ kind, remotePrinterId, copies }, papers) {
 /** Papers that a station would go on cooking from, as no slip takes them back. */
 function papersLeftStanding(order, papers) {
 	if (!isCalledOff(order)) return [];
+	// A slip that names no printer goes to its station's, which has the station's name.
 	const isTakenBack = ({ station, printer }) =>
 		ticketsOwed(order).some(
-			(slip) => stationOf(slip) === station && slip.printer?.name === printer,
+			(slip) => stationOf(slip) === station && (slip.printer?.name ?? station) === printer,
 		);
 	return papers.filter((paper) => paper.kind === "order" && !isTakenBack(paper));
 }
