@@ -2,7 +2,13 @@ import { MINUTE } from "@passbell/domain/time.js";
 import { screen, waitFor } from "@testing-library/react-native";
 import { ticketsOn } from "../../dev/printer/paper.js";
 import { lane, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
-import { addBackup, addPrinter, aKitchen, ALL_RETRIES, anAcceptedOrder } from "../../dev/testing/testPrinting.js";
+import {
+	addBackup,
+	addPrinter,
+	aKitchen,
+	ALL_RETRIES,
+	anAcceptedOrder,
+} from "../../dev/testing/testPrinting.js";
 import { signedInTablet } from "../../dev/testing/testTablet.js";
 
 const untilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());

@@ -1,13 +1,6 @@
 import { SECOND } from "@passbell/domain/time.js";
 import { screen } from "@testing-library/react-native";
-import {
-	fill,
-	openApp,
-	openSettings,
-	pick,
-	showApp,
-	tap,
-} from "../../dev/testing/testApp.jsx";
+import { fill, openApp, openSettings, pick, showApp, tap } from "../../dev/testing/testApp.jsx";
 import {
 	addBackup,
 	addPrinter,

@@ -1,7 +1,12 @@
 import { createOrdersStore } from "../../stores/ordersStore.js";
 import { createPrintableOrders } from "./printableOrders.js";
 
-const anOrder = (id, state, changeNumber = 1) => ({ id, status: "accepted", changeNumber, tickets: [{ state }] });
+const anOrder = (id, state, changeNumber = 1) => ({
+	id,
+	status: "accepted",
+	changeNumber,
+	tickets: [{ state }],
+});
 
 function aBoardOf(received, jobs = []) {
 	const board = createOrdersStore();
@@ -27,7 +32,8 @@ test("an order is let go once its ticket has printed", () => {
 test("an order is let go once it has left the board", () => {
 	const { board, awaitedIds } = aBoardOf([anOrder("a", "due")]);
 
-	board.keepOnly(() => false);
+	board.beginLoad();
+	board.takeUpdate({ orders: [], isWholeList: true });
 
 	expect(awaitedIds()).toEqual([]);
 });

@@ -28,7 +28,10 @@ test("a ticket that has become due again is marked, however many came after it",
 
 	await rig.restart(rig.acceptAgain);
 
-	expect(ticketsOn(rig.kitchen).at(-1)).toMatchObject({ number: "1", marks: ["POSSIBLE DUPLICATE"] });
+	expect(ticketsOn(rig.kitchen).at(-1)).toMatchObject({
+		number: "1",
+		marks: ["POSSIBLE DUPLICATE"],
+	});
 });
 
 test("it is marked by another tablet too", async () => {
