@@ -1,13 +1,13 @@
 // Reads {order, tenant} as JSON on standard input, and writes the ticket's bytes.
 import { json } from "node:stream/consumers";
 import { parseArgs } from "node:util";
+import { itemShape, orderShape, tenantShape } from "@passbell/domain/api/shapes.js";
 import { CHARACTER_SETS, DEFAULT_CHARACTER_SET } from "@passbell/domain/printing/characterSets.js";
 import { DEFAULT_LANGUAGE, LANGUAGES } from "@passbell/domain/printing/languages/index.js";
 import { columnsShape, newPrinter, PAPER_WIDTHS } from "@passbell/domain/printing/printers.js";
 import { renderDocument } from "@passbell/domain/printing/render.js";
 import { ticketDocument } from "@passbell/domain/printing/ticket.js";
 import * as v from "valibot";
-import { itemShape, orderShape, tenantShape } from "../services/api/shapes.js";
 import { drawText } from "./printer/drawText.js";
 
 const OPTIONS = {

@@ -1,7 +1,7 @@
+import { textOrNull } from "@passbell/domain/api/shapes.js";
 import isEqual from "fast-deep-equal";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { textOrNull } from "../services/api/shapes.js";
 import { createSavedValue } from "../services/storage/savedValue.js";
 
 export const CANCELLATIONS_CACHE = {

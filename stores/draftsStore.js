@@ -1,17 +1,17 @@
+import { draftShape } from "@passbell/domain/api/shapes.js";
 import * as v from "valibot";
 import { GIVE_MONEY_BACK, paymentName } from "../constants/orderLabels.js";
-import { draftShape } from "../services/api/draftsApi.js";
 import { asManyAsFit } from "./cacheLimit.js";
 
 const KEY = ["drafts"];
 const MAX_CACHED_CHARACTERS = 200_000;
 
 /** The drafts that await payment. The newest come first, so abandoned checkouts sink. */
-export function createDraftsStore({ api, lists, write }) {
+export function createDraftsStore({ request, lists, write }) {
 	const list = lists.keep({
 		key: KEY,
 		follows: ["drafts"],
-		fetch: async () => (await api.fetchDrafts()).reverse(),
+		fetch: async () => (await request("listDrafts")).drafts.reverse(),
 		shape: v.array(draftShape),
 		trim: (drafts) => asManyAsFit(drafts, MAX_CACHED_CHARACTERS),
 	});

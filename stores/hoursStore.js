@@ -1,11 +1,16 @@
+import { hoursShape } from "@passbell/domain/api/shapes.js";
 import { DAY_NAMES } from "../constants/weekdays.js";
-import { hoursShape } from "../services/api/settingsApi.js";
 
 const KEY = ["hours"];
 
-export function createHoursStore({ api, lists, write }) {
+export function createHoursStore({ request, lists, write }) {
 	return {
-		...lists.keep({ key: KEY, follows: ["settings"], fetch: api.fetchHours, shape: hoursShape }),
+		...lists.keep({
+			key: KEY,
+			follows: ["settings"],
+			fetch: () => request("getHours"),
+			shape: hoursShape,
+		}),
 
 		/** Only these days are sent, so another tablet's change to the rest stands. */
 		async saveDays(days) {

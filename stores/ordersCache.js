@@ -1,6 +1,6 @@
+import { orderShape } from "@passbell/domain/api/shapes.js";
 import { oldestFirst } from "@passbell/domain/orders/board.js";
 import * as v from "valibot";
-import { orderShape } from "../services/api/shapes.js";
 import { asManyAsFit } from "./cacheLimit.js";
 import { indexed } from "./ordersStore.js";
 

@@ -1,7 +1,7 @@
+import { reservationShape } from "@passbell/domain/api/shapes.js";
 import { addDays, localDate } from "@passbell/domain/time.js";
 import * as v from "valibot";
 import { partyName, STATE_LOOKS } from "../constants/reservationLabels.js";
-import { reservationShape } from "../services/api/reservationsApi.js";
 import { asManyAsFit } from "./cacheLimit.js";
 
 const KEY = ["reservations"];
@@ -10,7 +10,7 @@ const MAX_CACHED_CHARACTERS = 400_000;
 const dayShape = v.object({ date: v.string(), reservations: v.array(reservationShape) });
 
 /** Today is always held, and so is tomorrow, for a tablet that is offline at midnight. */
-export function createReservationsStore({ api, lists, write, serverClock, tenant }) {
+export function createReservationsStore({ request, lists, write, serverClock, tenant }) {
 	const dateOf = (instant) => localDate(instant, tenant.getState().tenant.timezone);
 
 	/** One day's list, of `{date, reservations}`. */
@@ -18,7 +18,7 @@ export function createReservationsStore({ api, lists, write, serverClock, tenant
 		lists.define({
 			key: [...KEY, date],
 			follows: ["reservations"],
-			fetch: async () => ({ date, reservations: await api.fetchDay(date) }),
+			fetch: async () => ({ date, ...(await request("listReservations", { query: { date } })) }),
 		});
 
 	function todayAndTomorrow() {

@@ -1,18 +1,21 @@
+import { salesShape } from "@passbell/domain/api/shapes.js";
 import * as v from "valibot";
 import { SALES_RANGES } from "../constants/salesRanges.js";
-import { salesShape } from "../services/api/salesApi.js";
 
 const savedShape = v.object({ summary: v.nullable(salesShape), updatedAt: v.nullable(v.number()) });
 
 /** By range, a list of `{summary, updatedAt}`. The server sums them on request, so only if shown. */
-export function createSalesLists({ api, lists, serverClock, appState }) {
+export function createSalesLists({ request, lists, serverClock, appState }) {
 	function salesIn(range) {
 		const key = ["sales", range];
 		const list = lists.define({
 			key,
 			// Midnight changes the figures without changing any order.
 			follows: ["orders", "minute"],
-			fetch: async () => ({ updatedAt: serverClock.now(), summary: await api.fetchSummary(range) }),
+			fetch: async () => ({
+				updatedAt: serverClock.now(),
+				summary: await request("getSales", { query: { range } }),
+			}),
 			enabled: () => appState.currentState !== "background",
 			staleTime: 0,
 		});

@@ -1,9 +1,8 @@
+import { tenantShape, textOrNull } from "@passbell/domain/api/shapes.js";
 import { ROLES } from "@passbell/domain/roles.js";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { createAccountApi } from "../services/api/accountApi.js";
 import { createApiClient } from "../services/api/client.js";
-import { textOrNull, tenantShape } from "../services/api/shapes.js";
 import { createQueryClient } from "../services/queryClient.js";
 import { createSavedValue } from "../services/storage/savedValue.js";
 import { createSignOutsStore } from "./signOutsStore.js";
@@ -51,14 +50,13 @@ export function createSessionStore(device) {
 		return createApiClient({ device, apiUrl, token, tenantId, onLoginEnded: () => expire(token) });
 	}
 
-	const accountApi = (login) => createAccountApi(clientOf(login));
 	const signOuts = createSignOutsStore({
-		signOut: (login) => accountApi(login).signOut(),
+		signOut: (login) => clientOf(login)("signOut"),
 		secrets,
 		clock,
 		log,
 	});
-	const fetchTenants = async () => (await accountApi(store.getState()).fetchTenants()).tenants;
+	const fetchTenants = async () => (await clientOf(store.getState())("listTenants")).tenants;
 	const findTenant = (tenantId) =>
 		queryClient.getQueryData(TENANTS_KEY).find(({ id }) => id === tenantId);
 
@@ -108,7 +106,7 @@ export function createSessionStore(device) {
 		requestFor: (tenantId) => clientOf(store.getState(), tenantId),
 		findTenant,
 
-		testApiUrl: (apiUrl) => accountApi({ apiUrl }).checkHealth(),
+		testApiUrl: (apiUrl) => clientOf({ apiUrl })("checkHealth"),
 
 		async changeApiUrl(apiUrl) {
 			if (apiUrl === store.getState().apiUrl) return;
@@ -118,7 +116,7 @@ export function createSessionStore(device) {
 
 		async signIn({ email, password }) {
 			const { apiUrl } = store.getState();
-			const login = await accountApi({ apiUrl }).signIn({ email, password });
+			const login = await clientOf({ apiUrl })("signIn", { body: { email, password } });
 			const { token, userId, role, tenants } = login;
 			await secrets.setItem(TOKEN_KEY, token);
 			// The address was changed while signing in, and this token must not go to the new one.

@@ -1,7 +1,7 @@
+import { tenantShape } from "@passbell/domain/api/shapes.js";
 import isEqual from "fast-deep-equal";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { tenantShape } from "../services/api/shapes.js";
 
 export const TENANT_CACHE = {
 	shape: v.object({ tenant: tenantShape }),

@@ -1,4 +1,5 @@
-import { createPrintingApi, printRulesShape } from "../../services/api/printingApi.js";
+import { printRulesShape } from "@passbell/domain/api/shapes.js";
+import { createPrintingApi } from "../../services/api/printingApi.js";
 import { createPrintableOrders } from "../../services/printing/printableOrders.js";
 import { createPrinterDriver } from "../../services/printing/printerDriver.js";
 import { createPrintQueue } from "../../services/printing/printQueue.js";

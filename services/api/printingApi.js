@@ -1,7 +1,5 @@
 import { PRINTABLE_KINDS } from "@passbell/domain/printing/jobs.js";
 
-export { printRulesShape } from "@passbell/domain/api/shapes.js";
-
 export function createPrintingApi(request, getDeviceId) {
 	const write = (name, id, fields) =>
 		request(name, { id, body: { ...fields, deviceId: getDeviceId() } });

@@ -1,1 +1,0 @@
-export * from "@passbell/domain/api/shapes.js";
