@@ -10,6 +10,7 @@ const STALLED_AFTER = 1.5 * SECOND;
  * Events:
  * - "loading": the next update will be a whole list.
  * - "update": `{orders, isWholeList, serverTime, tenant, revisions}`, after a poll's last page.
+ *   Some of its orders may be UnreadableOrders.
  * - "failure": the error of a poll that failed.
  *
  * @param listen starts the nudges, given `{onNudge, onReconnect}`, and returns their stop function
@@ -30,7 +31,6 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 	let isAsking = false;
 	let lastActiveAt;
 	let wasNudged = false;
-	let isCatchingUp = false;
 
 	function moveTo(nextCursor) {
 		cursor = nextCursor;
@@ -38,7 +38,6 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		cancellation = new AbortController();
 		isAsking = false;
 		wasNudged = false;
-		isCatchingUp = false;
 	}
 
 	function startOver() {
@@ -79,9 +78,9 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		const missing = [];
 		for (const id of unfinishedIds().filter((heldId) => !listed.has(heldId))) {
 			try {
-				missing.push(await api.fetchOrder(id));
+				missing.push(await api.fetchEvenIfUnreadable(id));
 			} catch (error) {
-				// A restored backup no longer has it, so it leaves the board.
+				// A restored backup no longer has it.
 				if (error.code !== "not_found") throw error;
 			}
 		}
@@ -91,12 +90,11 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 	/** @param page the changes that follow `cursor` */
 	function takePage({ cursor: nextCursor, hasMore, orders, ...tenantNews }) {
 		const update = { ...gathered, orders: [...gathered.orders, ...orders] };
-		const isComplete = !hasMore && !isCatchingUp;
-		const wantsMore = !isComplete || wasNudged;
+		const wantsMore = hasMore || wasNudged;
 
 		moveTo(nextCursor);
-		gathered = isComplete ? { orders: [], isWholeList: false } : update;
-		if (isComplete) events.emit("update", { ...tenantNews, ...update });
+		gathered = hasMore ? update : { orders: [], isWholeList: false };
+		if (!hasMore) events.emit("update", { ...tenantNews, ...update });
 		if (wantsMore) nudge();
 	}
 
@@ -162,14 +160,10 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 			});
 		},
 
-		/**
-		 * Holds back the next update until it has every change so far, and resolves once the listeners
-		 * have heard it, however long that takes. A page under way may be older, so one more follows.
-		 */
-		catchUp() {
-			isCatchingUp = true;
+		/** Polls now, and drops any reply that is under way, as it may be older than a write. */
+		askAgain() {
+			moveTo(cursor);
 			nudge();
-			return new Promise((resolve) => events.once("update", resolve));
 		},
 	};
 }

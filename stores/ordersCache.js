@@ -1,5 +1,6 @@
 import { orderShape } from "@passbell/domain/api/shapes.js";
 import { oldestFirst } from "@passbell/domain/orders/board.js";
+import { readOrder } from "@passbell/domain/orders/unreadable.js";
 import * as v from "valibot";
 import { asManyAsFit } from "./cacheLimit.js";
 import { indexed } from "./ordersStore.js";
@@ -7,14 +8,20 @@ import { indexed } from "./ordersStore.js";
 // Android cannot read back a row of more than 2 MB, and a character can take three bytes.
 const MAX_CHARACTERS = 600_000;
 
-/** How the board is cached: its open orders, and the newest of them if not all fit. */
+/** How the board is cached: its open and unreadable orders, and the newest if not all fit. */
 export const ORDERS_CACHE = {
-	shape: v.array(orderShape),
+	shape: v.array(v.looseObject({ id: v.string() })),
 
-	toSaved: ({ open }) => asManyAsFit([...open].sort(oldestFirst).reverse(), MAX_CHARACTERS),
+	toSaved: ({ open, unreadable }) =>
+		asManyAsFit([...[...open].sort(oldestFirst).reverse(), ...unreadable], MAX_CHARACTERS),
 
-	fromSaved: (orders) => ({
-		...indexed(new Map(orders.map((order) => [order.id, order]))),
-		source: "cache",
-	}),
+	fromSaved(saved) {
+		const orders = saved.map(readOrder);
+		const readable = orders.filter((order) => !order.isUnreadable);
+		return {
+			...indexed(new Map(readable.map((order) => [order.id, order]))),
+			unreadable: orders.filter((order) => order.isUnreadable),
+			source: "cache",
+		};
+	},
 };

@@ -1,8 +1,10 @@
 import { isWorthKeeping } from "@passbell/domain/orders/board.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
+import { unreadableAfter } from "@passbell/domain/orders/unreadable.js";
 import { isUnfinished } from "@passbell/domain/printing/jobs.js";
 import { todayBounds } from "@passbell/domain/time.js";
 import { EventEmitter } from "eventemitter3";
+import isEqual from "fast-deep-equal";
 import { createStore } from "zustand/vanilla";
 
 /** The status to draw: a move that is still on its way to the server counts already. */
@@ -18,11 +20,17 @@ export function newOrders(state) {
 /**
  * Today's orders and all open ones.
  * - `byId`, `open`: the server's latest word on each order.
+ * - `unreadable`: those that this release can't read, which are in neither.
  * - `pending`: by order id, this tablet's write that has no outcome yet.
  * - `source`: "none", then "cache" (open orders only) or "server".
  */
 export function createOrdersStore() {
-	const store = createStore(() => ({ ...indexed(new Map()), pending: new Map(), source: "none" }));
+	const store = createStore(() => ({
+		...indexed(new Map()),
+		unreadable: [],
+		pending: new Map(),
+		source: "none",
+	}));
 	const events = new EventEmitter();
 	let heldBeforeLoad = null;
 
@@ -32,9 +40,12 @@ export function createOrdersStore() {
 		store.setState({ pending });
 	}
 
+	/** An unreadable order counts only once the feed brings it, as nothing else says how new it is. */
 	function merge(orders) {
 		const held = store.getState().byId;
-		const newer = orders.filter((order) => isNewer(order, held.get(order.id)));
+		const newer = orders.filter(
+			(order) => !order.isUnreadable && isNewer(order, held.get(order.id)),
+		);
 		if (newer.length === 0) return;
 		store.setState(indexed(withNewest(new Map(held), newer)));
 		events.emit("received", newer);
@@ -49,14 +60,38 @@ export function createOrdersStore() {
 			(order) => order !== heldBeforeLoad.get(order.id),
 		);
 		const byId = withNewest(new Map(), [...orders, ...receivedMeanwhile]);
+		const lost = store.getState().open.filter(({ id }) => !byId.has(id));
 		heldBeforeLoad = null;
 		store.setState({ ...indexed(byId), source: "server" });
 		events.emit("received", [...byId.values()]);
+		if (lost.length > 0) events.emit("lost", lost);
+	}
+
+	function keepOnly(shouldKeep) {
+		const held = store.getState().byId;
+		const kept = [...held].filter(([, order]) => shouldKeep(order));
+		if (kept.length < held.size) store.setState(indexed(new Map(kept)));
+	}
+
+	/** The last readable copy of such an order is dropped, as it may be wrong in any way by now. */
+	function setUnreadable(unreadable) {
+		if (isEqual(unreadable, store.getState().unreadable)) return;
+		store.setState({ unreadable });
+		keepOnly((order) => !unreadable.some(({ id }) => id === order.id));
+	}
+
+	function takeUpdate({ orders, isWholeList }) {
+		// An order that changed between two pages is in both.
+		const latest = [...new Map(orders.map((order) => [order.id, order])).values()];
+		setUnreadable(unreadableAfter(store.getState().unreadable, latest, { isWholeList }));
+		if (isWholeList) finishLoad(latest.filter((order) => !order.isUnreadable));
+		else merge(latest);
 	}
 
 	return {
 		...store,
 		merge,
+		takeUpdate,
 
 		/** Calls `listener(orders)` with each fresh copy, from a poll or a reply. */
 		onReceived(listener) {
@@ -64,11 +99,18 @@ export function createOrdersStore() {
 			return () => events.off("received", listener);
 		},
 
+		/** Calls `listener(orders)` with the open orders that the server turns out not to have. */
+		onLost: (listener) => events.on("lost", listener),
+
 		beginLoad() {
 			heldBeforeLoad = store.getState().byId;
 		},
 
-		takeUpdate: ({ orders, isWholeList }) => (isWholeList ? finishLoad(orders) : merge(orders)),
+		/** Stops an unreadable order from ringing. */
+		markSeen(id) {
+			const marked = (order) => (order.id === id ? { ...order, isSeen: true } : order);
+			setUnreadable(store.getState().unreadable.map(marked));
+		},
 
 		/** The orders whose end this tablet has yet to hear of. */
 		unfinishedIds: () =>
@@ -76,9 +118,7 @@ export function createOrdersStore() {
 
 		forgetEarlierDays(now, { timezone }) {
 			const today = todayBounds(now, timezone);
-			const held = store.getState().byId;
-			const kept = [...held].filter(([, order]) => isWorthKeeping(order, today.start, now));
-			if (kept.length < held.size) store.setState(indexed(new Map(kept)));
+			keepOnly((order) => isWorthKeeping(order, today.start, now));
 		},
 
 		/** @param {{call: string, version: number, shownStatus: string}} write */

@@ -51,7 +51,7 @@ test("the cached board fits in one Android storage row, however many orders are 
 	const order = aPlacedOrder({ note: "辛".repeat(1000) });
 	const open = Array.from({ length: 2000 }, (_, index) => ({ ...order, number: `${index + 1}` }));
 
-	const saved = ORDERS_CACHE.toSaved({ open });
+	const saved = ORDERS_CACHE.toSaved({ open, unreadable: [] });
 
 	expect(saved[0].number).toBe("2000");
 	expect(Buffer.byteLength(JSON.stringify(saved))).toBeLessThan(2_000_000);

@@ -25,7 +25,7 @@ export function createTenantStore({ watch, initialTenant }) {
 		receive(tenant) {
 			show(tenant);
 			// A tenant has no version, so a poll sent before this write must not be heard after it.
-			watch.catchUp();
+			watch.askAgain();
 		},
 	};
 }

@@ -1,9 +1,11 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { createOrderWatch } from "../../services/orderWatch.js";
+import { checkRepliesAgainstFeed } from "../../services/replyCheck.js";
 import { CANCELLATIONS_CACHE, createCancellationsStore } from "../../stores/cancellationsStore.js";
 import { CONNECTIVITY_CACHE, createConnectivityStore } from "../../stores/connectivityStore.js";
 import { ORDERS_CACHE } from "../../stores/ordersCache.js";
 import { createOrdersStore } from "../../stores/ordersStore.js";
+import { createRewindStore, REWIND_CACHE } from "../../stores/rewindStore.js";
 import { createServerClockStore, SERVER_CLOCK_CACHE } from "../../stores/serverClockStore.js";
 import { createTenantStore, TENANT_CACHE } from "../../stores/tenantStore.js";
 
@@ -22,6 +24,7 @@ export function wireFeed({
 	onClose,
 }) {
 	const orders = createOrdersStore();
+	const rewind = createRewindStore({ orders });
 	const cancellations = createCancellationsStore({
 		orders,
 		storage,
@@ -39,8 +42,10 @@ export function wireFeed({
 	const connectivity = createConnectivityStore({ watch });
 	watch.on("loading", orders.beginLoad);
 	watch.on("update", orders.takeUpdate);
+	checkRepliesAgainstFeed({ watch, orders });
 
 	cache.keep("orders", orders, ORDERS_CACHE);
+	cache.keep("rewind", rewind, REWIND_CACHE);
 	cache.keep("tenant", tenant, TENANT_CACHE);
 	cache.keep("link", connectivity, CONNECTIVITY_CACHE);
 	cache.keep("clock", serverClock, SERVER_CLOCK_CACHE).then(serverClock.tick);
@@ -52,5 +57,5 @@ export function wireFeed({
 	onClose(clock.every(SECOND, serverClock.tick));
 	onClose(clock.every(PRUNE_INTERVAL, prune));
 
-	return { watch, serverClock, tenant, connectivity, orders, cancellations };
+	return { watch, serverClock, tenant, connectivity, orders, rewind, cancellations };
 }

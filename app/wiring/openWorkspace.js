@@ -6,6 +6,7 @@ import { listenForNudges } from "../../services/nudge.js";
 import { createServerLists } from "../../services/serverLists.js";
 import { createCache } from "../../services/storage/cache.js";
 import { createNoticesStore } from "../../stores/noticesStore.js";
+import { unreadableNotices } from "../../stores/unreadableNotices.js";
 import { createWriteNotices } from "../../stores/writeNotices.js";
 import { wireAdmin } from "./admin.js";
 import { wireFeed } from "./feed.js";
@@ -36,7 +37,7 @@ export function openWorkspace({
 	const write = writes.writerFor(initialTenant);
 	const ordersApi = createOrdersApi(request);
 
-	const { watch, serverClock, tenant, connectivity, orders, cancellations } = wireFeed({
+	const { watch, serverClock, tenant, connectivity, orders, rewind, cancellations } = wireFeed({
 		ordersApi,
 		listen,
 		initialTenant,
@@ -55,6 +56,7 @@ export function openWorkspace({
 		tenant,
 		connectivity,
 		orders,
+		rewind,
 		cancellations,
 		lists,
 		...wireOrders({ ordersApi, write, orders, tenant }),
@@ -80,6 +82,8 @@ export function openWorkspace({
 	const writeNotices = createWriteNotices({ writes, tenantId, reviewers, onClose });
 	const notices = createNoticesStore([
 		workspace.cancellations,
+		unreadableNotices(orders),
+		rewind,
 		...workspace.printing.noticeSources,
 		writeNotices,
 	]);

@@ -8,7 +8,7 @@ import { orderChimes } from "../../stores/chimes.js";
 /** Starts the alerts of a workspace that has just opened. Returns a function that ends them. */
 export function startWorkspaceAlerts({
 	device: { backgroundWork, clock, log, storage },
-	workspace: { tenantId, watch, orders, notices },
+	workspace: { tenantId, watch, orders, rewind, notices },
 	notifier,
 	sounds,
 	appState,
@@ -16,7 +16,7 @@ export function startWorkspaceAlerts({
 }) {
 	const chimeSources = [orderChimes(orders)];
 	const orderAlerts = createOrderAlerts({
-		causes: createAlertCauses({ watch, orders, notices, chimeSources }),
+		causes: createAlertCauses({ watch, orders, rewind, notices, chimeSources }),
 		announced: createAnnounced({ storage, log, tenantId }),
 		clock,
 		notifier,

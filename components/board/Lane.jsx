@@ -8,6 +8,7 @@ import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { Caption, Chip, Row, TapGuard } from "../ui/index.js";
 import OrderCard from "./OrderCard.jsx";
+import UnreadableCards from "./UnreadableCards.jsx";
 
 const keyOf = (id) => id;
 
@@ -46,6 +47,7 @@ export default function Lane({ lane, onReveal }) {
 					data={ids}
 					keyExtractor={keyOf}
 					renderItem={renderCard}
+					ListFooterComponent={lane === "new" ? UnreadableCards : null}
 					initialNumToRender={6}
 					windowSize={3}
 					strictMode

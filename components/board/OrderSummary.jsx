@@ -7,7 +7,7 @@ import { counted, dotted } from "../../constants/wording.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useMoney, useServerTime } from "../../hooks/useWorkspace.js";
 import { useIsUnconfirmed } from "../../hooks/useWrites.js";
-import { PromiseChip } from "../orders/index.js";
+import { PromiseChip, SetbackChips } from "../orders/index.js";
 import { TicketChip } from "../printers/index.js";
 import { Chip, Column, Icon, Row, Text } from "../ui/index.js";
 
@@ -42,6 +42,7 @@ export default function OrderSummary({ order, timing }) {
 				{order.allergyNote && <Chip label="Allergy" icon="warning" tone="danger" />}
 				{order.paymentStatus === "unpaid" && <Chip label="Unpaid" tone="brand" />}
 				{isUnconfirmed && <Chip label="Not confirmed" icon="cloud-offline" tone="brand" />}
+				<SetbackChips order={order} />
 				<PromiseChip order={order} />
 				<TicketChip order={order} />
 			</Row>

@@ -1,6 +1,7 @@
+import { updateAdvice } from "@passbell/domain/orders/unreadable.js";
 import { FlatList } from "react-native";
 import { useHistory } from "../../hooks/useHistory.js";
-import { Loading, Notice } from "../ui/index.js";
+import { ListRow, Loading, Notice } from "../ui/index.js";
 import HistoryRow from "./HistoryRow.jsx";
 
 export default function HistoryList({ query, onOpen }) {
@@ -12,7 +13,13 @@ export default function HistoryList({ query, onOpen }) {
 			<FlatList
 				aria-label="Finished orders"
 				data={orders}
-				renderItem={({ item }) => <HistoryRow pastOrder={item} onOpen={onOpen} />}
+				renderItem={({ item }) =>
+					item.isUnreadable ? (
+						<ListRow icon="warning" tone="danger" title={updateAdvice(item)} />
+					) : (
+						<HistoryRow pastOrder={item} onOpen={onOpen} />
+					)
+				}
 				onEndReached={loadMore}
 				ListFooterComponent={progress}
 				windowSize={5}

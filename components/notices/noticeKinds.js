@@ -1,4 +1,5 @@
 import { PRINT_DELAY_KINDS, PRINT_FAILURE_KINDS } from "../printers/index.js";
+import { LostOrderDialog, RewindDialog } from "../rewind/index.js";
 
 const DISMISS_WRITE = {
 	label: "Dismiss",
@@ -13,6 +14,12 @@ const DISMISS_WRITE = {
  * With `isFor(notice)`, only some notices of the kind have it.
  */
 export const NOTICE_KINDS = {
+	rewind: { tone: "danger", icon: "warning", buttons: [{ label: "Review", opens: RewindDialog }] },
+	unreadable: {
+		tone: "danger",
+		icon: "download",
+		buttons: [{ label: "Silence", run: ({ orders }, { id }) => orders.markSeen(id) }],
+	},
 	cancelled: {
 		tone: "danger",
 		icon: "close-circle",
@@ -40,6 +47,12 @@ export const NOTICE_KINDS = {
 		buttons: [{ ...DISMISS_WRITE, isFor: (notice) => notice.canDismiss }],
 	},
 	...PRINT_DELAY_KINDS,
+	// It stays for as long as the order is being cooked, and must not hide newer trouble meanwhile.
+	lostOrder: {
+		tone: "danger",
+		icon: "warning",
+		buttons: [{ label: "Open", opens: LostOrderDialog }],
+	},
 	done: { tone: "success", icon: "checkmark-circle", buttons: [DISMISS_WRITE] },
 };
 

@@ -1,23 +1,18 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { STATUS_LOOKS } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
 import { useShownOrder } from "../../hooks/useBoard.js";
-import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
 import { TicketChip } from "../printers/index.js";
-import { Column, Dialog } from "../ui/index.js";
 import AnswerChip from "./AnswerChip.jsx";
-import Basket from "./Basket.jsx";
-import CustomerPanel from "./CustomerPanel.jsx";
+import { Dialog } from "../ui/index.js";
 import DetailActions from "./DetailActions.jsx";
 import OrderChips from "./OrderChips.jsx";
+import OrderContents from "./OrderContents.jsx";
 import PromisePanel from "./PromisePanel.jsx";
-import Timeline from "./Timeline.jsx";
+import SetbackChips from "./SetbackChips.jsx";
 
 /** @param props.pastOrder the copy to show when the order is too old for the tablet to hold */
 export default function OrderDetail({ orderId, pastOrder, onClose }) {
-	const styles = useStyles(createStyles);
-	const isSideBySide = useHasRoom(680);
 	const order = useShownOrder(orderId) ?? pastOrder;
 	const [prepMinutes, setPrepMinutes] = useState(undefined);
 	if (!order) return null;
@@ -29,6 +24,7 @@ export default function OrderDetail({ orderId, pastOrder, onClose }) {
 				<>
 					<OrderChips order={order} />
 					<AnswerChip order={order} />
+					<SetbackChips order={order} />
 					<TicketChip order={order} />
 				</>
 			}
@@ -38,23 +34,9 @@ export default function OrderDetail({ orderId, pastOrder, onClose }) {
 			error={order.status === "cancelled" && dotted("This order is cancelled", order.cancelReason)}
 			onClose={onClose}
 		>
-			<View style={[styles.parts, isSideBySide && styles.sideBySide]}>
-				<Column grow={isSideBySide}>
-					<Basket basket={order} />
-				</Column>
-				<Column gap="md" style={isSideBySide && styles.aside}>
-					<CustomerPanel order={order} />
-					<PromisePanel order={order} prepMinutes={prepMinutes} onChange={setPrepMinutes} />
-					<Timeline order={order} />
-				</Column>
-			</View>
+			<OrderContents order={order}>
+				<PromisePanel order={order} prepMinutes={prepMinutes} onChange={setPrepMinutes} />
+			</OrderContents>
 		</Dialog>
 	);
 }
-
-const createStyles = ({ space }) =>
-	StyleSheet.create({
-		parts: { gap: space.xxl },
-		sideBySide: { flexDirection: "row" },
-		aside: { width: "36%" },
-	});

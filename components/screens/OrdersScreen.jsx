@@ -1,3 +1,4 @@
+import { needsCard } from "@passbell/domain/orders/unreadable.js";
 import { useStore } from "zustand";
 import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
 import { AlertsOffBanner, SoundOffBanner } from "../alerts/index.js";
@@ -6,7 +7,9 @@ import { OrderDetail } from "../orders/index.js";
 import { SteadyArea } from "../ui/index.js";
 
 export default function OrdersScreen() {
-	const hasOpenOrders = useOrders(({ open }) => open.length > 0);
+	const hasCards = useOrders(
+		({ open, unreadable }) => open.length > 0 || unreadable.some(needsCard),
+	);
 	const { board } = useWorkspace();
 	const openedIds = useStore(board, (state) => state.openedIds);
 
@@ -16,7 +19,7 @@ export default function OrdersScreen() {
 			<SoundOffBanner />
 			<SteadyArea>
 				<BoardToolbar />
-				{hasOpenOrders ? <Lanes /> : <EmptyBoard />}
+				{hasCards ? <Lanes /> : <EmptyBoard />}
 				<HiddenOrdersChip />
 			</SteadyArea>
 			{openedIds.map((id) => (

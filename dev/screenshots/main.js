@@ -6,6 +6,7 @@ import { startDemo } from "../browser/demo.js";
 import { exportPreview } from "../preview/expo.js";
 import { findFaultyControls } from "./controls.js";
 import { EVERYDAY_SCENES } from "./everydayScenes.js";
+import { FEED_SCENES } from "./feedScenes.js";
 import { createStage } from "./stage.js";
 import { TROUBLE_SCENES } from "./troubleScenes.js";
 
@@ -27,8 +28,8 @@ const LOOKS = {
 };
 
 const filter = process.argv[2] ?? "";
-const scenes = Object.entries({ ...EVERYDAY_SCENES, ...TROUBLE_SCENES }).filter(([name]) =>
-	name.includes(filter),
+const scenes = Object.entries({ ...EVERYDAY_SCENES, ...FEED_SCENES, ...TROUBLE_SCENES }).filter(
+	([name]) => name.includes(filter),
 );
 
 function report(problem) {

@@ -21,13 +21,18 @@ export async function takeBackup(db) {
 		for (const table of tables) await tx.query(`CREATE TABLE ${copy}.${table} AS TABLE ${table}`);
 	});
 
-	return function rewind() {
+	async function restore(tx) {
+		await tx.query(onAllTables((table) => `DELETE FROM ${table}`));
+		await tx.query(onAllTables((table) => `INSERT INTO ${table} TABLE ${copy}.${table}`));
+		await tx.query(`DROP SCHEMA ${copy} CASCADE`);
+	}
+
+	/** @param [around] takes `(restore, tx)`, to work just before and after with no write between */
+	return function rewind(around = (restoreNow) => restoreNow()) {
 		return db.transaction(async (tx) => {
 			// Every write locks its tenant first, so this waits for those under way.
 			await tx.query("LOCK TABLE tenants IN EXCLUSIVE MODE");
-			await tx.query(onAllTables((table) => `DELETE FROM ${table}`));
-			await tx.query(onAllTables((table) => `INSERT INTO ${table} TABLE ${copy}.${table}`));
-			await tx.query(`DROP SCHEMA ${copy} CASCADE`);
+			await around(() => restore(tx), tx);
 		});
 	};
 }

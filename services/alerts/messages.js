@@ -1,4 +1,5 @@
 import { itemCount } from "@passbell/domain/orders/board.js";
+import { updateAdvice } from "@passbell/domain/orders/unreadable.js";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
 
@@ -17,6 +18,7 @@ export function isAboutTheRestaurant(notificationId) {
 }
 
 export function arrivalMessage(order) {
+	if (order.isUnreadable) return unreadableMessage(order);
 	const { id, number, status, type } = order;
 	const isWaiting = status === "new";
 	return {
@@ -25,6 +27,16 @@ export function arrivalMessage(order) {
 		title: `New order #${number} — ${isWaiting ? "open app to accept" : "accepted automatically"}`,
 		body: dotted(TYPE_LOOKS[type].label, counted(itemCount(order), "item")),
 		data: { orderId: id },
+	};
+}
+
+function unreadableMessage(order) {
+	return {
+		id: `order/${order.id}`,
+		sound: "newOrder",
+		title: updateAdvice(order),
+		body: "Open Passbell to silence it.",
+		data: { orderId: order.id },
 	};
 }
 

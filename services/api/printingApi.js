@@ -1,8 +1,9 @@
 import { PRINTABLE_KINDS } from "@passbell/domain/printing/jobs.js";
+import { requestWithOrder } from "./orderReplies.js";
 
 export function createPrintingApi(request, getDeviceId) {
 	const write = (name, id, fields) =>
-		request(name, { id, body: { ...fields, deviceId: getDeviceId() } });
+		requestWithOrder(request, name, { id, body: { ...fields, deviceId: getDeviceId() } });
 
 	return {
 		fetchRules: () => request("getPrintRules"),

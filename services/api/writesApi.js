@@ -1,14 +1,19 @@
 import { CALLS } from "@passbell/domain/api/calls.js";
+import { requestOrder } from "./orderReplies.js";
 
 /** Both calls take a Write of stores/writesStore.js, and are safe to repeat. */
 export function createWritesApi(requestFor) {
 	return {
-		send: ({ id, tenantId, call, subjectId, body }) =>
-			requestFor(tenantId)(call, {
+		send({ id, tenantId, call, subjectId, body }) {
+			const { creates, changes } = CALLS[call];
+			const request = requestFor(tenantId);
+			const input = {
 				id: subjectId,
 				body: { ...body, writeId: id },
-				key: CALLS[call].creates ? id : undefined,
-			}),
+				key: creates ? id : undefined,
+			};
+			return changes === "order" ? requestOrder(request, call, input) : request(call, input);
+		},
 
 		/** Resolves to whether the write was made. If it was not, it never will be. */
 		async settle({ id, tenantId }) {

@@ -88,8 +88,8 @@ export function createTicketClaims({
 			await call?.send();
 		} catch (error) {
 			device.log.warn("The server was not told of a ticket", error.message);
-			// A restored backup may not have the order any more.
-			if (error.code === "not_found") call.abandon();
+			// A restored backup may not have the order any more, and this release may not understand it.
+			if (error.code === "not_found" || error.code === "unreadable") call.abandon();
 		} finally {
 			askingAbout.delete(id);
 		}

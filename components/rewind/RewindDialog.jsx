@@ -1,0 +1,66 @@
+import { firstName, oldestFirst } from "@passbell/domain/orders/board.js";
+import { FlatList, StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { statusLabel } from "../../constants/orderLabels.js";
+import { useStyles } from "../../hooks/useTheme.js";
+import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
+import { SetbackChips } from "../orders/index.js";
+import { Button, Chip, Dialog, ListRow, Text } from "../ui/index.js";
+
+/** Each order that the server has lost or set back. */
+export default function RewindDialog({ notice, onClose }) {
+	const styles = useStyles(createStyles);
+	const { rewind } = useWorkspace();
+	const { lost, setBack } = useStore(rewind);
+	const byId = useOrders((state) => state.byId);
+	const behind = [...setBack.keys()].flatMap((id) => byId.get(id) ?? []).sort(oldestFirst);
+
+	function acknowledge() {
+		rewind.acknowledge();
+		onClose();
+	}
+
+	return (
+		<Dialog
+			title={notice.title}
+			tone="danger"
+			width={720}
+			holdsList
+			actions={<Button label="Got it" primary onPress={acknowledge} />}
+			onClose={onClose}
+		>
+			<FlatList
+				data={[...lost, ...behind]}
+				renderItem={({ item }) => <OrderRow order={item} isLost={lost.includes(item)} />}
+				ListHeaderComponent={
+					<Text size="md">
+						Don’t cook, charge or refund these twice. Move each order that is still on the board on
+						to where it was. Recent bookings and settings may be gone too.
+					</Text>
+				}
+				contentContainerStyle={styles.rows}
+			/>
+		</Dialog>
+	);
+}
+
+function OrderRow({ order, isLost }) {
+	const status = statusLabel(order.type, order.status);
+
+	return (
+		<ListRow
+			title={`#${order.number} · ${firstName(order)}`}
+			chip={isLost ? <Chip label="Lost" tone="danger" /> : <SetbackChips order={order} />}
+			detail={
+				isLost
+					? `It was ${status}. Its own notice has the order, to read or print.`
+					: `It is now ${status}, without its latest changes.`
+			}
+		/>
+	);
+}
+
+const createStyles = ({ space }) =>
+	StyleSheet.create({
+		rows: { gap: space.md },
+	});

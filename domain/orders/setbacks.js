@@ -1,0 +1,39 @@
+// A restored backup or a promoted standby can take an order back to an earlier state. A timeline
+// only ever grows, so a copy that lacks a step which was seen before has been set back.
+
+/**
+ * How far an order had come when a tablet saw it. It holds no customer's details.
+ * @typedef {object} Progress
+ * @property {string} status
+ * @property {boolean} isPaid
+ * @property {number} steps the length of its timeline
+ * @property {string} lastStep
+ */
+
+/** @returns {Progress} */
+export function progressOf({ status, paymentStatus, timeline }) {
+	const steps = timeline.length;
+	return { status, isPaid: paymentStatus === "paid", steps, lastStep: stepAt(timeline, steps) };
+}
+
+export function isSetBack(order, seen) {
+	return stepAt(order.timeline, seen.steps) !== seen.lastStep;
+}
+
+/** What an order had reached and has not reached again: `{status, isPaid}`, each perhaps false. */
+export function lostProgress(order, { status, isPaid }) {
+	const hasReached = order.timeline.some(({ what }) => what === status || what === "completed");
+	return {
+		status: status !== "new" && !hasReached && status,
+		isPaid: isPaid && order.paymentStatus !== "paid",
+	};
+}
+
+export function isStillBehind(order, seen) {
+	return Object.values(lostProgress(order, seen)).some(Boolean);
+}
+
+function stepAt(timeline, place) {
+	const { what, when } = timeline[place - 1] ?? {};
+	return `${what} ${when}`;
+}
