@@ -2,7 +2,7 @@ import { itemsToCook } from "@passbell/domain/orders/board.js";
 import { FlatList, StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useOrders } from "../../hooks/useWorkspace.js";
-import { Dialog, Notice, Row, Text } from "../ui/index.js";
+import { Dialog, EmptyState, Row, Text } from "../ui/index.js";
 
 export default function AllDayDialog({ onClose }) {
 	const styles = useStyles(createStyles);
@@ -11,7 +11,7 @@ export default function AllDayDialog({ onClose }) {
 	return (
 		<Dialog title="All day" holdsList onClose={onClose}>
 			{dishes.length === 0 ? (
-				<Notice
+				<EmptyState
 					icon="layers-outline"
 					title="Nothing to cook"
 					message="Dishes are counted here from Accept until Ready."

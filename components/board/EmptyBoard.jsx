@@ -1,6 +1,6 @@
 import { useHasOrdersToday } from "../../hooks/useBoard.js";
 import { useIsOffline, useOrders } from "../../hooks/useWorkspace.js";
-import { Loading, Notice } from "../ui/index.js";
+import { EmptyState, Loading } from "../ui/index.js";
 
 export default function EmptyBoard() {
 	const isLoaded = useOrders(({ source }) => source === "server");
@@ -9,7 +9,7 @@ export default function EmptyBoard() {
 
 	if (isOffline) {
 		return (
-			<Notice
+			<EmptyState
 				icon="cloud-offline-outline"
 				title="Waiting for a connection"
 				message="Check this tablet’s Wi-Fi. Orders placed meanwhile will ring as soon as it is back."
@@ -18,7 +18,7 @@ export default function EmptyBoard() {
 	}
 	if (!isLoaded) return <Loading what="orders" />;
 	return (
-		<Notice
+		<EmptyState
 			icon={hasOrdersToday ? "checkmark-done" : "notifications-outline"}
 			title={hasOrdersToday ? "All caught up" : "No orders yet today"}
 			message="The next order rings here as soon as it is placed."

@@ -1,7 +1,7 @@
 import { updateAdvice } from "@passbell/domain/orders/unreadable.js";
 import { FlatList } from "react-native";
 import { useHistory } from "../../hooks/useHistory.js";
-import { ListRow, Loading, Notice } from "../ui/index.js";
+import { EmptyState, ListRow, Loading } from "../ui/index.js";
 import HistoryRow from "./HistoryRow.jsx";
 
 export default function HistoryList({ query, onOpen }) {
@@ -31,7 +31,7 @@ export default function HistoryList({ query, onOpen }) {
 	if (progress) return progress;
 	if (query) {
 		return (
-			<Notice
+			<EmptyState
 				icon="search"
 				title="No finished order matches"
 				message="Check the number, name or phone. Open orders are on the board."
@@ -39,7 +39,7 @@ export default function HistoryList({ query, onOpen }) {
 		);
 	}
 	return (
-		<Notice
+		<EmptyState
 			icon="time-outline"
 			title="No finished orders yet"
 			message="Completed, rejected and cancelled orders are kept here."

@@ -1,6 +1,6 @@
 import { useList } from "../../hooks/useList.js";
 import { useIsOffline } from "../../hooks/useWorkspace.js";
-import { Loading, Notice } from "../ui/index.js";
+import { EmptyState, Loading } from "../ui/index.js";
 
 /** Stands in for a list that has not arrived yet. */
 export default function NotLoaded({ list, what }) {
@@ -9,7 +9,7 @@ export default function NotLoaded({ list, what }) {
 
 	if (!isOffline) return <Loading what={what} error={error} onRetry={() => refetch()} />;
 	return (
-		<Notice
+		<EmptyState
 			icon="cloud-offline-outline"
 			title="Waiting for a connection"
 			message={`The ${what} will show as soon as this tablet is back online.`}

@@ -6,7 +6,7 @@ import { useBluetoothScan } from "../../hooks/useBluetoothScan.js";
 import { usePrintSetup } from "../../hooks/usePrinting.js";
 import { useTablet } from "../../hooks/useTablet.js";
 import { useTheme } from "../../hooks/useTheme.js";
-import { Button, Chip, Column, Dialog, ListRow, Notice, Row, Text } from "../ui/index.js";
+import { Button, Chip, Column, Dialog, EmptyState, ListRow, Row, Text } from "../ui/index.js";
 
 export default function ScanDialog({ onPick, onClose }) {
 	const [attempt, setAttempt] = useState(0);
@@ -63,13 +63,13 @@ function ScanFault({ fault, onRetry }) {
 	const { label, advice } = PRINT_STATUSES[fault];
 
 	return (
-		<Notice icon="bluetooth" title={label} message={advice}>
+		<EmptyState icon="bluetooth" title={label} message={advice}>
 			<Row wrap>
 				{fault === "bluetoothRefused" && (
 					<Button primary label="Open system settings" onPress={openSettings} />
 				)}
 				<Button label="Try again" icon="refresh" onPress={onRetry} />
 			</Row>
-		</Notice>
+		</EmptyState>
 	);
 }

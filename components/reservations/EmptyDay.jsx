@@ -1,9 +1,9 @@
-import { Notice } from "../ui/index.js";
+import { EmptyState } from "../ui/index.js";
 
 export default function EmptyDay({ isSearched }) {
 	if (isSearched) {
 		return (
-			<Notice
+			<EmptyState
 				icon="search"
 				title="No reservation matches"
 				message="Check the name, table or phone, or try another day."
@@ -11,7 +11,7 @@ export default function EmptyDay({ isSearched }) {
 		);
 	}
 	return (
-		<Notice
+		<EmptyState
 			icon="calendar-outline"
 			title="No reservations for this day"
 			message="Add a booking or a walk-in above. Online bookings appear here as they are made."

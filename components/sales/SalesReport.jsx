@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useHasRoom } from "../../hooks/useTheme.js";
-import { Card, Column, Notice } from "../ui/index.js";
+import { Card, Column, EmptyState } from "../ui/index.js";
 import DailyGross from "./DailyGross.jsx";
 import SalesFigures from "./SalesFigures.jsx";
 import TypeSplit from "./TypeSplit.jsx";
@@ -26,7 +26,7 @@ export default function SalesReport({ summary }) {
 function NoSales({ dayCount }) {
 	return (
 		<Card style={styles.fill}>
-			<Notice
+			<EmptyState
 				icon="stats-chart-outline"
 				title={dayCount === 1 ? "No sales yet today" : `No sales in the last ${dayCount} days`}
 				message="An order counts here as soon as it is accepted."

@@ -3,7 +3,7 @@ import { useList } from "../../hooks/useList.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { NotLoaded, OutOfDateBanner } from "../lists/index.js";
 import { DraftDialog, DraftGrid } from "../payments/index.js";
-import { Notice } from "../ui/index.js";
+import { EmptyState } from "../ui/index.js";
 
 export default function AwaitingPaymentScreen() {
 	const list = useWorkspace().drafts;
@@ -17,7 +17,7 @@ export default function AwaitingPaymentScreen() {
 			{drafts.length > 0 ? (
 				<DraftGrid drafts={drafts} onOpen={setOpened} />
 			) : (
-				<Notice
+				<EmptyState
 					icon="wallet-outline"
 					title="Nothing is awaiting payment"
 					message="A checkout that has not been paid online waits here until you take the money."

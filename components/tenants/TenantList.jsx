@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { counted } from "../../constants/wording.js";
 import { useTenants } from "../../hooks/useTenants.js";
 import { useStyles } from "../../hooks/useTheme.js";
-import { Banner, Button, Caption, Loading, Notice } from "../ui/index.js";
+import { Banner, Button, Caption, EmptyState, Loading } from "../ui/index.js";
 import TenantRow from "./TenantRow.jsx";
 
 export default function TenantList({ query, isOffline }) {
@@ -19,7 +19,7 @@ export default function TenantList({ query, isOffline }) {
 	if (matches.length === 0 && (isLoading || error)) return progress;
 	if (matches.length === 0) {
 		return (
-			<Notice
+			<EmptyState
 				icon="search"
 				title="No restaurant matches"
 				message="Check the spelling, or type less of the name."

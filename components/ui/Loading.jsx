@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import Button from "./Button.jsx";
 import Column from "./Column.jsx";
-import Notice from "./Notice.jsx";
+import EmptyState from "./EmptyState.jsx";
 import Text from "./Text.jsx";
 
 /**
@@ -15,14 +15,14 @@ export default function Loading({ what, error, onRetry }) {
 
 	if (error) {
 		return (
-			<Notice
+			<EmptyState
 				icon="cloud-offline-outline"
 				tone="danger"
 				title={`Couldn’t load ${what}`}
 				message={error.message}
 			>
 				<Button label="Try again" icon="refresh" onPress={onRetry} />
-			</Notice>
+			</EmptyState>
 		);
 	}
 	return (

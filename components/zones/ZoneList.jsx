@@ -3,7 +3,7 @@ import { useList } from "../../hooks/useList.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { NotLoaded } from "../lists/index.js";
-import { Notice } from "../ui/index.js";
+import { EmptyState } from "../ui/index.js";
 import ZoneRow from "./ZoneRow.jsx";
 
 export default function ZoneList() {
@@ -14,7 +14,7 @@ export default function ZoneList() {
 	if (!data) return <NotLoaded list={zones} what="delivery zones" />;
 	if (data.zones.length === 0) {
 		return (
-			<Notice
+			<EmptyState
 				icon="bicycle-outline"
 				title="No delivery zones"
 				message="Add a zone in the web admin, and it will appear here."

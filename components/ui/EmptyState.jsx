@@ -4,11 +4,11 @@ import IconTile from "./IconTile.jsx";
 import Text from "./Text.jsx";
 
 /** Fills an area that is empty or has failed, and says what to do next. Children are buttons. */
-export default function Notice({ icon, tone = "brand", title, message, children }) {
+export default function EmptyState({ icon, tone = "brand", title, message, children }) {
 	const styles = useStyles(createStyles);
 
 	return (
-		<ScrollView contentContainerStyle={styles.notice} keyboardShouldPersistTaps="handled">
+		<ScrollView contentContainerStyle={styles.area} keyboardShouldPersistTaps="handled">
 			<IconTile name={icon} tone={tone} isLarge />
 			<Text role="heading" size="lg" weight="bold" style={styles.words}>
 				{title}
@@ -25,7 +25,7 @@ export default function Notice({ icon, tone = "brand", title, message, children 
 
 const createStyles = ({ space, scaled }) =>
 	StyleSheet.create({
-		notice: {
+		area: {
 			flexGrow: 1,
 			alignItems: "center",
 			justifyContent: "center",
