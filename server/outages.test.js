@@ -1,5 +1,5 @@
 import { createThrowAwayDatabase } from "../dev/database.js";
-import { dataOf, eventually, outcomeOf, outcomesOf } from "../dev/testing/apiChecks.js";
+import { dataOf, eventually, outcomeOf, outcomesOf, signedIn } from "../dev/testing/apiChecks.js";
 import { anOrderRequest, withKey } from "../dev/testing/requests.js";
 import { apiClient } from "../dev/testing/serverNetwork.js";
 import { startServerProcess } from "../dev/testing/serverProcess.js";
@@ -80,4 +80,21 @@ test("the orders of a process that froze holding the lock are taken by another, 
 
 	expect(retries).toEqual(["ok", "ok"]);
 	expect((await dataOf(restaurant.webAdmin.get("/orders"))).orders).toHaveLength(2);
+});
+
+test("a process that thaws drops a call whose caller gave up, so it undoes no later one", async () => {
+	const [frozen, healthy] = await Promise.all([aServer(), aServer()]);
+	const restaurant = await healthy.addRestaurant();
+	const tablet = await signedIn(frozen, restaurant);
+	const withNoBody = { headers: { "Content-Type": false } };
+	process.kill(frozen.pid, "SIGSTOP");
+	await expect(tablet.post("/resume", undefined, { ...withNoBody, timeout: 200 })).rejects.toThrow(
+		"timeout",
+	);
+	await restaurant.webAdmin.post("/pause", { minutes: null });
+
+	process.kill(frozen.pid, "SIGCONT");
+
+	const tenant = await dataOf(tablet.post("/busy", { extraMinutes: 10, minutes: 30 }));
+	expect(tenant.paused).toBe(true);
 });

@@ -41,6 +41,7 @@ export function buildApp({ api, tls, trustProxy, cameOverTls, logger }) {
 			throw new Refusal("forbidden", "HTTPS required");
 		}
 	});
+	app.addHook("preHandler", dropIfAbandoned);
 	app.addHook("onResponse", logCall);
 	app.setErrorHandler(replyWithError);
 	app.setNotFoundHandler(replyNotFound);
@@ -49,6 +50,11 @@ export function buildApp({ api, tls, trustProxy, cameOverTls, logger }) {
 	app.decorateRequest("caller", null);
 	app.register(routes, { api });
 	return app;
+}
+
+/** A process that was frozen wakes up to calls that were given up, and would undo later ones. */
+async function dropIfAbandoned({ socket }) {
+	if (!socket.writable) throw new Refusal("invalid", "The caller has hung up");
 }
 
 /** Closing ends only idle connections. A busy one would be kept alive, and hold up the stop. */
