@@ -219,6 +219,17 @@ describe("failing storage", () => {
 		expect(ticketsOn(kitchen)).toMatchObject([{ marks: ["REPRINT"] }]);
 	});
 
+	test("printers that can't be read raise a notice", async () => {
+		const rig = await aKitchen();
+		breakStorage(rig, "getItem");
+
+		await signInAgain(rig, rig.restaurant.logins.staff);
+
+		expect(rig.workspace.notices.getState().notices).toMatchObject([
+			{ title: "Tickets can’t print" },
+		]);
+	});
+
 	test("printers and jobs that could not be read at first are read after the next poll", async () => {
 		const rig = await aWaitingJob();
 		const { restaurant, clock, kitchen } = rig;

@@ -66,6 +66,10 @@ label {
 	align-items: end;
 }
 
+.entry .grow {
+	flex-basis: 140px;
+}
+
 :focus-visible {
 	outline: 2px solid var(--brand);
 	outline-offset: 1px;

@@ -6,8 +6,9 @@ async function failToPrint({ demo, open, tap, see }) {
 		headers: { "Content-Type": "application/json" },
 		body: JSON.stringify({ isOutOfPaper: true }),
 	});
+	const { number } = await demo.restaurant.placeOrder();
 	await open();
-	await tap("Accept order");
+	await tap(`Accept order ${number}`);
 	await see("not printed");
 }
 

@@ -1,3 +1,4 @@
+import { aPaperRequest } from "../../dev/testing/requests.js";
 import {
 	aContext,
 	aPlacedOrder,
@@ -8,7 +9,7 @@ import {
 import { toIso } from "../time.js";
 import { parse } from "../validation.js";
 import { cancelOrder } from "./lifecycle.js";
-import { CLAIM_LENGTH, claimTicket, recordOutcome } from "./tickets.js";
+import { CLAIM_LENGTH, claimTicket, recordOutcome, recordPapers } from "./tickets.js";
 import { claimSchema } from "./ticketSchemas.js";
 
 const LAPSED = NOW + CLAIM_LENGTH;
@@ -69,6 +70,15 @@ describe("claims", () => {
 
 	test("taking over a lapsed claim is marked a possible duplicate", () => {
 		expect(claim(heldByA(), "B", LAPSED)).toMatchObject({ claimed: true, possibleDuplicate: true });
+	});
+
+	test("a ticket that has a paper on record is marked, even for its first holder", () => {
+		const order = acceptedUnder();
+		const papers = [aPaperRequest({ ticketId: order.tickets[0].id })];
+
+		const withPaper = recordPapers(order, { deviceId: "A", papers }, NOW);
+
+		expect(claim(withPaper, "B").possibleDuplicate).toBe(true);
 	});
 
 	test("the mark stays when the new holder renews", () => {
