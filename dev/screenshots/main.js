@@ -9,6 +9,7 @@ import { EVERYDAY_SCENES } from "./everydayScenes.js";
 import { FEED_SCENES } from "./feedScenes.js";
 import { createStage } from "./stage.js";
 import { TROUBLE_SCENES } from "./troubleScenes.js";
+import { WRITE_SCENES } from "./writeScenes.js";
 
 const OUTPUT = "screenshots";
 const PREVIEW = path.resolve("dev/.cache/screenshots-preview");
@@ -28,7 +29,7 @@ const LOOKS = {
 };
 
 const filter = process.argv[2] ?? "";
-const scenes = Object.entries({ ...EVERYDAY_SCENES, ...FEED_SCENES, ...TROUBLE_SCENES }).filter(
+const scenes = Object.entries({ ...EVERYDAY_SCENES, ...FEED_SCENES, ...WRITE_SCENES, ...TROUBLE_SCENES }).filter(
 	([name]) => name.includes(filter),
 );
 
