@@ -1,4 +1,4 @@
-import { withDays } from "@passbell/domain/settings/hoursEditing.js";
+import { tidyInterval, withDays } from "@passbell/domain/settings/hoursEditing.js";
 import { hoursFormSchema } from "@passbell/domain/forms.js";
 import isEqual from "fast-deep-equal";
 import { useController } from "react-hook-form";
@@ -24,7 +24,12 @@ export function useHoursForm(savedWeek) {
 		},
 	});
 	const isSaving = useIsWriting("hours");
-	useOnWriteDone("hours", () => form.reset());
+	// Try again saves the days as they were first sent, so a later edit is still unsaved.
+	useOnWriteDone("hours", ({ body }) => {
+		const isUnsaved = ({ day, intervals }) =>
+			!body.days.some((sent) => isEqual(sent, { day, intervals: intervals.map(tidyInterval) }));
+		form.reset({ days: form.getValues("days").filter(isUnsaved) }, { keepDefaultValues: true });
+	});
 	const { field } = useController({ control: form.control, name: "days" });
 	const { errors, isSubmitted } = form.formState;
 	const editedDays = field.value;

@@ -33,10 +33,10 @@ export function useCanWrite(subjectId) {
 	return !useIsWriting(subjectId) && !isOffline;
 }
 
-/** Calls back when a write to this subject is done, even one made by Try again. */
+/** Calls back with each write to this subject that is done, even one made by Try again. */
 export function useOnWriteDone(subjectId, onDone) {
 	const { writes } = useTablet();
 	const isAbout = useIsAbout(subjectId);
-	const handleDone = useEffectEvent((write) => isAbout(write) && onDone());
+	const handleDone = useEffectEvent((write) => isAbout(write) && onDone(write));
 	useEffect(() => writes.onDone((write) => handleDone(write)), [writes]);
 }

@@ -1,10 +1,10 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { useEffect, useRef } from "react";
 import { useForm } from "react-hook-form";
 import { dotted } from "../constants/wording.js";
 import { useAction } from "./useAction.js";
 import { useErrorMessage } from "./useErrorMessage.js";
 import { useTablet } from "./useTablet.js";
+import { useWhileMounted } from "./useWhileMounted.js";
 
 /**
  * react-hook-form's `useForm`, checked by a yup schema, plus `submit`, `isSaving` and `formError`.
@@ -33,15 +33,7 @@ export function useYupForm({ schema, onSubmit, ...options }) {
  */
 export function useFormAction(form, action) {
 	const messageFor = useErrorMessage();
-	const { writes } = useTablet();
-	const isOpen = useRef(false);
-
-	useEffect(() => {
-		isOpen.current = true;
-		return () => {
-			isOpen.current = false;
-		};
-	}, []);
+	const dismissNotice = useWhileMounted(useTablet().writes.dismiss);
 
 	function showFailure(error) {
 		const { fields = {}, write } = error;
@@ -55,7 +47,7 @@ export function useFormAction(form, action) {
 		}
 		complaints.forEach(([name, message]) => form.setError(name, { message }));
 		// It can only be put right here, so it needs no notice as well.
-		if (write && isOpen.current) writes.dismiss(write.id);
+		if (write) dismissNotice(write.id);
 	}
 
 	const [runOnValues, isRunning] = useAction(async (values) => {

@@ -31,9 +31,7 @@ export function createBoardStore() {
 		closeOrder: (orderId) => store.setState({ openedIds: openedBesides(orderId) }),
 
 		askAboutPayment: (orderId) => store.setState({ unpaidId: orderId }),
-		stopAskingAboutPayment(orderId) {
-			if (store.getState().unpaidId === orderId) store.setState({ unpaidId: null });
-		},
+		stopAskingAboutPayment: () => store.setState({ unpaidId: null }),
 
 		noteScrolledAway(ids) {
 			if (!isEqual(ids, store.getState().scrolledAwayIds)) store.setState({ scrolledAwayIds: ids });

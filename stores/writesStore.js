@@ -1,9 +1,10 @@
-import { Refusal } from "@passbell/domain/refusal.js";
+import { CALLS } from "@passbell/domain/api/calls.js";
 import { DAY, MINUTE } from "@passbell/domain/time.js";
 import { withdrawn } from "@passbell/domain/writes.js";
 import { EventEmitter } from "eventemitter3";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
+import { NoReply } from "../services/api/client.js";
 import { keepAsking } from "../services/keepAsking.js";
 import { createSavedValue } from "../services/storage/savedValue.js";
 
@@ -27,7 +28,8 @@ const DONE_SHOWN_FOR = MINUTE;
 const SAVED_FOR = 7 * DAY;
 
 const writeShape = v.object({
-	...v.entriesFromList(["id", "name", "call", "subjectId", "tenantId", "tenantName"], v.string()),
+	...v.entriesFromList(["id", "name", "subjectId", "tenantId", "tenantName"], v.string()),
+	call: v.picklist(Object.keys(CALLS)),
 	body: v.looseObject({}),
 	sentAt: v.number(),
 	state: v.picklist(["sending", "unknown", "notDone"]),
@@ -60,30 +62,33 @@ export function createWritesStore({ device, api, session }) {
 		});
 	}
 
-	function markNotDone(write, { code, message }) {
+	/** Returns the error to reject with. */
+	function markNotDone(write, refusal) {
+		const { code = "internal", message } = refusal;
 		update(write, { state: "notDone", refusal: { code, message } });
+		return Object.assign(refusal, { write });
 	}
 
-	function askAbout(write, ask) {
-		return keepAsking({
-			ask: () => ask(write),
-			canAsk: () => isSignedIn() && find(write.id),
-			clock,
-			log,
-		});
-	}
-
-	/** Resolves to the write's reply, or to undefined if it was not made. */
+	/** For a write that got no reply. Resolves to whether it was made. */
 	async function findOut(write) {
 		update(write, { state: "unknown" });
-		if (!(await askAbout(write, api.settle))) return markNotDone(write, withdrawn());
+		const canAsk = () => isSignedIn() && find(write.id) !== undefined;
+		const wasMade = await keepAsking({ ask: () => api.settle(write), canAsk, clock, log });
+		if (wasMade) {
+			update(write, { state: "done" });
+			clock.after(DONE_SHOWN_FOR, () => dismiss(write.id));
+			events.emit("done", write);
+		} else {
+			markNotDone(write, withdrawn());
+		}
+		return wasMade;
+	}
 
-		// A repeat changes nothing, and brings the reply that was lost.
-		const reply = await askAbout(write, api.send);
-		update(write, { state: "done" });
-		clock.after(DONE_SHOWN_FOR, () => dismiss(write.id));
-		events.emit("done", write);
-		return reply;
+	/** A repeat of a write that was made changes nothing. */
+	function fetchLostReply(write) {
+		const { token } = session.getState();
+		const canAsk = () => session.getState().token === token;
+		return keepAsking({ ask: () => api.send(write), canAsk, clock, log });
 	}
 
 	/** Resolves to the reply once the write is known to be done, or rejects with a Refusal. */
@@ -97,20 +102,18 @@ export function createWritesStore({ device, api, session }) {
 			refusal: null,
 		};
 		store.setState({ writes: [...all().filter((held) => !replaces(write, held)), write] });
+
+		let reply;
 		try {
-			const reply = await api.send(write);
-			dismiss(write.id);
-			events.emit("done", write);
-			return reply;
+			reply = await api.send(write);
 		} catch (error) {
-			if (error instanceof Refusal) {
-				markNotDone(write, error);
-				throw Object.assign(error, { write });
-			}
-			const reply = await findOut(write);
-			if (reply) return reply;
+			if (!(error instanceof NoReply)) throw markNotDone(write, error);
+			if (await findOut(write)) return fetchLostReply(write);
 			throw Object.assign(withdrawn(), { write });
 		}
+		dismiss(write.id);
+		events.emit("done", write);
+		return reply;
 	}
 
 	/** A write may name a customer, so none is left in storage once the login has ended. */

@@ -2,7 +2,7 @@ import { SECOND } from "@passbell/domain/time.js";
 import { render, screen, waitFor } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { sell } from "../../dev/testing/webAdmin.js";
-import { fill, killApp, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
+import { fill, killApp, openSettings, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { aVenue, settle, signedInTablet } from "../../dev/testing/testTablet.js";
 import { createApp } from "../App.jsx";
@@ -180,6 +180,19 @@ describe("the picker", () => {
 		await openPicker();
 
 		expect(await screen.findByRole("button", { name: PARIS.name })).toBeEnabled();
+	});
+
+	test("a save that is answered after a switch names its restaurant", async () => {
+		const { rig } = await openLondon();
+		await openSettings("Opening hours");
+		await fill("Monday opens", "09:00");
+		const reply = rig.network.holdNextWrite();
+		await tap("Save hours");
+		await switchToParis();
+
+		reply.release();
+
+		expect(await screen.findByText("The Copper Pot · Opening hours saved")).toBeOnTheScreen();
 	});
 
 	test("switching waits for the connection to come back", async () => {

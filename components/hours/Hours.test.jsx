@@ -208,13 +208,25 @@ describe("unsaved edits", () => {
 
 	test("are no longer unsaved once Try again has saved them", async () => {
 		const { network } = await openHours();
-		await fill("Monday opens", "09:00");
+		await fill("Monday opens", "9am");
 		network.dropNextWrite();
 		await tap("Save hours");
 
 		await tap("Try again");
 
 		expect(screen.queryByText("Unsaved changes")).toBeNull();
+	});
+
+	test("stay if they were made after the save that is tried again", async () => {
+		const { network } = await openHours();
+		await fill("Monday opens", "09:00");
+		network.dropNextWrite();
+		await tap("Save hours");
+		await fill("Tuesday opens", "10:00");
+
+		await tap("Try again");
+
+		expect(screen.getByLabelText("Tuesday opens")).toHaveDisplayValue("10:00");
 	});
 
 	test("wait, locked, while the tablet is offline", async () => {

@@ -1,6 +1,7 @@
 import { nextStatus } from "@passbell/domain/orders/status.js";
 import { statusLabel } from "../../constants/orderLabels.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useWhileMounted } from "../../hooks/useWhileMounted.js";
 import { useTenant, useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCanWrite, useIsWriting } from "../../hooks/useWrites.js";
 import { Button } from "../ui/index.js";
@@ -11,9 +12,8 @@ export default function CompleteUnpaidDialog({ order, onClose }) {
 	const { orderActions } = useWorkspace();
 	const canWrite = useCanWrite(order.id);
 	const isWriting = useIsWriting(order.id);
-	const [complete] = useAction(() =>
-		orderActions.move(order, { status: "completed" }).then(onClose),
-	);
+	const close = useWhileMounted(onClose);
+	const [complete] = useAction(() => orderActions.move(order, { status: "completed" }).then(close));
 	const canComplete = useTenant(({ workflow }) => nextStatus(order, workflow) === "completed");
 	const label = order.paymentStatus === "paid" ? "Complete" : "Complete unpaid";
 	const pay = canComplete ? orderActions.payAndComplete : orderActions.markPaid;
@@ -33,7 +33,7 @@ export default function CompleteUnpaidDialog({ order, onClose }) {
 				`Updated elsewhere: #${order.number} is now ${status}, and still unpaid.`
 			}
 			onConfirm={(method) => pay(order, method)}
-			onClose={onClose}
+			onClose={close}
 		/>
 	);
 }

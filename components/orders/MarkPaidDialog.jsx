@@ -42,7 +42,6 @@ export default function MarkPaidDialog({
 	return (
 		<Dialog
 			title={title}
-			width={460}
 			actions={allActions}
 			error={problem}
 			warning={warning}

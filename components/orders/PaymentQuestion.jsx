@@ -10,10 +10,6 @@ export default function PaymentQuestion() {
 	if (!order) return null;
 
 	return (
-		<CompleteUnpaidDialog
-			key={order.id}
-			order={order}
-			onClose={() => board.stopAskingAboutPayment(order.id)}
-		/>
+		<CompleteUnpaidDialog key={order.id} order={order} onClose={board.stopAskingAboutPayment} />
 	);
 }

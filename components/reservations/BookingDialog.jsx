@@ -8,6 +8,7 @@ import { instantAt } from "@passbell/domain/time.js";
 import { useController, useWatch } from "react-hook-form";
 import { useReservationSave } from "../../hooks/useReservations.js";
 import { useTableChoice } from "../../hooks/useTables.js";
+import { useWhileMounted } from "../../hooks/useWhileMounted.js";
 import { useIsOffline, useTimezone } from "../../hooks/useWorkspace.js";
 import { useYupForm } from "../../hooks/useYupForm.js";
 import { Field, FormDialog, TextField } from "../ui/index.js";
@@ -22,10 +23,11 @@ export default function BookingDialog({ reservation, onSaved, onClose }) {
 	const isOffline = useIsOffline();
 	const timezone = useTimezone();
 	const save = useReservationSave(reservation);
+	const showSaved = useWhileMounted(onSaved);
 	const form = useYupForm({
 		schema: bookingFormSchema,
 		defaultValues: bookingFormValues(reservation, timezone),
-		onSubmit: async (values) => onSaved(await save(bookingFields(values, reservation, timezone))),
+		onSubmit: async (values) => showSaved(await save(bookingFields(values, reservation, timezone))),
 	});
 	const { control } = form;
 	const { value: date, onChange: setDate } = useController({ control, name: "date" }).field;

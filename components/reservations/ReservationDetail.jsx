@@ -3,6 +3,7 @@ import { useState } from "react";
 import { MOVE_LOOKS, partyName, STATE_LOOKS } from "../../constants/reservationLabels.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useReservationMove } from "../../hooks/useReservations.js";
+import { useWhileMounted } from "../../hooks/useWhileMounted.js";
 import { useWhen } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
 import {
@@ -28,7 +29,8 @@ export default function ReservationDetail({ reservation, onEdit, onClose }) {
 	const when = useWhen();
 	const canWrite = useCanWrite(reservation.id);
 	const moveTo = useReservationMove(reservation);
-	const moveAndClose = (state) => moveTo(state).then(onClose);
+	const close = useWhileMounted(onClose);
+	const moveAndClose = (state) => moveTo(state).then(close);
 	const [move, isMoving] = useAction(moveAndClose);
 	const [stateToConfirm, setStateToConfirm] = useState(null);
 	const [usualState, ...otherStates] = nextStates(reservation);

@@ -1,6 +1,7 @@
 import { walkInFormSchema, walkInFormValues } from "@passbell/domain/reservations/form.js";
 import { useReservationSave } from "../../hooks/useReservations.js";
 import { useInstantOn, useTableChoice } from "../../hooks/useTables.js";
+import { useWhileMounted } from "../../hooks/useWhileMounted.js";
 import { useIsOffline, useToday } from "../../hooks/useWorkspace.js";
 import { useYupForm } from "../../hooks/useYupForm.js";
 import { FormDialog, TextField } from "../ui/index.js";
@@ -13,10 +14,11 @@ export default function WalkInDialog({ reservation, onSaved, onClose }) {
 	const { id } = reservation;
 	const isOffline = useIsOffline();
 	const save = useReservationSave(reservation);
+	const showSaved = useWhileMounted(onSaved);
 	const form = useYupForm({
 		schema: walkInFormSchema,
 		defaultValues: walkInFormValues(reservation),
-		onSubmit: async (values) => onSaved(await save({ ...values, kind: "walkin" })),
+		onSubmit: async (values) => showSaved(await save({ ...values, kind: "walkin" })),
 	});
 	const { control } = form;
 	const date = useToday();

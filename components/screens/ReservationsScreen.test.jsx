@@ -261,6 +261,21 @@ describe("forms", () => {
 		expect(await screen.findByText("Done: Add a booking for Cleo")).toBeVisible();
 	});
 
+	test("a late answer to one form leaves the next one open", async () => {
+		const { network } = await openReservations();
+		await typeBooking("Cleo", "20:00");
+		const reply = network.holdNextWrite();
+		await tap("Save booking");
+		await tap("Go back");
+		await tap("Close the form");
+		await typeBooking("Dev", "21:00");
+
+		reply.release();
+		await screen.findByText("Cleo · Booked");
+
+		expect(screen.getByLabelText("Name")).toHaveDisplayValue("Dev");
+	});
+
 	test("a form closes when Try again saves it, so that it can't be saved twice", async () => {
 		const { network } = await openReservations();
 		await typeBooking("Cleo", "20:00");

@@ -31,5 +31,5 @@ const createStyles = ({ radius, space }) =>
 	StyleSheet.create({
 		banner: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 		inset: { width: "100%", paddingHorizontal: space.md, borderRadius: radius.md },
-		message: { flex: 1, paddingVertical: space.sm },
+		message: { flex: 1, marginVertical: space.sm },
 	});

@@ -32,7 +32,7 @@ export default function ConfirmDialog({
 	);
 
 	return (
-		<Dialog title={title} tone="danger" width={460} actions={actions} onClose={onClose}>
+		<Dialog title={title} tone="danger" actions={actions} onClose={onClose}>
 			<Text size="md">{message}</Text>
 		</Dialog>
 	);

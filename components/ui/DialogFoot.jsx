@@ -1,8 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useTheme.js";
 import Banner from "./Banner.jsx";
-import FormError from "./FormError.jsx";
 import Row from "./Row.jsx";
+
+const ERROR = { tone: "danger", icon: "alert-circle" };
+const WARNING = { tone: "brand", icon: "warning" };
 
 /** A dialog's buttons, with its error or warning beside them or, with no room there, above. */
 export default function DialogFoot({ error, warning, actions }) {
@@ -14,11 +16,12 @@ export default function DialogFoot({ error, warning, actions }) {
 		<Row wrap style={styles.foot}>
 			{hasWords && (
 				<View style={styles.words}>
-					{error ? (
-						<FormError message={error} />
-					) : (
-						<Banner inset icon="warning" message={warning} />
-					)}
+					<Banner
+						inset
+						numberOfLines={3}
+						message={error || warning}
+						{...(error ? ERROR : WARNING)}
+					/>
 				</View>
 			)}
 			{actions && (

@@ -29,9 +29,12 @@ const LOOKS = {
 };
 
 const filter = process.argv[2] ?? "";
-const scenes = Object.entries({ ...EVERYDAY_SCENES, ...FEED_SCENES, ...WRITE_SCENES, ...TROUBLE_SCENES }).filter(
-	([name]) => name.includes(filter),
-);
+const scenes = Object.entries({
+	...EVERYDAY_SCENES,
+	...FEED_SCENES,
+	...WRITE_SCENES,
+	...TROUBLE_SCENES,
+}).filter(([name]) => name.includes(filter));
 
 function report(problem) {
 	console.error(problem);

@@ -4,7 +4,8 @@
 function loseWrites(page, { canSettle }) {
 	return page.route("**/*", (route) => {
 		const request = route.request();
-		const passes = request.method() === "GET" || (canSettle && request.url().includes("settle-write"));
+		const passes =
+			request.method() === "GET" || (canSettle && request.url().includes("settle-write"));
 		return passes ? route.continue() : route.abort();
 	});
 }

@@ -5,7 +5,7 @@ import { requestOrder } from "./orderReplies.js";
 export function createWritesApi(requestFor) {
 	return {
 		send({ id, tenantId, call, subjectId, body }) {
-			const { creates, changes } = CALLS[call];
+			const { changes, creates } = CALLS[call];
 			const request = requestFor(tenantId);
 			const input = {
 				id: subjectId,
