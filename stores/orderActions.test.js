@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { signedInTablet } from "../dev/testing/testTablet.js";
 import { cancelElsewhere, moveElsewhere } from "../dev/testing/webAdmin.js";
 import {
@@ -109,4 +110,28 @@ describe("a cancellation that is lost", () => {
 		expect((await rig.saved()).cancelReason).toBe("No driver");
 		expect(noticeTitles(rig)).toEqual([]);
 	});
+});
+
+test("whatever the network does, a write is called done exactly when it was made", async () => {
+	const fault = fc.constantFrom("dropNextWrite", "loseNextWriteReply", "delayNextWrite");
+
+	async function isTruthfulUnder(faults, arrivesAfter) {
+		const rig = await signedInTablet();
+		const order = await moveElsewhere(rig.restaurant, await rig.placeOrder(), "accepted");
+		// The first fault hits the write, and the others hit the calls that follow it up.
+		const delayed = faults.map((name) => rig.network[name]());
+		const outcome = Promise.allSettled([rig.workspace.orderActions.delay(order, 5)]);
+
+		for (let round = 0; round < 6; round++) {
+			await comeBackOnline(rig);
+			if (round >= arrivesAfter) await Promise.all(delayed.map((request) => request?.arrive?.()));
+		}
+
+		const [{ status }] = await outcome;
+		const { data: saved } = await rig.restaurant.webAdmin.get(`/orders/${order.id}`);
+		expect(saved.version - order.version).toBe(status === "fulfilled" ? 1 : 0);
+	}
+
+	const property = fc.asyncProperty(fc.array(fault, { maxLength: 4 }), fc.nat(5), isTruthfulUnder);
+	await fc.assert(property, { seed: 12, numRuns: 40 });
 });

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
-import { fill, pick, tap } from "../../dev/testing/testApp.jsx";
+import { fill, isInScrollingPart, pick, tap } from "../../dev/testing/testApp.jsx";
 import { openBoardWith, openDetailOf } from "../../dev/testing/testOrders.js";
 import { cancelElsewhere, moveElsewhere, TO_READY } from "../../dev/testing/webAdmin.js";
 
@@ -8,7 +8,19 @@ function moveKeyboard(event) {
 	return act(async () => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 400 } }));
 }
 
+afterEach(() => moveKeyboard("keyboardDidHide"));
+
 describe("in Order detail", () => {
+	test("the refund warning stays in view with the keyboard up", async () => {
+		await openDetailOf();
+		await tap("Reject");
+
+		await moveKeyboard("keyboardDidShow");
+		const warning = screen.getByText(/a refund of .* will be due/);
+
+		expect(isInScrollingPart(warning)).toBe(false);
+	});
+
 	test("a quick reason is enough to reject", async () => {
 		const { saved } = await openDetailOf();
 
