@@ -23,3 +23,8 @@ export function useHasRoom(width) {
 	const theme = useTheme();
 	return useWindowDimensions().width >= theme.scaled(width);
 }
+
+export function useIsLandscape() {
+	const { width, height } = useWindowDimensions();
+	return width > height;
+}

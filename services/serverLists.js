@@ -85,6 +85,7 @@ export function createServerLists({ watch, cache }) {
 	return {
 		client,
 		define,
+		refresh,
 		hold,
 		keepCopy,
 		onData,

@@ -5,6 +5,7 @@ import { createLifetime } from "../../services/lifetime.js";
 import { listenForNudges } from "../../services/nudge.js";
 import { createServerLists } from "../../services/serverLists.js";
 import { createCache } from "../../services/storage/cache.js";
+import { createMissedOrdersStore } from "../../stores/missedOrdersStore.js";
 import { createNoticesStore } from "../../stores/noticesStore.js";
 import { unreadableNotices } from "../../stores/unreadableNotices.js";
 import { createWriteNotices } from "../../stores/writeNotices.js";
@@ -49,6 +50,7 @@ export function openWorkspace({
 		onClose,
 	});
 	const lists = createServerLists({ watch, cache });
+	const missedOrders = createMissedOrdersStore({ request, lists, orders, storage, log, tenantId });
 	const workspace = {
 		tenantId,
 		watch,
@@ -58,6 +60,7 @@ export function openWorkspace({
 		orders,
 		rewind,
 		cancellations,
+		missedOrders,
 		lists,
 		...wireOrders({ ordersApi, write, orders, tenant }),
 		...wireFrontOfHouse({ request, write, lists, serverClock, tenant }),
@@ -82,12 +85,14 @@ export function openWorkspace({
 	const writeNotices = createWriteNotices({ writes, tenantId, reviewers, onClose });
 	const notices = createNoticesStore([
 		workspace.cancellations,
+		missedOrders,
 		unreadableNotices(orders),
 		rewind,
 		...workspace.printing.noticeSources,
 		writeNotices,
 	]);
 
+	beforeStart(missedOrders.restored);
 	beforeStart(cache.restored());
 	onClose(cache.close);
 	onClose(lists.close);

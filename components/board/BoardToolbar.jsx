@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
-import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
+import { StyleSheet } from "react-native";
+import { useHasRoom, useIsLandscape, useStyles } from "../../hooks/useTheme.js";
 import { HistoryDialog } from "../history/index.js";
 import { OrderingBadges } from "../pause/index.js";
 import { Button, Column, Row } from "../ui/index.js";
@@ -11,8 +11,7 @@ import GlanceStrip from "./GlanceStrip.jsx";
 /** One row in landscape and two in portrait, with room kept for the badges so that nothing moves. */
 export default function BoardToolbar() {
 	const styles = useStyles(createStyles);
-	const { width, height } = useWindowDimensions();
-	const isLandscape = width > height;
+	const isLandscape = useIsLandscape();
 	const hasRoomForBadgeLabels = useHasRoom(920) || !isLandscape;
 	const hasRoomForButtonLabels = useHasRoom(isLandscape ? 1180 : 620);
 	const [dialog, setDialog] = useState(null);

@@ -4,6 +4,7 @@ import { formatElapsed, formatStopwatch, HOUR } from "@passbell/domain/time.js";
 import { StyleSheet } from "react-native";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
+import { useAnswerCountdown } from "../../hooks/useBoard.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useMoney, useServerTime } from "../../hooks/useWorkspace.js";
 import { useIsUnconfirmed } from "../../hooks/useWrites.js";
@@ -50,8 +51,9 @@ export default function OrderSummary({ order, timing }) {
 	);
 }
 
-/** Seconds matter only while an order waits to be accepted. */
+/** Seconds matter only while an order waits to be accepted. At the end they count down instead. */
 function Age({ order, tone }) {
+	const timeLeft = useAnswerCountdown(order);
 	const age = useServerTime((now) => {
 		const elapsed = now - Date.parse(order.createdAt);
 		const showsSeconds = order.status === "new" && elapsed < HOUR;
@@ -59,8 +61,8 @@ function Age({ order, tone }) {
 	});
 
 	return (
-		<Text weight="semibold" tone={tone}>
-			{age}
+		<Text weight="semibold" tone={timeLeft ? "danger" : tone}>
+			{timeLeft ? `${timeLeft} left` : age}
 		</Text>
 	);
 }

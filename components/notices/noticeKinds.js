@@ -46,6 +46,11 @@ export const NOTICE_KINDS = {
 		icon: "hourglass",
 		buttons: [{ ...DISMISS_WRITE, isFor: (notice) => notice.canDismiss }],
 	},
+	missed: {
+		tone: "danger",
+		icon: "alarm",
+		buttons: [{ label: "Got it", run: ({ missedOrders }) => missedOrders.acknowledge() }],
+	},
 	...PRINT_DELAY_KINDS,
 	// It stays for as long as the order is being cooked, and must not hide newer trouble meanwhile.
 	lostOrder: {

@@ -2,7 +2,13 @@ import { needsCard } from "@passbell/domain/orders/unreadable.js";
 import { useStore } from "zustand";
 import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
 import { AlertsOffBanner, SoundOffBanner } from "../alerts/index.js";
-import { BoardToolbar, EmptyBoard, HiddenOrdersChip, Lanes } from "../board/index.js";
+import {
+	BoardToolbar,
+	EmptyBoard,
+	HiddenOrdersChip,
+	Lanes,
+	StorefrontBanner,
+} from "../board/index.js";
 import { OrderDetail } from "../orders/index.js";
 import { SteadyArea } from "../ui/index.js";
 
@@ -15,6 +21,7 @@ export default function OrdersScreen() {
 
 	return (
 		<>
+			<StorefrontBanner />
 			<AlertsOffBanner />
 			<SoundOffBanner />
 			<SteadyArea>

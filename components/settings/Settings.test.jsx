@@ -25,6 +25,7 @@ describe("Workflow", () => {
 		["Auto-accept", "switch", { autoAccept: true }],
 		["Preparing step", "switch", { usePreparing: false }],
 		["Pause when unwatched", "switch", { pauseWhenUnwatched: true }],
+		["Answer limit", "switch", { answerMinutes: 15 }],
 		["Increase default prep time", "button", { defaultPrepMinutes: 25 }],
 	])("one tap on %s is saved", async (name, role, change) => {
 		const { restaurant } = await openSection("Workflow");
@@ -33,6 +34,17 @@ describe("Workflow", () => {
 		await settle();
 
 		expect(await savedWorkflow(restaurant)).toMatchObject(change);
+	});
+
+	test.each([
+		["Increase time to answer", "button", 20],
+		["Answer limit", "switch", null],
+	])("from the default limit, one tap on %s is saved", async (name, role, answerMinutes) => {
+		const { restaurant } = await openSection("Workflow", { venue: await aVenue({ workflow: {} }) });
+
+		await tap(name, role);
+
+		expect(await savedWorkflow(restaurant)).toMatchObject({ answerMinutes });
 	});
 
 	test("a switch moves before the server has answered", async () => {

@@ -2,6 +2,7 @@ import { MAX_PREP_MINUTES, MIN_PREP_MINUTES } from "@passbell/domain/orders/prom
 import { useStore } from "zustand";
 import { useIsOffline, useTenant, useWorkspace } from "../../hooks/useWorkspace.js";
 import { Heading, ListRow, Page, Stepper, SwitchRow } from "../ui/index.js";
+import AnswerLimitRows from "./AnswerLimitRows.jsx";
 
 export default function WorkflowSection() {
 	const { workflow } = useWorkspace();
@@ -48,9 +49,10 @@ export default function WorkflowSection() {
 			<SwitchRow
 				icon="eye-off-outline"
 				title="Pause when unwatched"
-				detail="The storefront stops taking orders when no tablet has been connected for 5 minutes, and starts again when one is back. Leave it off if you work from the web admin."
+				detail="The storefront stops taking orders when no tablet has been connected for 5 minutes, and starts again when one is back. Turn it off if you work from the web admin."
 				{...controlOf("pauseWhenUnwatched")}
 			/>
+			<AnswerLimitRows {...controlOf("answerMinutes")} />
 		</Page>
 	);
 }

@@ -1,8 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useNewOrderCount } from "../../hooks/useBoard.js";
 import { useDraftCount } from "../../hooks/useDrafts.js";
-import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
+import { useHasRoom, useIsLandscape, useStyles } from "../../hooks/useTheme.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { NoticeStrip } from "../notices/index.js";
 import { OrderingControls, PausedBanner } from "../pause/index.js";
@@ -15,9 +15,8 @@ import RestaurantName from "./RestaurantName.jsx";
 export default function TopBar({ tabs, currentTab, onChangeTab }) {
 	const styles = useStyles(createStyles);
 	const { board } = useWorkspace();
-	const { width, height } = useWindowDimensions();
 	// In portrait the tabs have a row of their own, which leaves room to name a ringing order.
-	const isLandscape = width > height;
+	const isLandscape = useIsLandscape();
 	const hasRoomForAllLabels = useHasRoom(1260);
 	const hasRoomForOneLabel = useHasRoom(isLandscape ? 800 : 500);
 	const counts = { Orders: useNewOrderCount(), "Awaiting Payment": useDraftCount() };

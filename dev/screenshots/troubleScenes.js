@@ -1,4 +1,5 @@
 // Empty, loading, error and offline states, and awkward content.
+import { MINUTE } from "@passbell/domain/time.js";
 import { anAwkwardOrder } from "../demo/customers.js";
 import { seededChance } from "../demo/seededChance.js";
 import { moveElsewhere, TO_READY } from "../testing/webAdmin.js";
@@ -96,6 +97,14 @@ export const TROUBLE_SCENES = {
 		await see("New #");
 	},
 
+	async "board-closed"({ demo, signIn, see }) {
+		const { logins, webAdmin } = await demo.server.addRestaurant();
+		const days = [{ day: 6, intervals: [{ open: "12:00", close: "22:00" }] }];
+		await webAdmin.put("/opening-hours", { days });
+		await signIn(logins.staff);
+		await see("Closed until 12:00");
+	},
+
 	// These change the demo restaurant, so they come last.
 
 	async "order-complete-unpaid"({ demo: { restaurant }, open, tap }) {
@@ -135,5 +144,16 @@ export const TROUBLE_SCENES = {
 		await restaurant.webAdmin.post("/busy", { extraMinutes: 10, minutes: 60 });
 		await restaurant.webAdmin.post("/pause", { minutes: 15 });
 		await open("Delivery");
+	},
+
+	async "board-missed-orders"({ demo: { server }, signIn, see }) {
+		const { logins, placeOrder } = await server.addRestaurant({ workflow: { answerMinutes: 5 } });
+		await placeOrder({ paymentStatus: "paid" });
+		await placeOrder({ paymentStatus: "unpaid" });
+		await server.clock.advance(3 * MINUTE);
+		await placeOrder();
+		await server.clock.advance(3 * MINUTE);
+		await signIn(logins.staff);
+		await see("2 orders were missed");
 	},
 };
