@@ -1,5 +1,8 @@
-import { DAY, MINUTE } from "@passbell/domain/time.js";
+import { DAY, MINUTE, SECOND } from "@passbell/domain/time.js";
+import { ticketsOn } from "../dev/printer/paper.js";
+import { aKitchen } from "../dev/testing/testPrinting.js";
 import { aVenue, settle, signedInTablet } from "../dev/testing/testTablet.js";
+import { changeWorkflow } from "../dev/testing/webAdmin.js";
 
 const LIMIT = 5 * MINUTE;
 
@@ -70,4 +73,27 @@ test("an acknowledged order does not come back after signing in again", async ()
 	await missAnOrder(rig);
 
 	expect(noticesOn(rig)).toMatchObject([{ title: "Order #2 was missed" }]);
+});
+
+test("an Accept that comes just too late is taken back, and the notice says why", async () => {
+	const rig = await aTablet();
+	await rig.pass(SECOND);
+	const order = await rig.placeOrder();
+	rig.network.dropNudges();
+	await rig.pass(LIMIT);
+
+	await expect(rig.move(order, "accepted")).rejects.toThrow("Updated elsewhere");
+	await settle();
+
+	expect(rig.workspace.orders.getState().open).toEqual([]);
+	expect(noticesOn(rig).map(({ title }) => title)).toContain("Order #1 was missed");
+});
+
+test("a missed order whose ticket printed on arrival gets a CANCELLED slip", async () => {
+	const rig = await aKitchen([{ trigger: "on_new" }]);
+	await changeWorkflow(rig.restaurant, { answerMinutes: 5 });
+
+	await missAnOrder(rig);
+
+	expect(ticketsOn(rig.kitchen)).toMatchObject([{ marks: [] }, { marks: ["CANCELLED"] }]);
 });

@@ -67,7 +67,13 @@ const createStyles = ({ colors, radius, space }) =>
 		},
 		amber: { borderColor: colors.brand },
 		late: { borderColor: colors.danger },
-		highlighted: { borderWidth: 3, borderColor: colors.text, backgroundColor: colors.raised },
+		// The border grows outwards, so that nothing moves when a touch ends the highlight.
+		highlighted: {
+			margin: -2,
+			borderWidth: 3,
+			borderColor: colors.text,
+			backgroundColor: colors.raised,
+		},
 		bar: { height: 3 },
 		summary: { paddingHorizontal: space.md, paddingVertical: space.sm },
 	});

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { FormLockContext } from "../../hooks/useIsFormLocked.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
@@ -34,10 +35,18 @@ export default function Dialog({
 	onClose,
 	children,
 }) {
-	const { colors, scaled } = useTheme();
+	const { colors, scaled, space, touch } = useTheme();
 	const styles = useStyles(createStyles);
 	const workspace = useWorkspace();
+	const [top, setTop] = useState(Infinity);
+	const hasRoomAbove = top >= touch + 2 * space.xs;
 
+	const ringingOrder = workspace && (
+		<RingingOrder
+			onPress={workspace.board.openOrder}
+			style={hasRoomAbove ? styles.aboveCard : styles.besideClose}
+		/>
+	);
 	const header = (
 		<Row style={styles.header}>
 			<Row grow wrap>
@@ -47,7 +56,6 @@ export default function Dialog({
 				{chips}
 				{workspace && <OfflineChip />}
 			</Row>
-			{workspace && <RingingOrder onPress={workspace.board.openOrder} style={styles.ringing} />}
 			<Button iconOnly icon="close" label="Close" onPress={onClose} />
 		</Row>
 	);
@@ -62,6 +70,7 @@ export default function Dialog({
 			<View
 				role="dialog"
 				aria-label={title}
+				onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}
 				onAccessibilityEscape={onClose}
 				style={[styles.card, { maxWidth: scaled(width) }, holdsList && styles.tall]}
 			>
@@ -77,7 +86,9 @@ export default function Dialog({
 					</ScrollView>
 				)}
 				<DialogFoot error={error} warning={warning} actions={!isCramped && actions} />
+				{!hasRoomAbove && ringingOrder}
 			</View>
+			{hasRoomAbove && ringingOrder}
 		</Overlay>
 	);
 }
@@ -102,6 +113,7 @@ const createStyles = ({ colors, radius, space, touch }) =>
 			borderColor: colors.line,
 		},
 		// Out of the flow, or the header could wrap and move the buttons.
-		ringing: { position: "absolute", right: space.xl + touch + space.md },
+		besideClose: { position: "absolute", top: space.lg, right: space.xl + touch + space.md },
+		aboveCard: { position: "absolute", top: space.xs },
 		body: { padding: space.xl, gap: space.lg },
 	});

@@ -123,6 +123,7 @@ describe("an Accept that races the deadline", () => {
 
 		await release();
 		await untilWaitingForLock(0);
+		// Getting the lock again shows that the timer has had its turn.
 		await holdLockOf(order.tenantId);
 
 		expect(await outcome).toBe("ok");
