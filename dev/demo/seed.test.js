@@ -33,6 +33,16 @@ describe("a second start, days after the first", () => {
 		expect(daily.filter(({ count }) => count > 0)).toHaveLength(30);
 	});
 
+	test("has new orders that wait for as long as it takes", async () => {
+		const sql = "SELECT document FROM orders WHERE document ->> 'answerBy' IS NOT NULL LIMIT 1";
+
+		expect(await server.ask("query", sql)).toEqual([]);
+	});
+
+	test("takes orders with no tablet on", async () => {
+		expect((await get("/workflow")).pauseWhenUnwatched).toBe(false);
+	});
+
 	test("has reservations for the new day", async () => {
 		expect((await get("/reservations")).reservations).not.toEqual([]);
 	});

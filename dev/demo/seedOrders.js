@@ -9,7 +9,7 @@ import { DAY, MINUTE } from "@passbell/domain/time.js";
 import { parse } from "@passbell/domain/validation.js";
 import { someDraft } from "./customers.js";
 import { finishedStories, liveStories, LONGEST_STORY } from "./orderStories.js";
-import { DEMO_LOGINS } from "./restaurants.js";
+import { DEMO_LOGINS, PATIENT_WORKFLOW } from "./restaurants.js";
 import { seededChance } from "./seededChance.js";
 
 const HISTORY_LENGTH = 30 * DAY;
@@ -38,8 +38,8 @@ export async function seedOrders(restaurant, context) {
 
 function orderFrom({ request, placedAt, moves }, number, { tenant, rules }) {
 	const contextAt = (minutes) => ({
-		// Stories follow the default workflow, whatever the restaurant has been set to since.
-		tenant: { ...tenant, workflow: DEFAULT_WORKFLOW },
+		// Stories follow the demo's first workflow, whatever the restaurant has been set to since.
+		tenant: { ...tenant, workflow: { ...DEFAULT_WORKFLOW, ...PATIENT_WORKFLOW } },
 		rules,
 		who: DEMO_LOGINS.staff.email,
 		now: placedAt + minutes * MINUTE,
