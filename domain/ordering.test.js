@@ -15,7 +15,8 @@ const busy = (tenant) => setBusy(tenant, { extraMinutes: 10, minutes: 30 }, NOW)
 
 function reasonToRefuse(tenant, minutesSincePoll) {
 	const watchedAt = minutesSincePoll === null ? null : toIso(NOW - minutesSincePoll * MINUTE);
-	return storefrontStatus({ tenant, hours: ALWAYS_OPEN, watchedAt }, NOW).reason;
+	const hours = { days: ALWAYS_OPEN, specialDays: [] };
+	return storefrontStatus({ tenant, hours, watchedAt }, NOW).reason;
 }
 
 test("a 15-minute pause ends after 15 minutes", () => {

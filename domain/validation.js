@@ -2,6 +2,7 @@
 // The OpenAPI document describes the last schema of a pipe, so limits come after any tidying.
 import * as v from "valibot";
 import { Refusal } from "./refusal.js";
+import { isDate, isInstant } from "./time.js";
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 1000;
@@ -87,6 +88,23 @@ export function wholeNumber(label, min, max) {
 /** Money, in minor units. */
 export function amount(label) {
 	return v.pipe(wholeNumber(label, 0, MAX_AMOUNT), v.description("In minor units"));
+}
+
+export function calendarDate(label) {
+	return v.pipe(
+		requiredText(label),
+		v.check(isDate, `${label} must be written YYYY-MM-DD`),
+		v.metadata({ format: "date" }),
+	);
+}
+
+export function dateAndTime(label) {
+	const message = `${label} must be ISO 8601 with an offset, such as 2030-06-05T19:30:00+01:00`;
+	return v.pipe(
+		requiredText(label),
+		v.check(isInstant, message),
+		v.metadata({ format: "date-time" }),
+	);
 }
 
 export function flag(label) {

@@ -26,11 +26,11 @@ export function useBusySpell() {
 
 /** `{opening}` while the opening hours keep the storefront closed, and otherwise null. */
 export function useClosure() {
-	const days = useList(useWorkspace().hours).data?.days;
+	const hours = useList(useWorkspace().hours).data;
 	const timezone = useTimezone();
 	const minute = useServerTime(startOfMinute);
-	if (!days || isOpenAt(days, minute, timezone)) return null;
-	return { opening: nextOpening(days, minute, timezone) };
+	if (!hours || isOpenAt(hours, minute, timezone)) return null;
+	return { opening: nextOpening(hours, minute, timezone) };
 }
 
 /** This tablet has been offline for so long that, if it is the only one, ordering has stopped. */

@@ -93,15 +93,16 @@ export function createServerLists({ watch, cache }) {
 		/**
 		 * The usual list: always up to date, and shown offline.
 		 * @param [options.trim] shortens a list that could outgrow the tablet's storage
+		 * @param [options.fromSaved] fills in what an earlier release's copy lacks
 		 * @returns {List}
 		 */
-		keep({ key, follows, fetch, shape, trim = (data) => data }) {
+		keep({ key, follows, fetch, shape, trim = (data) => data, fromSaved = (data) => data }) {
 			const list = define({ key, follows, fetch });
 			hold(() => [list.query]);
 			keepCopy(key, {
 				shape: v.object({ data: v.nullable(shape) }),
 				toSaved: () => ({ data: trim(list.read()) }),
-				restore: ({ data }) => list.restore(data),
+				restore: ({ data }) => list.restore(data && fromSaved(data)),
 			});
 			return list;
 		},

@@ -1,15 +1,29 @@
-import { hoursShape } from "@passbell/domain/api/shapes.js";
+import { hoursShape, specialDaysShape } from "@passbell/domain/api/shapes.js";
+import * as v from "valibot";
 import { DAY_NAMES } from "../constants/weekdays.js";
 
 const KEY = ["hours"];
 
+// A copy that 1.0.0 saved has no special days.
+const savedShape = v.object({
+	...hoursShape.entries,
+	specialDays: v.optional(specialDaysShape.entries.days),
+});
+
+/** The list of the restaurant's Hours: its usual week and its special days. */
 export function createHoursStore({ request, lists, write }) {
+	async function fetchHours() {
+		const [week, special] = await Promise.all([request("getHours"), request("getSpecialDays")]);
+		return { days: week.days, specialDays: special.days };
+	}
+
 	return {
 		...lists.keep({
 			key: KEY,
 			follows: ["settings"],
-			fetch: () => request("getHours"),
-			shape: hoursShape,
+			fetch: fetchHours,
+			shape: savedShape,
+			fromSaved: (saved) => ({ specialDays: [], ...saved }),
 		}),
 
 		/** Only these days are sent, so another tablet's change to the rest stands. */
@@ -20,7 +34,7 @@ export function createHoursStore({ request, lists, write }) {
 				subjectId: "hours",
 				body: { days },
 			});
-			lists.show(KEY, () => saved);
+			lists.show(KEY, (hours) => ({ ...hours, days: saved.days }));
 		},
 	};
 }

@@ -10,10 +10,10 @@ import CopyHoursDialog from "./CopyHoursDialog.jsx";
 import DayHours from "./DayHours.jsx";
 import SaveBar from "./SaveBar.jsx";
 
-export default function HoursEditor({ savedWeek }) {
-	const form = useHoursForm(savedWeek);
+export default function HoursEditor({ hours }) {
+	const form = useHoursForm(hours.days);
 	const timezone = useTimezone();
-	const isOpenNow = useServerTime((now) => isOpenAt(savedWeek, now, timezone));
+	const isOpenNow = useServerTime((now) => isOpenAt(hours, now, timezone));
 	const isOffline = useIsOffline();
 	const [copiedDay, setCopiedDay] = useState(null);
 	const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);

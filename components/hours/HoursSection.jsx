@@ -11,7 +11,7 @@ export default function HoursSection() {
 	return (
 		<>
 			<OutOfDateBanner list={hours} what="opening hours" />
-			<HoursEditor savedWeek={data.days} />
+			<HoursEditor hours={data} />
 		</>
 	);
 }

@@ -67,10 +67,10 @@ export function createStorageInMemory({ onTenantChanged }) {
 		const data = tenants.get(tenantId);
 		// What is saved lies over the data, and nobody else sees it until the work is done.
 		const changes = Object.create(data);
-		const { days: hours, rules } = data.settings;
+		const { days, specialDays, rules } = data.settings;
 		const result = await work({
 			...restaurantOf(tenantId, now),
-			hours,
+			hours: { days, specialDays },
 			rules,
 			isRepeat: write && !recordWrite(changes, write),
 			stored: storedIn(changes),
@@ -119,7 +119,14 @@ export function createStorageInMemory({ onTenantChanged }) {
 function newTenantData(details) {
 	return {
 		tenant: { ...details, paused: false, pausedUntil: null, busyExtraMinutes: 0, busyUntil: null },
-		settings: { workflow: DEFAULT_WORKFLOW, days: ALWAYS_OPEN, zones: [], tables: [], rules: [] },
+		settings: {
+			workflow: DEFAULT_WORKFLOW,
+			days: ALWAYS_OPEN,
+			specialDays: [],
+			zones: [],
+			tables: [],
+			rules: [],
+		},
 		watchedAt: null,
 		changeNumber: 0,
 		stamps: ["0"],

@@ -61,6 +61,10 @@ const INPUTS = {
 	getSales: { range: "7d" },
 	saveHours: { days: [{ day: 1, intervals: [{ open: "11:00", close: "22:00" }] }] },
 	changeHours: { days: [{ day: 1, intervals: [{ open: "11:00", close: "22:00" }] }] },
+	saveSpecialDays: {
+		days: [{ date: "2099-12-24", intervals: [{ open: "11:00", close: "15:00" }] }],
+	},
+	changeSpecialDays: { days: [{ date: "2099-12-25", intervals: null }] },
 	saveWorkflow: workflow,
 	saveZones: { zones: [{ id: "z", name: "Centre", fee: 0, minOrder: 0, active: true }] },
 	saveTables: { tables: [{ id: "t", label: "T1", seats: 4 }] },

@@ -5,7 +5,12 @@ export function on(day, ...spans) {
 	return { day, intervals: spans.map(interval) };
 }
 
-function interval(span) {
+/** A special day, which is closed if it has no spans. */
+export function onDate(date, ...spans) {
+	return { date, intervals: spans.map(interval) };
+}
+
+export function interval(span) {
 	const [open, close] = span.split("–");
 	return { open, close };
 }

@@ -42,3 +42,11 @@ export async function changeHours(restaurant, ...days) {
 	const week = withDays(await savedWeek(restaurant), days);
 	await restaurant.webAdmin.put("/opening-hours", { days: week });
 }
+
+export async function savedSpecialDays({ webAdmin }) {
+	return (await webAdmin.get("/special-days")).data.days;
+}
+
+export function setSpecialDays({ webAdmin }, ...days) {
+	return webAdmin.put("/special-days", { days });
+}

@@ -1,7 +1,8 @@
 import * as v from "valibot";
-import { isDate, isInstant } from "../time.js";
 import {
+	calendarDate,
 	choice,
+	dateAndTime,
 	either,
 	MAX_NOTE_LENGTH,
 	nullIfBlank,
@@ -19,11 +20,7 @@ const MAX_PARTY_SIZE = 50;
 export const reservationFields = {
 	name: requiredText("Name"),
 	partySize: wholeNumber("Party size", 1, MAX_PARTY_SIZE),
-	time: v.pipe(
-		requiredText("Time"),
-		v.check(isInstant, "Time must be ISO 8601 with an offset, such as 2030-06-05T19:30:00+01:00"),
-		v.metadata({ format: "date-time" }),
-	),
+	time: dateAndTime("Time"),
 	phone: optionalText("Phone"),
 	tableLabel: optionalText("Table"),
 	note: optionalText("Note", MAX_NOTE_LENGTH),
@@ -64,15 +61,7 @@ export const reservationChangeSchema = record({
 });
 
 /** With no date, the day is today. */
-export const reservationsQuerySchema = record({
-	date: nullIfBlank(
-		v.pipe(
-			requiredText("Date"),
-			v.check(isDate, "Date must be written YYYY-MM-DD"),
-			v.metadata({ format: "date" }),
-		),
-	),
-});
+export const reservationsQuerySchema = record({ date: nullIfBlank(calendarDate("Date")) });
 
 function withoutDefault(optionalField) {
 	return v.optional(v.unwrap(optionalField));

@@ -1,6 +1,11 @@
-// Opening hours are [{ day, intervals: [{ open, close }] }]. Day 0 is Sunday. Times are "HH:MM",
-// which sort as text, and "24:00" closes a day.
+// An interval is `{open, close}`. Times are "HH:MM", which sort as text, and "24:00" closes a day.
 import { addDays, localDate, localTime, weekday } from "../time.js";
+
+/**
+ * @typedef {object} Hours
+ * @property {{day: number, intervals: object[]}[]} days the usual week; day 0 is Sunday
+ * @property {{date: string, intervals: object[]}[]} specialDays the dates that differ from it
+ */
 
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const MAX_INTERVALS = 3;
@@ -13,29 +18,40 @@ export const ALWAYS_OPEN = WEEKDAYS.map((day) => ({
 	intervals: [{ open: DAY_START, close: DAY_END }],
 }));
 
-export function isOpenAt(days, instant, timezone) {
+const DAYS_LOOKED_AHEAD = 366;
+
+/** @param {Hours} hours */
+export function isOpenAt(hours, instant, timezone) {
 	const time = localTime(instant, timezone);
-	const intervals = intervalsOn(weekday(localDate(instant, timezone)), days);
+	const intervals = intervalsOn(localDate(instant, timezone), hours);
 	return intervals.some(({ open, close }) => open <= time && time < close);
 }
 
-/** The `{date, time}` at which the next interval opens, or null if no day has one. */
-export function nextOpening(days, instant, timezone) {
+/** The `{date, time}` at which the next interval opens, or null if none does within a year. */
+export function nextOpening(hours, instant, timezone) {
 	const today = localDate(instant, timezone);
 	const time = localTime(instant, timezone);
-	for (let ahead = 0; ahead <= WEEKDAYS.length; ahead += 1) {
+	for (let ahead = 0; ahead <= DAYS_LOOKED_AHEAD; ahead += 1) {
 		const date = addDays(today, ahead);
-		const intervals = intervalsOn(weekday(date), wholeWeek(days));
-		const next = intervals.find(({ open }) => ahead > 0 || open > time);
+		const next = intervalsOn(date, hours).find(({ open }) => ahead > 0 || open > time);
 		if (next) return { date, time: next.open };
 	}
 	return null;
 }
 
+/** A date's intervals, in order. */
+export function intervalsOn(date, { days, specialDays }) {
+	const special = specialDays.find((entry) => entry.date === date);
+	return inOrder(special?.intervals ?? usualIntervals(weekday(date), days));
+}
+
 /** All seven days in order, each with its intervals in order. A day left out is closed. */
 export function wholeWeek(days) {
-	const byOpening = (first, second) => (first.open < second.open ? -1 : 1);
-	return WEEKDAYS.map((day) => ({ day, intervals: [...intervalsOn(day, days)].sort(byOpening) }));
+	return WEEKDAYS.map((day) => ({ day, intervals: inOrder(usualIntervals(day, days)) }));
+}
+
+export function inOrder(intervals) {
+	return [...intervals].sort((first, second) => (first.open < second.open ? -1 : 1));
 }
 
 /** Intervals that only touch don't overlap. */
@@ -70,6 +86,6 @@ export function isClockTime(text) {
 	return typeof text === "string" && CLOCK_TIME.test(text);
 }
 
-function intervalsOn(day, days) {
+function usualIntervals(day, days) {
 	return days.find((entry) => entry.day === day)?.intervals ?? [];
 }

@@ -1,3 +1,4 @@
+import { interval, on, onDate } from "../../dev/testing/hoursFixtures.js";
 import { faultsIn } from "../../dev/testing/ruleFixtures.js";
 import { parse } from "../validation.js";
 import {
@@ -10,12 +11,6 @@ import {
 } from "./hours.js";
 import { openingHoursSchema } from "./schemas.js";
 
-function interval(span) {
-	const [open, close] = span.split("–");
-	return { open, close };
-}
-
-const on = (day, ...spans) => ({ day, intervals: spans.map(interval) });
 const monday = (...spans) => ({ days: [on(1, ...spans)] });
 
 test.each([
@@ -27,7 +22,7 @@ test.each([
 ])("open Friday 18:00–24:00 and Saturday 00:00–02:00, %s is open: %s", (instant, expected) => {
 	const days = [on(5, "18:00–24:00"), on(6, "00:00–02:00")];
 
-	expect(isOpenAt(days, instant, "Europe/Paris")).toBe(expected);
+	expect(isOpenAt({ days, specialDays: [] }, instant, "Europe/Paris")).toBe(expected);
 });
 
 test.each([
@@ -35,9 +30,41 @@ test.each([
 	["15:00", { date: "2026-06-05", time: "18:00" }],
 	["23:00", { date: "2026-06-12", time: "12:00" }],
 ])("open for lunch and dinner on Fridays alone, at %s the next opening is %o", (time, opening) => {
-	const days = [on(5, "18:00–22:00", "12:00–14:00")];
+	const hours = { days: [on(5, "18:00–22:00", "12:00–14:00")], specialDays: [] };
 
-	expect(nextOpening(days, `2026-06-05T${time}+02:00`, "Europe/Paris")).toEqual(opening);
+	expect(nextOpening(hours, `2026-06-05T${time}+02:00`, "Europe/Paris")).toEqual(opening);
+});
+
+describe("open on Friday evenings, with a special day", () => {
+	const hoursWith = (...specialDays) => ({ days: [on(5, "18:00–22:00")], specialDays });
+
+	test.each([
+		["2026-06-05T12:00+02:00", true],
+		["2026-06-05T19:00+02:00", false],
+		["2026-06-12T19:00+02:00", true],
+	])("for lunch on 5 June, %s is open: %s", (instant, expected) => {
+		const hours = hoursWith(onDate("2026-06-05", "12:00–14:00"));
+
+		expect(isOpenAt(hours, instant, "Europe/Paris")).toBe(expected);
+	});
+
+	test("the next opening comes after the closed dates", () => {
+		const hours = hoursWith(onDate("2026-06-05"), onDate("2026-06-12"));
+
+		expect(nextOpening(hours, "2026-06-05T09:00+02:00", "Europe/Paris")).toEqual({
+			date: "2026-06-19",
+			time: "18:00",
+		});
+	});
+
+	test.each(["2026-10-25T02:30+02:00", "2026-10-25T02:30+01:00"])(
+		"until 03:00 on the night that the clocks go back, %s is open",
+		(instant) => {
+			const hours = hoursWith(onDate("2026-10-25", "00:00–03:00"));
+
+			expect(isOpenAt(hours, instant, "Europe/Paris")).toBe(true);
+		},
+	);
 });
 
 test.each([

@@ -6,6 +6,7 @@ import { ORDER_TYPES } from "../orders/status.js";
 import { tableKey } from "../reservations/tables.js";
 import {
 	amount,
+	calendarDate,
 	checkTogether,
 	choice,
 	either,
@@ -15,6 +16,7 @@ import {
 	optionalText,
 	record,
 	requiredText,
+	strictRecord,
 	wholeNumber,
 } from "../validation.js";
 import {
@@ -25,6 +27,7 @@ import {
 	tidyClockTime,
 	WEEKDAYS,
 } from "./hours.js";
+import { MAX_SPECIAL_DAYS } from "./specialDays.js";
 
 export const PRINT_TRIGGERS = ["on_new", "on_accept"];
 
@@ -54,6 +57,9 @@ export const openingHoursSchema = record({
 		unique("day", "This day is listed twice"),
 	),
 });
+
+export const specialDaysSchema = specialDays(v.optional(intervals, []));
+export const specialDayChangesSchema = specialDays(v.optional(v.nullable(intervals), []));
 
 /** No field has a default, so one that is left out keeps its stored value. */
 export const workflowSchema = record({
@@ -104,6 +110,13 @@ const busyStart = record({ extraMinutes, minutes: wholeNumber("Minutes", 1, MAX_
 const busyEnd = record({ extraMinutes: v.literal(0) });
 
 export const busySchema = either((request) => request?.extraMinutes === 0, busyEnd, busyStart);
+
+function specialDays(intervalsField) {
+	const day = strictRecord({ date: calendarDate("Date"), intervals: intervalsField });
+	return record({
+		days: v.pipe(list("Days", day, MAX_SPECIAL_DAYS), unique("date", "This date is listed twice")),
+	});
+}
 
 function clockTime(label) {
 	return v.pipe(

@@ -6,11 +6,16 @@ import {
 	withSettledPrinterIds,
 	withStoredFields,
 } from "@passbell/domain/settings/lists.js";
+import { inDateOrder, withSpecialDays } from "@passbell/domain/settings/specialDays.js";
+import { localDate } from "@passbell/domain/time.js";
 
 export const settingsHandlers = {
 	getHours: readingList("days"),
 	saveHours: savingList("days", wholeWeek),
-	changeHours: savingList("days", (days, { hours }) => wholeWeek(withDays(hours, days))),
+	changeHours: savingList("days", (days, { hours }) => wholeWeek(withDays(hours.days, days))),
+	getSpecialDays: readingList("specialDays", "days"),
+	saveSpecialDays: savingList("specialDays", inDateOrder, "days"),
+	changeSpecialDays: savingList("specialDays", changedSpecialDays, "days"),
 	getZones: readingList("zones"),
 	saveZones: savingList("zones", (zones) => withIds(zones, randomUUID)),
 	getTables: readingList("tables"),
@@ -25,16 +30,20 @@ export const settingsHandlers = {
 	},
 };
 
-/** For a setting that travels as `{ [name]: [...] }`. */
-function readingList(name) {
-	return async (_request, { stored }) => ({ [name]: await stored.settings.read(name) });
+/** For a setting that travels as `{ [field]: [...] }`. */
+function readingList(name, field = name) {
+	return async (_request, { stored }) => ({ [field]: await stored.settings.read(name) });
 }
 
 /** `settle(sent, context)` turns the list that was sent into the one that is kept. */
-function savingList(name, settle) {
+function savingList(name, settle, field = name) {
 	return async ({ body }, context) => ({
-		[name]: await context.stored.settings.save(name, settle(body[name], context)),
+		[field]: await context.stored.settings.save(name, settle(body[field], context)),
 	});
+}
+
+function changedSpecialDays(changes, { hours, tenant, now }) {
+	return withSpecialDays(hours.specialDays, changes, localDate(now, tenant.timezone));
 }
 
 function settledRules(sent, { rules }) {

@@ -1,6 +1,7 @@
 const COLUMNS = {
 	workflow: "workflow",
 	days: "opening_hours",
+	specialDays: "special_days",
 	zones: "zones",
 	tables: "dining_tables",
 	rules: "print_rules",

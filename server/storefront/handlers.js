@@ -11,7 +11,9 @@ const cancel = changingOrder(cancelFromStorefront);
 
 export const storefrontHandlers = {
 	async getStorefrontStatus(_request, { stored, tenant, watchedAt, now }) {
-		return storefrontStatus({ tenant, watchedAt, hours: await stored.settings.read("days") }, now);
+		const days = await stored.settings.read("days");
+		const specialDays = await stored.settings.read("specialDays");
+		return storefrontStatus({ tenant, watchedAt, hours: { days, specialDays } }, now);
 	},
 
 	async placeOrder({ body }, context) {

@@ -8,7 +8,7 @@ export const RESTAURANT_COLUMNS = `
 	reservations_revision, settings_revision`;
 
 const LOCK = `
-	SELECT ${RESTAURANT_COLUMNS}, opening_hours, print_rules, last_order_number
+	SELECT ${RESTAURANT_COLUMNS}, opening_hours, special_days, print_rules, last_order_number
 	FROM tenants WHERE id = $1 FOR NO KEY UPDATE`;
 const LOCK_AND_RECORD = recordingWrite(LOCK);
 
@@ -45,7 +45,7 @@ export async function lockRestaurant(tx, tenantId, now, write) {
 		: await tx.query(LOCK, [tenantId]);
 	const restaurant = {
 		...restaurantOf(row, now),
-		hours: row.opening_hours,
+		hours: { days: row.opening_hours, specialDays: row.special_days },
 		rules: row.print_rules,
 		isRepeat: row.is_repeat,
 	};

@@ -13,6 +13,7 @@ const PRESENT_STATE = {
 		withWarnings(await context.stored.reservations.find(id), context),
 	tenant: (_request, { tenant }) => tenant,
 	hours: settingsHandlers.getHours,
+	specialDays: settingsHandlers.getSpecialDays,
 	workflow: settingsHandlers.getWorkflow,
 	zones: settingsHandlers.getZones,
 	tables: settingsHandlers.getTables,

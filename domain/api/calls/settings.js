@@ -1,11 +1,20 @@
 import {
 	openingHoursSchema,
 	printRulesSchema,
+	specialDayChangesSchema,
+	specialDaysSchema,
 	tablesSchema,
 	workflowSchema,
 	zonesSchema,
 } from "../../settings/schemas.js";
-import { hoursShape, printRulesShape, tablesShape, workflowShape, zonesShape } from "../shapes.js";
+import {
+	hoursShape,
+	printRulesShape,
+	specialDaysShape,
+	tablesShape,
+	workflowShape,
+	zonesShape,
+} from "../shapes.js";
 
 export const settingsCalls = {
 	getHours: {
@@ -32,6 +41,32 @@ export const settingsCalls = {
 		summary: "Change some days' opening hours; a day left out keeps its own",
 		body: openingHoursSchema,
 		reply: hoursShape,
+	},
+	getSpecialDays: {
+		method: "GET",
+		path: "/special-days",
+		access: "staff",
+		summary: "Get the dates that are closed or have other hours",
+		reply: specialDaysShape,
+	},
+	saveSpecialDays: {
+		method: "PUT",
+		path: "/special-days",
+		access: "admins",
+		changes: "specialDays",
+		summary: "Replace the special days; one with no intervals is closed",
+		body: specialDaysSchema,
+		reply: specialDaysShape,
+	},
+	changeSpecialDays: {
+		method: "PATCH",
+		path: "/special-days",
+		access: "admins",
+		changes: "specialDays",
+		summary: "Change some special days; null `intervals` give a date its usual hours",
+		description: "A date left out stays as it is, unless it has passed.",
+		body: specialDayChangesSchema,
+		reply: specialDaysShape,
 	},
 	getWorkflow: {
 		method: "GET",

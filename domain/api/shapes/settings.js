@@ -12,10 +12,9 @@ export const workflowShape = v.object({
 	answerMinutes: described(v.nullish(integer), "How long a new order may wait; null for no limit"),
 });
 
-const dayShape = v.object({
-	day: described(v.picklist(WEEKDAYS), "0 is Sunday"),
-	intervals: v.array(v.object({ open: v.string(), close: v.string() })),
-});
+const intervals = v.array(v.object({ open: v.string(), close: v.string() }));
+const dayShape = v.object({ day: described(v.picklist(WEEKDAYS), "0 is Sunday"), intervals });
+const specialDayShape = v.object({ date: v.pipe(v.string(), v.isoDate()), intervals });
 
 export const zoneShape = v.object({
 	id: v.string(),
@@ -37,6 +36,7 @@ export const printRuleShape = v.object({
 });
 
 export const hoursShape = v.object({ days: v.pipe(v.array(dayShape), v.length(WEEKDAYS.length)) });
+export const specialDaysShape = v.object({ days: v.array(specialDayShape) });
 export const zonesShape = v.object({ zones: v.array(zoneShape) });
 export const tablesShape = v.object({ tables: v.array(tableShape) });
 export const printRulesShape = v.object({ rules: v.array(printRuleShape) });
