@@ -9,6 +9,7 @@ export const ROUND = 40 * SECOND;
 
 // Some outlast the tablet's 10 s wait for a reply.
 const BRIEF = { every: ROUND, lasts: [SECOND, 12 * SECOND] };
+const LAG = { every: ROUND, lasts: [SECOND, 5 * SECOND] };
 const PAST_ALL_RETRIES = { every: 4 * MINUTE, lasts: [70 * SECOND, 80 * SECOND] };
 const PAST_A_CLAIM = {
 	every: 4 * MINUTE,
@@ -20,6 +21,10 @@ const LONGEST_WAIT_FOR_A_TICKET = 10 * SECOND;
 
 const killed = { strike: (part) => part.kill(), mend: (part) => part.start() };
 const killedAfterPrinting = { ...killed, strike: crashAfterNextTicket };
+const rewound = {
+	strike: (database) => database.fallBehind(),
+	mend: (database) => database.promote(),
+};
 const onLink = (strike) => ({
 	strike: ({ link }) => strike(link),
 	mend: ({ link }) => link.restore(),
@@ -36,6 +41,7 @@ export const FAULTS = [
 	{ name: "server killed", hits: "servers", ...killed, ...BRIEF },
 	{ name: "database link cut", hits: "servers", ...cut, ...BRIEF },
 	{ name: "database link stalled", hits: "servers", ...stalled, ...BRIEF },
+	{ name: "database rewound", hits: "databases", ...rewound, ...LAG },
 	{ name: "storefront replies lost", hits: "storefrontLines", ...losingReplies, ...BRIEF },
 	{ name: "storefront link delayed", hits: "storefrontLines", ...delayed, ...BRIEF },
 	{ name: "tablet link cut", hits: "tablets", ...cut, ...BRIEF },

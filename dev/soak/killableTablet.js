@@ -12,6 +12,7 @@ export async function startKillableTablet({ name, server, settings }) {
 	const messages = new EventEmitter();
 	const firstShownAt = new Map();
 	const tapOutcomes = [];
+	const killedAt = [];
 	let child;
 	let exited;
 
@@ -25,6 +26,7 @@ export async function startKillableTablet({ name, server, settings }) {
 		child.on("message", ({ type, body }) => messages.emit(type, body));
 		exited = once(child, "exit");
 		child.on("exit", (exitCode) => {
+			killedAt.push(Date.now());
 			if (exitCode !== null) throw new Error(`The app on ${name} has crashed by itself`);
 		});
 		await once(messages, "started");
@@ -54,7 +56,7 @@ export async function startKillableTablet({ name, server, settings }) {
 		async readRecord() {
 			child.send("describeBoard");
 			const [board] = await once(messages, "board");
-			return { name, path: [name, server.name], firstShownAt, tapOutcomes, ...board };
+			return { name, path: [name, server.name], firstShownAt, killedAt, tapOutcomes, ...board };
 		},
 	};
 }

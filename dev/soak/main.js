@@ -1,4 +1,4 @@
-// `npm run soak`: a busy restaurant under faults, then five checks of its records.
+// `npm run soak`: a busy restaurant under faults, then checks of its records.
 import { randomInt } from "node:crypto";
 import { parseArgs } from "node:util";
 import { createCleanUps } from "../cleanUps.js";

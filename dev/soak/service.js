@@ -37,7 +37,8 @@ export async function runService(venue, { orderCount, seed }) {
 	const tablets = await Promise.all(parts.tablets.map((tablet) => tablet.readRecord()));
 	const endedAt = Date.now();
 	const todayStart = todayBounds(endedAt, timezone).start;
-	return { receipts, orders, tablets, papers, outages, endedAt, todayStart };
+	const [{ rewinds }] = parts.databases;
+	return { receipts, orders, tablets, papers, outages, rewinds, endedAt, todayStart };
 }
 
 /** One list for all printers, which grows in the order that the paper comes out. */

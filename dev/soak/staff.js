@@ -64,6 +64,7 @@ async function outcomeOf(tap) {
 	} catch (error) {
 		if (error instanceof NoReply || error.code === "withdrawn") return "told to try again";
 		if (error.code === "stale_version") return "updated elsewhere";
+		if (error.code === "not_found") return "on a lost order";
 		throw error;
 	}
 }

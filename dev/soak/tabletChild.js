@@ -32,7 +32,7 @@ const hardware = {
 };
 const network = networkTrusting(ca);
 const { workspace } = await startHeadlessTablet({ apiUrl, network, login, hardware });
-const { orders, printing } = workspace;
+const { orders, printing, rewind } = workspace;
 
 reportShownOrders();
 if (printing.setup.getState().printers.length === 0) await setUpPrinters();
@@ -51,7 +51,10 @@ function reportShownOrders() {
 	const reported = new Set();
 	orders.onReceived((received) => {
 		const at = clock.now();
-		for (const { id } of received) {
+		const claimed = received
+			.flatMap((order) => order.tickets)
+			.filter((ticket) => ticket.claimedBy.length > 0);
+		for (const { id } of [...received, ...claimed]) {
 			if (!reported.has(id)) tell("shown", { id, at });
 			reported.add(id);
 		}
@@ -86,6 +89,8 @@ function describeBoard() {
 	const asShown = (order) => ({ ...order, status: shownStatus(state, order) });
 	tell("board", {
 		orders: [...state.byId.values()].map(asShown),
+		deviceId: printing.records.getState().deviceId,
+		lostIds: rewind.getState().lost.map(({ id }) => id),
 		failedTicketIds: failedPrintouts(workspace).map(({ ticket }) => ticket?.id),
 	});
 }

@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { documentsOf } from "../../server/database/documents.js";
 import { openDatabase } from "../../server/database/pool.js";
 import { createCertificate } from "../certificate.js";
 import { createThrowAwayDatabase } from "../database.js";
@@ -9,6 +8,7 @@ import { startVirtualPrinter } from "../printer/virtualPrinter.js";
 import { aPrintRule } from "../testing/requests.js";
 import { startKillableServer } from "./killableServer.js";
 import { startKillableTablet } from "./killableTablet.js";
+import { readOrders, rewindableDatabase } from "./rewindableDatabase.js";
 
 // The kitchen's printer has the packing one as its backup. That one has none, so its jobs can fail.
 const STATIONS = ["kitchen", "packing"];
@@ -69,11 +69,9 @@ export async function startVenue({ seed, cleanUps }) {
 	);
 
 	return {
-		parts: { servers, tablets, printers, storefrontLines },
+		parts: { servers, tablets, printers, storefrontLines, databases: [rewindableDatabase(db)] },
 		timezone: restaurant.timezone,
 		storefrontAccess: { key: restaurant.storefrontKey, ca: certificate.cert },
-		// Straight from the table, so that a fault in the feed can't hide from the checks.
-		readOrders: async () =>
-			documentsOf(await db.query("SELECT document FROM orders ORDER BY number")),
+		readOrders: () => readOrders(db),
 	};
 }

@@ -4,11 +4,14 @@ import countBy from "lodash/countBy.js";
 import groupBy from "lodash/groupBy.js";
 import uniqBy from "lodash/uniqBy.js";
 import { copyLabelOf } from "./copies.js";
+import { undoneBy } from "./rewinds.js";
 
-export function checkTickets({ orders, tablets, papers }) {
+export function checkTickets({ orders, tablets, papers, rewinds }) {
 	const wholePapers = papers.filter((paper) => paper.isCut);
 	const papersByNumber = groupBy(wholePapers, "number");
 	const showsAsFailed = ({ id }) => tablets.every((tablet) => tablet.failedTicketIds.includes(id));
+	// After a rewind the server may not know of a paper, and so can't take it back.
+	const undoneIds = new Set(undoneBy(rewinds).map(({ id }) => id));
 
 	function problemsWith(order) {
 		const ownPapers = papersByNumber[order.number] ?? [];
@@ -20,7 +23,7 @@ export function checkTickets({ orders, tablets, papers }) {
 				({ kind, remotePrinterId, state }) =>
 					`#${order.number} has no ${kind} paper for ${remotePrinterId}; its ticket is ${state}`,
 			),
-			...papersLeftStanding(order, ownPapers).map(
+			...papersLeftStanding(order, undoneIds.has(order.id) ? [] : ownPapers).map(
 				({ station, printer }) =>
 					`#${order.number} is ${order.status}, and no slip was due for ${station} on ${printer}`,
 			),
