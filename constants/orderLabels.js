@@ -22,6 +22,7 @@ export const PAYMENT_METHOD_LABELS = {
 	cash: "Cash",
 	card_terminal: "Card terminal",
 	other: "Other",
+	online: "Online",
 };
 
 export const GIVE_MONEY_BACK = "Give back any money taken here.";

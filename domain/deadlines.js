@@ -2,6 +2,8 @@
 // in an indexed column, and the server's timer applies those that have passed.
 import { draftExpiry, expireDraft } from "./drafts.js";
 import { missOrder } from "./orders/answering.js";
+import { completionDeadline } from "./orders/finishing.js";
+import { finished } from "./orders/steps.js";
 
 /** Who a timeline names for these steps. */
 export const TIMER = "timer";
@@ -9,13 +11,14 @@ export const TIMER = "timer";
 /** The instant at which this order next changes by itself, or null. */
 export function orderDeadline(order) {
 	if (order.status === "new") return order.answerBy ?? null;
-	return null;
+	return completionDeadline(order);
 }
 
 /** The order after its deadline. Until then, the very order that was passed in. */
 export function applyOrderDeadline(order, context) {
 	if (!hasPassed(orderDeadline(order), context.now)) return order;
-	return missOrder({ ...order, version: order.version + 1 }, context);
+	const next = { ...order, version: order.version + 1 };
+	return order.status === "new" ? missOrder(next, context) : finished(next, "completed", context);
 }
 
 export function draftDeadline(draft) {

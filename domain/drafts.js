@@ -52,7 +52,7 @@ export function payDraft(draft, { method, tillId, orderId, orderNumber }, contex
 		paidMethod: method,
 	};
 	const order = placeAcceptedOrder(request, context);
-	return { draft: { ...closeDraft(draft, order), tillId }, order };
+	return { draft: { ...closeDraft(draft, order), paidMethod: method, tillId }, order };
 }
 
 /** The customer checked out online instead. What the order leaves out is kept from the draft. */
@@ -61,6 +61,7 @@ export function checkOutDraft(draft, request, context) {
 	if (draft.state !== "expired") assertAwaitingPayment(draft);
 	const filledIn = {
 		...request,
+		reference: request.reference ?? draft.reference,
 		allergyNote: request.allergyNote ?? draft.allergyNote,
 		note: request.note ?? draft.note,
 		customerPhone: request.customerPhone ?? draft.customerPhone,
@@ -73,13 +74,7 @@ export function checkOutDraft(draft, request, context) {
 /** The order takes the draft's place, whether it was paid at the till, online or not yet. */
 function closeDraft(draft, order) {
 	if (order.paymentStatus !== "paid") return { ...draft, state: "replaced", orderId: order.id };
-	return {
-		...draft,
-		state: "paid",
-		paidMethod: order.paidMethod,
-		paidAt: order.createdAt,
-		orderId: order.id,
-	};
+	return { ...draft, state: "paid", paidAt: order.createdAt, orderId: order.id };
 }
 
 /** A repeat returns the very draft that was passed in. */

@@ -1,5 +1,13 @@
 import currencies from "currency-codes";
 
+/** How staff can take money. A storefront's own payments have the method `ONLINE`. */
+export const PAYMENT_METHODS = ["cash", "card_terminal", "other"];
+export const ONLINE = "online";
+export const REFUND_METHODS = [...PAYMENT_METHODS, ONLINE];
+
+// The scripts from Hebrew to Arabic, and the right-to-left mark.
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\u200F]/;
+
 /**
  * ISO 4217's count of decimals, or undefined for an unknown currency. Intl's own count is a
  * display habit: it gives 0 for forints and rupiahs, whose minor unit is a hundredth.
@@ -9,19 +17,29 @@ export function currencyDecimals(currency) {
 }
 
 /**
- * Returns a function that shows minor units in the tenant's currency and locale.
- * Building one is slow and calling it is fast, so keep it.
+ * Returns a function that shows minor units in the tenant's currency and locale, with decimals
+ * where the locale uses them or the amount needs them. Building one is slow, so keep it.
  */
 export function moneyFormatter({ currency, locale }, { wholeUnits = false } = {}) {
 	const decimals = currencyDecimals(currency);
-	const shownDecimals = wholeUnits ? 0 : decimals;
-	const format = new Intl.NumberFormat(locale, {
-		style: "currency",
-		currency,
-		minimumFractionDigits: shownDecimals,
-		maximumFractionDigits: shownDecimals,
-	});
-	return (minorUnits) => format.format(minorUnits / 10 ** decimals);
+	const formatWith = (digits) =>
+		new Intl.NumberFormat(locale, {
+			style: "currency",
+			currency,
+			...(digits !== undefined && { minimumFractionDigits: digits, maximumFractionDigits: digits }),
+		});
+	const usual = wholeUnits ? formatWith(0) : formatWith();
+	const exact = wholeUnits ? usual : formatWith(decimals);
+
+	return (minorUnits) => {
+		const amount = minorUnits / 10 ** decimals;
+		return isolated((Number.isInteger(amount) ? usual : exact).format(amount));
+	};
+}
+
+/** Left loose, a right-to-left amount would reorder the words and figures beside it. */
+function isolated(text) {
+	return RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
 }
 
 export function lineTotal(item) {
@@ -32,4 +50,7 @@ export function subtotalOf(items) {
 	return items.reduce((sum, item) => sum + lineTotal(item), 0);
 }
 
-export const PAYMENT_METHODS = ["cash", "card_terminal", "other"];
+/** Of payments or adjustments. */
+export function sumOf(entries) {
+	return entries.reduce((sum, { amount }) => sum + amount, 0);
+}

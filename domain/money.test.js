@@ -14,3 +14,18 @@ test.each([
 test("amounts are written the way the tenant's locale writes them", () => {
 	expect(shown(123456, { currency: "EUR", locale: "de-DE" })).toBe("1.234,56 €");
 });
+
+test.each([
+	[349000, "HUF", "hu-HU", "3490 Ft"],
+	[349050, "HUF", "hu-HU", "3490,50 Ft"],
+	[3900, "GBP", "en-GB", "£39.00"],
+])("%d %s in %s has decimals only by habit or need: %s", (amount, currency, locale, expected) => {
+	expect(shown(amount, { currency, locale })).toBe(expected);
+});
+
+test.each([
+	["KWD", "ar-KW"],
+	["ILS", "he-IL"],
+])("an amount of %s in %s is isolated from the direction of its line", (currency, locale) => {
+	expect(shown(1250, { currency, locale })).toMatch(/^\u2068.+\u2069$/);
+});

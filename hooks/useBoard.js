@@ -6,6 +6,7 @@ import {
 	passesFilters,
 	wasPlacedSince,
 } from "@passbell/domain/orders/board.js";
+import { isLeftOver, unpaidFirst } from "@passbell/domain/orders/finishing.js";
 import { punctuality } from "@passbell/domain/orders/promise.js";
 import { dayBounds, formatStopwatch, startOfMinute } from "@passbell/domain/time.js";
 import { useMemo } from "react";
@@ -80,6 +81,20 @@ export function useHiddenOrderCount() {
 export function useLateOrderCount() {
 	const open = useOrders((state) => state.open);
 	return useServerTime((now) => open.filter((order) => punctuality(order, now) === "late").length);
+}
+
+/** The orders that are still open from an earlier day, the unpaid ones first. */
+export function useLeftOverIds() {
+	const todayStart = useTodayStart();
+	const now = useServerTime(startOfMinute);
+	return useOrders(
+		useShallow(({ open }) =>
+			open
+				.filter((order) => isLeftOver(order, todayStart, now))
+				.sort(unpaidFirst)
+				.map((order) => order.id),
+		),
+	);
 }
 
 /** Null until the server has answered, as the cache lacks the finished orders. */

@@ -8,10 +8,6 @@ import { useLatestWrite } from "./useWrites.js";
 
 const CLOSED = "This draft is no longer awaiting payment. Don’t take money for it.";
 
-export function useDraftCount() {
-	return useList(useWorkspace().drafts, { select: (drafts) => drafts.length }).data ?? 0;
-}
-
 /** This tablet's write that marks a draft paid, for as long as it is held. */
 export function useTillPayment(draft) {
 	return useLatestWrite(draft.id, ({ call }) => call === "payDraft");

@@ -4,6 +4,7 @@ import { deadlineQueries, tenantsWithDue } from "./deadlines/queries.js";
 import { draftQueries } from "./drafts/queries.js";
 import { idempotencyQueries } from "./idempotency/queries.js";
 import { orderQueries } from "./orders/queries.js";
+import { paymentQueries } from "./payments/queries.js";
 import { reservationQueries } from "./reservations/queries.js";
 import { salesQueries } from "./sales/queries.js";
 import { settingQueries } from "./settings/queries.js";
@@ -43,6 +44,7 @@ export async function lockTenant(tx, tenantId, now, write) {
 function storedFor(db, tenantId, counters) {
 	return {
 		orders: orderQueries(db, tenantId, counters),
+		payments: paymentQueries(db, tenantId),
 		drafts: draftQueries(db, tenantId),
 		deadlines: deadlineQueries(db, tenantId),
 		reservations: reservationQueries(db, tenantId),

@@ -5,7 +5,7 @@ import { createStore } from "zustand/vanilla";
 /**
  * How staff are looking at the board.
  * - `openedIds`: the orders whose detail is open, the topmost last.
- * - `unpaidId`: the order about which staff are being asked "Has it been paid?".
+ * - `paymentQuestion`: `{orderId, status}` of the move that waits on "Has it been paid?".
  * - `scrolledAwayIds`: the cards of the New lane that are off screen.
  */
 export function createBoardStore() {
@@ -13,7 +13,7 @@ export function createBoardStore() {
 		filters: NO_FILTERS,
 		highlight: null,
 		openedIds: [],
-		unpaidId: null,
+		paymentQuestion: null,
 		scrolledAwayIds: [],
 	}));
 	const openedBesides = (orderId) => store.getState().openedIds.filter((id) => id !== orderId);
@@ -30,8 +30,8 @@ export function createBoardStore() {
 		openOrder: (orderId) => store.setState({ openedIds: [...openedBesides(orderId), orderId] }),
 		closeOrder: (orderId) => store.setState({ openedIds: openedBesides(orderId) }),
 
-		askAboutPayment: (orderId) => store.setState({ unpaidId: orderId }),
-		stopAskingAboutPayment: () => store.setState({ unpaidId: null }),
+		askAboutPayment: (orderId, status) => store.setState({ paymentQuestion: { orderId, status } }),
+		stopAskingAboutPayment: () => store.setState({ paymentQuestion: null }),
 
 		noteScrolledAway(ids) {
 			if (!isEqual(ids, store.getState().scrolledAwayIds)) store.setState({ scrolledAwayIds: ids });

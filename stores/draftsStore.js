@@ -1,4 +1,5 @@
 import { draftShape } from "@passbell/domain/api/shapes.js";
+import { upgradedDraft } from "@passbell/domain/orders/earlierCopies.js";
 import * as v from "valibot";
 import { GIVE_MONEY_BACK, paymentName } from "../constants/orderLabels.js";
 import { asManyAsFit } from "./cacheLimit.js";
@@ -12,7 +13,8 @@ export function createDraftsStore({ request, lists, write }) {
 		key: KEY,
 		follows: ["drafts"],
 		fetch: async () => (await request("listDrafts")).drafts.reverse(),
-		shape: v.array(draftShape),
+		shape: v.array(v.partial(draftShape, ["reference", "adjustments"])),
+		fromSaved: (drafts) => drafts.map(upgradedDraft),
 		trim: (drafts) => asManyAsFit(drafts, MAX_CACHED_CHARACTERS),
 	});
 	const remove = ({ id }) => lists.show(KEY, (drafts) => drafts.filter((draft) => draft.id !== id));

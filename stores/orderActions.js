@@ -1,6 +1,10 @@
 import { Refusal } from "@passbell/domain/refusal.js";
-import { paymentName, statusLabel } from "../constants/orderLabels.js";
+import { PAYMENT_METHOD_LABELS, paymentName, statusLabel } from "../constants/orderLabels.js";
+import { counted } from "../constants/wording.js";
 import { reviewOrderWrite } from "./orderReviews.js";
+
+/** The subject of the write that finishes an earlier day's orders. */
+export const LEFT_OVER = "leftOver";
 
 /** What staff can do to an order. Each action rejects with a message to show when it is not done. */
 export function createOrderActions({ api, write, orders, tenant }) {
@@ -39,9 +43,24 @@ export function createOrderActions({ api, write, orders, tenant }) {
 		move,
 		markPaid,
 
-		async payAndComplete(order, method) {
+		async payAndMove(order, method, status) {
 			await markPaid(order, method);
-			await move(latest(order.id), { status: "completed" });
+			await move(latest(order.id), { status });
+		},
+
+		markRefunded(order, method) {
+			const name = `Mark #${order.number} refunded (${PAYMENT_METHOD_LABELS[method]})`;
+			return send(order, { name, call: "markOrderRefunded", body: { method } });
+		},
+
+		async finishTogether(leftOver) {
+			const reply = await write({
+				name: `Finish ${counted(leftOver.length, "order")} from an earlier day`,
+				call: "finishOrders",
+				subjectId: LEFT_OVER,
+				body: { orders: leftOver.map(({ id, version }) => ({ id, version })) },
+			});
+			orders.merge(reply.orders);
 		},
 
 		reject: (order, rejectReason) =>
@@ -64,7 +83,12 @@ export function createOrderActions({ api, write, orders, tenant }) {
 		reviewer: {
 			review: (notDone) =>
 				reviewOrderWrite(notDone, latest(notDone.subjectId), tenant.getState().tenant),
-			retry: (notDone) => send(latest(notDone.subjectId), notDone),
+			async retry(notDone) {
+				const { subjectId: id, body } = notDone;
+				// An order that is too old to be held has had no review, so it must be as staff saw it.
+				const order = latest(id) ?? { ...(await api.fetchOrder(id)), version: body.version };
+				await send(order, notDone);
+			},
 			subscribe: orders.subscribe,
 		},
 	};

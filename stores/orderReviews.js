@@ -11,14 +11,18 @@ import { dotted } from "../constants/wording.js";
 const STILL_FITS = {
 	moveOrder: (order, { status }, { workflow }) =>
 		status === "rejected" ? order.status === "new" : status === nextStatus(order, workflow),
-	markOrderPaid: (order) => order.paymentStatus === "unpaid" && !isCalledOff(order),
+	markOrderPaid: (order) => order.amountDue > 0,
+	markOrderRefunded: (order) => order.refundDue,
 	cancelOrder: canStaffCancel,
 	delayOrder: isInKitchen,
 };
 
+/** These also apply to a finished order, which may be too old for the tablet to hold. */
+const MONEY_CALLS = ["markOrderPaid", "markOrderRefunded"];
+
 /** What staff should know of a write that was not done, given the order as it is now. */
 export function reviewOrderWrite({ call, body, refusal }, order, tenant) {
-	if (!order) return { canRetry: false };
+	if (!order) return MONEY_CALLS.includes(call) ? {} : { canRetry: false };
 	if (order.version === body.version) return {};
 	if (STILL_FITS[call]?.(order, body, tenant)) {
 		return {
@@ -27,6 +31,9 @@ export function reviewOrderWrite({ call, body, refusal }, order, tenant) {
 		};
 	}
 
+	if (call === "markOrderRefunded") {
+		return { canRetry: false, detail: "Already refunded. Don’t give the money back twice." };
+	}
 	const now = `The order is now ${statusLabel(order.type, order.status).toLowerCase()}`;
 	if (call !== "markOrderPaid") return { canRetry: false, detail: dotted(refusal.message, now) };
 	return {

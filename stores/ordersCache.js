@@ -1,5 +1,5 @@
-import { orderShape } from "@passbell/domain/api/shapes.js";
 import { oldestFirst } from "@passbell/domain/orders/board.js";
+import { upgradedOrder } from "@passbell/domain/orders/earlierCopies.js";
 import { readOrder } from "@passbell/domain/orders/unreadable.js";
 import * as v from "valibot";
 import { asManyAsFit } from "./cacheLimit.js";
@@ -16,7 +16,7 @@ export const ORDERS_CACHE = {
 		asManyAsFit([...[...open].sort(oldestFirst).reverse(), ...unreadable], MAX_CHARACTERS),
 
 	fromSaved(saved) {
-		const orders = saved.map(readOrder);
+		const orders = saved.map(upgradedOrder).map(readOrder);
 		const readable = orders.filter((order) => !order.isUnreadable);
 		return {
 			...indexed(new Map(readable.map((order) => [order.id, order]))),

@@ -70,7 +70,7 @@ export function createTestPrintStore({ printerId, setup, driver }) {
 
 	async function answerRuler({ columns, widthMm }) {
 		await save({ columns, widthMm });
-		if (!languageOf(printer()).hasLetters) return goTo("done");
+		if (!languageOf(printer()).text) return goTo("done");
 		goTo(printer().characterSet === "ascii" ? "signs" : "letters");
 	}
 

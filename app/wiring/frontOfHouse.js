@@ -3,12 +3,14 @@ import * as v from "valibot";
 import { createDraftsStore } from "../../stores/draftsStore.js";
 import { createHoursStore } from "../../stores/hoursStore.js";
 import { createOrderingActions } from "../../stores/orderingActions.js";
+import { createOutstandingStore } from "../../stores/outstandingStore.js";
 import { createReservationsStore } from "../../stores/reservationsStore.js";
 
-/** Drafts, reservations with their tables, opening hours, and the pause and busy controls. */
+/** What awaits payment, reservations with their tables, opening hours, pause and busy. */
 export function wireFrontOfHouse({ request, write, lists, serverClock, tenant }) {
 	return {
 		drafts: createDraftsStore({ request, lists, write }),
+		outstanding: createOutstandingStore({ request, lists }),
 		hours: createHoursStore({ request, lists, write }),
 		ordering: createOrderingActions({ write, tenant }),
 		tables: lists.keep({

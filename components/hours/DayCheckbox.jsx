@@ -1,39 +1,21 @@
 import { StyleSheet } from "react-native";
 import { DAY_NAMES } from "../../constants/weekdays.js";
 import { useStyles } from "../../hooks/useTheme.js";
-import { Icon, Tappable, Text } from "../ui/index.js";
+import { Checkbox, Text } from "../ui/index.js";
 
-export default function DayCheckbox({ day, label = DAY_NAMES[day], isChecked, ...props }) {
+export default function DayCheckbox({ day, label = DAY_NAMES[day], ...props }) {
 	const styles = useStyles(createStyles);
 
 	return (
-		<Tappable
-			role="checkbox"
-			aria-label={label}
-			aria-checked={isChecked}
-			style={styles.checkbox}
-			{...props}
-		>
-			<Icon
-				name={isChecked ? "checkbox" : "square-outline"}
-				size="xl"
-				tone={isChecked ? "brand" : "muted"}
-			/>
+		<Checkbox label={label} style={styles.checkbox} {...props}>
 			<Text size="md" weight="bold">
 				{DAY_NAMES[day]}
 			</Text>
-		</Tappable>
+		</Checkbox>
 	);
 }
 
-const createStyles = ({ scaled, space, touch }) =>
+const createStyles = ({ scaled }) =>
 	StyleSheet.create({
-		checkbox: {
-			flexDirection: "row",
-			alignItems: "center",
-			gap: space.sm,
-			width: scaled(150),
-			flexShrink: 1,
-			minHeight: touch,
-		},
+		checkbox: { width: scaled(150), flexShrink: 1 },
 	});

@@ -4,10 +4,11 @@ import { dotted } from "../../constants/wording.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
 import { Banner, Column, Icon, Row, Text } from "../ui/index.js";
+import Totals from "./Totals.jsx";
 
 /** What an order or a draft holds: its notes, items and totals. */
 export default function Basket({ basket }) {
-	const { allergyNote, note, items, subtotal, deliveryFee, total } = basket;
+	const { allergyNote, note, items } = basket;
 
 	return (
 		<Column gap="md">
@@ -18,15 +19,7 @@ export default function Basket({ basket }) {
 			{items.map((item, position) => (
 				<Item key={position} item={item} />
 			))}
-			<Column gap="xs">
-				{deliveryFee > 0 && (
-					<>
-						<Amount label="Subtotal" amount={subtotal} tone="muted" />
-						<Amount label="Delivery fee" amount={deliveryFee} tone="muted" />
-					</>
-				)}
-				<Amount label="Total" amount={total} size="lg" weight="bold" />
-			</Column>
+			<Totals basket={basket} />
 		</Column>
 	);
 }
@@ -56,19 +49,6 @@ function Item({ item }) {
 				{money(lineTotal(item))}
 			</Text>
 		</View>
-	);
-}
-
-function Amount({ label, amount, tone, ...textProps }) {
-	const money = useMoney();
-
-	return (
-		<Row spread>
-			<Text tone={tone} {...textProps}>
-				{label}
-			</Text>
-			<Text {...textProps}>{money(amount)}</Text>
-		</Row>
 	);
 }
 

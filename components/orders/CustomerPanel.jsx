@@ -3,19 +3,28 @@ import { Card, Text } from "../ui/index.js";
 
 const CAPTIONS = { delivery: "Deliver to", pickup: "Pickup for", dinein: "Serve to" };
 
-export default function CustomerPanel({ order }) {
+/** Whom an order or a draft is for. A draft may not say. */
+export default function CustomerPanel({ basket }) {
+	const { type, customerName, tableLabel, address, customerPhone, reference } = basket;
+	if (!(customerName || tableLabel || address || customerPhone || reference)) return null;
+
 	return (
-		<Card raised gap="xs" caption={CAPTIONS[order.type]}>
-			<Text size="md" weight="bold">
-				{firstName(order)}
-			</Text>
-			{order.tableLabel && (
-				<Text>{order.type === "dinein" ? `Table: ${order.tableLabel}` : order.tableLabel}</Text>
+		<Card raised gap="xs" caption={CAPTIONS[type]}>
+			{customerName && (
+				<Text size="md" weight="bold">
+					{firstName(basket)}
+				</Text>
 			)}
-			{order.address && <Text selectable>{order.address}</Text>}
-			{order.customerPhone && (
+			{tableLabel && <Text>{type === "dinein" ? `Table: ${tableLabel}` : tableLabel}</Text>}
+			{address && <Text selectable>{address}</Text>}
+			{customerPhone && (
 				<Text selectable tone="muted">
-					{order.customerPhone}
+					{customerPhone}
+				</Text>
+			)}
+			{reference && (
+				<Text selectable tone="muted">
+					Ref: {reference}
 				</Text>
 			)}
 		</Card>

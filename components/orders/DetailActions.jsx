@@ -1,4 +1,4 @@
-import { canStaffCancel, isCalledOff } from "@passbell/domain/orders/status.js";
+import { canStaffCancel, isOpen } from "@passbell/domain/orders/status.js";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
@@ -6,6 +6,7 @@ import { useCanWrite } from "../../hooks/useWrites.js";
 import { ReprintButton } from "../printers/index.js";
 import { Button, Row, TapGuard } from "../ui/index.js";
 import MarkPaidDialog from "./MarkPaidDialog.jsx";
+import MarkRefundedDialog from "./MarkRefundedDialog.jsx";
 import NextStepButton from "./NextStepButton.jsx";
 import ReasonDialog from "./ReasonDialog.jsx";
 import UndoButton from "./UndoButton.jsx";
@@ -25,6 +26,7 @@ export default function DetailActions({ order, prepMinutes }) {
 	const close = () => setDialog(null);
 	const canReject = order.status === "new";
 	const stopProps = { icon: "close-circle-outline", tone: "danger", disabled };
+	const settleProps = { order, disabled, onOpen: setDialog };
 
 	return (
 		<>
@@ -34,20 +36,14 @@ export default function DetailActions({ order, prepMinutes }) {
 					<Button label="Cancel order" onPress={() => setDialog("cancel")} {...stopProps} />
 				)}
 				<ReprintButton order={order} />
-				{order.paymentStatus === "unpaid" && !isCalledOff(order) && (
-					<Button
-						label="Mark paid"
-						icon="wallet-outline"
-						disabled={disabled}
-						onPress={() => setDialog("pay")}
-					/>
-				)}
+				{isOpen(order) && <SettleButton {...settleProps} />}
 				<TapGuard showing={order.status}>
 					<UndoButton order={order} />
 				</TapGuard>
 			</Row>
 			<TapGuard showing={order.status}>
 				<NextStepButton primary order={order} prepMinutes={prepMinutes} style={styles.main} />
+				{!isOpen(order) && <SettleButton primary {...settleProps} style={styles.main} />}
 			</TapGuard>
 
 			{dialog === "reject" && (
@@ -70,16 +66,23 @@ export default function DetailActions({ order, prepMinutes }) {
 					onClose={close}
 				/>
 			)}
-			{dialog === "pay" && (
-				<MarkPaidDialog
-					title={`Payment for #${order.number}`}
-					order={order}
-					confirmLabel="Mark paid"
-					onConfirm={(method) => orderActions.markPaid(order, method)}
-					onClose={close}
-				/>
-			)}
+			{dialog === "pay" && <MarkPaidDialog order={order} onClose={close} />}
+			{dialog === "refund" && <MarkRefundedDialog order={order} onClose={close} />}
 		</>
+	);
+}
+
+function SettleButton({ order, onOpen, ...props }) {
+	if (order.amountDue === 0) return null;
+	return order.refundDue ? (
+		<Button
+			label="Mark refunded"
+			icon="return-up-back"
+			onPress={() => onOpen("refund")}
+			{...props}
+		/>
+	) : (
+		<Button label="Mark paid" icon="wallet-outline" onPress={() => onOpen("pay")} {...props} />
 	);
 }
 

@@ -1,3 +1,4 @@
+import { asksAboutPayment } from "@passbell/domain/orders/balance.js";
 import { nextStatus } from "@passbell/domain/orders/status.js";
 import { moveLabel, STATUS_LOOKS } from "../../constants/orderLabels.js";
 import { useAction } from "../../hooks/useAction.js";
@@ -17,7 +18,7 @@ export default function NextStepButton({ order, prepMinutes, ...buttonProps }) {
 	if (!status) return null;
 
 	function handlePress() {
-		if (status === "completed" && order.paymentStatus === "unpaid") board.askAboutPayment(order.id);
+		if (asksAboutPayment(order, status)) board.askAboutPayment(order.id, status);
 		else move();
 	}
 

@@ -1,6 +1,7 @@
 import { STATUS_LOOKS, statusLabel, TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { useIsUnconfirmed, useIsWriting } from "../../hooks/useWrites.js";
 import { Chip } from "../ui/index.js";
+import DueChip from "./DueChip.jsx";
 
 /** An order's status, type and payment. */
 export default function OrderChips({ order }) {
@@ -8,7 +9,7 @@ export default function OrderChips({ order }) {
 		<>
 			<StatusChip order={order} />
 			<Chip {...TYPE_LOOKS[order.type]} />
-			<Chip {...paymentLook(order)} />
+			<PaymentChip order={order} />
 		</>
 	);
 }
@@ -24,8 +25,8 @@ function StatusChip({ order }) {
 	);
 }
 
-function paymentLook({ refundDue, paymentStatus }) {
-	if (refundDue) return { label: "Refund due", icon: "return-up-back", tone: "danger" };
-	if (paymentStatus === "paid") return { label: "Paid", icon: "checkmark", tone: "success" };
-	return { label: "Unpaid", tone: "brand" };
+function PaymentChip({ order }) {
+	if (order.amountDue !== 0) return <DueChip order={order} />;
+	if (order.paymentStatus === "paid") return <Chip label="Paid" icon="checkmark" tone="success" />;
+	return <Chip label={order.payments.length > 0 ? "Refunded" : "Unpaid"} />;
 }

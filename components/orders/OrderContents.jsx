@@ -16,7 +16,7 @@ export default function OrderContents({ order, children }) {
 				<Basket basket={order} />
 			</Column>
 			<Column gap="md" style={isSideBySide && styles.aside}>
-				<CustomerPanel order={order} />
+				<CustomerPanel basket={order} />
 				{children}
 				<Timeline order={order} />
 			</Column>

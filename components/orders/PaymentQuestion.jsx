@@ -1,15 +1,20 @@
 import { useStore } from "zustand";
 import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
-import CompleteUnpaidDialog from "./CompleteUnpaidDialog.jsx";
+import UnpaidStepDialog from "./UnpaidStepDialog.jsx";
 
 /** Stands apart from the order's card, which may leave the board while staff take the money. */
 export default function PaymentQuestion() {
 	const { board } = useWorkspace();
-	const unpaidId = useStore(board, (state) => state.unpaidId);
-	const order = useOrders(({ byId }) => byId.get(unpaidId));
+	const question = useStore(board, (state) => state.paymentQuestion);
+	const order = useOrders(({ byId }) => byId.get(question?.orderId));
 	if (!order) return null;
 
 	return (
-		<CompleteUnpaidDialog key={order.id} order={order} onClose={board.stopAskingAboutPayment} />
+		<UnpaidStepDialog
+			key={order.id}
+			order={order}
+			status={question.status}
+			onClose={board.stopAskingAboutPayment}
+		/>
 	);
 }

@@ -1,4 +1,5 @@
 import { reasonFormSchema } from "@passbell/domain/forms.js";
+import { amountPaid } from "@passbell/domain/orders/balance.js";
 import { useWatch } from "react-hook-form";
 import { statusLabel } from "../../constants/orderLabels.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
@@ -29,6 +30,7 @@ export default function ReasonDialog({
 		},
 	});
 	const reason = useWatch({ control: form.control, name: "reason" });
+	const paid = amountPaid(order);
 	const status = statusLabel(order.type, order.status).toLowerCase();
 
 	return (
@@ -39,10 +41,7 @@ export default function ReasonDialog({
 			error={
 				!isAllowed && !form.isSaving && `Updated elsewhere: #${order.number} is now ${status}.`
 			}
-			warning={
-				order.paymentStatus === "paid" &&
-				`Already paid: a refund of ${money(order.total)} will be due.`
-			}
+			warning={paid > 0 && `Already paid: a refund of ${money(paid)} will be due.`}
 			submitLabel="Confirm"
 			disabled={reason.trim() === "" || !canWrite || !isAllowed}
 			onClose={onClose}

@@ -47,6 +47,8 @@ function describe(entry, order) {
 			return "Placed online";
 		case "paid":
 			return dotted("Paid", PAYMENT_METHOD_LABELS[entry.method]);
+		case "refunded":
+			return dotted("Refunded", PAYMENT_METHOD_LABELS[entry.method]);
 		case "delayed":
 			return `Delayed by ${entry.minutes} min`;
 		case "undone":

@@ -1,4 +1,7 @@
 export { default as Basket } from "./Basket.jsx";
+export { default as CustomerPanel } from "./CustomerPanel.jsx";
+export { default as DueChip } from "./DueChip.jsx";
+export { default as MarkPaidDialog } from "./MarkPaidDialog.jsx";
 export { default as NextStepButton } from "./NextStepButton.jsx";
 export { default as OrderChips } from "./OrderChips.jsx";
 export { default as OrderContents } from "./OrderContents.jsx";

@@ -6,9 +6,9 @@ import { useHasAdminRights } from "../../hooks/useTablet.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
 import { useCanWrite, useOnWriteDone } from "../../hooks/useWrites.js";
-import { Basket, PaymentMethodSelect } from "../orders/index.js";
-import { Button, Card, Chip, Column, Dialog, Figure, Text } from "../ui/index.js";
-import DraftAge from "./DraftAge.jsx";
+import { Basket, CustomerPanel, PaymentMethodSelect } from "../orders/index.js";
+import { Button, Card, Chip, Column, Dialog, Figure } from "../ui/index.js";
+import AgeChip from "./AgeChip.jsx";
 import VoidDraftButton from "./VoidDraftButton.jsx";
 
 /** Stays open when its draft is closed elsewhere, since staff may be about to take the money. */
@@ -38,7 +38,7 @@ export default function DraftDialog({ draft, onClose }) {
 	const chips = (
 		<>
 			<Chip {...TYPE_LOOKS[draft.type]} />
-			<DraftAge draft={draft} />
+			<AgeChip since={draft.createdAt} />
 		</>
 	);
 
@@ -59,11 +59,7 @@ export default function DraftDialog({ draft, onClose }) {
 						<Figure label="To pay" value={money(draft.total)} />
 						<PaymentMethodSelect value={method} onChange={setMethod} />
 					</Card>
-					{draft.address && (
-						<Card raised gap="xs" caption="Deliver to">
-							<Text selectable>{draft.address}</Text>
-						</Card>
-					)}
+					<CustomerPanel basket={draft} />
 				</Column>
 				<Column style={styles.basket}>
 					<Basket basket={draft} />

@@ -9,6 +9,7 @@ import {
 	Lanes,
 	StorefrontBanner,
 } from "../board/index.js";
+import { LeftOverBanner } from "../leftOver/index.js";
 import { OrderDetail } from "../orders/index.js";
 import { SteadyArea } from "../ui/index.js";
 
@@ -24,6 +25,7 @@ export default function OrdersScreen() {
 			<StorefrontBanner />
 			<AlertsOffBanner />
 			<SoundOffBanner />
+			<LeftOverBanner />
 			<SteadyArea>
 				<BoardToolbar />
 				{hasCards ? <Lanes /> : <EmptyBoard />}

@@ -4,6 +4,7 @@ export { default as Banner } from "./Banner.jsx";
 export { default as Button } from "./Button.jsx";
 export { default as Caption } from "./Caption.jsx";
 export { default as Card } from "./Card.jsx";
+export { default as Checkbox } from "./Checkbox.jsx";
 export { default as Chip } from "./Chip.jsx";
 export { default as Choices } from "./Choices.jsx";
 export { default as Column } from "./Column.jsx";

@@ -2,6 +2,7 @@
 import { randomUUID } from "node:crypto";
 import { hasPassed } from "@passbell/domain/deadlines.js";
 import { DEFAULT_WORKFLOW, tenantAt } from "@passbell/domain/ordering.js";
+import { NO_RECEIPT_WORDS } from "@passbell/domain/printing/layouts.js";
 import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
 import pLimit from "p-limit";
 import { newSecret, sha256 } from "../../server/secrets.js";
@@ -126,11 +127,12 @@ function newTenantData(details) {
 			zones: [],
 			tables: [],
 			rules: [],
+			receipt: NO_RECEIPT_WORDS,
 		},
 		watchedAt: null,
 		changeNumber: 0,
 		stamps: ["0"],
-		revisions: { drafts: 0, reservations: 0, settings: 0 },
+		revisions: { drafts: 0, outstanding: 0, reservations: 0, settings: 0 },
 		orders: new Map(),
 		drafts: new Map(),
 		reservations: new Map(),

@@ -1,5 +1,7 @@
 import { draftDeadline, hasPassed, orderDeadline } from "@passbell/domain/deadlines.js";
 import { MAX_MISSED_LISTED, missedAt } from "@passbell/domain/orders/answering.js";
+import { isOutstanding } from "@passbell/domain/orders/balance.js";
+import { adjustedBy } from "@passbell/domain/orders/basket.js";
 import { searchKeys } from "@passbell/domain/orders/history.js";
 import { awaitsSlip } from "@passbell/domain/orders/slips.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
@@ -7,6 +9,7 @@ import { notFound } from "@passbell/domain/refusal.js";
 import { UNSOLD_STATUSES } from "@passbell/domain/sales.js";
 import { toIso } from "@passbell/domain/time.js";
 import sortBy from "lodash/sortBy.js";
+import sumBy from "lodash/sumBy.js";
 import uniqueId from "lodash/uniqueId.js";
 
 /**
@@ -73,9 +76,21 @@ export function storedIn(data) {
 					.slice(0, MAX_MISSED_LISTED),
 			nextNumber: () => String(data.orders.size + 1),
 			async save(order) {
+				if ([order, data.orders.get(order.id) ?? order].some(isOutstanding)) revise("outstanding");
 				data.changeNumber += 1;
 				data.stamps = [...data.stamps, uniqueId()];
 				return put("orders", order.id, { ...order, changeNumber: data.changeNumber });
+			},
+		},
+
+		payments: {
+			async outstanding(before) {
+				const orders = all("orders").filter(isOutstanding).reverse();
+				return {
+					orders: orders.filter(({ number }) => Number(number) < before),
+					toCollect: totalDue(orders.filter(({ amountDue }) => amountDue > 0)),
+					toRefund: totalDue(orders.filter(({ amountDue }) => amountDue < 0)),
+				};
 			},
 		},
 
@@ -105,7 +120,12 @@ export function storedIn(data) {
 					all("orders")
 						.filter(({ status }) => !UNSOLD_STATUSES.includes(status))
 						.filter(({ createdAt }) => isWithin(day, createdAt))
-						.map(({ type, total }) => ({ date: day.date, type, gross: total, count: 1 })),
+						.map((order) => ({
+							date: day.date,
+							type: order.type,
+							gross: order.total - adjustedBy("tip", order),
+							count: 1,
+						})),
 				),
 		},
 
@@ -162,6 +182,10 @@ export function recordWrite(data, { keyHash, subject }) {
 	if (data.writeIds.has(key)) return false;
 	data.writeIds = new Map(data.writeIds).set(key, subject);
 	return true;
+}
+
+function totalDue(orders) {
+	return { count: orders.length, amount: Math.abs(sumBy(orders, "amountDue")) };
 }
 
 function isWithin({ start, end }, instant) {

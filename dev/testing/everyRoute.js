@@ -22,12 +22,15 @@ const CALLERS_WITH = {
 	storefront: STOREFRONT,
 };
 
-// The version of the order that `stock` leaves in Preparing.
+// The version of the orders that `stock` leaves.
 const version = 3;
 const extras = {
 	address: "12 Mill Lane",
 	tableLabel: "T1",
 	deliveryFee: 0,
+	adjustments: [{ kind: "tip", label: "For the driver", amount: 100 }],
+	total: 2000,
+	reference: "WEB-7",
 	customerPhone: "07700 900123",
 	note: "Ring twice",
 	allergyNote: "Nuts",
@@ -46,6 +49,9 @@ const INPUTS = {
 	searchHistory: { q: "ana", before: "10" },
 	moveOrder: { version, status: "ready", prepMinutes: 10, rejectReason: "No" },
 	markOrderPaid: { version, method: "cash" },
+	markOrderRefunded: { version, method: "online" },
+	listOutstanding: { before: "10" },
+	finishOrders: { orders: [] },
 	delayOrder: { version, minutes: 5 },
 	cancelOrder: { version, reason: "Oven broke" },
 	undoMove: { version },
@@ -70,11 +76,16 @@ const INPUTS = {
 	saveTables: { tables: [{ id: "t", label: "T1", seats: 4 }] },
 	savePrintRules: { rules: [aPrintRule({ id: "r" })] },
 	settleWrite: { writeId: "a lost write" },
+	saveReceipt: { header: "4 High Street", footer: "Thank you" },
 	placeOrder: anOrderRequest({ ...extras, draftId: null }),
 	cancelStorefrontOrder: { reason: "Changed my mind" },
+	reportPayment: { version },
+	reportRefund: { version },
 	placeDraft: aDraftRequest({ ...extras, type: "dinein" }),
 	placeBooking: aBookingRequest({ phone: "07700 900123", note: "Window" }),
 };
+
+const REFUND_CALLS = ["markOrderRefunded", "reportRefund"];
 
 /** Each call of the API, as a route such as "GET /orders", with who may call it and a valid input. */
 export const EVERY_ROUTE = Object.entries(CALLS).map(([name, { method, path, access }]) => ({
@@ -90,8 +101,11 @@ export async function stock(restaurant) {
 	await webAdmin.put("/auto-print-rules", { rules: [aPrintRule()] });
 	const placed = await restaurant.placeOrder({ paymentStatus: "unpaid" });
 	const order = await walk(webAdmin, placed, "accepted", "preparing");
+	const paid = await walk(webAdmin, await restaurant.placeOrder(), "accepted");
+	await webAdmin.post(`/orders/${paid.id}/cancel`, { version: paid.version, reason: "Oven broke" });
 	return {
 		orders: order.id,
+		orderToRefund: paid.id,
 		tickets: order.tickets[0].id,
 		drafts: (await restaurant.placeDraft()).id,
 		reservations: (await restaurant.placeBooking()).id,
@@ -104,9 +118,10 @@ export function allowedClient({ callers }, { webAdmin, storefront }) {
 }
 
 /** An input that is a Buffer is sent as it is. */
-export function callRoute(client, { route, input }, ids) {
+export function callRoute(client, { name, route, input }, ids) {
 	const [method, pattern] = route.split(" ");
-	const url = pattern.replace(/(\w+)\/:id/, (_, subject) => `${subject}/${ids[subject]}`);
+	const idOf = (subject) => (REFUND_CALLS.includes(name) ? ids.orderToRefund : ids[subject]);
+	const url = pattern.replace(/(\w+)\/:id/, (_, subject) => `${subject}/${idOf(subject)}`);
 	if (method === "GET") return client.get(url, { params: input });
 	const data = Buffer.isBuffer(input) ? input : JSON.stringify(input);
 	return client.request({ method, url, data, ...withKey() });

@@ -14,7 +14,10 @@ export const NOW = Date.parse("2026-06-05T18:00:00.000Z");
 export function aTenant({ workflow, ...overrides } = {}) {
 	return {
 		id: "tenant-1",
+		name: "The Copper Pot",
 		timezone: "Europe/London",
+		currency: "GBP",
+		locale: "en-GB",
 		paused: false,
 		pausedUntil: null,
 		busyExtraMinutes: 0,

@@ -18,8 +18,9 @@ const HOST = "127.0.0.1";
 export async function startUpgradedServer({ sqlBefore } = {}) {
 	const database = await createThrowAwayDatabase();
 	const dump = await readFile(new URL("format1/database.sql", import.meta.url), "utf8");
-	await withConnection(database.url, (client) => client.query(dump));
-	if (sqlBefore) await withConnection(database.url, (client) => client.query(sqlBefore));
+	const run = (...query) => withConnection(database.url, (client) => client.query(...query));
+	await run(dump);
+	if (sqlBefore) await run(sqlBefore);
 	const clock = createManualClock(platform.savedAt);
 	const tls = await createCertificate([HOST]);
 	const options = { databaseUrl: database.url, host: HOST, port: 0, tls, clock, logger: false };
@@ -29,6 +30,7 @@ export async function startUpgradedServer({ sqlBefore } = {}) {
 	return {
 		...server,
 		clock,
+		query: async (sql, values) => (await run(sql, values)).rows,
 
 		/** Sends a recorded request, and gives `{status, reply}`. */
 		async send({ caller, method, url, key, body }) {

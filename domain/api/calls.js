@@ -1,6 +1,7 @@
 import { accountCalls } from "./calls/accounts.js";
 import { draftCalls } from "./calls/drafts.js";
 import { orderCalls } from "./calls/orders.js";
+import { paymentCalls } from "./calls/payments.js";
 import { reservationCalls } from "./calls/reservations.js";
 import { salesCalls } from "./calls/sales.js";
 import { serviceCalls } from "./calls/service.js";
@@ -36,6 +37,7 @@ export const CALLS = {
 	...storefrontCalls,
 	...accountCalls,
 	...orderCalls,
+	...paymentCalls,
 	...ticketCalls,
 	...draftCalls,
 	...reservationCalls,

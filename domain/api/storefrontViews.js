@@ -1,15 +1,18 @@
 // What a storefront is shown. A field stays private until it is listed here.
 import * as v from "valibot";
 import {
+	adjustmentShape,
 	draftShape,
 	itemShape,
 	orderShape,
+	paymentShape,
 	reservationShape,
 	timelineEntryShape,
 } from "./shapes.js";
 
 const BASKET = [
 	"type",
+	"reference",
 	"customerName",
 	"customerPhone",
 	"address",
@@ -27,6 +30,7 @@ const ORDER = [
 	"number",
 	"status",
 	...BASKET,
+	"amountDue",
 	"paymentStatus",
 	"paidMethod",
 	"refundDue",
@@ -75,6 +79,8 @@ const BOOKING = [
 const items = v.array(
 	v.pick(itemShape, ["name", "qty", "unitPrice", "modifiers", "note", "category"]),
 );
+const adjustments = v.array(v.pick(adjustmentShape, ["kind", "label", "amount"]));
+const payments = v.array(v.pick(paymentShape, ["amount", "method", "when"]));
 const timeline = v.array(
 	v.pick(timelineEntryShape, ["what", "when", "method", "minutes", "status"]),
 );
@@ -82,9 +88,15 @@ const timeline = v.array(
 export const storefrontOrderShape = v.object({
 	...v.pick(orderShape, ORDER).entries,
 	items,
+	adjustments,
+	payments,
 	timeline,
 });
-export const storefrontDraftShape = v.object({ ...v.pick(draftShape, DRAFT).entries, items });
+export const storefrontDraftShape = v.object({
+	...v.pick(draftShape, DRAFT).entries,
+	items,
+	adjustments,
+});
 export const storefrontBookingShape = v.object({ reservation: v.pick(reservationShape, BOOKING) });
 
 // Parsing keeps only the fields that a shape has.

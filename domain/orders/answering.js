@@ -11,6 +11,8 @@ export const MAX_ANSWER_MINUTES = 120;
 export const MISSED_NEWS_FOR = 7 * DAY;
 export const MAX_MISSED_LISTED = 100;
 
+export const NOT_ANSWERED = "Not answered in time";
+
 const COUNTDOWN = 3 * MINUTE;
 
 /** The `answerBy` of an order that is placed now. */
@@ -19,7 +21,7 @@ export function answerDeadline({ answerMinutes }, now) {
 }
 
 export function missOrder(order, context) {
-	const missed = { ...order, missed: true, rejectReason: "Not answered in time" };
+	const missed = { ...order, missed: true, rejectReason: NOT_ANSWERED };
 	return finished(missed, "rejected", context);
 }
 

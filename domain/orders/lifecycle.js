@@ -1,7 +1,11 @@
 // Each change takes (order, parsed request, { tenant, rules, now, who }) and returns the changed
 // order or throws a Refusal. Storage then gives the order its next changeNumber.
+import { ONLINE } from "../money.js";
 import { Refusal } from "../refusal.js";
-import { MINUTE, toIso } from "../time.js";
+import { MINUTE, todayBounds, toIso } from "../time.js";
+import { NOT_ANSWERED } from "./answering.js";
+import { settled } from "./balance.js";
+import { isLeftOver } from "./finishing.js";
 import { STOREFRONT } from "./placing.js";
 import {
 	canStaffCancel,
@@ -40,8 +44,31 @@ export function markOrderPaid(current, { version, method }, context) {
 	if (order.paymentStatus === "paid")
 		throw new Refusal("not_allowed", "This order is already paid");
 	if (isCalledOff(order)) throw notAllowed(order, "marked paid");
-	const paid = { ...order, paymentStatus: "paid", paidMethod: method };
-	return withEntry(paid, { what: "paid", method }, context);
+	return withEntry(settled(order, method, context.now), { what: "paid", method }, context);
+}
+
+export function markOrderRefunded(current, { version, method }, context) {
+	const order = nextVersion(current, version);
+	if (!order.refundDue) throw new Refusal("not_allowed", "This order has no refund due");
+	return withEntry(settled(order, method, context.now), { what: "refunded", method }, context);
+}
+
+/** Turns `markOrderPaid` or `markOrderRefunded` into a storefront's report of its own money. */
+export function fromStorefront(mark) {
+	return (order, { version }, context) =>
+		mark(order, { version, method: ONLINE }, { ...context, who: STOREFRONT });
+}
+
+/** One that was never accepted was never cooked, so it is no sale and its payment goes back. */
+export function finishLeftOver(current, { version }, context) {
+	const { tenant, now } = context;
+	const order = nextVersion(current, version);
+	if (!isLeftOver(order, todayBounds(now, tenant.timezone).start, now)) {
+		throw new Refusal("not_allowed", `Order #${order.number} is not left from an earlier day`);
+	}
+	return order.status === "new"
+		? finished({ ...order, rejectReason: NOT_ANSWERED }, "rejected", context)
+		: finished(order, "completed", context);
 }
 
 export function delayOrder(current, { version, minutes }, context) {

@@ -1,5 +1,7 @@
+import { ONLINE } from "../money.js";
 import { toIso } from "../time.js";
 import { answerDeadline } from "./answering.js";
+import { settled, withBalance } from "./balance.js";
 import { pricedBasket } from "./basket.js";
 import { accepted } from "./steps.js";
 import { withAllTicketsDue, withTicketsDue } from "./tickets.js";
@@ -30,14 +32,13 @@ export function placeAcceptedOrder(request, context) {
 
 function newOrder(request, { tenant, now }) {
 	const createdAt = toIso(now);
-	return {
+	const order = withBalance({
 		id: request.id,
 		number: request.number,
 		tenantId: tenant.id,
 		status: "new",
 		...pricedBasket(request),
-		paymentStatus: request.paymentStatus,
-		paidMethod: request.paidMethod ?? null,
+		payments: [],
 		draftId: request.draftId,
 		createdAt,
 		answerBy: null,
@@ -49,11 +50,12 @@ function newOrder(request, { tenant, now }) {
 		rejectReason: null,
 		cancelReason: null,
 		cancelledAt: null,
-		refundDue: false,
 		timeline: [{ what: "placed", when: createdAt, who: STOREFRONT }],
 		tickets: [],
 		papers: [],
 		version: 1,
 		updatedAt: createdAt,
-	};
+	});
+	const { paymentStatus, paidMethod = ONLINE } = request;
+	return paymentStatus === "paid" ? settled(order, paidMethod, now) : order;
 }

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { PAYMENT_METHODS } from "../money.js";
+import { PAYMENT_METHODS, REFUND_METHODS } from "../money.js";
 import {
 	amount,
 	checkTogether,
@@ -15,12 +15,15 @@ import {
 	tidied,
 	wholeNumber,
 } from "../validation.js";
+import { ADJUSTMENT_KINDS, totalOf } from "./basket.js";
+import { MAX_FINISHED_TOGETHER } from "./finishing.js";
 import { DELAY_MINUTES, MAX_PREP_MINUTES, MIN_PREP_MINUTES } from "./promise.js";
 import { ORDER_STATUSES, ORDER_TYPES, PAYMENT_STATUSES } from "./status.js";
 
 const MAX_ITEMS = 200;
 const MAX_QUANTITY = 999;
 const MAX_MODIFIERS = 30;
+const MAX_ADJUSTMENTS = 20;
 const MAX_VERSION = 1_000_000_000;
 
 const modifiers = tidied(
@@ -37,6 +40,12 @@ const item = strictRecord({
 	category: optionalText("Category"),
 });
 
+const adjustment = strictRecord({
+	kind: choice("Adjustment kind", ADJUSTMENT_KINDS),
+	label: optionalText("Adjustment label"),
+	amount: amount("Adjustment amount"),
+});
+
 /** What an order and a draft have in common. */
 const basket = {
 	type: choice("Order type", ORDER_TYPES),
@@ -44,6 +53,9 @@ const basket = {
 	address: optionalText("Address", MAX_NOTE_LENGTH),
 	tableLabel: optionalText("Table"),
 	deliveryFee: v.nullish(amount("Delivery fee")),
+	adjustments: v.nullish(list("Adjustments", adjustment, MAX_ADJUSTMENTS), []),
+	total: v.nullish(wholeNumber("Total", 0, Number.MAX_SAFE_INTEGER)),
+	reference: optionalText("Reference"),
 	customerPhone: optionalText("Phone"),
 	note: optionalText("Note", MAX_NOTE_LENGTH),
 	allergyNote: optionalText("Allergy note", MAX_NOTE_LENGTH),
@@ -54,6 +66,23 @@ const deliveryHasAddress = checkTogether(
 	({ address, type }) => address !== null || type !== "delivery",
 	"A delivery needs an address",
 );
+
+const PRICED = ["adjustments", "items", "deliveryFee"];
+
+const basketChecks = [
+	deliveryHasAddress,
+	checkTogether(
+		PRICED,
+		(priced) => totalOf(priced) >= 0,
+		({ input }) => `The discounts take the total below zero, to ${totalOf(input)}`,
+	),
+	checkTogether(
+		["total", ...PRICED],
+		(priced) => typeof priced.total !== "number" || priced.total === totalOf(priced),
+		({ input }) =>
+			`The total is ${input.total}, but the items, delivery fee and adjustments come to ${totalOf(input)}`,
+	),
+];
 
 const method = choice("Payment method", PAYMENT_METHODS);
 const reason = requiredText("A reason", MAX_NOTE_LENGTH);
@@ -68,7 +97,7 @@ export const newOrderSchema = v.pipe(
 		paymentStatus: choice("Payment status", PAYMENT_STATUSES),
 		draftId: optionalText("Draft ID"),
 	}),
-	deliveryHasAddress,
+	...basketChecks,
 );
 
 export const newDraftSchema = v.pipe(
@@ -78,7 +107,7 @@ export const newDraftSchema = v.pipe(
 		label: requiredText("Label"),
 		customerName: optionalText("Customer name"),
 	}),
-	deliveryHasAddress,
+	...basketChecks,
 );
 
 export const moveSchema = v.pipe(
@@ -95,16 +124,20 @@ export const moveSchema = v.pipe(
 );
 
 export const markPaidSchema = orderWrite({ method });
+export const markRefundedSchema = orderWrite({ method: choice("Refund method", REFUND_METHODS) });
 export const delaySchema = orderWrite({ minutes: choice("Delay", DELAY_MINUTES) });
 export const cancelSchema = orderWrite({ reason });
-export const undoSchema = orderWrite({});
+export const versionSchema = orderWrite({});
+export const finishSchema = record({
+	orders: list("Orders", orderWrite({ id: requiredText("Order ID") }), MAX_FINISHED_TOGETHER),
+});
 export const reasonSchema = record({ reason });
 export const payDraftSchema = record({ method, tillId: optionalText("Till ID") });
 
-export const historyQuerySchema = record({
-	q: optionalText("Search"),
-	before: cursor(/^\d{1,15}$/),
-});
+const before = cursor(/^\d{1,15}$/);
+
+export const historyQuerySchema = record({ q: optionalText("Search"), before });
+export const outstandingQuerySchema = record({ before });
 export const feedQuerySchema = record({ since: cursor(/^\d{1,15}(-\d{1,15})?(\.\d{1,18})?$/) });
 
 /** The body of a change that staff make to an order. */

@@ -44,6 +44,11 @@ export function isInKitchen(order) {
 	return order.status === "accepted" || order.status === "preparing";
 }
 
+/** The food has left the kitchen. */
+export function isHandedOver(order) {
+	return ["out_for_delivery", "collected", "completed"].includes(order.status);
+}
+
 /** Staff reject a new order; they cancel one that they have accepted. */
 export function canStaffCancel(order) {
 	return isOpen(order) && order.status !== "new";

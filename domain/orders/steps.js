@@ -1,7 +1,7 @@
 // What each step does to an order. Whether it is allowed is decided in lifecycle.js.
 import { MINUTE, toIso } from "../time.js";
+import { withBalance } from "./balance.js";
 import { currentPrepMinutes } from "./promise.js";
-import { isCalledOff } from "./status.js";
 import { withTicketsClosed } from "./tickets.js";
 
 export function withEntry(order, entry, { now, who }) {
@@ -25,6 +25,5 @@ export function accepted(order, chosenMinutes, context) {
 }
 
 export function finished(order, status, context) {
-	const final = withTicketsClosed(withStatus(order, status, context), context.now);
-	return { ...final, refundDue: isCalledOff(final) && final.paymentStatus === "paid" };
+	return withBalance(withTicketsClosed(withStatus(order, status, context), context.now));
 }

@@ -2,6 +2,7 @@ import { accountHandlers } from "../accounts/handlers.js";
 import { draftHandlers } from "../drafts/handlers.js";
 import { orderHandlers } from "../orders/handlers.js";
 import { ticketHandlers } from "../orders/ticketHandlers.js";
+import { paymentHandlers } from "../payments/handlers.js";
 import { reservationHandlers } from "../reservations/handlers.js";
 import { salesHandlers } from "../sales/handlers.js";
 import { serviceHandlers } from "../service/handlers.js";
@@ -23,6 +24,7 @@ export const HANDLERS = {
 	...storefrontHandlers,
 	...accountHandlers,
 	...orderHandlers,
+	...paymentHandlers,
 	...ticketHandlers,
 	...draftHandlers,
 	...reservationHandlers,

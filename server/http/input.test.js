@@ -40,6 +40,7 @@ function spoilt(input) {
 			Object.assign(Array.isArray(input) ? [] : {}, input, { [key]: part }),
 		),
 	);
+	if (withPartSpoilt.length === 0) return awkwardValue;
 	return fc.oneof(
 		{ arbitrary: awkwardValue, weight: 1 },
 		{ arbitrary: fc.oneof(...withPartSpoilt), weight: 5 },

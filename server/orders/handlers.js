@@ -4,7 +4,7 @@ import { HISTORY_PAGE_SIZE, searchTerms } from "@passbell/domain/orders/history.
 import {
 	cancelOrder,
 	delayOrder,
-	markOrderPaid,
+	finishLeftOver,
 	moveOrder,
 	undoMove,
 } from "@passbell/domain/orders/lifecycle.js";
@@ -27,8 +27,7 @@ export const orderHandlers = {
 			before: Number(before ?? Number.MAX_SAFE_INTEGER),
 			terms: q && searchTerms(q),
 		});
-		const orders = found.slice(0, HISTORY_PAGE_SIZE);
-		return { orders, next: found.length > orders.length ? orders.at(-1).number : null };
+		return pageOf(found, HISTORY_PAGE_SIZE);
 	},
 
 	async listMissedOrders(_request, { stored, now }) {
@@ -37,11 +36,25 @@ export const orderHandlers = {
 	},
 
 	moveOrder: changingOrder(moveOrder),
-	markOrderPaid: changingOrder(markOrderPaid),
 	delayOrder: changingOrder(delayOrder),
 	cancelOrder: changingOrder(cancelOrder),
 	undoMove: changingOrder(undoMove),
+
+	async finishOrders({ body }, context) {
+		const finish = changingOrder(finishLeftOver);
+		const orders = [];
+		for (const { id, version } of body.orders) {
+			orders.push(await finish({ id, body: { version } }, context));
+		}
+		return { orders };
+	},
 };
+
+/** @param found the highest number first, and more than a page of them if another page follows */
+export function pageOf(found, size) {
+	const orders = found.slice(0, size);
+	return { orders, next: found.length > size ? orders.at(-1).number : null };
+}
 
 /** Makes the handler that applies one of the lifecycle's changes to the order in the URL. */
 export function changingOrder(change) {

@@ -1,5 +1,6 @@
 import { orderDeadline } from "@passbell/domain/deadlines.js";
 import { MAX_MISSED_LISTED, missedAt } from "@passbell/domain/orders/answering.js";
+import { adjustedBy } from "@passbell/domain/orders/basket.js";
 import { HISTORY_PAGE_SIZE, searchKeys } from "@passbell/domain/orders/history.js";
 import { slipDueAt, slipsWantedSince } from "@passbell/domain/orders/slips.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
@@ -115,6 +116,8 @@ function columnsOf(order) {
 		change_number: order.changeNumber,
 		created_at: order.createdAt,
 		total: order.total,
+		tip: adjustedBy("tip", order),
+		amount_due: order.amountDue,
 		type: order.type,
 		status: order.status,
 		is_open: isOpen(order),
@@ -127,10 +130,16 @@ function columnsOf(order) {
 	};
 }
 
+/** An order's payments only ever grow, so those that are stored already are skipped. */
 function saveStatement(columns) {
 	return `
-		WITH counters AS (UPDATE tenants SET change_number = $2, last_order_number = $3 WHERE id = $1)
-		INSERT INTO orders (tenant_id, id, ${columns.join(", ")})
-		VALUES ($1, $4, ${columns.map((_name, index) => `$${index + 5}`).join(", ")})
-		ON CONFLICT (id) DO UPDATE SET ${columns.map((name) => `${name} = excluded.${name}`).join(", ")}`;
+		WITH counters AS (UPDATE tenants SET change_number = $2, last_order_number = $3 WHERE id = $1),
+		saved AS (
+			INSERT INTO orders (tenant_id, id, ${columns.join(", ")})
+			VALUES ($1, $4, ${columns.map((_name, index) => `$${index + 5}`).join(", ")})
+			ON CONFLICT (id) DO UPDATE SET ${columns.map((name) => `${name} = excluded.${name}`).join(", ")}
+			RETURNING document
+		)
+		INSERT INTO payments SELECT payment.* FROM saved, payments_of($4, $1, document) AS payment
+		ON CONFLICT DO NOTHING`;
 }

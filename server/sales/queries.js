@@ -4,7 +4,7 @@ import { UNSOLD_STATUSES } from "@passbell/domain/sales.js";
 // needs no time zone data.
 const BY_DAY_AND_TYPE = `
 	SELECT width_bucket(created_at, $2::timestamptz[]) - 1 AS day, type,
-		sum(total) AS gross, count(*)::integer AS count
+		sum(total - tip) AS gross, count(*)::integer AS count
 	FROM orders
 	WHERE tenant_id = $1 AND created_at >= $3 AND created_at < $4 AND status <> ALL ($5)
 	GROUP BY day, type`;

@@ -2,12 +2,15 @@ import { randomUUID } from "node:crypto";
 import { bookingView, draftView, orderView } from "@passbell/domain/api/storefrontViews.js";
 import { checkOutDraft, openDraft } from "@passbell/domain/drafts.js";
 import { assertAccepting, storefrontStatus } from "@passbell/domain/ordering.js";
-import { cancelFromStorefront } from "@passbell/domain/orders/lifecycle.js";
+import {
+	cancelFromStorefront,
+	fromStorefront,
+	markOrderPaid,
+	markOrderRefunded,
+} from "@passbell/domain/orders/lifecycle.js";
 import { placeOrder } from "@passbell/domain/orders/placing.js";
 import { createReservation } from "@passbell/domain/reservations/lifecycle.js";
 import { changingOrder } from "../orders/handlers.js";
-
-const cancel = changingOrder(cancelFromStorefront);
 
 export const storefrontHandlers = {
 	async getStorefrontStatus(_request, { stored, tenant, watchedAt, now }) {
@@ -28,7 +31,9 @@ export const storefrontHandlers = {
 
 	getStorefrontOrder: async ({ id }, { stored }) => orderView(await stored.orders.find(id)),
 
-	cancelStorefrontOrder: async (request, context) => orderView(await cancel(request, context)),
+	cancelStorefrontOrder: changingOwnOrder(cancelFromStorefront),
+	reportPayment: changingOwnOrder(fromStorefront(markOrderPaid)),
+	reportRefund: changingOwnOrder(fromStorefront(markOrderRefunded)),
 
 	async placeDraft({ body }, context) {
 		assertAccepting(context, context.now);
@@ -42,6 +47,11 @@ export const storefrontHandlers = {
 		return bookingView(await context.stored.reservations.save(booking));
 	},
 };
+
+function changingOwnOrder(change) {
+	const handle = changingOrder(change);
+	return async (request, context) => orderView(await handle(request, context));
+}
 
 async function replaceDraft(request, context) {
 	const { drafts } = context.stored;

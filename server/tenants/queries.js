@@ -5,7 +5,7 @@ import { recordingWrite } from "../writeIds/queries.js";
 export const RESTAURANT_COLUMNS = `
 	tenants.id, name, timezone, currency, locale, paused, paused_until, busy_extra_minutes,
 	busy_until, workflow, watched_at, change_number, change_stamp, drafts_revision,
-	reservations_revision, settings_revision`;
+	outstanding_revision, reservations_revision, settings_revision`;
 
 const LOCK = `
 	SELECT ${RESTAURANT_COLUMNS}, opening_hours, special_days, print_rules, last_order_number
@@ -33,6 +33,7 @@ export function restaurantOf(row, now) {
 		changeStamp: row.change_stamp,
 		revisions: {
 			drafts: row.drafts_revision,
+			outstanding: row.outstanding_revision,
 			reservations: row.reservations_revision,
 			settings: row.settings_revision,
 		},

@@ -8,6 +8,11 @@ import { settingsHandlers } from "../settings/handlers.js";
 /** By what a call `changes`, a handler that gives that call's reply and changes nothing. */
 const PRESENT_STATE = {
 	order: orderHandlers.getOrder,
+	orders: async ({ body }, { stored }) => {
+		const orders = [];
+		for (const { id } of body.orders) orders.push(await stored.orders.find(id));
+		return { orders };
+	},
 	draft: ({ id }, { stored }) => stored.drafts.find(id),
 	reservation: async ({ id }, context) =>
 		withWarnings(await context.stored.reservations.find(id), context),
@@ -18,6 +23,7 @@ const PRESENT_STATE = {
 	zones: settingsHandlers.getZones,
 	tables: settingsHandlers.getTables,
 	printRules: settingsHandlers.getPrintRules,
+	receipt: settingsHandlers.getReceipt,
 };
 
 /** All that is stored of a write that has an id. */

@@ -3,10 +3,10 @@ import {
 	cancelSchema,
 	delaySchema,
 	feedQuerySchema,
+	finishSchema,
 	historyQuerySchema,
-	markPaidSchema,
 	moveSchema,
-	undoSchema,
+	versionSchema,
 } from "../../orders/schemas.js";
 import {
 	described,
@@ -20,7 +20,7 @@ import {
 
 const orders = v.array(orderShape);
 const revisions = described(
-	v.object({ drafts: integer, reservations: integer, settings: integer }),
+	v.object({ drafts: integer, outstanding: integer, reservations: integer, settings: integer }),
 	"Fetch a list again when its number moves",
 );
 
@@ -77,16 +77,6 @@ export const orderCalls = {
 		reply: orderShape,
 		refusals: ["stale_version", "not_allowed"],
 	},
-	markOrderPaid: {
-		method: "POST",
-		path: "/orders/:id/mark-paid",
-		access: "staff",
-		changes: "order",
-		summary: "Record that an order was paid at the till",
-		body: markPaidSchema,
-		reply: orderShape,
-		refusals: ["stale_version", "not_allowed"],
-	},
 	delayOrder: {
 		method: "POST",
 		path: "/orders/:id/delay",
@@ -113,8 +103,19 @@ export const orderCalls = {
 		access: "staff",
 		changes: "order",
 		summary: "Take back an order's last move, within a minute",
-		body: undoSchema,
+		body: versionSchema,
 		reply: orderShape,
 		refusals: ["stale_version", "not_allowed"],
+	},
+	finishOrders: {
+		method: "POST",
+		path: "/finish-orders",
+		access: "staff",
+		changes: "orders",
+		summary: "Finish orders that are still open from an earlier day: all of them, or none",
+		description: "One that was never accepted is rejected, and any other is completed.",
+		body: finishSchema,
+		reply: v.object({ orders }),
+		refusals: ["not_found", "stale_version", "not_allowed"],
 	},
 };

@@ -1,5 +1,10 @@
 import * as v from "valibot";
-import { newDraftSchema, newOrderSchema, reasonSchema } from "../../orders/schemas.js";
+import {
+	newDraftSchema,
+	newOrderSchema,
+	reasonSchema,
+	versionSchema,
+} from "../../orders/schemas.js";
 import { storefrontBookingSchema } from "../../reservations/schemas.js";
 import { instant, integer, wordSuchAs } from "../shapes.js";
 import {
@@ -47,6 +52,24 @@ export const storefrontCalls = {
 		body: reasonSchema,
 		reply: storefrontOrderShape,
 		refusals: ["not_allowed"],
+	},
+	reportPayment: {
+		method: "POST",
+		path: "/storefront/orders/:id/mark-paid",
+		access: "storefront",
+		summary: "Report that what an order has due was paid online",
+		body: versionSchema,
+		reply: storefrontOrderShape,
+		refusals: ["stale_version", "not_allowed"],
+	},
+	reportRefund: {
+		method: "POST",
+		path: "/storefront/orders/:id/mark-refunded",
+		access: "storefront",
+		summary: "Report that the refund which an order has due was made online",
+		body: versionSchema,
+		reply: storefrontOrderShape,
+		refusals: ["stale_version", "not_allowed"],
 	},
 	placeDraft: {
 		method: "POST",

@@ -1,10 +1,11 @@
 import * as v from "valibot";
-import { PAYMENT_METHODS } from "../../money.js";
+import { REFUND_METHODS } from "../../money.js";
+import { ADJUSTMENT_KINDS } from "../../orders/basket.js";
 import { ORDER_STATUSES, ORDER_TYPES, PAYMENT_STATUSES } from "../../orders/status.js";
 import { TICKET_KINDS } from "../../orders/tickets.js";
 import { described, instant, integer, minorUnits, textOrNull, wordSuchAs } from "./parts.js";
 
-export const paymentMethod = wordSuchAs(PAYMENT_METHODS);
+export const paymentMethod = wordSuchAs(REFUND_METHODS);
 
 export const itemShape = v.object({
 	name: v.string(),
@@ -15,9 +16,22 @@ export const itemShape = v.object({
 	category: v.optional(textOrNull),
 });
 
+export const adjustmentShape = v.object({
+	kind: v.picklist(ADJUSTMENT_KINDS),
+	label: textOrNull,
+	amount: minorUnits,
+});
+
+export const paymentShape = v.object({
+	amount: described(integer, "In minor units; negative for a refund"),
+	method: paymentMethod,
+	when: instant,
+});
+
 /** What an order and a draft have in common. */
 export const basketFields = {
 	type: v.picklist(ORDER_TYPES),
+	reference: described(textOrNull, "The platform's own order number"),
 	customerPhone: textOrNull,
 	address: textOrNull,
 	tableLabel: textOrNull,
@@ -26,14 +40,15 @@ export const basketFields = {
 	items: v.array(itemShape),
 	subtotal: minorUnits,
 	deliveryFee: minorUnits,
+	adjustments: v.array(adjustmentShape),
 	total: minorUnits,
 };
 
 export const timelineEntryShape = v.object({
-	what: wordSuchAs(["placed", ...ORDER_STATUSES, "paid", "delayed", "undone"]),
+	what: wordSuchAs(["placed", ...ORDER_STATUSES, "paid", "refunded", "delayed", "undone"]),
 	when: instant,
 	who: described(v.string(), "An email, `storefront`, `auto-accept` or `timer`"),
-	method: v.optional(described(paymentMethod, "With `paid`")),
+	method: v.optional(described(paymentMethod, "With `paid` and `refunded`")),
 	minutes: v.optional(described(integer, "With `delayed`")),
 	status: v.optional(described(v.string(), "With `undone`: the status that was taken back")),
 });
@@ -77,8 +92,10 @@ export const orderShape = v.object({
 	status: v.picklist(ORDER_STATUSES),
 	customerName: v.string(),
 	...basketFields,
+	payments: v.array(paymentShape),
+	amountDue: described(integer, "In minor units: still to collect, or negative if a refund is due"),
 	paymentStatus: v.picklist(PAYMENT_STATUSES),
-	paidMethod: v.nullable(paymentMethod),
+	paidMethod: described(v.nullable(paymentMethod), "How it was last paid at the till"),
 	refundDue: v.boolean(),
 	draftId: textOrNull,
 	createdAt: instant,
@@ -104,4 +121,16 @@ export const orderShape = v.object({
 
 export const missedOrdersShape = v.object({
 	orders: v.array(v.pick(orderShape, ["id", "number", "refundDue"])),
+});
+
+const outstandingTotal = described(
+	v.object({ count: integer, amount: minorUnits }),
+	"Of every page",
+);
+
+export const outstandingShape = v.object({
+	orders: v.array(orderShape),
+	next: textOrNull,
+	toCollect: outstandingTotal,
+	toRefund: outstandingTotal,
 });

@@ -1,0 +1,34 @@
+import { firstName } from "@passbell/domain/orders/board.js";
+import { updateAdvice } from "@passbell/domain/orders/unreadable.js";
+import { statusLabel } from "../../constants/orderLabels.js";
+import { dotted } from "../../constants/wording.js";
+import { useIsUnconfirmed } from "../../hooks/useWrites.js";
+import { DueChip } from "../orders/index.js";
+import { Chip, ListRow } from "../ui/index.js";
+import PaymentCard from "./PaymentCard.jsx";
+
+/** An order that was handed over unpaid, or that has a refund due. */
+export default function OutstandingCard({ order, onPress }) {
+	if (order.isUnreadable)
+		return <ListRow icon="warning" tone="danger" title={updateAdvice(order)} />;
+
+	return (
+		<PaymentCard
+			basket={order}
+			title={`#${order.number}`}
+			customer={dotted(order.tableLabel, firstName(order))}
+			amount={Math.abs(order.amountDue)}
+			tone={order.refundDue ? "danger" : "brand"}
+			accessibilityHint="Opens the order"
+			onPress={onPress}
+		>
+			<StateChip order={order} />
+		</PaymentCard>
+	);
+}
+
+function StateChip({ order }) {
+	if (useIsUnconfirmed(order.id)) return <Chip label="Not confirmed" tone="brand" />;
+	if (order.refundDue) return <DueChip order={order} />;
+	return <Chip label={statusLabel(order.type, order.status)} />;
+}

@@ -1,0 +1,38 @@
+import {
+	markPaidSchema,
+	markRefundedSchema,
+	outstandingQuerySchema,
+} from "../../orders/schemas.js";
+import { orderShape, outstandingShape } from "../shapes.js";
+
+export const paymentCalls = {
+	markOrderPaid: {
+		method: "POST",
+		path: "/orders/:id/mark-paid",
+		access: "staff",
+		changes: "order",
+		summary: "Record that what an order has due was paid at the till",
+		body: markPaidSchema,
+		reply: orderShape,
+		refusals: ["stale_version", "not_allowed"],
+	},
+	markOrderRefunded: {
+		method: "POST",
+		path: "/orders/:id/mark-refunded",
+		access: "staff",
+		changes: "order",
+		summary: "Record that the refund which an order has due was made",
+		body: markRefundedSchema,
+		reply: orderShape,
+		refusals: ["stale_version", "not_allowed"],
+	},
+	listOutstanding: {
+		method: "GET",
+		path: "/outstanding-orders",
+		access: "staff",
+		summary: "List the unpaid orders that were handed over, and the refunds due",
+		description: "The highest number comes first. Pass `next` as `before` until it is null.",
+		query: outstandingQuerySchema,
+		reply: outstandingShape,
+	},
+};
