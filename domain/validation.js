@@ -59,10 +59,13 @@ export function rawText(label) {
 }
 
 export function requiredText(label, maxLength = MAX_NAME_LENGTH) {
-	return v.pipe(
-		tidied(ifText(tidy), rawText(label)),
-		v.maxCodePoints(maxLength, `${label} can have at most ${maxLength} characters`),
-	);
+	return v.pipe(tidied(ifText(tidy), rawText(label)), noLongerThan(maxLength, label));
+}
+
+/** For a setting that blank text or null clears. */
+export function textOrEmpty(label, maxLength) {
+	const text = tidied((value) => ifText(tidy)(value ?? ""), v.string(`${label} must be text`));
+	return v.pipe(text, noLongerThan(maxLength, label));
 }
 
 export function optionalText(label, maxLength) {
@@ -162,6 +165,10 @@ function withEvery(fields) {
 		const sent = Object.keys(value).slice(0, names.length + 1);
 		return Object.fromEntries([...names, ...sent].map((name) => [name, value[name]]));
 	};
+}
+
+function noLongerThan(maxLength, label) {
+	return v.maxCodePoints(maxLength, `${label} can have at most ${maxLength} characters`);
 }
 
 function requiredOr(label, message) {

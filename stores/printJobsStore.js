@@ -1,4 +1,5 @@
 import { paperShape, textOrNull } from "@passbell/domain/api/shapes.js";
+import { LAYOUTS } from "@passbell/domain/printing/layouts.js";
 import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
@@ -19,6 +20,7 @@ const queueShape = v.object({
 			orderNumber: v.string(),
 			ticketId: textOrNull,
 			station: textOrNull,
+			layout: v.optional(v.picklist(LAYOUTS)),
 			copies: v.number(),
 			printerId: v.string(),
 			createdAt: v.number(),
@@ -86,7 +88,7 @@ export function createPrintJobsStore({ device, tenantId }) {
 			if (!queue) return;
 			const { papers = [], dismissedIds } = queue;
 			// Each job asks for its claim again, as its order may have been rejected since.
-			const jobs = queue.jobs.map((job) => ({ ...job, claimedUntil: 0 }));
+			const jobs = queue.jobs.map((job) => ({ layout: "kitchen", ...job, claimedUntil: 0 }));
 			store.setState({ jobs, papers, dismissedIds });
 		},
 

@@ -70,6 +70,7 @@ export function openWorkspace({
 			device,
 			tenantId,
 			request,
+			write,
 			ordersApi,
 			watch,
 			serverClock,

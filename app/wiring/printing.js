@@ -13,12 +13,14 @@ import { createPrintMemoryStore } from "../../stores/printMemoryStore.js";
 import { createPrintRecordsStore } from "../../stores/printRecordsStore.js";
 import { createPrintSetupStore } from "../../stores/printSetupStore.js";
 import { createPrintTroublesStore } from "../../stores/printTroublesStore.js";
+import { createReceiptWordsStore } from "../../stores/receiptWordsStore.js";
 
 /** A ticket's road: order watch → intake → jobs → claims → queue → driver → printer. */
 export function wirePrinting({
 	device: tabletDevice,
 	tenantId,
 	request,
+	write,
 	ordersApi,
 	lists,
 	watch,
@@ -46,6 +48,7 @@ export function wirePrinting({
 		fetch: api.fetchRules,
 		shape: printRulesShape,
 	});
+	const receiptWords = createReceiptWordsStore({ request, lists, write });
 	const orders = createPrintableOrders({ board, jobs, api: ordersApi });
 	const driver = createPrinterDriver({ device, setup });
 	const intake = createTicketIntake({ device, records, setup, memory, jobs, orders, serverClock });
@@ -67,6 +70,7 @@ export function wirePrinting({
 		orders,
 		driver,
 		tenant,
+		receiptWords,
 		serverClock,
 	});
 	const reprints = createReprints({ device, facts, jobs, orders, serverClock });
@@ -87,5 +91,16 @@ export function wirePrinting({
 	onClose(queue.stop);
 
 	const noticeSources = [records, troubles, setup];
-	return { records, setup, jobs, facts, troubles, rules, driver, noticeSources, ...reprints };
+	return {
+		records,
+		setup,
+		jobs,
+		facts,
+		troubles,
+		rules,
+		receiptWords,
+		driver,
+		noticeSources,
+		...reprints,
+	};
 }

@@ -18,8 +18,8 @@ const WORDING_BY_STEP = {
 			detail: joined(
 				pagesSent > 1 && "That was a new page, for another kind of printer.",
 				isInverted
-					? "It should have this heading, white on black."
-					: "It should have this heading, between two rows of #.",
+					? "It should start like this, white on black."
+					: "It should start like this, between two rows of #.",
 				"If it looks any other way, tap No.",
 			),
 			sample: "TEST PRINT",

@@ -1,4 +1,5 @@
 import { ORDER_TYPES } from "@passbell/domain/orders/status.js";
+import { isReceiptRule } from "@passbell/domain/printing/layouts.js";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
 
@@ -30,17 +31,21 @@ export function typedHost(host) {
 	return host.includes(":") ? `[${host}]` : host;
 }
 
-export function ruleTitle({ trigger, orderTypes, copies }) {
+export function ruleTitle(rule) {
+	const { trigger, orderTypes, copies } = rule;
 	const types = ORDER_TYPES.filter((type) => orderTypes.includes(type));
 	const typeNames = types.map((type) => TYPE_LOOKS[type].label.toLowerCase()).join(", ");
 	return dotted(
 		TRIGGER_LOOKS[trigger].label,
 		types.length === ORDER_TYPES.length ? "all orders" : typeNames,
-		counted(copies, "copy", "copies"),
+		isReceiptRule(rule) ? counted(copies, "receipt") : counted(copies, "copy", "copies"),
 	);
 }
 
 /** Null for a rule that prints every item. */
-export function ruleItems({ categories = [] }) {
-	return categories.length > 0 ? `Categories: ${categories.join(", ")}` : null;
+export function ruleItems(rule) {
+	const { categories = [] } = rule;
+	return categories.length > 0 && !isReceiptRule(rule)
+		? `Categories: ${categories.join(", ")}`
+		: null;
 }

@@ -7,7 +7,7 @@ import { AlertsSection } from "../alerts/index.js";
 import { HoursSection } from "../hours/index.js";
 import { BiometricSection } from "../lock/index.js";
 import { PrintersSection } from "../printers/index.js";
-import { AppearanceSection, WorkflowSection } from "../settings/index.js";
+import { AppearanceSection, ReceiptSection, WorkflowSection } from "../settings/index.js";
 import { Sidebar } from "../ui/index.js";
 
 const TABLET_SECTIONS = [
@@ -22,6 +22,7 @@ const TABLET_SECTIONS = [
 const RESTAURANT_SECTIONS = [
 	{ name: "Opening hours", icon: "time-outline", Section: HoursSection },
 	{ name: "Workflow", icon: "git-branch-outline", Section: WorkflowSection },
+	{ name: "Receipt", icon: "document-text-outline", Section: ReceiptSection },
 ];
 
 /** Another screen opens a section with `navigate("Settings", { section: "Printers" })`. */

@@ -29,6 +29,7 @@ export default function Input({ isInvalid = false, editable = true, onBlur, styl
 			onBlur={handleBlur}
 			style={[
 				styles.input,
+				props.multiline && styles.multiline,
 				isFocused && styles.focused,
 				isInvalid && styles.invalid,
 				isLocked && styles.locked,
@@ -39,7 +40,7 @@ export default function Input({ isInvalid = false, editable = true, onBlur, styl
 	);
 }
 
-const createStyles = ({ colors, fontSize, radius, space, touch }) =>
+const createStyles = ({ colors, fontSize, radius, scaled, space, touch }) =>
 	StyleSheet.create({
 		input: {
 			minHeight: touch,
@@ -53,6 +54,7 @@ const createStyles = ({ colors, fontSize, radius, space, touch }) =>
 			fontFamily: FONT_FAMILIES.regular,
 			fontSize: fontSize.md,
 		},
+		multiline: { minHeight: scaled(84), textAlignVertical: "top" },
 		focused: {
 			borderColor: colors.brand,
 			outlineColor: colors.brand,

@@ -24,6 +24,23 @@ describe("the ticket command", () => {
 		expect(readPaper(paper).text).toMatch(/^#41\nPICKUP\n-{42}\n/);
 	});
 
+	test("it writes a receipt, working out the total of a hand-written order", () => {
+		const { number, type, createdAt, customerName, items } = aPlacedOrder();
+		const order = { number, type, createdAt, customerName, items, paymentStatus: "unpaid" };
+
+		const { stdout } = run({ order, tenant: aTenant() }, "--layout", "receipt");
+
+		expect(readPaper(papersFrom(stdout)[0]).marks).toEqual(["RECEIPT", "COLLECT £19.00"]);
+	});
+
+	test("it needs no currency for an unpaid order's kitchen ticket", () => {
+		const order = aPlacedOrder({ paymentStatus: "unpaid" });
+
+		const { stdout } = run({ order, tenant: { timezone: "Europe/Paris" } });
+
+		expect(readPaper(papersFrom(stdout)[0]).marks).toEqual(["UNPAID"]);
+	});
+
 	test("it refuses a number of columns that no ticket fits", () => {
 		const { stderr } = run({ order: aPlacedOrder(), tenant: aTenant() }, "--columns", "3");
 

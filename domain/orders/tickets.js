@@ -1,3 +1,4 @@
+import { isReceiptRule } from "../printing/layouts.js";
 import { itemIndexesFor, itemIndexesLeft, stationOf } from "../printing/stations.js";
 import { notFound } from "../refusal.js";
 import { MINUTE, toIso } from "../time.js";
@@ -38,7 +39,9 @@ export function withTicketsDue(order, trigger, { rules, now }) {
 export function withAllTicketsDue(order, { rules, now }) {
 	const onAccept = ticketsFiredBy("on_accept", order, rules);
 	const onNew = ticketsFiredBy("on_new", order, rules).map((ticket) => {
-		const atStation = onAccept.filter((other) => stationOf(other) === stationOf(ticket));
+		const atStation = onAccept.filter(
+			(other) => stationOf(other) === stationOf(ticket) && other.kind === ticket.kind,
+		);
 		return { ...ticket, itemIndexes: itemIndexesLeft(ticket, atStation, order) };
 	});
 	return withNewTickets(order, [...onAccept, ...onNew.filter(hasItems)], now);
@@ -126,7 +129,7 @@ function ticketsFiredBy(trigger, order, rules) {
 	return rules
 		.filter((rule) => rule.trigger === trigger && rule.orderTypes.includes(order.type))
 		.map((rule) => ({
-			kind: "order",
+			kind: isReceiptRule(rule) ? "receipt" : "order",
 			ruleId: rule.id,
 			remotePrinterId: stationOf(rule),
 			printer: null,

@@ -1,6 +1,7 @@
 import { isCalledOff, isOpen } from "../orders/status.js";
 import { CLAIM_LENGTH } from "../orders/tickets.js";
 import { DAY, SECOND, toIso } from "../time.js";
+import { layoutOfTicket } from "./layouts.js";
 import { addressOf } from "./mappings.js";
 import { stationOf } from "./stations.js";
 
@@ -14,6 +15,7 @@ import { stationOf } from "./stations.js";
  * @property {string} orderNumber
  * @property {?string} ticketId the ticket that it settles; a reprint may have none
  * @property {?string} station
+ * @property {string} layout one of LAYOUTS
  * @property {number} copies
  * @property {string} printerId where it goes next, which may by now be a backup
  * @property {number} createdAt
@@ -29,7 +31,7 @@ import { stationOf } from "./stations.js";
  */
 
 /** The kinds of ticket that this release can lay out. */
-export const PRINTABLE_KINDS = ["order", "cancellation"];
+export const PRINTABLE_KINDS = ["order", "cancellation", "receipt"];
 
 const RETRY_DELAYS = [5 * SECOND, 15 * SECOND, 45 * SECOND];
 const RENEW_CLAIM_AFTER = 30 * SECOND;
@@ -37,13 +39,22 @@ const RENEW_CLAIM_AFTER = 30 * SECOND;
 const CLAIM_MARGIN = 10 * SECOND;
 
 /** @returns {PrintJob} */
-export function newJob({ id, order, ticket, printerId, now, ...marks }) {
+export function newJob({
+	id,
+	order,
+	ticket,
+	layout = layoutOfTicket(ticket),
+	printerId,
+	now,
+	...marks
+}) {
 	return {
 		id,
 		orderId: order.id,
 		orderNumber: order.number,
 		ticketId: ticket?.id ?? null,
 		station: ticket ? stationOf(ticket) : null,
+		layout,
 		copies: ticket?.copies ?? 1,
 		printerId,
 		createdAt: now,
@@ -65,13 +76,18 @@ export function newPaper({ id, job, order, printer, now }) {
 	return {
 		id,
 		orderId: order.id,
-		kind: isCalledOff(order) ? "cancellation" : "order",
+		kind: paperKind(job, order),
 		ticketId: job.ticketId,
 		printer: { id: printer.id, address: addressOf(printer), name: printer.name },
 		isOnBackup: job.isOnBackup,
 		version: order.version,
 		when: toIso(now),
 	};
+}
+
+function paperKind(job, order) {
+	if (job.layout === "receipt") return "receipt";
+	return isCalledOff(order) ? "cancellation" : "order";
 }
 
 /** No slip can follow a reprint of a finished order, and its record would wake every tablet. */

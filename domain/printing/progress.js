@@ -2,6 +2,7 @@
 // other tablets.
 import { papersOf } from "../orders/papers.js";
 import { MINUTE } from "../time.js";
+import { layoutOfPrintout } from "./layouts.js";
 import { hasLostItsPrinter, isMappedHere, printersFor } from "./mappings.js";
 import { stationOf } from "./stations.js";
 
@@ -57,8 +58,10 @@ export function isGivenUp({ progress }) {
  * What a reprint from an order's detail stands in for, so that no second copy follows it: what that
  * printer still owes, or else what another printer can't get out.
  */
-export function printoutReplacedBy(printerId, order, facts) {
-	const owed = printoutsOf(order, facts).filter(({ progress }) => progress !== "printed");
+export function printoutReplacedBy({ printerId, layout }, order, facts) {
+	const owed = printoutsOf(order, facts).filter(
+		(printout) => printout.progress !== "printed" && layoutOfPrintout(printout) === layout,
+	);
 	const isOwnTicket = (ticket) =>
 		printersFor(ticket, facts, facts.deviceId).some(({ id }) => id === printerId);
 	const isOwn = ({ job, ticket }) => (job ? job.printerId === printerId : isOwnTicket(ticket));

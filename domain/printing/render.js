@@ -1,4 +1,4 @@
-import { joinBytes, LF } from "./bytes.js";
+import { joinBytes } from "./bytes.js";
 import { byteTable, CHARACTER_SETS } from "./characterSets.js";
 import { MARK } from "./document.js";
 import { drawnBlock } from "./drawnBlock.js";
@@ -58,13 +58,8 @@ function createBlockRenderer(printer, { locale, drawText }) {
 
 	function asText(block) {
 		const lines = textLines(block, characterSet);
-		const encoded = lines.map((line) =>
-			[...line].map((character) => table.get(character)).concat(LF),
-		);
-		return {
-			commands: [...language.setStyle(block), ...encoded],
-			lineCount: lines.length * block.height,
-		};
+		const encoded = lines.map((line) => Array.from(line, (character) => table.get(character)));
+		return { commands: language.text(encoded, block), lineCount: lines.length * block.height };
 	}
 
 	async function asPicture(block) {
@@ -74,16 +69,15 @@ function createBlockRenderer(printer, { locale, drawText }) {
 	}
 
 	function inLatinLetters(block) {
-		if (language.hasLetters) return asText(block);
+		if (language.text) return asText(block);
 		const [text, amount] = [block.text, block.amount].map((words) => printable(words, "ascii"));
 		return asPicture({ ...block, text, amount });
 	}
 
 	async function renderParagraph(block) {
-		const isHeld =
-			language.hasLetters && !needsDrawing(`${block.text} ${block.amount}`, characterSet);
+		const isHeld = language.text && !needsDrawing(`${block.text} ${block.amount}`, characterSet);
 		if (isHeld) return asText(block);
-		if (language.hasLetters && !printsPictures) return { ...asText(block), isSpelt: true };
+		if (language.text && !printsPictures) return { ...asText(block), isSpelt: true };
 		try {
 			return await asPicture(block);
 		} catch (error) {
@@ -124,6 +118,6 @@ function fitted(block, printer) {
 	}));
 	if (canInvert || !block.inverted) return paragraphs;
 	// Red would not set a mark apart on a ribbon that is all black.
-	const bar = { ...plain, text: "#".repeat(columns), centred: true, inverted: true };
+	const bar = { ...plain, text: "#".repeat(columns), inverted: true };
 	return [bar, ...paragraphs, bar];
 }

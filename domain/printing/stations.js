@@ -1,4 +1,5 @@
 // A station is a place that gets tickets, such as "kitchen". The web admin calls it a printer ID.
+import { isReceiptRule } from "./layouts.js";
 
 /** The station of a slip that follows a copy which no rule asked for. */
 export const NO_STATION = "";
@@ -10,11 +11,13 @@ export function stationOf({ remotePrinterId }) {
 
 /**
  * The places in `order.items` of what a rule prints, or null if it prints everything. An item that
- * no rule for this type of order would print goes to all of them, so that nothing is left off.
+ * no kitchen rule for this type of order would print goes to all of them, so none is left off.
  */
 export function itemIndexesFor(rule, order, rules) {
-	if (printsEverything(rule)) return null;
-	const rulesForType = rules.filter((other) => other.orderTypes.includes(order.type));
+	if (isReceiptRule(rule) || printsEverything(rule)) return null;
+	const rulesForType = rules.filter(
+		(other) => !isReceiptRule(other) && other.orderTypes.includes(order.type),
+	);
 	const isListedHere = listedBy([rule]);
 	const isListedAnywhere = listedBy(rulesForType);
 	return indexesOf(order, (item) => isListedHere(item) || !isListedAnywhere(item));

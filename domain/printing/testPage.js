@@ -13,7 +13,7 @@ export const RULER = [
 ];
 
 /** No character set holds all of these, so they are always drawn. */
-export const PICTURE_SAMPLE = "Ω Ж Ş";
+export const PICTURE_SAMPLE = "Ω Ж 文";
 
 /** The printer's width is not known yet, so all but the ruler keeps to the narrowest. */
 export function testPageDocument(printer) {

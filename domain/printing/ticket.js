@@ -1,14 +1,16 @@
-import { firstName, itemCount } from "../orders/board.js";
+import { moneyFormatter } from "../money.js";
+import { itemCount } from "../orders/board.js";
 import { isCalledOff } from "../orders/status.js";
-import { formatDate, localDate, localTime } from "../time.js";
+import { localTime } from "../time.js";
 import { HEADING, MARK, RULE, STRONG } from "./document.js";
-
-const TYPE_HEADINGS = { delivery: "DELIVERY", pickup: "PICKUP", dinein: "DINE-IN" };
+import { NO_RECEIPT_WORDS } from "./layouts.js";
+import { receiptBlocks } from "./receipt.js";
+import { placedBlocks, recipientBlocks, TYPE_HEADINGS } from "./sharedBlocks.js";
 
 /**
- * An order's kitchen ticket, with a paper for each copy. A rejected or cancelled order always
- * prints as a CANCELLED slip, so that even a reprint of it can't be cooked.
+ * An order's kitchen ticket or its receipt, with a paper for each copy.
  *
+ * @param {string} [options.layout] one of LAYOUTS
  * @param {string} [options.station] the printer ID of the rule that asked for it
  * @param {object[]} [options.items] those of the order's items that this station makes
  * @returns {import("./document.js").Document}
@@ -16,6 +18,8 @@ const TYPE_HEADINGS = { delivery: "DELIVERY", pickup: "PICKUP", dinein: "DINE-IN
 export function ticketDocument({
 	order,
 	tenant,
+	layout = "kitchen",
+	receiptWords = NO_RECEIPT_WORDS,
 	station,
 	items = order.items,
 	copies = 1,
@@ -25,8 +29,9 @@ export function ticketDocument({
 	const blocks = [
 		isReprint && { text: "REPRINT", ...MARK, width: 2 },
 		possibleDuplicate && { text: "POSSIBLE DUPLICATE", ...MARK },
-		...(isCalledOff(order) ? slipBlocks(order, items) : orderBlocks(order, items, tenant)),
-		station && { text: station, lead: "Station: " },
+		...(layout === "receipt"
+			? receiptBlocks(order, tenant, receiptWords)
+			: kitchenBlocks({ order, tenant, station, items })),
 	];
 	const papers = Array.from({ length: copies }, (_, index) => [
 		copies > 1 && { text: `COPY ${index + 1} OF ${copies}`, ...MARK, height: 1 },
@@ -35,18 +40,34 @@ export function ticketDocument({
 	return { papers, locale: tenant.locale };
 }
 
-function orderBlocks(order, items, { timezone }) {
+/** An order that is called off always prints as a slip, so that even a reprint can't be cooked. */
+function kitchenBlocks({ order, tenant, station, items }) {
+	return [
+		...(isCalledOff(order) ? slipBlocks(order, items) : orderBlocks(order, items, tenant)),
+		station && { text: station, lead: "Station: " },
+	];
+}
+
+function orderBlocks(order, items, tenant) {
+	const { amountDue, promisedAt, note } = order;
 	return [
 		...headingBlocks(order),
 		order.paymentStatus === "unpaid" && { text: "UNPAID", ...MARK, width: 2 },
+		amountDue > 0 && {
+			text: `Collect ${moneyFormatter(tenant)(amountDue)}`,
+			...STRONG,
+			centred: true,
+		},
 		RULE,
-		...timeBlocks(order, timezone),
+		...placedBlocks(order, tenant.timezone, "ddd D MMM"),
+		promisedAt && { text: `Ready by ${localTime(promisedAt, tenant.timezone)}`, bold: true },
 		...allergyBlocks(order),
 		RULE,
 		...items.flatMap(itemBlocks),
 		elsewhereBlock(order, items),
 		RULE,
-		...customerBlocks(order),
+		note && { text: note, lead: "Note: ", ...STRONG },
+		...recipientBlocks(order),
 	];
 }
 
@@ -72,14 +93,6 @@ function headingBlocks(order) {
 	];
 }
 
-function timeBlocks({ createdAt, promisedAt }, timezone) {
-	const date = formatDate(localDate(createdAt, timezone), "ddd D MMM");
-	return [
-		{ text: `Placed ${localTime(createdAt, timezone)}, ${date}` },
-		promisedAt && { text: `Ready by ${localTime(promisedAt, timezone)}`, bold: true },
-	];
-}
-
 function allergyBlocks({ allergyNote }) {
 	if (!allergyNote) return [];
 	return [RULE, { text: "ALLERGY", ...MARK, width: 2 }, { text: allergyNote, ...STRONG }];
@@ -98,12 +111,4 @@ function itemBlocks({ qty, name, modifiers = [], note }) {
 function elsewhereBlock(order, items) {
 	const count = itemCount(order) - itemCount({ items });
 	return count > 0 && { text: `+ ${count} ${count === 1 ? "item" : "items"} elsewhere` };
-}
-
-function customerBlocks(order) {
-	return [
-		order.note && { text: order.note, lead: "Note: ", ...STRONG },
-		{ text: firstName(order), lead: "For: " },
-		order.address && { text: order.address, lead: "To: ", bold: true },
-	];
 }

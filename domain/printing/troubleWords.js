@@ -1,10 +1,13 @@
 // How a trouble from `troublesIn` reads. It shows on the lock screen, so it names no customer.
+import { layoutOfPrintout } from "./layouts.js";
 import { printersFor, printersServing } from "./mappings.js";
 import { isStranded } from "./progress.js";
 import { stationOf } from "./stations.js";
 import { PRINT_STATUSES } from "./status.js";
 
-export function troubleTitle({ orderNumber, ticket }) {
+export function troubleTitle(trouble) {
+	const { orderNumber, ticket } = trouble;
+	if (layoutOfPrintout(trouble) === "receipt") return `Receipt for #${orderNumber}`;
 	return ticket?.kind === "cancellation"
 		? `Cancellation slip for #${orderNumber}`
 		: `Ticket for #${orderNumber}`;

@@ -3,6 +3,7 @@ import { PAUSE_MINUTES } from "../ordering.js";
 import { MAX_ANSWER_MINUTES, MIN_ANSWER_MINUTES } from "../orders/answering.js";
 import { prepMinutes } from "../orders/schemas.js";
 import { ORDER_TYPES } from "../orders/status.js";
+import { LAYOUTS } from "../printing/layouts.js";
 import { tableKey } from "../reservations/tables.js";
 import {
 	amount,
@@ -17,6 +18,7 @@ import {
 	record,
 	requiredText,
 	strictRecord,
+	textOrEmpty,
 	wholeNumber,
 } from "../validation.js";
 import {
@@ -37,6 +39,7 @@ const MAX_SEATS = 100;
 const MAX_RULES = 50;
 const MAX_COPIES = 10;
 const MAX_CATEGORIES = 100;
+const MAX_RECEIPT_LENGTH = 500;
 const MAX_BUSY_EXTRA_MINUTES = 120;
 const MAX_BUSY_MINUTES = 24 * 60;
 
@@ -98,8 +101,14 @@ export const printRulesSchema = record({
 			v.nonEmpty("Choose at least one order type"),
 		),
 		copies: wholeNumber("Copies", 1, MAX_COPIES),
+		layout: v.optional(choice("Layout", LAYOUTS)),
 		categories: v.optional(list("Categories", requiredText("Category"), MAX_CATEGORIES)),
 	}),
+});
+
+export const receiptSchema = record({
+	header: v.optional(textOrEmpty("Header", MAX_RECEIPT_LENGTH)),
+	footer: v.optional(textOrEmpty("Footer", MAX_RECEIPT_LENGTH)),
 });
 
 /** Null minutes pause until someone resumes. */

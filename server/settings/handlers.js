@@ -23,6 +23,12 @@ export const settingsHandlers = {
 	getPrintRules: readingList("rules"),
 	savePrintRules: savingList("rules", settledRules),
 
+	getReceipt: (_request, { stored }) => stored.settings.read("receipt"),
+
+	async saveReceipt({ body }, { stored: { settings } }) {
+		return settings.save("receipt", withStoredFields(body, await settings.read("receipt")));
+	},
+
 	getWorkflow: async (_request, { tenant }) => tenant.workflow,
 
 	async saveWorkflow({ body }, { stored, tenant }) {

@@ -5,6 +5,7 @@ const COLUMNS = {
 	zones: "zones",
 	tables: "dining_tables",
 	rules: "print_rules",
+	receipt: "receipt",
 };
 
 export function settingQueries(db, tenantId) {

@@ -21,6 +21,7 @@ export function createPrintQueue({
 	driver,
 	orders,
 	tenant,
+	receiptWords,
 	serverClock,
 }) {
 	const { clock, log } = device;
@@ -43,13 +44,14 @@ export function createPrintQueue({
 		advance();
 	}
 
-	async function attempt({ id, orderId, printerId }) {
+	async function attempt({ id, orderId, printerId, layout }) {
 		const printer = setup.findPrinter(printerId);
 		if (!printer) return jobs.update(id, { state: "failed", lastError: "printerDeleted" });
 
 		let document = null;
 		try {
 			await orders.load(orderId);
+			if (layout === "receipt") await receiptWords.load();
 			await driver.print(printer, async () => {
 				document = await commitToPrinting(id, printer);
 				return document;
@@ -79,6 +81,8 @@ export function createPrintQueue({
 		const document = ticketDocument({
 			order,
 			tenant: tenant.getState().tenant,
+			layout: job.layout,
+			receiptWords: receiptWords.read(),
 			station: job.station,
 			items: itemsToPrint(job, order),
 			copies: job.copies,
@@ -106,7 +110,7 @@ export function createPrintQueue({
 
 	function checkPrintersThatAreDown() {
 		for (const printer of setup.getState().printers.filter(({ id }) => setup.isDown(id))) {
-			driver.check(printer).catch((error) => log.warn("Printer not checked", error));
+			driver.check(printer);
 		}
 	}
 

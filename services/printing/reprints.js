@@ -1,26 +1,39 @@
 import { isSettled, newJob } from "@passbell/domain/printing/jobs.js";
+import { layoutOfPrintout } from "@passbell/domain/printing/layouts.js";
 import { printoutReplacedBy } from "@passbell/domain/printing/progress.js";
 
 /** Staff's own requests to print. A reprint takes the place of the printout that it makes up for. */
 export function createReprints({ device, facts, jobs, orders, serverClock }) {
-	function queue(order, printerId, replaced) {
+	function queue(order, { printerId, layout }, replaced) {
 		const ticketId = replaced?.job ? replaced.job.ticketId : replaced?.ticket.id;
 		const ticket = order.tickets.find((owed) => owed.id === ticketId && !isSettled(owed));
 		const now = serverClock.now();
-		const reprint = newJob({ id: device.newId(), order, ticket, printerId, now, isReprint: true });
+		const reprint = newJob({
+			id: device.newId(),
+			order,
+			ticket,
+			layout,
+			printerId,
+			now,
+			isReprint: true,
+		});
 		if (!replaced?.job) return jobs.add([reprint]);
 		const { id, station, mayHavePrinted } = replaced.job;
 		jobs.replace(id, { ...reprint, station, mayHavePrinted });
 	}
 
 	return {
-		reprintOrder(order, printerId) {
-			queue(orders.hold(order), printerId, printoutReplacedBy(printerId, order, facts.getState()));
+		reprintOrder(order, printerId, layout = "kitchen") {
+			const wanted = { printerId, layout };
+			queue(orders.hold(order), wanted, printoutReplacedBy(wanted, order, facts.getState()));
 		},
 
 		/** @param troubles from `troublesIn` */
 		async reprintTroubles(troubles, printerId) {
-			for (const trouble of troubles) queue(await orders.load(trouble.orderId), printerId, trouble);
+			for (const trouble of troubles) {
+				const wanted = { printerId, layout: layoutOfPrintout(trouble) };
+				queue(await orders.load(trouble.orderId), wanted, trouble);
+			}
 		},
 	};
 }

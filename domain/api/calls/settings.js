@@ -1,6 +1,7 @@
 import {
 	openingHoursSchema,
 	printRulesSchema,
+	receiptSchema,
 	specialDayChangesSchema,
 	specialDaysSchema,
 	tablesSchema,
@@ -10,6 +11,7 @@ import {
 import {
 	hoursShape,
 	printRulesShape,
+	receiptShape,
 	specialDaysShape,
 	tablesShape,
 	workflowShape,
@@ -131,5 +133,21 @@ export const settingsCalls = {
 		summary: "Replace the auto-print rules; a new one has no id",
 		body: printRulesSchema,
 		reply: printRulesShape,
+	},
+	getReceipt: {
+		method: "GET",
+		path: "/receipt",
+		access: "staff",
+		summary: "Get the header and footer of receipts",
+		reply: receiptShape,
+	},
+	saveReceipt: {
+		method: "PUT",
+		path: "/receipt",
+		access: "admins",
+		changes: "receipt",
+		summary: "Change the header and footer of receipts; one left out keeps its text",
+		body: receiptSchema,
+		reply: receiptShape,
 	},
 };

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { ORDER_TYPES } from "../../orders/status.js";
+import { LAYOUTS } from "../../printing/layouts.js";
 import { WEEKDAYS } from "../../settings/hours.js";
 import { PRINT_TRIGGERS } from "../../settings/schemas.js";
 import { described, integer, minorUnits } from "./parts.js";
@@ -32,6 +33,7 @@ export const printRuleShape = v.object({
 	trigger: v.picklist(PRINT_TRIGGERS),
 	orderTypes: v.array(v.picklist(ORDER_TYPES)),
 	copies: integer,
+	layout: v.optional(described(v.picklist(LAYOUTS), "`kitchen` if absent")),
 	categories: v.optional(described(v.array(v.string()), "Empty or absent for every item")),
 });
 
@@ -40,3 +42,4 @@ export const specialDaysShape = v.object({ days: v.array(specialDayShape) });
 export const zonesShape = v.object({ zones: v.array(zoneShape) });
 export const tablesShape = v.object({ tables: v.array(tableShape) });
 export const printRulesShape = v.object({ rules: v.array(printRuleShape) });
+export const receiptShape = v.object({ header: v.string(), footer: v.string() });

@@ -1,5 +1,5 @@
 // ESC/POS: Epson's language, which most other makes speak too.
-import { ESC, FS, GS, lowAndHigh } from "../bytes.js";
+import { ESC, FS, GS, LF, lowAndHigh } from "../bytes.js";
 import { bandsOf, CELL, packColumns, packRows } from "../pictures.js";
 import { ESCPOS_QUESTIONS } from "../replies.js";
 import { IMPACT_HEAD, THERMAL_HEAD } from "./heads.js";
@@ -15,7 +15,6 @@ const selectCodePage = (page) => [ESC, 0x74, page];
 const setCentred = (isOn) => [ESC, 0x61, isOn ? 1 : 0];
 
 const common = {
-	hasLetters: true,
 	questions: ESCPOS_QUESTIONS,
 	start: ({ epsonPage }) => [RESET, LEAVE_CHINESE_MODE, USE_US_SYMBOLS, selectCodePage(epsonPage)],
 	end: [FEED_PAST_BLADE, CUT],
@@ -31,11 +30,12 @@ export const ESCPOS_THERMAL = {
 	...common,
 	head: THERMAL_HEAD,
 
-	setStyle: ({ centred, bold, inverted, width, height }) => [
+	text: (lines, { centred, bold, inverted, width, height }) => [
 		setCentred(centred),
 		setBold(bold),
 		setInverted(inverted),
 		setSize(width, height),
+		...lines.map((line) => [...line, LF]),
 	],
 
 	picture: (picture) => [
@@ -65,7 +65,12 @@ export const ESCPOS_IMPACT = {
 	...common,
 	head: IMPACT_HEAD,
 
-	setStyle: (style) => [setCentred(style.centred), setRed(style.inverted), setLetters(style)],
+	text: (lines, style) => [
+		setCentred(style.centred),
+		setRed(style.inverted),
+		setLetters(style),
+		...lines.map((line) => [...line, LF]),
+	],
 
 	picture: (picture, { inverted }) => [
 		setCentred(false),

@@ -8,8 +8,7 @@ import { STAR_GRAPHICS, STAR_PRNT } from "./star.js";
  * @property {import("./heads.js").Head} head
  * @property {object} questions how to ask for its status, from replies.js
  * @property {(characterSet: object) => Commands} start
- * @property {boolean} hasLetters whether it prints text, or pictures only
- * @property {(block: object) => Commands} [setStyle] for the text that follows
+ * @property {(lines: number[][], block: object) => Commands} [text] missing if it has no letters
  * @property {(picture: Uint8Array[], block: object) => Commands} picture
  * @property {Commands} end
  * @property {Record<string, Commands>} buzzers

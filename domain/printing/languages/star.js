@@ -20,18 +20,18 @@ const printColumns = (width) => [ESC, 0x58, ...lowAndHigh(width)];
 
 /** Only commands that the older Star Line Mode of the TSP650 has too. */
 export const STAR_PRNT = {
-	hasLetters: true,
 	head: THERMAL_HEAD,
 	questions: STAR_QUESTIONS,
 	start: ({ starPage }) => [RESET, USE_NORMAL_FONT, USE_US_SYMBOLS, selectCodePage(starPage)],
 	end: [FEED_AND_CUT],
 	buzzers: { drawer_socket: [PULSE_BOTH_PINS] },
 
-	setStyle: ({ centred, bold, inverted, width, height }) => [
+	text: (lines, { centred, bold, inverted, width, height }) => [
 		setCentred(centred),
 		setBold(bold),
 		setInverted(inverted),
 		setSize(width, height),
+		...lines.map((line) => [...line, LF]),
 	],
 
 	picture: (picture) => [
@@ -56,7 +56,6 @@ const printRow = (width) => [0x62, ...lowAndHigh(width)];
 
 /** The TSP100 to TSP100III have no letters of their own, so every line is drawn. */
 export const STAR_GRAPHICS = {
-	hasLetters: false,
 	head: THERMAL_HEAD,
 	questions: STAR_QUESTIONS,
 	start: () => [ENTER_RASTER_MODE, USE_ENDLESS_PAGE],

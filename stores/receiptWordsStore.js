@@ -1,0 +1,33 @@
+import { receiptShape } from "@passbell/domain/api/shapes.js";
+
+const KEY = ["receipt"];
+
+/** The header and footer of this restaurant's receipts. Every role keeps them, to print offline. */
+export function createReceiptWordsStore({ request, lists, write }) {
+	const list = lists.keep({
+		key: KEY,
+		follows: ["settings"],
+		fetch: () => request("getReceipt"),
+		shape: receiptShape,
+	});
+
+	return {
+		...list,
+
+		/** Waits for the first copy. If none can be had, a receipt is still better than no receipt. */
+		async load() {
+			if (!list.read()) await lists.client.prefetchQuery(list.query);
+		},
+
+		/** @param {{header?: string, footer?: string}} body */
+		async save(body) {
+			const saved = await write({
+				name: "Save the receipt",
+				call: "saveReceipt",
+				subjectId: "receipt",
+				body,
+			});
+			lists.show(KEY, () => saved);
+		},
+	};
+}
