@@ -20,11 +20,14 @@ export function somePhone(restaurant, chance) {
 }
 
 export function someOrder(restaurant, chance, type = chance.oneOf(ORDER_TYPE_MIX)) {
+	const items = someItems(restaurant.menu, chance);
 	return {
 		type,
+		reference: `WEB-${chance.between(10000, 99999)}`,
 		customerName: someName(chance),
 		customerPhone: somePhone(restaurant, chance),
-		items: someItems(restaurant.menu, chance),
+		items,
+		adjustments: someAdjustments(restaurant, chance, { type, items }),
 		paymentStatus: "paid",
 		note: chance.oneIn(6) ? chance.oneOf(ORDER_NOTES) : null,
 		allergyNote: chance.oneIn(12) ? chance.oneOf(ALLERGIES) : null,
@@ -57,7 +60,21 @@ export function anAwkwardOrder(restaurant, chance) {
 		allergyNote: "Peanuts, tree nuts, sesame and shellfish. One guest carries an adrenaline pen.",
 		paymentStatus: "unpaid",
 		items,
+		adjustments: someAdjustments(restaurant, chance, { type: "delivery", items }),
 	};
+}
+
+function someAdjustments({ tax, tipsOneIn }, chance, { type, items }) {
+	const subtotal = items.reduce((sum, { qty, unitPrice }) => sum + qty * unitPrice, 0);
+	const tenth = Math.round(subtotal / 10);
+	const discount = chance.oneIn(6) ? tenth : 0;
+	const taxShare = tax.percent / (tax.kind === "included_tax" ? 100 + tax.percent : 100);
+	return [
+		discount > 0 && { kind: "discount", label: "WELCOME10", amount: discount },
+		type === "dinein" && { kind: "fee", label: "Service charge", amount: tenth },
+		{ kind: tax.kind, label: tax.label, amount: Math.round((subtotal - discount) * taxShare) },
+		chance.oneIn(tipsOneIn) && { kind: "tip", amount: tenth },
+	].filter(Boolean);
 }
 
 function someItems({ mains, extras }, chance) {

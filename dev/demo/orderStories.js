@@ -1,4 +1,5 @@
 // A story is an order's request, when it was placed, and its moves as [status, minutes after that].
+// With `settledBy`, what is due at its end is then paid, or refunded, by that method.
 import { nextStatus } from "@passbell/domain/orders/status.js";
 import { addDays, instantAt, localDate, MINUTE, weekday } from "@passbell/domain/time.js";
 import { someOrder } from "./customers.js";
@@ -13,8 +14,12 @@ const WEEKDAY_TRADE = [1.1, 0.6, 0.7, 0.85, 1, 1.45, 1.55];
 /** An hour is listed once for each share of the day's orders that it brings. */
 const ORDERING_HOURS = [11, 12, 12, 12, 13, 13, 14, 16, 17, 18, 18, 18, 19, 19, 19, 19, 20, 20, 21];
 
+const TILL_METHODS = ["cash", "card_terminal", "card_terminal"];
+const MOVES_TO_REJECTED = [["rejected", 2]];
+
 const LIVE_BOARD = [
-	{ minutesAgo: 38, type: "delivery", status: "out_for_delivery" },
+	{ minutesAgo: 47, type: "pickup", status: "rejected" },
+	{ minutesAgo: 38, type: "delivery", status: "out_for_delivery", paymentStatus: "unpaid" },
 	{ minutesAgo: 27, type: "delivery", status: "ready" },
 	{ minutesAgo: 25, type: "delivery", status: "preparing" },
 	{ minutesAgo: 19, type: "pickup", status: "ready", paymentStatus: "unpaid" },
@@ -39,11 +44,11 @@ export function* finishedStories(restaurant, { start, end }) {
 	}
 }
 
-/** A service in full swing: something in every lane, one order late and one with an allergy. */
+/** A service in full swing: something in every lane, a late order, an allergy and a refund. */
 export function liveStories(restaurant, now) {
 	const chance = seededChance(`${restaurant.name} board`);
 	return LIVE_BOARD.map(({ minutesAgo, type, status, ...details }) => {
-		const moves = movesToCompleted(type, 16);
+		const moves = status === "rejected" ? MOVES_TO_REJECTED : movesToCompleted(type, 16);
 		return {
 			request: { ...someOrder(restaurant, chance, type), allergyNote: null, ...details },
 			placedAt: now - minutesAgo * MINUTE,
@@ -60,12 +65,14 @@ function storiesOfDay(restaurant, date) {
 	return Array.from({ length: Math.round(restaurant.ordersADay * trade) }, () => {
 		const request = someOrder(restaurant, chance);
 		const minutesAfterNoon = (chance.oneOf(ORDERING_HOURS) - 12) * 60 + chance.between(0, 59);
+		const placedAt = noon + minutesAfterNoon * MINUTE;
+		if (chance.oneIn(40))
+			return { request, placedAt, moves: MOVES_TO_REJECTED, settledBy: "online" };
 		return {
-			request,
-			placedAt: noon + minutesAfterNoon * MINUTE,
-			moves: chance.oneIn(40)
-				? [["rejected", 2]]
-				: movesToCompleted(request.type, chance.between(11, 23)),
+			request: { ...request, paymentStatus: chance.oneIn(4) ? "unpaid" : "paid" },
+			placedAt,
+			moves: movesToCompleted(request.type, chance.between(11, 23)),
+			settledBy: chance.oneOf(TILL_METHODS),
 		};
 	});
 }

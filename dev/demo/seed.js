@@ -57,6 +57,7 @@ async function addRestaurant(tx, restaurant, now) {
 	for (const [name, entries] of Object.entries(lists)) {
 		await stored.settings.save(name, withIds(entries, randomUUID));
 	}
+	await stored.settings.save("receipt", restaurant.receipt);
 	await stored.settings.save("workflow", { ...DEFAULT_WORKFLOW, ...PATIENT_WORKFLOW });
 	return tenant;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { openDraft } from "@passbell/domain/drafts.js";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
-import { moveOrder } from "@passbell/domain/orders/lifecycle.js";
+import { markOrderPaid, markOrderRefunded, moveOrder } from "@passbell/domain/orders/lifecycle.js";
 import { placeOrder } from "@passbell/domain/orders/placing.js";
 import { newDraftSchema, newOrderSchema } from "@passbell/domain/orders/schemas.js";
 import { recordOutcome } from "@passbell/domain/orders/tickets.js";
@@ -36,7 +36,7 @@ export async function seedOrders(restaurant, context) {
 	await seedDrafts(restaurant, context);
 }
 
-function orderFrom({ request, placedAt, moves }, number, { tenant, rules }) {
+function orderFrom({ request, placedAt, moves, settledBy }, number, { tenant, rules }) {
 	const contextAt = (minutes) => ({
 		// Stories follow the demo's first workflow, whatever the restaurant has been set to since.
 		tenant: { ...tenant, workflow: { ...DEFAULT_WORKFLOW, ...PATIENT_WORKFLOW } },
@@ -50,7 +50,10 @@ function orderFrom({ request, placedAt, moves }, number, { tenant, rules }) {
 		const move = { version: order.version, status, rejectReason: "Item out of stock" };
 		order = withTicketsPrinted(moveOrder(order, move, contextAt(minutes)));
 	}
-	return order;
+	if (!settledBy || order.amountDue === 0) return order;
+	const settle = order.refundDue ? markOrderRefunded : markOrderPaid;
+	const [, lastMinutes] = moves.at(-1);
+	return settle(order, { version: order.version, method: settledBy }, contextAt(lastMinutes));
 }
 
 function withTicketsPrinted(order) {

@@ -19,12 +19,14 @@ export function clockTime(instant, { timezone }) {
 
 export function orderRow(order, restaurant, ...controls) {
 	const details = [
+		order.reference,
 		TYPE_LOOKS[order.type].label,
 		money(order.total, restaurant),
-		order.paymentStatus === "unpaid" && "Unpaid",
+		order.amountDue > 0 && "Unpaid",
 		order.promisedAt && `Promised for ${clockTime(order.promisedAt, restaurant)}`,
 		order.rejectReason ?? order.cancelReason,
 		order.refundDue && "Refund due",
+		order.payments.some(({ amount }) => amount < 0) && "Refunded",
 	];
 	const status = chip(statusLabel(order.type, order.status), STATUS_LOOKS[order.status].tone);
 	return listRow(`#${order.number} ${order.customerName}`, details, status, ...controls);

@@ -6,8 +6,14 @@ export function createDraftList({ restaurant, storefront, webAdmin }, onOrder) {
 	let shownIds = null;
 
 	async function payOnline(draft) {
+		const { type, address, items, deliveryFee, adjustments, total } = draft;
 		const order = await storefront.post("/storefront/orders", {
-			...draft,
+			type,
+			address,
+			items,
+			deliveryFee,
+			adjustments,
+			total,
 			customerName: draft.customerName ?? draft.label,
 			paymentStatus: "paid",
 			draftId: draft.id,

@@ -18,6 +18,12 @@ export function createOrderList({ restaurant, storefront, webAdmin }) {
 		return `The customer cancelled order #${number}`;
 	}
 
+	/** @param {"paid" | "refunded"} what */
+	async function report({ id, number, version }, what) {
+		await storefront.post(`/storefront/orders/${id}/mark-${what}`, { version });
+		return `Order #${number} was ${what} online`;
+	}
+
 	function rowFor(order) {
 		const offer = (label, action) =>
 			button(label, () => showOutcome(byId("orders-outcome"), action));
@@ -29,6 +35,8 @@ export function createOrderList({ restaurant, storefront, webAdmin }) {
 			isNew && offer("Reject", () => move(order, { status: "rejected", rejectReason: "Too busy" })),
 			CANCELLABLE_STATUSES.includes(order.status) &&
 				offer("Cancel as customer", () => cancel(order)),
+			order.amountDue > 0 && offer("Pay online", () => report(order, "paid")),
+			order.refundDue && offer("Refund online", () => report(order, "refunded")),
 		);
 	}
 

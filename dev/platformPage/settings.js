@@ -39,6 +39,7 @@ export function createSettingsEditors({ restaurant, webAdmin }) {
 			fields: {
 				remotePrinterId: textField("Printer ID"),
 				trigger: choiceField("Prints", { on_new: "On new", on_accept: "On accept" }),
+				layout: choiceField("Layout", { kitchen: "Kitchen ticket", receipt: "Receipt" }),
 				copies: numberField("Copies"),
 				categories: wordsField("Categories (none for all)"),
 				orderTypes: ticksField(TYPE_LOOKS),
@@ -46,6 +47,7 @@ export function createSettingsEditors({ restaurant, webAdmin }) {
 			newEntry: {
 				remotePrinterId: "",
 				trigger: "on_accept",
+				layout: "kitchen",
 				copies: 1,
 				categories: [],
 				orderTypes: Object.keys(TYPE_LOOKS),

@@ -7,6 +7,7 @@ import { exportPreview } from "../preview/expo.js";
 import { findFaultyControls } from "./controls.js";
 import { EVERYDAY_SCENES } from "./everydayScenes.js";
 import { FEED_SCENES } from "./feedScenes.js";
+import { MONEY_SCENES } from "./moneyScenes.js";
 import { createStage } from "./stage.js";
 import { TROUBLE_SCENES } from "./troubleScenes.js";
 import { WRITE_SCENES } from "./writeScenes.js";
@@ -32,6 +33,7 @@ const filter = process.argv[2] ?? "";
 const scenes = Object.entries({
 	...EVERYDAY_SCENES,
 	...FEED_SCENES,
+	...MONEY_SCENES,
 	...WRITE_SCENES,
 	...TROUBLE_SCENES,
 }).filter(([name]) => name.includes(filter));
