@@ -14,7 +14,7 @@ const NUMBER_BOTTOM = 56;
 
 /** Of the orders that ring with no card or detail in sight: the one to name, and how many. */
 export function useRingingOutOfSight(isBoardShown) {
-	const { board } = useWorkspace();
+	const { board, rewind } = useWorkspace();
 	const openedIds = useStore(board, (state) => state.openedIds);
 	const scrolledAwayIds = useStore(board, (state) => state.scrolledAwayIds);
 	const passes = useFilter();
@@ -23,7 +23,7 @@ export function useRingingOutOfSight(isBoardShown) {
 		(isBoardShown && passes(order) && !scrolledAwayIds.includes(order.id));
 
 	const orders = useOrders(
-		useShallow((state) => newOrders(state).filter((order) => !isInSight(order))),
+		useShallow((state) => newOrders(state).filter((order) => !isInSight(order) && !rewind.wasAnswered(order))),
 	);
 	const order = useServerTime((now) => mostPressing(orders, now));
 	return { order, count: orders.length };

@@ -1,8 +1,10 @@
 import { gapBetween, SECOND } from "@passbell/domain/time.js";
 import { EventEmitter } from "eventemitter3";
+import pLimit from "p-limit";
 
 export const POLL_INTERVAL = 3 * SECOND;
 const STALLED_AFTER = 1.5 * SECOND;
+const FETCHES_AT_ONCE = 4;
 
 /**
  * Follows one tenant's order feed. The board, the alerts and the print queue all listen to it.
@@ -10,7 +12,8 @@ const STALLED_AFTER = 1.5 * SECOND;
  * Events:
  * - "loading": the next update will be a whole list.
  * - "update": `{orders, isWholeList, serverTime, tenant, revisions}`, after a poll's last page.
- *   Some of its orders may be UnreadableOrders.
+ *   Some of its orders may be UnreadableOrders. A whole list adds `lostIds`: those of
+ *   `unfinishedIds` that the server no longer has, as after a restored backup.
  * - "failure": the error of a poll that failed.
  *
  * @param listen starts the nudges, given `{onNudge, onReconnect}`, and returns their stop function
@@ -68,23 +71,24 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		const page = await api.fetchFeed(cursor, noteActivity);
 		if (!isWholeList || page.hasMore || signal.aborted) return page;
 
-		const missing = await fetchMissingFrom([...earlier, ...page.orders]);
-		return { ...page, orders: [...page.orders, ...missing] };
+		const { found, lostIds } = await fetchMissingFrom([...earlier, ...page.orders]);
+		return { ...page, orders: [...page.orders, ...found], lostIds };
 	}
 
 	/** A whole list leaves out yesterday's order that was cancelled while this tablet was away. */
 	async function fetchMissingFrom(orders) {
 		const listed = new Set(orders.map((order) => order.id));
-		const missing = [];
-		for (const id of unfinishedIds().filter((heldId) => !listed.has(heldId))) {
-			try {
-				missing.push(await api.fetchEvenIfUnreadable(id));
-			} catch (error) {
-				// A restored backup no longer has it.
-				if (error.code !== "not_found") throw error;
-			}
-		}
-		return missing;
+		const missingIds = unfinishedIds().filter((id) => !listed.has(id));
+		const inTurn = pLimit(FETCHES_AT_ONCE);
+		const fetched = await Promise.all(missingIds.map((id) => inTurn(fetchUnlessLost, id)));
+		const lostIds = missingIds.filter((_id, position) => !fetched[position]);
+		return { found: fetched.filter(Boolean), lostIds };
+	}
+
+	function fetchUnlessLost(id) {
+		return api.fetchEvenIfUnreadable(id).catch((error) => {
+			if (error.code !== "not_found") throw error;
+		});
 	}
 
 	/** @param page the changes that follow `cursor` */

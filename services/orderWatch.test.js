@@ -80,7 +80,7 @@ test("a whole list is announced once, after its last page", async () => {
 	await polls[0].answer({ orders: [{ id: "a" }], hasMore: true });
 	await polls[1].answer({ orders: [{ id: "b" }] });
 
-	expect(updates).toEqual([{ isWholeList: true, orders: [{ id: "a" }, { id: "b" }] }]);
+	expect(updates).toEqual([{ isWholeList: true, orders: [{ id: "a" }, { id: "b" }], lostIds: [] }]);
 });
 
 test("a stalled poll does not hold back the next", async () => {
@@ -159,13 +159,13 @@ test("an open order that the whole list leaves out is fetched by itself", async 
 	expect(updates[0].orders).toEqual([{ id: "a", status: "cancelled" }]);
 });
 
-test("an open order that the server no longer has does not fail the load", async () => {
+test("an open order that the server no longer has is named as lost", async () => {
 	const fetchOrder = () => Promise.reject(new Refusal("not_found", "No such order"));
 	const { polls, updates } = aWatch({ unfinishedIds: ["a"], fetchOrder });
 
 	await polls[0].answer();
 
-	expect(updates).toEqual([{ isWholeList: true, orders: [] }]);
+	expect(updates).toEqual([{ isWholeList: true, orders: [], lostIds: ["a"] }]);
 });
 
 test("asking again keeps the pages so far, and repeats the one under way", async () => {
@@ -176,7 +176,7 @@ test("asking again keeps the pages so far, and repeats the one under way", async
 	await polls[2].answer({ orders: [{ id: "b" }] });
 
 	expect(polls[2].since).toBe(polls[1].since);
-	expect(updates).toEqual([{ isWholeList: true, orders: [{ id: "a" }, { id: "b" }] }]);
+	expect(updates).toEqual([{ isWholeList: true, orders: [{ id: "a" }, { id: "b" }], lostIds: [] }]);
 });
 
 test("after asking again, the tenant of an earlier poll is never announced", async () => {

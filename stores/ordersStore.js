@@ -60,11 +60,9 @@ export function createOrdersStore() {
 			(order) => order !== heldBeforeLoad.get(order.id),
 		);
 		const byId = withNewest(new Map(), [...orders, ...receivedMeanwhile]);
-		const lost = store.getState().open.filter(({ id }) => !byId.has(id));
 		heldBeforeLoad = null;
 		store.setState({ ...indexed(byId), source: "server" });
 		events.emit("received", [...byId.values()]);
-		if (lost.length > 0) events.emit("lost", lost);
 	}
 
 	function keepOnly(shouldKeep) {
@@ -98,9 +96,6 @@ export function createOrdersStore() {
 			events.on("received", listener);
 			return () => events.off("received", listener);
 		},
-
-		/** Calls `listener(orders)` with the open orders that the server turns out not to have. */
-		onLost: (listener) => events.on("lost", listener),
 
 		beginLoad() {
 			heldBeforeLoad = store.getState().byId;

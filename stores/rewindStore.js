@@ -5,7 +5,7 @@ import {
 	lostProgress,
 	progressOf,
 } from "@passbell/domain/orders/setbacks.js";
-import { ORDER_STATUSES } from "@passbell/domain/orders/status.js";
+import { isOpen, ORDER_STATUSES } from "@passbell/domain/orders/status.js";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { statusLabel } from "../constants/orderLabels.js";
@@ -34,19 +34,20 @@ export const REWIND_CACHE = {
 		seen: progressById,
 		setBack: progressById,
 		lost: v.array(v.unknown()),
+		erasedCount: v.number(),
 		isNews: v.boolean(),
 	}),
-	toSaved: ({ seen, setBack, lost, isNews }) => ({
+	toSaved: ({ seen, setBack, lost, ...news }) => ({
+		...news,
 		seen: newestThatFit(seen),
 		setBack: newestThatFit(setBack),
 		lost: newestThatFit(lost),
-		isNews,
 	}),
-	fromSaved: ({ seen, setBack, lost, isNews }) => ({
+	fromSaved: ({ seen, setBack, lost, ...news }) => ({
+		...news,
 		seen: new Map(seen),
 		setBack: new Map(setBack),
 		lost: lost.filter((order) => v.is(orderShape, order)),
-		isNews,
 	}),
 };
 
@@ -55,6 +56,7 @@ export const REWIND_CACHE = {
  * - `seen`: by order id, the Progress of its latest copy.
  * - `setBack`: by order id, the Progress that the server has forgotten.
  * - `lost`: the open orders that the server no longer has, until staff are done with each.
+ * - `erasedCount`: how many more it lost, whose copies a sign-out had erased.
  * - `isNews`: whether staff have yet to acknowledge the rewind.
  */
 export function createRewindStore({ orders }) {
@@ -62,6 +64,7 @@ export function createRewindStore({ orders }) {
 		seen: new Map(),
 		setBack: new Map(),
 		lost: [],
+		erasedCount: 0,
 		isNews: false,
 	}));
 
@@ -93,12 +96,21 @@ export function createRewindStore({ orders }) {
 		});
 	});
 
-	orders.onLost((lost) =>
-		store.setState({ lost: [...store.getState().lost, ...lost], isNews: true }),
-	);
-
 	return {
 		...store,
+
+		/** Must hear of an update before the board does, which lets go of these orders. */
+		keepLostOrders({ lostIds = [] }) {
+			const copies = lostIds.flatMap((id) => orders.getState().byId.get(id) ?? []);
+			const lost = copies.filter(isOpen);
+			const erasedCount = lostIds.length - copies.length;
+			if (lost.length === 0 && erasedCount === 0) return;
+			store.setState((before) => ({
+				lost: [...before.lost.filter(({ id }) => !lostIds.includes(id)), ...lost],
+				erasedCount: before.erasedCount + erasedCount,
+				isNews: true,
+			}));
+		},
 
 		/** Whether an order that is in New again had been answered before. */
 		wasAnswered(order) {
@@ -119,7 +131,7 @@ export function createRewindStore({ orders }) {
 			const behind = [...store.getState().setBack].filter(
 				([id, progress]) => !byId.has(id) || isStillBehind(byId.get(id), progress),
 			);
-			store.setState({ setBack: new Map(behind), isNews: false });
+			store.setState({ setBack: new Map(behind), erasedCount: 0, isNews: false });
 		},
 
 		forget(orderId) {
@@ -128,13 +140,14 @@ export function createRewindStore({ orders }) {
 	};
 }
 
-function rewindNotice({ lost, setBack }) {
+function rewindNotice({ lost, erasedCount, setBack }) {
+	const lostCount = lost.length + erasedCount;
 	return {
 		kind: "rewind",
 		id: "latest",
 		title: "The server went back to older data",
 		detail: dotted(
-			lost.length > 0 && `${counted(lost.length, "open order")} lost`,
+			lostCount > 0 && `${counted(lostCount, "open order")} lost`,
 			setBack.size > 0 && `${counted(setBack.size, "order")} set back`,
 		),
 		sound: "warning",

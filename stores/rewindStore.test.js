@@ -125,6 +125,16 @@ describe("an open order that the server lost", () => {
 		expect(titles(await rig.restart(rewind))).toContain("The server lost order #1");
 	});
 
+	test("is still counted when the restore has also ended the login", async () => {
+		const rig = await signedInTablet();
+		await losing(rig, () => rig.placeOrder().then(rig.signOut));
+
+		await rig.tablet.session.signIn(rig.restaurant.logins.staff);
+		await rig.pass(POLL_INTERVAL);
+
+		expect(notices(rig)).toMatchObject([{ title: REWIND, detail: "1 open order lost" }]);
+	});
+
 	test("returns to the board if the server finds it again", async () => {
 		const rig = await signedInTablet();
 		const goForward = await losing(rig, () => rig.placeOrder().then(rig.server.takeBackup));

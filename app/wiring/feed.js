@@ -41,6 +41,7 @@ export function wireFeed({
 	const tenant = createTenantStore({ watch, initialTenant });
 	const connectivity = createConnectivityStore({ watch });
 	watch.on("loading", orders.beginLoad);
+	watch.on("update", rewind.keepLostOrders);
 	watch.on("update", orders.takeUpdate);
 	checkRepliesAgainstFeed({ watch, orders });
 

@@ -28,6 +28,14 @@ test("the review names each order that was lost or set back", async () => {
 	expect(screen.getByText(/^It is now New/)).toBeVisible();
 });
 
+test("an order that was answered before is not offered as a new one", async () => {
+	await openAfterRewind();
+
+	await screen.findByText(/^It is now New/);
+
+	expect(screen.queryByRole("button", { name: /^Show new order/ })).toBeNull();
+});
+
 test("a card says how far its order had come", async () => {
 	const acknowledge = await openAfterRewind();
 

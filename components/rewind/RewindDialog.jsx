@@ -2,6 +2,7 @@ import { firstName, oldestFirst } from "@passbell/domain/orders/board.js";
 import { FlatList, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { statusLabel } from "../../constants/orderLabels.js";
+import { counted } from "../../constants/wording.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
 import { SetbackChips } from "../orders/index.js";
@@ -11,7 +12,7 @@ import { Button, Chip, Dialog, ListRow, Text } from "../ui/index.js";
 export default function RewindDialog({ notice, onClose }) {
 	const styles = useStyles(createStyles);
 	const { rewind } = useWorkspace();
-	const { lost, setBack } = useStore(rewind);
+	const { lost, erasedCount, setBack } = useStore(rewind);
 	const byId = useOrders((state) => state.byId);
 	const behind = [...setBack.keys()].flatMap((id) => byId.get(id) ?? []).sort(oldestFirst);
 
@@ -26,6 +27,7 @@ export default function RewindDialog({ notice, onClose }) {
 			tone="danger"
 			width={720}
 			holdsList
+			warning={erasedCount > 0 && `This tablet was signed out, so it has no copy of ${counted(erasedCount, "lost order")}. Check the kitchen’s tickets.`}
 			actions={<Button label="Got it" primary onPress={acknowledge} />}
 			onClose={onClose}
 		>

@@ -85,6 +85,12 @@ export const ticketShape = v.object({
 	),
 });
 
+/**
+ * One order, as the server stores it and as staff's calls give it out. A rule never changes one: it
+ * returns the next. Instants are ISO text and amounts are minor units. `timeline` only ever grows.
+ *
+ * @typedef {v.InferOutput<typeof orderShape>} Order
+ */
 export const orderShape = v.object({
 	id: v.string(),
 	tenantId: v.string(),
