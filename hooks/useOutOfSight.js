@@ -23,7 +23,9 @@ export function useRingingOutOfSight(isBoardShown) {
 		(isBoardShown && passes(order) && !scrolledAwayIds.includes(order.id));
 
 	const orders = useOrders(
-		useShallow((state) => newOrders(state).filter((order) => !isInSight(order) && !rewind.wasAnswered(order))),
+		useShallow((state) =>
+			newOrders(state).filter((order) => !isInSight(order) && !rewind.wasAnswered(order)),
+		),
 	);
 	const order = useServerTime((now) => mostPressing(orders, now));
 	return { order, count: orders.length };

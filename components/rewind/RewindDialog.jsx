@@ -27,7 +27,10 @@ export default function RewindDialog({ notice, onClose }) {
 			tone="danger"
 			width={720}
 			holdsList
-			warning={erasedCount > 0 && `This tablet was signed out, so it has no copy of ${counted(erasedCount, "lost order")}. Check the kitchen’s tickets.`}
+			warning={
+				erasedCount > 0 &&
+				`This tablet was signed out, so it has no copy of ${counted(erasedCount, "lost order")}. Check the kitchen’s tickets.`
+			}
 			actions={<Button label="Got it" primary onPress={acknowledge} />}
 			onClose={onClose}
 		>
