@@ -2,6 +2,7 @@
 // fails, mend the code or add a migration, and leave those files as they are.
 import callsAfter from "./format1/callsAfter.json";
 import callsBefore from "./format1/callsBefore.json";
+import platform from "./format1/platform.json";
 import { startUpgradedServer } from "./upgradedServer.js";
 
 // What stands in a recorded reply for a new id, a message or an opaque value.
@@ -21,6 +22,16 @@ beforeAll(async () => {
 });
 
 afterAll(() => server.stop());
+
+test("a cursor from before the upgrade is refused in the way that makes a tablet load afresh", async () => {
+	const request = { caller: "admin", method: "GET", url: `/orders?since=${platform.cursor}` };
+
+	const { reply } = await server.send(request);
+
+	expect(reply).toMatchObject({
+		error: { code: "invalid", fields: { since: expect.any(String) } },
+	});
+});
 
 describe("a retry that spans the upgrade gets its first reply", () => {
 	test.each(callsBefore)("$title", async ({ request, status, reply }) => {

@@ -6,13 +6,14 @@ import { installUpdatedTablet } from "./updatedTablet.js";
 import { startUpgradedServer } from "./upgradedServer.js";
 
 const { tenantId } = saved.storage.connection;
-const [waitingJob] = saved.storage[`tenant/${tenantId}/printJobs`].jobs;
+const jobsKey = `tenant/${tenantId}/printJobs`;
+const [waitingJob] = saved.storage[jobsKey].jobs;
 const newOrder = saved.storage[`cache/${tenantId}/orders`].find(({ status }) => status === "new");
 
 let server;
 let rig;
 
-const numbersPrinted = () => ticketsOn(rig.device.printerAt("kitchen")).map(({ number }) => number);
+const printed = () => ticketsOn(rig.device.printerAt("kitchen"));
 
 function waitingJobIsReported() {
 	const request = { caller: "staff", method: "GET", url: `/orders/${waitingJob.orderId}` };
@@ -23,12 +24,15 @@ function waitingJobIsReported() {
 	});
 }
 
-beforeEach(async () => {
-	server = await startUpgradedServer();
-	rig = await installUpdatedTablet({ server, clock: server.clock });
+async function startTablet() {
 	await rig.tablet.start();
 	await rig.workspace.started;
 	await rig.workspace.watch.check();
+}
+
+beforeEach(async () => {
+	server = await startUpgradedServer();
+	rig = await installUpdatedTablet({ server, clock: server.clock });
 });
 
 afterEach(async () => {
@@ -37,6 +41,8 @@ afterEach(async () => {
 });
 
 describe("a tablet that is updated from 1.0.0", () => {
+	beforeEach(startTablet);
+
 	test("is still signed in, and loads its board", () => {
 		expect(rig.tablet.session.getState()).toMatchObject({ email: "admin@example.test", tenantId });
 		expect(rig.workspace.orders.getState().source).toBe("server");
@@ -62,9 +68,7 @@ describe("a tablet that is updated from 1.0.0", () => {
 		await rig.clock.advance(3 * MINUTE);
 		await rig.workspace.watch.check();
 
-		expect(ticketsOn(rig.device.printerAt("kitchen"))).toMatchObject([
-			{ number: waitingJob.orderNumber, marks: [] },
-		]);
+		expect(printed()).toMatchObject([{ number: waitingJob.orderNumber, marks: [] }]);
 	});
 
 	test("is the same device to the server", async () => {
@@ -79,6 +83,18 @@ describe("a tablet that is updated from 1.0.0", () => {
 		await server.send({ caller: "staff", method: "PATCH", url: `/orders/${newOrder.id}`, body });
 		await rig.workspace.watch.check();
 
-		await eventually(() => expect(numbersPrinted()).toContain(newOrder.number));
+		await eventually(() =>
+			expect(printed().map(({ number }) => number)).toContain(newOrder.number),
+		);
 	});
+});
+
+test("a waiting job that 1.0.0 may have half printed keeps its mark", async () => {
+	const jobs = [{ ...waitingJob, mayHavePrinted: true }];
+	await rig.device.storage.setItem(jobsKey, JSON.stringify({ ...saved.storage[jobsKey], jobs }));
+
+	await startTablet();
+	await waitingJobIsReported();
+
+	expect(printed()).toMatchObject([{ marks: ["POSSIBLE DUPLICATE"] }]);
 });
