@@ -4,7 +4,7 @@ import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { text } from "node:stream/consumers";
-import { DAY, gapBetween, HOUR } from "@passbell/domain/time.js";
+import { DAY, gapBetween, HOUR, MINUTE } from "@passbell/domain/time.js";
 import pg from "pg";
 import { dataOf, eventually, outcomeOf } from "../dev/testing/apiChecks.js";
 import { apiClient } from "../dev/testing/serverNetwork.js";
@@ -75,16 +75,33 @@ test.each([
 	expect(await exitCode).toBe(1);
 });
 
-test("on a machine whose clock is 31 days fast, it keeps PostgreSQL's time and its logins", async () => {
+async function serveOnFastMachine() {
 	const fastClock = `require(${JSON.stringify(require.resolve("@sinonjs/fake-timers"))})
 		.install({ now: Date.now() + ${31 * DAY}, toFake: ["Date"] });`;
 	const preload = path.join(folder, "fastClock.cjs");
 	await writeFile(preload, fastClock);
+	return serve({ ...tlsFiles, NODE_OPTIONS: `--require "${preload}"` });
+}
 
-	const main = await serve({ ...tlsFiles, NODE_OPTIONS: `--require "${preload}"` });
+test("on a machine whose clock is 31 days fast, it keeps PostgreSQL's time and its logins", async () => {
+	const main = await serveOnFastMachine();
 
 	const { serverTime } = await dataOf(apiClient(main, auth).get("/orders"));
 	expect(gapBetween(Date.parse(serverTime), Date.now())).toBeLessThan(HOUR);
+});
+
+test("on a machine whose clock is 31 days fast, it rejects only orders that are overdue", async () => {
+	const { placeOrder, webAdmin } = await server.addRestaurant({ workflow: {} });
+	const statusOf = async ({ id }) => (await dataOf(webAdmin.get(`/orders/${id}`))).status;
+	const live = await placeOrder();
+	// The test's own process stays behind, so only the fast one can find this order overdue.
+	await server.clock.advance(-20 * MINUTE);
+	const overdue = await placeOrder();
+
+	await serveOnFastMachine();
+
+	await eventually(async () => expect(await statusOf(overdue)).toBe("rejected"));
+	expect(await statusOf(live)).toBe("new");
 });
 
 describe("behind a proxy", () => {
