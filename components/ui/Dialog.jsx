@@ -40,11 +40,12 @@ export default function Dialog({
 	const workspace = useWorkspace();
 	const [top, setTop] = useState(Infinity);
 	const hasRoomAbove = top >= touch + 2 * space.xs;
+	const placeInCard = isCramped ? styles.atFoot : styles.besideClose;
 
 	const ringingOrder = workspace && (
 		<RingingOrder
 			onPress={workspace.board.openOrder}
-			style={hasRoomAbove ? styles.aboveCard : styles.besideClose}
+			style={hasRoomAbove ? styles.aboveCard : placeInCard}
 		/>
 	);
 	const header = (
@@ -114,6 +115,8 @@ const createStyles = ({ colors, radius, space, touch }) =>
 		},
 		// Out of the flow, or the header could wrap and move the buttons.
 		besideClose: { position: "absolute", top: space.lg, right: space.xl + touch + space.md },
+		// Once the header has scrolled away, a field is in that place.
+		atFoot: { alignSelf: "center", margin: space.xs },
 		aboveCard: { position: "absolute", top: space.xs },
 		body: { padding: space.xl, gap: space.lg },
 	});
