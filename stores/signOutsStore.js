@@ -33,8 +33,11 @@ export function createSignOutsStore({ signOut, secrets, clock, log }) {
 		},
 
 		async restore() {
-			store.setState({ logins: (await saved.load()) ?? [] });
-			store.getState().logins.forEach(tellServer);
+			// Orders must arrive whatever else could not be read.
+			const logins =
+				(await saved.load().catch((error) => log.warn("Sign-outs not read", error))) ?? [];
+			store.setState({ logins });
+			logins.forEach(tellServer);
 		},
 	};
 }

@@ -87,7 +87,7 @@ export function createWritesStore({ device, api, session }) {
 	/** A repeat of a write that was made changes nothing. */
 	function fetchLostReply(write) {
 		const { token } = session.getState();
-		const canAsk = () => session.getState().token === token;
+		const canAsk = () => isSignedIn() && session.getState().token === token;
 		return keepAsking({ ask: () => api.send(write), canAsk, clock, log });
 	}
 
