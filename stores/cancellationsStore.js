@@ -54,8 +54,19 @@ export function createCancellationsStore({ orders, storage, log, tenantId }) {
 		});
 	}
 
+	/** A notice must stop asking for a refund that has been made. */
+	function noteRefunds(received) {
+		const { notices } = store.getState();
+		const current = notices.map((notice) => {
+			const order = received.find(({ id }) => id === notice.orderId);
+			return order ? { ...notice, refundDue: order.refundDue } : notice;
+		});
+		if (!isEqual(current, notices)) store.setState({ notices: current });
+	}
+
 	orders.onReceived((received) => {
 		noteCancellations(received);
+		noteRefunds(received);
 		const openIds = orders.getState().open.map(({ id }) => id);
 		follow([...openIds, ...store.getState().notices.map(({ orderId }) => orderId)]);
 	});

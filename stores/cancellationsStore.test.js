@@ -97,3 +97,14 @@ test("a signed-out tablet keeps neither the customer's name nor the reason", asy
 
 	expect([...rig.device.storage.items.values()].join()).not.toContain("Maya");
 });
+
+test("a notice stops asking for a refund once the storefront has made it", async () => {
+	const { rig, order, cancel } = await tabletPreparingAnOrder();
+	await cancel();
+	const { id, version } = rig.workspace.orders.getState().byId.get(order.id);
+
+	await rig.restaurant.storefront.post(`/storefront/orders/${id}/mark-refunded`, { version });
+	await settle();
+
+	expect(noticesOn(rig)).toMatchObject([{ ...NOTICE, chip: null }]);
+});

@@ -21,6 +21,7 @@ const progressById = v.array(
 		v.object({
 			status: v.picklist(ORDER_STATUSES),
 			isPaid: v.boolean(),
+			refunds: v.number(),
 			steps: v.number(),
 			lastStep: v.string(),
 		}),

@@ -1,3 +1,4 @@
+import { lostProgress } from "@passbell/domain/orders/setbacks.js";
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { reconnect, signedInTablet } from "../dev/testing/testTablet.js";
 import { moveElsewhere, TO_COMPLETED } from "../dev/testing/webAdmin.js";
@@ -184,6 +185,18 @@ describe("a finished order that is in New again", () => {
 
 		expect(progressLostBy(rig, order)).toMatchObject({ status: "completed" });
 	});
+});
+
+test("an order whose refund was lost says so, or it would be made twice", async () => {
+	const rig = await signedInTablet();
+	const { orderActions, orders } = rig.workspace;
+	const order = await rig.placeOrder();
+	await orderActions.reject(board(rig)[0], "Too busy");
+
+	await losing(rig, () => orderActions.markRefunded(orders.getState().byId.get(order.id), "cash"));
+
+	const lost = lostProgress(orders.getState().byId.get(order.id), progressLostBy(rig, order));
+	expect(lost).toEqual({ status: false, isPaid: false, isRefunded: true });
 });
 
 test("an unanswered order whose payment was lost says so, and rings on", async () => {

@@ -51,7 +51,7 @@ export default function FinishDialog({ orderIds, onClose }) {
 				locked={isWriting}
 				onClose={onClose}
 			>
-				<Column>
+				<Column gap="lg">
 					{orders.map((order) => (
 						<LeftOverRow
 							key={order.id}

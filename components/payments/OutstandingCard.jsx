@@ -3,7 +3,7 @@ import { updateAdvice } from "@passbell/domain/orders/unreadable.js";
 import { statusLabel } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
 import { useIsUnconfirmed } from "../../hooks/useWrites.js";
-import { DueChip } from "../orders/index.js";
+import { DueChip, SetbackChips } from "../orders/index.js";
 import { Chip, ListRow } from "../ui/index.js";
 import PaymentCard from "./PaymentCard.jsx";
 
@@ -23,6 +23,7 @@ export default function OutstandingCard({ order, onPress }) {
 			onPress={onPress}
 		>
 			<StateChip order={order} />
+			<SetbackChips order={order} />
 		</PaymentCard>
 	);
 }

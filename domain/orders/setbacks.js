@@ -6,31 +6,44 @@
  * @typedef {object} Progress
  * @property {string} status
  * @property {boolean} isPaid
+ * @property {number} refunds how many it had
  * @property {number} steps the length of its timeline
  * @property {string} lastStep
  */
 
 /** @returns {Progress} */
-export function progressOf({ status, paymentStatus, timeline }) {
+export function progressOf(order) {
+	const { status, paymentStatus, timeline } = order;
 	const steps = timeline.length;
-	return { status, isPaid: paymentStatus === "paid", steps, lastStep: stepAt(timeline, steps) };
+	return {
+		status,
+		isPaid: paymentStatus === "paid",
+		refunds: refundCount(order),
+		steps,
+		lastStep: stepAt(timeline, steps),
+	};
 }
 
 export function isSetBack(order, seen) {
 	return stepAt(order.timeline, seen.steps) !== seen.lastStep;
 }
 
-/** What an order had reached and has not reached again: `{status, isPaid}`, each perhaps false. */
-export function lostProgress(order, { status, isPaid }) {
+/** What an order had reached and has not reached again. Each field may be false. */
+export function lostProgress(order, { status, isPaid, refunds }) {
 	const hasReached = order.timeline.some(({ what }) => what === status || what === "completed");
 	return {
 		status: status !== "new" && !hasReached && status,
-		isPaid: isPaid && order.paymentStatus !== "paid",
+		isPaid: isPaid && order.paymentStatus !== "paid" && refundCount(order) <= refunds,
+		isRefunded: refundCount(order) < refunds,
 	};
 }
 
 export function isStillBehind(order, seen) {
 	return Object.values(lostProgress(order, seen)).some(Boolean);
+}
+
+function refundCount({ payments }) {
+	return payments.filter(({ amount }) => amount < 0).length;
 }
 
 function stepAt(timeline, place) {
