@@ -3,6 +3,8 @@
 import { draftExpiry, expireDraft } from "./drafts.js";
 import { missOrder } from "./orders/answering.js";
 import { completionDeadline } from "./orders/finishing.js";
+import { released } from "./orders/scheduling.js";
+import { isHeld } from "./orders/status.js";
 import { finished } from "./orders/steps.js";
 
 /** Who a timeline names for these steps. */
@@ -11,6 +13,7 @@ export const TIMER = "timer";
 /** The instant at which this order next changes by itself, or null. */
 export function orderDeadline(order) {
 	if (order.status === "new") return order.answerBy ?? null;
+	if (isHeld(order)) return order.heldUntil;
 	return completionDeadline(order);
 }
 
@@ -18,7 +21,9 @@ export function orderDeadline(order) {
 export function applyOrderDeadline(order, context) {
 	if (!hasPassed(orderDeadline(order), context.now)) return order;
 	const next = { ...order, version: order.version + 1 };
-	return order.status === "new" ? missOrder(next, context) : finished(next, "completed", context);
+	if (order.status === "new") return missOrder(next, context);
+	if (isHeld(order)) return released(next, context);
+	return finished(next, "completed", context);
 }
 
 export function draftDeadline(draft) {

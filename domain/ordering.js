@@ -63,7 +63,7 @@ export function isUnwatched({ tenant, watchedAt }, now) {
 	return gapBetween(Date.parse(watchedAt), now) >= UNWATCHED_AFTER;
 }
 
-/** @param {{ tenant: object, hours: object[], watchedAt: string | null }} restaurant */
+/** @param {{ tenant: object, hours: object, watchedAt: string | null }} restaurant */
 export function storefrontStatus(restaurant, now) {
 	const tenant = tenantAt(restaurant.tenant, now);
 	const reason = reasonToRefuse(restaurant, now);
@@ -78,7 +78,16 @@ export function storefrontStatus(restaurant, now) {
 export function assertAccepting(restaurant, now) {
 	const reason = reasonToRefuse(restaurant, now);
 	if (reason === "closed") throw new Refusal("closed", "The restaurant is closed");
-	if (reason !== null) throw new Refusal("paused", "The restaurant has paused ordering");
+	if (reason !== null) throw orderingPaused();
+}
+
+/** Nobody need be there now for an order for later. */
+export function assertAcceptingForLater({ tenant }, now) {
+	if (isPaused(tenant, now)) throw orderingPaused();
+}
+
+function orderingPaused() {
+	return new Refusal("paused", "The restaurant has paused ordering");
 }
 
 function reasonToRefuse({ tenant, hours, watchedAt }, now) {

@@ -1,10 +1,10 @@
 import { answerCountdown } from "@passbell/domain/orders/answering.js";
 import {
 	averagePrepMinutes,
+	beganSince,
 	LANES,
 	oldestFirst,
 	passesFilters,
-	wasPlacedSince,
 } from "@passbell/domain/orders/board.js";
 import { isLeftOver, unpaidFirst } from "@passbell/domain/orders/finishing.js";
 import { punctuality } from "@passbell/domain/orders/promise.js";
@@ -110,6 +110,6 @@ export function useAveragePrepMinutes() {
 export function useHasOrdersToday() {
 	const todayStart = useTodayStart();
 	return useOrders(({ byId }) =>
-		[...byId.values()].some((order) => wasPlacedSince(order, todayStart)),
+		[...byId.values()].some((order) => beganSince(order, todayStart)),
 	);
 }

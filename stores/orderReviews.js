@@ -1,7 +1,8 @@
 import {
 	canStaffCancel,
 	isCalledOff,
-	isInKitchen,
+	isHeld,
+	isPromised,
 	nextStatus,
 } from "@passbell/domain/orders/status.js";
 import { GIVE_MONEY_BACK, statusLabel } from "../constants/orderLabels.js";
@@ -14,7 +15,8 @@ const STILL_FITS = {
 	markOrderPaid: (order) => order.amountDue > 0,
 	markOrderRefunded: (order) => order.refundDue,
 	cancelOrder: canStaffCancel,
-	delayOrder: isInKitchen,
+	delayOrder: isPromised,
+	startOrder: isHeld,
 };
 
 /** These also apply to a finished order, which may be too old for the tablet to hold. */

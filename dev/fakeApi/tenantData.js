@@ -3,6 +3,7 @@ import { MAX_MISSED_LISTED, missedAt } from "@passbell/domain/orders/answering.j
 import { isOutstanding } from "@passbell/domain/orders/balance.js";
 import { adjustedBy } from "@passbell/domain/orders/basket.js";
 import { searchKeys } from "@passbell/domain/orders/history.js";
+import { wantedAt } from "@passbell/domain/orders/later.js";
 import { awaitsSlip } from "@passbell/domain/orders/slips.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { notFound } from "@passbell/domain/refusal.js";
@@ -60,7 +61,7 @@ export function storedIn(data) {
 					(order) =>
 						order.changeNumber > after &&
 						(isOpen(order) ||
-							Date.parse(order.createdAt) >= dayStart ||
+							Date.parse(wantedAt(order)) >= dayStart ||
 							awaitsSlip(order, dayStart) ||
 							order.changeNumber > loadStart),
 				),
@@ -119,7 +120,7 @@ export function storedIn(data) {
 				days.flatMap((day) =>
 					all("orders")
 						.filter(({ status }) => !UNSOLD_STATUSES.includes(status))
-						.filter(({ createdAt }) => isWithin(day, createdAt))
+						.filter((order) => isWithin(day, wantedAt(order)))
 						.map((order) => ({
 							date: day.date,
 							type: order.type,

@@ -1,4 +1,5 @@
 import { CALLS } from "@passbell/domain/api/calls.js";
+import { DAY, toIso } from "@passbell/domain/time.js";
 import { walk } from "./apiChecks.js";
 import {
 	aBookingRequest,
@@ -52,6 +53,7 @@ const INPUTS = {
 	markOrderRefunded: { version, method: "online" },
 	listOutstanding: { before: "10" },
 	finishOrders: { orders: [] },
+	startOrder: { version: 2 },
 	delayOrder: { version, minutes: 5 },
 	cancelOrder: { version, reason: "Oven broke" },
 	undoMove: { version },
@@ -77,7 +79,7 @@ const INPUTS = {
 	savePrintRules: { rules: [aPrintRule({ id: "r" })] },
 	settleWrite: { writeId: "a lost write" },
 	saveReceipt: { header: "4 High Street", footer: "Thank you" },
-	placeOrder: anOrderRequest({ ...extras, draftId: null }),
+	placeOrder: anOrderRequest({ ...extras, draftId: null, requestedFor: null }),
 	cancelStorefrontOrder: { reason: "Changed my mind" },
 	reportPayment: { version },
 	reportRefund: { version },
@@ -85,7 +87,12 @@ const INPUTS = {
 	placeBooking: aBookingRequest({ phone: "07700 900123", note: "Window" }),
 };
 
-const REFUND_CALLS = ["markOrderRefunded", "reportRefund"];
+/** The calls that need another of `stock`'s orders than the usual one. */
+const OTHER_ORDERS = {
+	markOrderRefunded: "orderToRefund",
+	reportRefund: "orderToRefund",
+	startOrder: "heldOrder",
+};
 
 /** Each call of the API, as a route such as "GET /orders", with who may call it and a valid input. */
 export const EVERY_ROUTE = Object.entries(CALLS).map(([name, { method, path, access }]) => ({
@@ -103,8 +110,11 @@ export async function stock(restaurant) {
 	const order = await walk(webAdmin, placed, "accepted", "preparing");
 	const paid = await walk(webAdmin, await restaurant.placeOrder(), "accepted");
 	await webAdmin.post(`/orders/${paid.id}/cancel`, { version: paid.version, reason: "Oven broke" });
+	const requestedFor = toIso(Date.parse(order.createdAt) + DAY);
+	const held = await walk(webAdmin, await restaurant.placeOrder({ requestedFor }), "accepted");
 	return {
 		orders: order.id,
+		heldOrder: held.id,
 		orderToRefund: paid.id,
 		tickets: order.tickets[0].id,
 		drafts: (await restaurant.placeDraft()).id,
@@ -120,7 +130,7 @@ export function allowedClient({ callers }, { webAdmin, storefront }) {
 /** An input that is a Buffer is sent as it is. */
 export function callRoute(client, { name, route, input }, ids) {
 	const [method, pattern] = route.split(" ");
-	const idOf = (subject) => (REFUND_CALLS.includes(name) ? ids.orderToRefund : ids[subject]);
+	const idOf = (subject) => ids[OTHER_ORDERS[name] ?? subject];
 	const url = pattern.replace(/(\w+)\/:id/, (_, subject) => `${subject}/${idOf(subject)}`);
 	if (method === "GET") return client.get(url, { params: input });
 	const data = Buffer.isBuffer(input) ? input : JSON.stringify(input);

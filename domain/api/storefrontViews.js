@@ -37,6 +37,8 @@ const ORDER = [
 	"draftId",
 	"createdAt",
 	"updatedAt",
+	"requestedFor",
+	"heldUntil",
 	"answerBy",
 	"missed",
 	"acceptedAt",

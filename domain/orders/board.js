@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from "../time.js";
+import { agesFrom, releasedAt, wantedAt } from "./later.js";
 import { awaitsSlip } from "./slips.js";
 import { isInKitchen, isOpen } from "./status.js";
 
@@ -16,7 +17,7 @@ export const NO_FILTERS = { type: "all", period: "today" };
 
 export function passesFilters(order, { type, period }, now) {
 	if (type !== "all" && order.type !== type) return false;
-	return period === "today" || now - Date.parse(order.createdAt) <= 2 * HOUR;
+	return period === "today" || now - Date.parse(wantedAt(order)) <= 2 * HOUR;
 }
 
 /** Numbers count up, so they also settle two orders placed in the same millisecond. */
@@ -24,15 +25,20 @@ export function oldestFirst(a, b) {
 	return Number(a.number) - Number(b.number);
 }
 
-export function wasPlacedSince(order, instant) {
-	return Date.parse(order.createdAt) >= instant;
+export function isWantedSince(order, instant) {
+	return Date.parse(wantedAt(order)) >= instant;
+}
+
+/** Placed since then or, if it is for later, released since then. */
+export function beganSince(order, instant) {
+	return Date.parse(agesFrom(order)) >= instant;
 }
 
 /** An earlier day's order is kept for an hour after it ends, and until its slip has printed. */
 export function isWorthKeeping(order, todayStart, now) {
 	return (
 		isOpen(order) ||
-		wasPlacedSince(order, todayStart) ||
+		isWantedSince(order, todayStart) ||
 		awaitsSlip(order, todayStart) ||
 		now - Date.parse(order.updatedAt) < HOUR
 	);
@@ -41,8 +47,8 @@ export function isWorthKeeping(order, todayStart, now) {
 /** Whole minutes from accepted to ready over today's orders, or null before the first is ready. */
 export function averagePrepMinutes(orders, todayStart) {
 	const prepTimes = orders
-		.filter((order) => order.readyAt && wasPlacedSince(order, todayStart))
-		.map((order) => Date.parse(order.readyAt) - Date.parse(order.acceptedAt));
+		.filter((order) => order.readyAt && beganSince(order, todayStart))
+		.map((order) => Date.parse(order.readyAt) - Date.parse(releasedAt(order) ?? order.acceptedAt));
 	if (prepTimes.length === 0) return null;
 	return Math.round(prepTimes.reduce((sum, time) => sum + time) / prepTimes.length / MINUTE);
 }

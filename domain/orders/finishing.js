@@ -1,6 +1,6 @@
 // Orders that leave the board without a tap on each of their cards.
 import { HOUR, MINUTE, SECOND, toIso } from "../time.js";
-import { oldestFirst, wasPlacedSince } from "./board.js";
+import { isWantedSince, oldestFirst } from "./board.js";
 import { isOpen } from "./status.js";
 
 export const MAX_FINISHED_TOGETHER = 200;
@@ -23,7 +23,7 @@ export function isLeftOver(order, todayStart, now) {
 	const isLongPast = (instant) => !instant || now - Date.parse(instant) >= LEFT_ALONE_FOR;
 	return (
 		isOpen(order) &&
-		!wasPlacedSince(order, todayStart) &&
+		!isWantedSince(order, todayStart) &&
 		[order.acceptedAt ?? order.createdAt, order.answerBy, order.promisedAt].every(isLongPast)
 	);
 }

@@ -7,17 +7,18 @@ import { NOT_ANSWERED } from "./answering.js";
 import { settled } from "./balance.js";
 import { isLeftOver } from "./finishing.js";
 import { STOREFRONT } from "./placing.js";
+import { accepted, released } from "./scheduling.js";
 import {
 	canStaffCancel,
 	canUndo,
 	isCalledOff,
-	isInKitchen,
+	isHeld,
 	isOpen,
+	isPromised,
 	nextStatus,
 	ORDER_STATUSES,
 } from "./status.js";
-import { accepted, finished, withEntry, withStatus } from "./steps.js";
-import { withTicketsDue } from "./tickets.js";
+import { finished, withEntry, withStatus } from "./steps.js";
 
 export function moveOrder(current, { version, status, rejectReason, prepMinutes }, context) {
 	const order = nextVersion(current, version);
@@ -25,11 +26,15 @@ export function moveOrder(current, { version, status, rejectReason, prepMinutes 
 	if (!isRejection && status !== nextStatus(order, context.tenant.workflow)) {
 		throw notAllowed(order, `moved to ${inWords(status)}`);
 	}
+	// A tablet or web admin that knows nothing of holding may move a held order on.
+	const inKitchen = isHeld(order) ? released(order, context) : order;
 	switch (status) {
 		case "accepted":
-			return withTicketsDue(accepted(order, prepMinutes, context), "on_accept", context);
+			return accepted(order, prepMinutes, context);
+		case "preparing":
+			return withStatus(inKitchen, status, context);
 		case "ready":
-			return withStatus({ ...order, readyAt: toIso(context.now) }, status, context);
+			return withStatus({ ...inKitchen, readyAt: toIso(context.now) }, status, context);
 		case "rejected":
 			return finished({ ...order, rejectReason }, status, context);
 		case "completed":
@@ -37,6 +42,12 @@ export function moveOrder(current, { version, status, rejectReason, prepMinutes 
 		default:
 			return withStatus(order, status, context);
 	}
+}
+
+export function startOrder(current, { version }, context) {
+	const order = nextVersion(current, version);
+	if (!isHeld(order)) throw new Refusal("not_allowed", "This order is not waiting in Later");
+	return released(order, context);
 }
 
 export function markOrderPaid(current, { version, method }, context) {
@@ -73,7 +84,7 @@ export function finishLeftOver(current, { version }, context) {
 
 export function delayOrder(current, { version, minutes }, context) {
 	const order = nextVersion(current, version);
-	if (!isInKitchen(order)) throw notAllowed(order, "delayed");
+	if (!isPromised(order)) throw notAllowed(order, "delayed");
 	const delayed = {
 		...order,
 		prepMinutes: order.prepMinutes + minutes,

@@ -1,10 +1,8 @@
 import { ONLINE } from "../money.js";
 import { toIso } from "../time.js";
-import { answerDeadline } from "./answering.js";
 import { settled, withBalance } from "./balance.js";
 import { pricedBasket } from "./basket.js";
-import { accepted } from "./steps.js";
-import { withAllTicketsDue, withTicketsDue } from "./tickets.js";
+import { accepted, scheduled } from "./scheduling.js";
 
 /** The two names in a timeline that are not a member of staff. */
 export const STOREFRONT = "storefront";
@@ -16,18 +14,15 @@ export const AUTO_ACCEPT = "auto-accept";
  * @param {{ tenant: object, rules: object[], now: number }} context
  */
 export function placeOrder(request, context) {
-	const { tenant, now } = context;
-	if (tenant.workflow.autoAccept) {
+	if (context.tenant.workflow.autoAccept) {
 		return placeAcceptedOrder(request, { ...context, who: AUTO_ACCEPT });
 	}
-	const order = { ...newOrder(request, context), answerBy: answerDeadline(tenant.workflow, now) };
-	return withTicketsDue(order, "on_new", context);
+	return scheduled(newOrder(request, context), context);
 }
 
 /** An order that never waits in New, because `context.who` accepts it as it arrives. */
 export function placeAcceptedOrder(request, context) {
-	const order = accepted(newOrder(request, context), null, context);
-	return withAllTicketsDue(order, context);
+	return accepted(newOrder(request, context), null, context);
 }
 
 function newOrder(request, { tenant, now }) {
@@ -41,6 +36,8 @@ function newOrder(request, { tenant, now }) {
 		payments: [],
 		draftId: request.draftId,
 		createdAt,
+		requestedFor: request.requestedFor ?? null,
+		heldUntil: null,
 		answerBy: null,
 		missed: false,
 		acceptedAt: null,

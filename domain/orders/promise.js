@@ -17,6 +17,16 @@ export function currentPrepMinutes(tenant, now) {
 	return tenant.workflow.defaultPrepMinutes + extraMinutes;
 }
 
+/** The same for any order. Busy mode counts only if it lasts until the order would be started. */
+export function prepMinutesFor({ requestedFor }, tenant, now) {
+	return currentPrepMinutes(tenant, startFor(requestedFor, tenant.workflow.defaultPrepMinutes, now));
+}
+
+/** When the kitchen should start an order that it doesn't have yet: `now`, or later. */
+export function timeToCook(order, tenant, now) {
+	return startFor(order.requestedFor, order.prepMinutes ?? prepMinutesFor(order, tenant, now), now);
+}
+
 /** "onTime", "dueSoon" or "late". An order that is not in the kitchen is never late. */
 export function punctuality(order, now) {
 	if (!isInKitchen(order) || !order.promisedAt) return "onTime";
@@ -28,4 +38,8 @@ export function punctuality(order, now) {
 /** Whole minutes between now and the promised time, before or after it; at least 1. */
 export function minutesFromPromise(order, now) {
 	return Math.max(1, Math.floor(Math.abs(now - Date.parse(order.promisedAt)) / MINUTE));
+}
+
+function startFor(requestedFor, prepMinutes, now) {
+	return requestedFor ? Math.max(now, Date.parse(requestedFor) - prepMinutes * MINUTE) : now;
 }

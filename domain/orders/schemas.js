@@ -4,6 +4,7 @@ import {
 	amount,
 	checkTogether,
 	choice,
+	dateAndTime,
 	isBlank,
 	list,
 	MAX_NOTE_LENGTH,
@@ -96,6 +97,7 @@ export const newOrderSchema = v.pipe(
 		customerName: requiredText("Customer name"),
 		paymentStatus: choice("Payment status", PAYMENT_STATUSES),
 		draftId: optionalText("Draft ID"),
+		requestedFor: nullIfBlank(dateAndTime("Requested time")),
 	}),
 	...basketChecks,
 );

@@ -40,8 +40,17 @@ export function nextStatus(order, { usePreparing }) {
 }
 
 /** Accepted, and not yet ready. */
-export function isInKitchen(order) {
+export function isPromised(order) {
 	return order.status === "accepted" || order.status === "preparing";
+}
+
+/** Accepted for later, and kept from the kitchen until then. */
+export function isHeld(order) {
+	return isOpen(order) && Boolean(order.heldUntil);
+}
+
+export function isInKitchen(order) {
+	return isPromised(order) && !isHeld(order);
 }
 
 /** The food has left the kitchen. */

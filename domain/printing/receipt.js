@@ -2,7 +2,7 @@ import { lineTotal, moneyFormatter } from "../money.js";
 import { priceLines } from "../orders/basket.js";
 import { isCalledOff } from "../orders/status.js";
 import { HEADING, MARK, RULE, STRONG } from "./document.js";
-import { placedBlocks, recipientBlocks, TYPE_HEADINGS } from "./sharedBlocks.js";
+import { placedBlocks, recipientBlocks, requestedBlocks, TYPE_HEADINGS } from "./sharedBlocks.js";
 
 const METHOD_WORDS = { cash: " in cash", card_terminal: " by card", online: " online" };
 
@@ -20,6 +20,7 @@ export function receiptBlocks(order, tenant, { header, footer }) {
 		{ text: `#${order.number}`, ...HEADING },
 		{ text: TYPE_HEADINGS[order.type], bold: true, centred: true },
 		order.tableLabel && { text: order.tableLabel, bold: true, centred: true },
+		...requestedBlocks(order, tenant.timezone),
 		RULE,
 		...placedBlocks(order, tenant.timezone, "ddd D MMM YYYY"),
 		RULE,

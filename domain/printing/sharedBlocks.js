@@ -1,6 +1,7 @@
 // What a kitchen ticket and a receipt say in the same words.
 import { firstName } from "../orders/board.js";
 import { formatDate, localDate, localTime } from "../time.js";
+import { HEADING } from "./document.js";
 
 export const TYPE_HEADINGS = { delivery: "DELIVERY", pickup: "PICKUP", dinein: "DINE-IN" };
 
@@ -9,6 +10,16 @@ export function placedBlocks({ createdAt, reference }, timezone, datePattern) {
 	return [
 		reference && { text: reference, lead: "Ref: " },
 		{ text: `Placed ${localTime(createdAt, timezone)}, ${date}` },
+	];
+}
+
+/** It gives the date, never "today", as paper can lie on the pass overnight. */
+export function requestedBlocks({ requestedFor }, timezone) {
+	if (!requestedFor) return [];
+	const date = formatDate(localDate(requestedFor, timezone), "ddd D MMM");
+	return [
+		{ text: `FOR ${date.toUpperCase()}`, ...HEADING },
+		{ text: localTime(requestedFor, timezone), ...HEADING, width: 3, height: 3 },
 	];
 }
 

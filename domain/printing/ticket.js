@@ -5,7 +5,7 @@ import { localTime } from "../time.js";
 import { HEADING, MARK, RULE, STRONG } from "./document.js";
 import { NO_RECEIPT_WORDS } from "./layouts.js";
 import { receiptBlocks } from "./receipt.js";
-import { placedBlocks, recipientBlocks, TYPE_HEADINGS } from "./sharedBlocks.js";
+import { placedBlocks, recipientBlocks, requestedBlocks, TYPE_HEADINGS } from "./sharedBlocks.js";
 
 /**
  * An order's kitchen ticket or its receipt, with a paper for each copy.
@@ -52,6 +52,7 @@ function orderBlocks(order, items, tenant) {
 	const { amountDue, promisedAt, note } = order;
 	return [
 		...headingBlocks(order),
+		...requestedBlocks(order, tenant.timezone),
 		order.paymentStatus === "unpaid" && { text: "UNPAID", ...MARK, width: 2 },
 		amountDue > 0 && {
 			text: `Collect ${moneyFormatter(tenant)(amountDue)}`,

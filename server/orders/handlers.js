@@ -6,6 +6,7 @@ import {
 	delayOrder,
 	finishLeftOver,
 	moveOrder,
+	startOrder,
 	undoMove,
 } from "@passbell/domain/orders/lifecycle.js";
 import { toIso } from "@passbell/domain/time.js";
@@ -36,6 +37,7 @@ export const orderHandlers = {
 	},
 
 	moveOrder: changingOrder(moveOrder),
+	startOrder: changingOrder(startOrder),
 	delayOrder: changingOrder(delayOrder),
 	cancelOrder: changingOrder(cancelOrder),
 	undoMove: changingOrder(undoMove),

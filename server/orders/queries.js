@@ -31,7 +31,7 @@ const BOARD = feedPage(`
 	SELECT orders.* FROM (
 		SELECT id, change_number FROM (
 			SELECT id, change_number FROM orders WHERE tenant_id = $1 AND is_open
-			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND created_at >= $5
+			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND wanted_at >= $5
 			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND change_number > $6
 			UNION SELECT id, change_number FROM orders WHERE tenant_id = $1 AND slip_due_at >= $7
 		) AS board
@@ -115,6 +115,7 @@ function columnsOf(order) {
 		number: order.number,
 		change_number: order.changeNumber,
 		created_at: order.createdAt,
+		requested_for: order.requestedFor ?? null,
 		total: order.total,
 		tip: adjustedBy("tip", order),
 		amount_due: order.amountDue,

@@ -1,12 +1,12 @@
 import { UNSOLD_STATUSES } from "@passbell/domain/sales.js";
 
-// The days' bounds come ready-made, so the index on `created_at` is used as it is and PostgreSQL
+// The days' bounds come ready-made, so the index on `wanted_at` is used as it is and PostgreSQL
 // needs no time zone data.
 const BY_DAY_AND_TYPE = `
-	SELECT width_bucket(created_at, $2::timestamptz[]) - 1 AS day, type,
+	SELECT width_bucket(wanted_at, $2::timestamptz[]) - 1 AS day, type,
 		sum(total - tip) AS gross, count(*)::integer AS count
 	FROM orders
-	WHERE tenant_id = $1 AND created_at >= $3 AND created_at < $4 AND status <> ALL ($5)
+	WHERE tenant_id = $1 AND wanted_at >= $3 AND wanted_at < $4 AND status <> ALL ($5)
 	GROUP BY day, type`;
 
 export function salesQueries(db, tenantId) {

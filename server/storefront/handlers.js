@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { bookingView, draftView, orderView } from "@passbell/domain/api/storefrontViews.js";
 import { checkOutDraft, openDraft } from "@passbell/domain/drafts.js";
-import { assertAccepting, storefrontStatus } from "@passbell/domain/ordering.js";
+import { assertAccepting, assertAcceptingForLater, storefrontStatus } from "@passbell/domain/ordering.js";
 import {
 	cancelFromStorefront,
 	fromStorefront,
@@ -9,6 +9,7 @@ import {
 	markOrderRefunded,
 } from "@passbell/domain/orders/lifecycle.js";
 import { placeOrder } from "@passbell/domain/orders/placing.js";
+import { settledRequestedFor } from "@passbell/domain/orders/scheduling.js";
 import { createReservation } from "@passbell/domain/reservations/lifecycle.js";
 import { changingOrder } from "../orders/handlers.js";
 
@@ -20,9 +21,11 @@ export const storefrontHandlers = {
 	},
 
 	async placeOrder({ body }, context) {
-		assertAccepting(context, context.now);
+		const requestedFor = settledRequestedFor(body.requestedFor, context);
+		if (requestedFor) assertAcceptingForLater(context, context.now);
+		else assertAccepting(context, context.now);
 		const { orders } = context.stored;
-		const request = { ...body, id: randomUUID(), number: orders.nextNumber() };
+		const request = { ...body, requestedFor, id: randomUUID(), number: orders.nextNumber() };
 		const order = body.draftId
 			? await replaceDraft(request, context)
 			: placeOrder(request, context);

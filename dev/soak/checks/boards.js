@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { wasPlacedSince } from "@passbell/domain/orders/board.js";
+import { isWantedSince } from "@passbell/domain/orders/board.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import countBy from "lodash/countBy.js";
 import differenceBy from "lodash/differenceBy.js";
@@ -8,7 +8,7 @@ import keyBy from "lodash/keyBy.js";
 export function checkBoards({ orders, tablets, todayStart }) {
 	const storedById = keyBy(orders, "id");
 	// In a run that passes midnight, a tablet may let go of yesterday's finished orders.
-	const board = orders.filter((order) => isOpen(order) || wasPlacedSince(order, todayStart));
+	const board = orders.filter((order) => isOpen(order) || isWantedSince(order, todayStart));
 
 	function problemsWith({ name, orders: shown }) {
 		const missing = differenceBy(board, shown, "id");

@@ -77,6 +77,16 @@ export const orderCalls = {
 		reply: orderShape,
 		refusals: ["stale_version", "not_allowed"],
 	},
+	startOrder: {
+		method: "POST",
+		path: "/orders/:id/start",
+		access: "staff",
+		changes: "order",
+		summary: "Send an accepted order for later to the kitchen now",
+		body: versionSchema,
+		reply: orderShape,
+		refusals: ["stale_version", "not_allowed"],
+	},
 	delayOrder: {
 		method: "POST",
 		path: "/orders/:id/delay",

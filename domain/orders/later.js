@@ -1,0 +1,40 @@
+// An order for later has a `requestedFor`. scheduling.js takes it from New to the kitchen.
+import { isOpenAt } from "../settings/hours.js";
+import { timeToCook } from "./promise.js";
+import { isHeld } from "./status.js";
+
+/** An order for later that the kitchen doesn't have yet. */
+export function isWaitingForItsTime(order) {
+	return isHeld(order) || (order.status === "new" && Boolean(order.requestedFor));
+}
+
+/** A new order for later doesn't ring while the restaurant is closed, until it is time to cook it. */
+export function waitsQuietly(order, { tenant, hours }, now) {
+	return (
+		order.status === "new" &&
+		timeToCook(order, tenant, now) > now &&
+		!isOpenAt(hours, now, tenant.timezone)
+	);
+}
+
+/** The instant that gives an order its day, on the board and in sales. */
+export function wantedAt(order) {
+	return order.requestedFor ?? order.createdAt;
+}
+
+/** When an order for later went to the kitchen. Null until then, and for any other order. */
+export function releasedAt(order) {
+	const release = order.timeline.findLast(({ what }) => what === "released");
+	if (release) return release.when;
+	// It was accepted when it was already time to cook it.
+	return order.requestedFor && !isHeld(order) ? order.acceptedAt : null;
+}
+
+/** The instant from which an order's age runs. */
+export function agesFrom(order) {
+	return releasedAt(order) ?? order.createdAt;
+}
+
+export function soonestFirst(a, b) {
+	return Date.parse(wantedAt(a)) - Date.parse(wantedAt(b)) || Number(a.number) - Number(b.number);
+}
