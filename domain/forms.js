@@ -2,13 +2,12 @@
 import { safeParse } from "valibot";
 import { mixed, ValidationError } from "yup";
 import { reasonSchema } from "./orders/schemas.js";
-import { openingHoursSchema, receiptSchema } from "./settings/schemas.js";
+import { receiptSchema } from "./settings/schemas.js";
 import { signInSchema } from "./signIn.js";
 import { messagesByField } from "./validation.js";
 
 export const signInFormSchema = formRule(signInSchema);
 export const reasonFormSchema = formRule(reasonSchema);
-export const hoursFormSchema = formRule(openingHoursSchema);
 export const receiptFormSchema = formRule(receiptSchema);
 
 /** The yup schema of a field, or a whole form, that tidies and checks as `schema` does. */

@@ -1,5 +1,6 @@
 import { faultsOnForm } from "../dev/testing/ruleFixtures.js";
-import { hoursFormSchema, signInFormSchema } from "./forms.js";
+import { formRule, signInFormSchema } from "./forms.js";
+import { openingHoursSchema } from "./settings/schemas.js";
 
 test("a form's values are tidied as the server would tidy them", () => {
 	const values = signInFormSchema.validateSync({ email: " Ana@Example.com ", password: " pw " });
@@ -21,7 +22,7 @@ test("an overlap shows while another interval is still blank", () => {
 		{ open: "23", close: "" },
 	];
 
-	expect(faultsOnForm(hoursFormSchema, { days: [{ day: 1, intervals }] })).toEqual({
+	expect(faultsOnForm(formRule(openingHoursSchema), { days: [{ day: 1, intervals }] })).toEqual({
 		"days[0].intervals[1].open": "Intervals may not overlap",
 		"days[0].intervals[2].close": "Closing time is required",
 	});

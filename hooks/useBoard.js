@@ -109,7 +109,5 @@ export function useAveragePrepMinutes() {
 
 export function useHasOrdersToday() {
 	const todayStart = useTodayStart();
-	return useOrders(({ byId }) =>
-		[...byId.values()].some((order) => beganSince(order, todayStart)),
-	);
+	return useOrders(({ byId }) => [...byId.values()].some((order) => beganSince(order, todayStart)));
 }

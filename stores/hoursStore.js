@@ -1,4 +1,5 @@
 import { hoursShape, specialDaysShape } from "@passbell/domain/api/shapes.js";
+import { formatDate } from "@passbell/domain/time.js";
 import * as v from "valibot";
 import { DAY_NAMES } from "../constants/weekdays.js";
 
@@ -35,6 +36,18 @@ export function createHoursStore({ request, lists, write }) {
 				body: { days },
 			});
 			lists.show(KEY, (hours) => ({ ...hours, days: saved.days }));
+		},
+
+		/** @param changes from `changesForNight` */
+		async saveSpecialDay(changes) {
+			const [{ date }] = changes;
+			const saved = await write({
+				name: `Save the hours for ${formatDate(date, "D MMMM")}`,
+				call: "changeSpecialDays",
+				subjectId: date,
+				body: { days: changes },
+			});
+			lists.show(KEY, (hours) => ({ ...hours, specialDays: saved.days }));
 		},
 	};
 }

@@ -2,13 +2,13 @@ import { useState } from "react";
 import { DAY_NAMES, MONDAY_FIRST } from "../../constants/weekdays.js";
 import { Button, Chip, Dialog, Row, Text } from "../ui/index.js";
 import DayCheckbox from "./DayCheckbox.jsx";
+import { nightLabel } from "./wording.js";
 
-/** @param {{day: number, intervals: object[]}} props.source */
+/** @param props.source a Night, with its `day` */
 export default function CopyHoursDialog({ source, onCopy, onClose }) {
 	const [chosen, setChosen] = useState([]);
 	const otherDays = MONDAY_FIRST.filter((day) => day !== source.day);
 	const hasAll = chosen.length === otherDays.length;
-	const times = source.intervals.map(({ open, close }) => `${open}–${close}`).join(", ");
 
 	function toggle(day) {
 		setChosen(chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day]);
@@ -32,7 +32,7 @@ export default function CopyHoursDialog({ source, onCopy, onClose }) {
 	return (
 		<Dialog
 			title={`Copy ${DAY_NAMES[source.day]}`}
-			chips={<Chip label={times || "Closed"} tone="brand" />}
+			chips={<Chip label={nightLabel(source)} tone="brand" />}
 			actions={actions}
 			onClose={onClose}
 		>

@@ -1,12 +1,12 @@
 import { MAX_INTERVALS } from "@passbell/domain/settings/hours.js";
-import { BLANK_INTERVAL } from "@passbell/domain/settings/hoursEditing.js";
+import { BLANK_INTERVAL, dayBefore, lateHoursOf } from "@passbell/domain/settings/nights.js";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { DAY_NAMES } from "../../constants/weekdays.js";
 import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
-import { Button, Card, Column, Row, Text } from "../ui/index.js";
+import { Button, Card, Column, Row } from "../ui/index.js";
 import DayCheckbox from "./DayCheckbox.jsx";
-import DayIntervals from "./DayIntervals.jsx";
+import NightFields from "./NightFields.jsx";
 
 /** @param props.form from `useHoursForm` */
 export default function DayHours({ form, day, disabled, onCopy }) {
@@ -14,16 +14,24 @@ export default function DayHours({ form, day, disabled, onCopy }) {
 	const isOneRow = useHasRoom(860);
 	// Opening a day again brings back the times that it had.
 	const [beforeClosing, setBeforeClosing] = useState([BLANK_INTERVAL]);
-	const { intervals } = form.week[day];
+	const night = form.nights[day];
+	const nightBefore = form.nights[dayBefore(day)];
+	const { intervals } = night;
 	const name = DAY_NAMES[day];
 	const isOpen = intervals.length > 0;
-	const change = (changed) => form.changeDays([{ day, intervals: changed }]);
-	const times = isOpen ? (
-		<DayIntervals form={form} day={day} disabled={disabled} onChange={change} />
-	) : (
-		<Text size="md" tone="muted">
-			Closed
-		</Text>
+	const isFull = intervals.length + (lateHoursOf(nightBefore) ? 1 : 0) >= MAX_INTERVALS;
+	const change = (changed) => form.changeNights([{ ...night, intervals: changed }]);
+	const times = (
+		<NightFields
+			day={day}
+			night={night}
+			nightBefore={nightBefore}
+			errors={form.errorsOn(day)}
+			isSubmitted={form.isSubmitted}
+			disabled={disabled}
+			onType={form.typeInto}
+			onChange={(changed) => form.changeNights([changed])}
+		/>
 	);
 
 	function close() {
@@ -48,7 +56,7 @@ export default function DayHours({ form, day, disabled, onCopy }) {
 					iconOnly
 					icon="add"
 					label={`Add hours on ${name}`}
-					disabled={disabled || intervals.length >= MAX_INTERVALS}
+					disabled={disabled || isFull}
 					onPress={() => change([...intervals, BLANK_INTERVAL])}
 				/>
 				<Button

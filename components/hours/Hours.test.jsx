@@ -1,32 +1,15 @@
 import { SECOND } from "@passbell/domain/time.js";
 import { screen } from "@testing-library/react-native";
-import { FRIDAY, MONDAY, on, SATURDAY, TUESDAY } from "../../dev/testing/hoursFixtures.js";
+import { FRIDAY, MONDAY, on, TUESDAY } from "../../dev/testing/hoursFixtures.js";
+import { enter, openHours, save } from "../../dev/testing/hoursScreen.js";
 import { changeHours, savedWeek } from "../../dev/testing/webAdmin.js";
-import { fill, openApp, openSettings, openTab, tap, user } from "../../dev/testing/testApp.jsx";
+import { fill, openSettings, openTab, tap, user } from "../../dev/testing/testApp.jsx";
 import { settle } from "../../dev/testing/testTablet.js";
-
-/** A new restaurant is open all day, and the time is Friday 19:00. */
-async function openHours(...days) {
-	const rig = await openApp();
-	await changeHours(rig.restaurant, ...days);
-	await openSettings("Opening hours");
-	return rig;
-}
-
-async function enter(interval, open, close) {
-	await fill(`${interval} opens`, open);
-	await fill(`${interval} closes`, close);
-}
 
 async function typeWithoutLeaving(label, text) {
 	await user.clear(screen.getByLabelText(label));
 	await user.type(screen.getByLabelText(label), text, { skipBlur: true });
 	await settle();
-}
-
-async function save() {
-	await tap("Save hours");
-	await screen.findByText("Opening hours saved");
 }
 
 describe("editing", () => {
@@ -147,18 +130,6 @@ describe("faults", () => {
 
 		expect(await screen.findByText("Check the times on Tuesday")).toBeVisible();
 		expect(screen.getByText("Opening time is required")).toBeVisible();
-	});
-
-	test("one tap splits an overnight interval across the two days", async () => {
-		const { restaurant } = await openHours(on(SATURDAY, "12:00–22:00"));
-		await enter("Friday", "18:00", "02:00");
-
-		await tap("Split at midnight");
-		await save();
-
-		const week = await savedWeek(restaurant);
-		expect(week).toContainEqual(on(FRIDAY, "18:00–24:00"));
-		expect(week).toContainEqual(on(SATURDAY, "00:00–02:00", "12:00–22:00"));
 	});
 });
 

@@ -9,12 +9,14 @@ import { Chip, Column, ConfirmDialog, Heading, Page, Text } from "../ui/index.js
 import CopyHoursDialog from "./CopyHoursDialog.jsx";
 import DayHours from "./DayHours.jsx";
 import SaveBar from "./SaveBar.jsx";
+import SpecialDays from "./SpecialDays.jsx";
+import SplitOffer from "./SplitOffer.jsx";
 
 export default function HoursEditor({ hours }) {
 	const form = useHoursForm(hours.days);
 	const timezone = useTimezone();
 	const isOpenNow = useServerTime((now) => isOpenAt(hours, now, timezone));
-	const isOffline = useIsOffline();
+	const isLocked = useIsOffline() || form.isSaving;
 	const [copiedDay, setCopiedDay] = useState(null);
 	const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
 	// The keyboard takes half of a landscape tablet, so the bar then scrolls with the days.
@@ -39,18 +41,20 @@ export default function HoursEditor({ hours }) {
 							key={day}
 							form={form}
 							day={day}
-							disabled={isOffline || form.isSaving}
+							disabled={isLocked}
 							onCopy={() => setCopiedDay(day)}
 						/>
 					))}
 				</Column>
 				{isKeyboardUp && saveBar}
+				<SpecialDays hours={hours} />
 			</Page>
+			<SplitOffer nights={form.overnights} disabled={isLocked} onSplit={form.changeNights} />
 			{!isKeyboardUp && saveBar}
 			{copiedDay !== null && (
 				<CopyHoursDialog
-					source={form.week[copiedDay]}
-					onCopy={form.changeDays}
+					source={form.nights[copiedDay]}
+					onCopy={form.changeNights}
 					onClose={() => setCopiedDay(null)}
 				/>
 			)}

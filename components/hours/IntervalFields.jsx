@@ -1,9 +1,10 @@
 import { useRef } from "react";
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useTheme.js";
-import { AlertText, Column, Icon, Input, Row, Tappable, Text } from "../ui/index.js";
+import { AlertText, Column, Input, Row, Text } from "../ui/index.js";
+import RemoveButton from "./RemoveButton.jsx";
 
-/** An opening and a closing time, with what is wrong under them. Children offer a way to mend it. */
+/** An opening and a closing time, with what is wrong under them. */
 export default function IntervalFields({
 	name,
 	interval,
@@ -12,7 +13,6 @@ export default function IntervalFields({
 	onType,
 	onLeave,
 	onRemove,
-	children,
 }) {
 	const styles = useStyles(createStyles);
 	const closeInput = useRef(null);
@@ -51,21 +51,13 @@ export default function IntervalFields({
 					placeholder="Closes"
 					enterKeyHint="done"
 				/>
-				<Tappable
-					aria-label={`Remove ${name} hours`}
-					disabled={disabled}
-					onPress={onRemove}
-					style={styles.remove}
-				>
-					<Icon name="close" tone="muted" />
-				</Tappable>
+				<RemoveButton label={`Remove ${name} hours`} disabled={disabled} onPress={onRemove} />
 			</Row>
 			{fault && (
 				<AlertText size="xs" weight="semibold" tone="danger">
 					{fault}
 				</AlertText>
 			)}
-			{children}
 		</Column>
 	);
 }
@@ -75,5 +67,4 @@ const createStyles = ({ colors, scaled, space, touch }) =>
 		interval: { width: scaled(196) + touch },
 		time: { flex: 1, minWidth: 0, paddingHorizontal: space.xs, textAlign: "center" },
 		disabledTime: { color: colors.muted, borderColor: colors.line },
-		remove: { width: touch, height: touch, alignItems: "center", justifyContent: "center" },
 	});

@@ -3,6 +3,7 @@ import { DAY_NAMES, MONDAY_FIRST } from "../../constants/weekdays.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useIsOffline } from "../../hooks/useWorkspace.js";
 import { Button, Column, FormError, Row, Text } from "../ui/index.js";
+import { tooManyIntervals } from "./wording.js";
 
 /** @param props.form from `useHoursForm` */
 export default function SaveBar({ form, onDiscard }) {
@@ -12,6 +13,8 @@ export default function SaveBar({ form, onDiscard }) {
 	const faultyDays = MONDAY_FIRST.filter((day) => form.faultyDays.includes(day))
 		.map((day) => DAY_NAMES[day])
 		.join(", ");
+	const fault = faultyDays && `Check the times on ${faultyDays}`;
+	const crowding = form.crowdedDay !== undefined && tooManyIntervals(form.crowdedDay);
 
 	function save() {
 		// Leaving the time that is being typed is what shows its fault.
@@ -21,7 +24,7 @@ export default function SaveBar({ form, onDiscard }) {
 
 	return (
 		<Column style={styles.bar}>
-			<FormError message={faultyDays ? `Check the times on ${faultyDays}` : form.saveError} />
+			<FormError message={fault || crowding || form.saveError} />
 			<Row spread wrap>
 				<Text weight="semibold" tone="brand">
 					Unsaved changes
@@ -32,7 +35,7 @@ export default function SaveBar({ form, onDiscard }) {
 						primary
 						label="Save hours"
 						busy={form.isSaving}
-						disabled={isOffline}
+						disabled={isOffline || Boolean(crowding)}
 						onPress={save}
 					/>
 				</Row>

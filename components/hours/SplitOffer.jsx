@@ -1,27 +1,21 @@
-import { DAY_END, MAX_INTERVALS } from "@passbell/domain/settings/hours.js";
-import { dayAfter } from "@passbell/domain/settings/hoursEditing.js";
+import { spansOf } from "@passbell/domain/settings/hours.js";
+import { overnightInterval, splitAtMidnight } from "@passbell/domain/settings/nights.js";
 import { DAY_NAMES } from "../../constants/weekdays.js";
-import { Button, Text } from "../ui/index.js";
+import { Banner, Button } from "../ui/index.js";
 
-/** @param props.split from `overnightSplit` */
-export default function SplitOffer({ day, split: { days, carried, fits }, disabled, onSplit }) {
-	const nextDay = DAY_NAMES[dayAfter(day)];
+/** It stands outside the part that scrolls, as the row that it is about may be at the very edge. */
+export default function SplitOffer({ nights, disabled, onSplit }) {
+	if (nights.length === 0) return null;
+	const named = (night) => `${DAY_NAMES[night.day]} ${spansOf([overnightInterval(night)])}`;
 
 	return (
-		<>
-			{carried && (
-				<Text size="xs" tone="muted">
-					{carried.open}–{carried.close} belongs to {nextDay}.
-					{!fits && ` Remove one of its ${MAX_INTERVALS} intervals to make room.`}
-				</Text>
-			)}
+		<Banner icon="moon" message={`Past midnight: ${nights.map(named).join(", ")}`}>
 			<Button
-				label={carried ? "Split at midnight" : `Close at ${DAY_END}`}
-				icon="moon-outline"
+				label="Split at midnight"
 				tone="brand"
-				disabled={disabled || !fits}
-				onPress={() => onSplit(days)}
+				disabled={disabled}
+				onPress={() => onSplit(nights.map(splitAtMidnight))}
 			/>
-		</>
+		</Banner>
 	);
 }

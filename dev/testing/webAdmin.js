@@ -1,5 +1,5 @@
 // What someone does in the web admin while a tablet watches.
-import { withDays } from "@passbell/domain/settings/hoursEditing.js";
+import { withDays } from "@passbell/domain/settings/hours.js";
 
 /** Moves an order through each status in turn, and returns it. */
 export async function moveElsewhere({ webAdmin }, { id }, ...statuses) {

@@ -19,7 +19,10 @@ export function currentPrepMinutes(tenant, now) {
 
 /** The same for any order. Busy mode counts only if it lasts until the order would be started. */
 export function prepMinutesFor({ requestedFor }, tenant, now) {
-	return currentPrepMinutes(tenant, startFor(requestedFor, tenant.workflow.defaultPrepMinutes, now));
+	return currentPrepMinutes(
+		tenant,
+		startFor(requestedFor, tenant.workflow.defaultPrepMinutes, now),
+	);
 }
 
 /** When the kitchen should start an order that it doesn't have yet: `now`, or later. */

@@ -24,7 +24,10 @@ export function settledRequestedFor(requestedFor, { tenant, hours, now }) {
 		throw invalidField("requestedFor", `Requested time is more than ${MAX_DAYS_AHEAD} days ahead`);
 	}
 	if (time < now - SLOW_CHECKOUT_MINUTES * MINUTE) {
-		throw invalidField("requestedFor", `Requested time is more than ${SLOW_CHECKOUT_MINUTES} minutes ago`);
+		throw invalidField(
+			"requestedFor",
+			`Requested time is more than ${SLOW_CHECKOUT_MINUTES} minutes ago`,
+		);
 	}
 	if (timeToCook({ requestedFor }, tenant, now) === now) return null;
 	if (!isOpenAt(hours, time, tenant.timezone)) {
@@ -41,7 +44,9 @@ export function scheduled(order, context) {
 	if (order.status === "new") return awaitingAnswer(order, context);
 	const start = timeToCook(order, context.tenant, context.now);
 	const promised = { ...order, promisedAt: toIso(start + order.prepMinutes * MINUTE) };
-	return start > context.now ? { ...promised, heldUntil: toIso(start) } : released(promised, context);
+	return start > context.now
+		? { ...promised, heldUntil: toIso(start) }
+		: released(promised, context);
 }
 
 export function accepted(order, chosenMinutes, context) {

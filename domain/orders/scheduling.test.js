@@ -1,6 +1,13 @@
 import { on, onDate } from "../../dev/testing/hoursFixtures.js";
 import { londonTime, SATURDAY } from "../../dev/testing/reservations.js";
-import { aContext, aPlacedOrder, aTenant, changed, movedThrough, refusalOf } from "../../dev/testing/ruleFixtures.js";
+import {
+	aContext,
+	aPlacedOrder,
+	aTenant,
+	changed,
+	movedThrough,
+	refusalOf,
+} from "../../dev/testing/ruleFixtures.js";
 import { applyOrderDeadline, orderDeadline } from "../deadlines.js";
 import { WEEKDAYS } from "../settings/hours.js";
 import { averagePrepMinutes, isWorthKeeping, itemsToCook, passesFilters } from "./board.js";
@@ -25,7 +32,8 @@ const instant = (time, date) => Date.parse(londonTime(time, date));
 const at = (time, overrides) => aContext({ hours, rules, now: instant(time), ...overrides });
 const stationsOf = ({ tickets }) => tickets.map(({ remotePrinterId }) => remotePrinterId);
 const placed = (requestedFor = SEVEN) => aPlacedOrder({ requestedFor }, at("10:00"));
-const accept = (order, context) => changed(order, moveOrder, { status: "accepted", prepMinutes: 25 }, context);
+const accept = (order, context) =>
+	changed(order, moveOrder, { status: "accepted", prepMinutes: 25 }, context);
 const held = (requestedFor) => accept(placed(requestedFor), at("17:00"));
 
 describe("at 18:00 on 5 June, with 20 prep minutes, a time of", () => {
@@ -60,7 +68,12 @@ describe("at 18:00 on 5 June, with 20 prep minutes, a time of", () => {
 
 describe("an order for 19:00", () => {
 	test("arrives with no ticket, and may be answered until 19:00", () => {
-		expect(placed()).toMatchObject({ status: "new", answerBy: SEVEN, heldUntil: null, tickets: [] });
+		expect(placed()).toMatchObject({
+			status: "new",
+			answerBy: SEVEN,
+			heldUntil: null,
+			tickets: [],
+		});
 	});
 
 	test("that nobody answers is missed at 19:00, with no slip", () => {
@@ -68,13 +81,24 @@ describe("an order for 19:00", () => {
 	});
 
 	test("accepted with 25 minutes is held until 18:35, with no ticket", () => {
-		expect(held()).toMatchObject({ heldUntil: londonTime("18:35"), promisedAt: SEVEN, tickets: [] });
+		expect(held()).toMatchObject({
+			heldUntil: londonTime("18:35"),
+			promisedAt: SEVEN,
+			tickets: [],
+		});
 	});
 
 	test("is held by auto-accept too", () => {
-		const order = aPlacedOrder({ requestedFor: SEVEN }, at("10:00", { workflow: { autoAccept: true } }));
+		const order = aPlacedOrder(
+			{ requestedFor: SEVEN },
+			at("10:00", { workflow: { autoAccept: true } }),
+		);
 
-		expect(order).toMatchObject({ status: "accepted", heldUntil: londonTime("18:40"), tickets: [] });
+		expect(order).toMatchObject({
+			status: "accepted",
+			heldUntil: londonTime("18:40"),
+			tickets: [],
+		});
 	});
 
 	test.each([
@@ -83,7 +107,9 @@ describe("an order for 19:00", () => {
 	])("accepted in a busy spell that lasts to %s is held until %s", (end, start) => {
 		const tenant = aTenant({ busyExtraMinutes: 30, busyUntil: londonTime(end) });
 
-		expect(movedThrough(placed(), ["accepted"], at("17:00", { tenant })).heldUntil).toBe(londonTime(start));
+		expect(movedThrough(placed(), ["accepted"], at("17:00", { tenant })).heldUntil).toBe(
+			londonTime(start),
+		);
 	});
 
 	test("accepted at 18:50 goes to the kitchen at once, and is promised its whole prep time", () => {
@@ -107,18 +133,27 @@ describe("a held order", () => {
 		["a timer that was down", () => applyOrderDeadline(held(), at("19:30"))],
 		["Start now", () => changed(held(), startOrder, {}, at("18:00"))],
 		["a move to Preparing", () => movedThrough(held(), ["preparing"], at("18:00"))],
-		["a move to Ready", () => movedThrough(held(), ["ready"], at("18:00", { workflow: { usePreparing: false } }))],
-		["a move that is undone", () => changed(movedThrough(held(), ["preparing"], at("18:00")), undoMove, {}, at("18:00"))],
+		[
+			"a move to Ready",
+			() => movedThrough(held(), ["ready"], at("18:00", { workflow: { usePreparing: false } })),
+		],
+		[
+			"a move that is undone",
+			() => changed(movedThrough(held(), ["preparing"], at("18:00")), undoMove, {}, at("18:00")),
+		],
 	];
 
 	test.each(releases)("released by %s has one ticket for each station", (_name, release) => {
 		expect(stationsOf(release())).toEqual(["kitchen", "packing"]);
 	});
 
-	test.each(releases)("released by %s keeps its promise, and is not released again", (_name, release) => {
-		expect(release()).toMatchObject({ heldUntil: null, promisedAt: SEVEN });
-		expect(orderDeadline(release())).toBeNull();
-	});
+	test.each(releases)(
+		"released by %s keeps its promise, and is not released again",
+		(_name, release) => {
+			expect(release()).toMatchObject({ heldUntil: null, promisedAt: SEVEN });
+			expect(orderDeadline(release())).toBeNull();
+		},
+	);
 
 	test("is the only kind that can be started", () => {
 		expect(refusalOf(() => changed(placed(), startOrder)).code).toBe("not_allowed");
@@ -140,7 +175,10 @@ describe("a held order", () => {
 	test("follows a change of its time", () => {
 		const order = scheduled({ ...held(), requestedFor: londonTime("21:00") }, at("18:00"));
 
-		expect(order).toMatchObject({ heldUntil: londonTime("20:35"), promisedAt: londonTime("21:00") });
+		expect(order).toMatchObject({
+			heldUntil: londonTime("20:35"),
+			promisedAt: londonTime("21:00"),
+		});
 	});
 
 	test("has no dishes to cook", () => {
@@ -161,7 +199,11 @@ describe("a held order", () => {
 describe("an order placed on Friday, and released on Saturday at 18:35,", () => {
 	const onSaturday = (time) => at(time, { now: instant(time, SATURDAY) });
 	const order = applyOrderDeadline(held(londonTime("19:00", SATURDAY)), onSaturday("18:35"));
-	const done = movedThrough(order, ["preparing", "ready", "collected", "completed"], onSaturday("18:57"));
+	const done = movedThrough(
+		order,
+		["preparing", "ready", "collected", "completed"],
+		onSaturday("18:57"),
+	);
 	const saturdayStart = instant("00:00", SATURDAY);
 
 	test("ages from then", () => {
@@ -173,7 +215,9 @@ describe("an order placed on Friday, and released on Saturday at 18:35,", () => 
 	});
 
 	test("is among the last two hours' orders", () => {
-		expect(passesFilters(order, { type: "all", period: "lastTwoHours" }, instant("18:40", SATURDAY))).toBe(true);
+		expect(
+			passesFilters(order, { type: "all", period: "lastTwoHours" }, instant("18:40", SATURDAY)),
+		).toBe(true);
 	});
 
 	test("is kept for the rest of Saturday", () => {

@@ -50,6 +50,16 @@ export function wholeWeek(days) {
 	return WEEKDAYS.map((day) => ({ day, intervals: inOrder(usualIntervals(day, days)) }));
 }
 
+/** The week with these days in place of its own. */
+export function withDays(week, days) {
+	return week.map((own) => days.find(({ day }) => day === own.day) ?? own);
+}
+
+/** "11:00–15:00, 18:00–22:00". */
+export function spansOf(intervals) {
+	return intervals.map(({ open, close }) => `${open}–${close}`).join(", ");
+}
+
 export function inOrder(intervals) {
 	return [...intervals].sort((first, second) => (first.open < second.open ? -1 : 1));
 }
@@ -57,18 +67,6 @@ export function inOrder(intervals) {
 /** Intervals that only touch don't overlap. */
 export function intervalsOverlap(first, second) {
 	return first.open < second.close && second.open < first.close;
-}
-
-export function isOvernight({ open, close }) {
-	return close < open;
-}
-
-/** The two halves of an overnight interval. `nextDay` is null when it closes at midnight. */
-export function splitOvernight({ open, close }) {
-	return {
-		sameDay: { open, close: DAY_END },
-		nextDay: close === DAY_START ? null : { open: DAY_START, close },
-	};
 }
 
 /** Reads "9", "930", "9.30", "9h30" and "9:30 pm" as "HH:MM". Other text comes back as it is. */

@@ -1,14 +1,7 @@
-import { interval, on, onDate } from "../../dev/testing/hoursFixtures.js";
+import { on, onDate } from "../../dev/testing/hoursFixtures.js";
 import { faultsIn } from "../../dev/testing/ruleFixtures.js";
 import { parse } from "../validation.js";
-import {
-	isOpenAt,
-	isOvernight,
-	nextOpening,
-	splitOvernight,
-	tidyClockTime,
-	wholeWeek,
-} from "./hours.js";
+import { isOpenAt, nextOpening, tidyClockTime, wholeWeek } from "./hours.js";
 import { openingHoursSchema } from "./schemas.js";
 
 const monday = (...spans) => ({ days: [on(1, ...spans)] });
@@ -118,12 +111,4 @@ test("the week is kept in order, with the days that were left out closed", () =>
 		on(5),
 		on(6),
 	]);
-});
-
-test.each([
-	["18:00–02:00", interval("00:00–02:00")],
-	["18:00–00:00", null],
-])("overnight %s splits at midnight", (span, nextDay) => {
-	expect(isOvernight(interval(span))).toBe(true);
-	expect(splitOvernight(interval(span))).toEqual({ sameDay: interval("18:00–24:00"), nextDay });
 });

@@ -48,21 +48,24 @@ const interval = v.pipe(
 	checkTogether(["close", "open"], ({ open, close }) => open < close, "Close must be after open"),
 );
 
-/** One day's intervals. */
-const intervals = v.pipe(
+export const dayIntervals = v.pipe(
 	list("A day", interval, MAX_INTERVALS),
 	checkEntries("open", "Intervals may not overlap", indexOfOverlap),
 );
 
 export const openingHoursSchema = record({
 	days: v.pipe(
-		list("Days", record({ day: wholeNumber("Day", 0, 6), intervals }), WEEKDAYS.length),
+		list(
+			"Days",
+			record({ day: wholeNumber("Day", 0, 6), intervals: dayIntervals }),
+			WEEKDAYS.length,
+		),
 		unique("day", "This day is listed twice"),
 	),
 });
 
-export const specialDaysSchema = specialDays(v.optional(intervals, []));
-export const specialDayChangesSchema = specialDays(v.optional(v.nullable(intervals), []));
+export const specialDaysSchema = specialDays(v.optional(dayIntervals, []));
+export const specialDayChangesSchema = specialDays(v.optional(v.nullable(dayIntervals), []));
 
 /** No field has a default, so one that is left out keeps its stored value. */
 export const workflowSchema = record({

@@ -1,5 +1,13 @@
 import { WEEKDAYS } from "@passbell/domain/settings/hours.js";
-import { dataOf, eventually, outcomeOf, outcomesOf, responseTo, times, walk } from "../../dev/testing/apiChecks.js";
+import {
+	dataOf,
+	eventually,
+	outcomeOf,
+	outcomesOf,
+	responseTo,
+	times,
+	walk,
+} from "../../dev/testing/apiChecks.js";
 import { on, onDate } from "../../dev/testing/hoursFixtures.js";
 import { aPrintRule, anOrderRequest, withKey } from "../../dev/testing/requests.js";
 import { londonTime, SATURDAY } from "../../dev/testing/reservations.js";
@@ -24,11 +32,16 @@ beforeEach(async () => {
 });
 
 const get = (url) => dataOf(webAdmin.get(url));
-const aHeldOrder = async (request = TONIGHT) => walk(webAdmin, await restaurant.placeOrder(request), "accepted");
+const aHeldOrder = async (request = TONIGHT) =>
+	walk(webAdmin, await restaurant.placeOrder(request), "accepted");
 
 describe("at 10:00, closed until 17:00, an order", () => {
 	test("for 19:00 is taken", async () => {
-		expect(await restaurant.placeOrder(TONIGHT)).toMatchObject({ ...TONIGHT, status: "new", answerBy: TONIGHT.requestedFor });
+		expect(await restaurant.placeOrder(TONIGHT)).toMatchObject({
+			...TONIGHT,
+			status: "new",
+			answerBy: TONIGHT.requestedFor,
+		});
 	});
 
 	test("for a closed day is refused as closed", async () => {
@@ -46,7 +59,9 @@ describe("at 10:00, closed until 17:00, an order", () => {
 	test("whose time has no offset is told so", async () => {
 		const { data } = await responseTo(restaurant.placeOrder({ requestedFor: "2026-06-05T19:00" }));
 
-		expect(data.error.fields.requestedFor).toMatch(/^Requested time must be ISO 8601 with an offset/);
+		expect(data.error.fields.requestedFor).toMatch(
+			/^Requested time must be ISO 8601 with an offset/,
+		);
 	});
 });
 
@@ -72,11 +87,15 @@ test("a slow checkout makes an order for now, which prints at once", async () =>
 
 	const { id } = await restaurant.placeOrder(TONIGHT);
 
-	expect(await get(`/orders/${id}`)).toMatchObject({ requestedFor: null, tickets: [{ state: "due" }] });
+	expect(await get(`/orders/${id}`)).toMatchObject({
+		requestedFor: null,
+		tickets: [{ state: "due" }],
+	});
 });
 
 test("a retry gets its first answer, even after the requested time has gone by", async () => {
-	const place = () => dataOf(restaurant.storefront.post("/storefront/orders", anOrderRequest(TONIGHT), withKey("k")));
+	const place = () =>
+		dataOf(restaurant.storefront.post("/storefront/orders", anOrderRequest(TONIGHT), withKey("k")));
 	const first = await place();
 
 	await server.clock.set(londonTime("21:00"));
@@ -117,7 +136,9 @@ describe("with two processes", () => {
 test("of two tablets that tap Start now, one starts the order", async () => {
 	const { id, version } = await aHeldOrder();
 
-	const outcomes = await outcomesOf(times(2, () => webAdmin.post(`/orders/${id}/start`, { version })));
+	const outcomes = await outcomesOf(
+		times(2, () => webAdmin.post(`/orders/${id}/start`, { version })),
+	);
 
 	expect(outcomes).toEqual(["409 stale_version", "ok"]);
 	expect((await get(`/orders/${id}`)).tickets).toHaveLength(1);

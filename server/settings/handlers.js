@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { wholeWeek } from "@passbell/domain/settings/hours.js";
-import { withDays } from "@passbell/domain/settings/hoursEditing.js";
+import { wholeWeek, withDays } from "@passbell/domain/settings/hours.js";
 import {
 	withIds,
 	withSettledPrinterIds,

@@ -1,7 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { bookingView, draftView, orderView } from "@passbell/domain/api/storefrontViews.js";
 import { checkOutDraft, openDraft } from "@passbell/domain/drafts.js";
-import { assertAccepting, assertAcceptingForLater, storefrontStatus } from "@passbell/domain/ordering.js";
+import {
+	assertAccepting,
+	assertAcceptingForLater,
+	storefrontStatus,
+} from "@passbell/domain/ordering.js";
 import {
 	cancelFromStorefront,
 	fromStorefront,

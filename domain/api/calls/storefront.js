@@ -31,7 +31,8 @@ export const storefrontCalls = {
 		path: "/storefront/orders",
 		access: "storefront",
 		summary: "Place an order",
-		description: "A delivery needs an `address`. `draftId` names a draft that the order replaces. `requestedFor` may be up to 30 days ahead, and must fall in the opening hours.",
+		description:
+			"A delivery needs an `address`. `draftId` names a draft that the order replaces. `requestedFor` may be up to 30 days ahead, and must fall in the opening hours.",
 		creates: true,
 		body: newOrderSchema,
 		reply: storefrontOrderShape,

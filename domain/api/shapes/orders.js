@@ -45,7 +45,15 @@ export const basketFields = {
 };
 
 export const timelineEntryShape = v.object({
-	what: wordSuchAs(["placed", ...ORDER_STATUSES, "released", "paid", "refunded", "delayed", "undone"]),
+	what: wordSuchAs([
+		"placed",
+		...ORDER_STATUSES,
+		"released",
+		"paid",
+		"refunded",
+		"delayed",
+		"undone",
+	]),
 	when: instant,
 	who: described(v.string(), "An email, `storefront`, `auto-accept` or `timer`"),
 	method: v.optional(described(paymentMethod, "With `paid` and `refunded`")),
@@ -106,7 +114,10 @@ export const orderShape = v.object({
 	draftId: textOrNull,
 	createdAt: instant,
 	updatedAt: instant,
-	requestedFor: described(v.nullish(instant, null), "When it is to be ready; null in an order for now"),
+	requestedFor: described(
+		v.nullish(instant, null),
+		"When it is to be ready; null in an order for now",
+	),
 	heldUntil: described(
 		v.nullish(instant, null),
 		"When an accepted order for later goes to the kitchen; null once it has",

@@ -1,0 +1,69 @@
+// Special days as nights. Closing a Saturday keeps Friday's late hours and takes away its own, so
+// one night can change two stored dates.
+import { addDays, localDate } from "../time.js";
+import { intervalsOn, isOpenAt, spansOf } from "./hours.js";
+import { nightBetween, storedIntervals } from "./nights.js";
+
+export function nightOn(date, hours) {
+	return nightBetween(...datesAround(date).map((day) => intervalsOn(day, hours)));
+}
+
+export function usualNightOn(date, hours) {
+	return nightOn(date, usual(hours));
+}
+
+/** The dates from today on whose nights are special, the earliest first. */
+export function specialDates(hours, today) {
+	const affected = new Set(hours.specialDays.flatMap(({ date }) => datesAround(date)));
+	return [...affected].filter((date) => date >= today && isSpecial(date, hours)).sort();
+}
+
+export function isSpecial(date, hours) {
+	const spans = spansOf(intervalsOn(date, hours));
+	// Such as Christmas on a weekday that is closed anyway, which must stay closed if that changes.
+	const isPinned = isStored(date, hours) && spans === spansOf(intervalsOn(date, usual(hours)));
+	const usualNight = usualNightOn(date, hours);
+	return (
+		isPinned ||
+		nightOn(date, hours).lateUntil !== usualNight.lateUntil ||
+		spans !== spansOf(storedIntervals(nightOn(addDays(date, -1), hours), usualNight))
+	);
+}
+
+/** The changes to the special days that give a date this night or, with null, its usual one. */
+export function changesForNight(date, night, hours) {
+	const [before, , after] = datesAround(date);
+	const wanted = night ?? usualNightOn(date, hours);
+	const nightAfter = isSpecial(after, hours) ? nightOn(after, hours) : usualNightOn(after, hours);
+	const own = { date, intervals: storedIntervals(nightOn(before, hours), wanted) };
+	const next = { date: after, intervals: storedIntervals(wanted, nightAfter) };
+	const unlessUsual = (day) => (isAsIn(usual(hours), day) ? { ...day, intervals: null } : day);
+
+	return [night ? own : unlessUsual(own), ...(isAsIn(hours, next) ? [] : [unlessUsual(next)])];
+}
+
+/** Whether changing a date's night leaves something at `instant` outside the opening hours. */
+export function isShutOut(instant, { changes, hours, timezone }) {
+	// A date's first entry counts, and null intervals fall back to the usual week.
+	const changed = { ...hours, specialDays: [...changes, ...hours.specialDays] };
+	const isOnThatDate = localDate(instant, timezone) === changes[0].date;
+	return (
+		!isOpenAt(changed, instant, timezone) && (isOnThatDate || isOpenAt(hours, instant, timezone))
+	);
+}
+
+function isAsIn(hours, { date, intervals }) {
+	return spansOf(intervals) === spansOf(intervalsOn(date, hours));
+}
+
+function isStored(date, { specialDays }) {
+	return specialDays.some((special) => special.date === date);
+}
+
+function usual(hours) {
+	return { ...hours, specialDays: [] };
+}
+
+function datesAround(date) {
+	return [addDays(date, -1), date, addDays(date, 1)];
+}
