@@ -2,6 +2,7 @@ import { spawnSync } from "node:child_process";
 import { createThrowAwayDatabase } from "../dev/database.js";
 import { dataOf, outcomeOf } from "../dev/testing/apiChecks.js";
 import { apiClient } from "../dev/testing/serverNetwork.js";
+import { tokenFor } from "../dev/testing/testRestaurant.js";
 import { setUpTestServer } from "../dev/testing/testServer.js";
 
 const server = setUpTestServer();
@@ -24,6 +25,8 @@ function admin(commandLine, { input, databaseUrl = server.databaseUrl } = {}) {
 
 const signIn = (credentials) => apiClient(server).post("/sign-in", credentials);
 const tryKey = (token) => outcomeOf(apiClient(server, { token }).get("/storefront/status"));
+const tryToken = (token, { id: tenantId }, url = "/orders") =>
+	outcomeOf(apiClient(server, { token, tenantId }).get(url));
 
 test("add-tenant works on an empty database, and prints only JSON", async () => {
 	const database = await createThrowAwayDatabase();
@@ -69,6 +72,78 @@ test("grant gives a user another tenant", async () => {
 	admin(`grant --email ${login.email} --tenant ${other.id}`);
 
 	expect((await dataOf(signIn(login))).tenants).toHaveLength(2);
+});
+
+test("revoke takes one tenant away, and leaves the user signed in to the other", async () => {
+	const other = await server.addRestaurant();
+	const operator = await server.addOperator([restaurant, other]);
+	const token = await tokenFor(server, operator);
+
+	admin(`revoke --email ${operator.email} --tenant ${restaurant.id}`);
+
+	expect(await tryToken(token, restaurant)).toBe("403 forbidden");
+	expect(await tryToken(token, other)).toBe("ok");
+});
+
+test("revoke signs out a user who has no tenant left", async () => {
+	const token = await tokenFor(server, login);
+
+	admin(`revoke --email ${login.email} --tenant ${restaurant.id}`);
+
+	expect(await tryToken(token, restaurant)).toBe("401 unauthenticated");
+});
+
+test("set-role applies to a user who is signed in", async () => {
+	const token = await tokenFor(server, login);
+
+	admin(`set-role --email ${login.email} --role admin`);
+
+	expect(await tryToken(token, restaurant, "/sales?range=today")).toBe("ok");
+});
+
+test("list-users gives a tenant's users, by email", async () => {
+	await server.addRestaurant();
+
+	const users = JSON.parse(admin(`list-users --tenant ${restaurant.id}`).stdout);
+
+	expect(users).toEqual(
+		["admin", "staff"].map((role) => ({
+			id: expect.any(String),
+			email: restaurant.logins[role].email,
+			role,
+			tenantIds: [restaurant.id],
+		})),
+	);
+});
+
+test("list-users without a tenant also gives a user who has none", async () => {
+	await server.ask("revokeTenants", { ...login, tenantIds: [restaurant.id] });
+
+	const users = JSON.parse(admin("list-users").stdout);
+
+	expect(users).toContainEqual(expect.objectContaining({ email: login.email, tenantIds: [] }));
+});
+
+test("list-tenants gives each tenant's details", () => {
+	const { id, name, timezone, currency, locale } = restaurant;
+
+	const tenants = JSON.parse(admin("list-tenants").stdout);
+
+	expect(tenants).toContainEqual({ id, name, timezone, currency, locale, adminLogin: true });
+});
+
+test("edit-tenant changes only what it is given, and the next poll has it", async () => {
+	admin(`edit-tenant --tenant ${restaurant.id} --name Léon --timezone europe/paris`);
+
+	const { tenant } = await dataOf(restaurant.webAdmin.get("/orders"));
+	expect(tenant).toMatchObject({ name: "Léon", timezone: "Europe/Paris", locale: "en-GB" });
+});
+
+test("edit-tenant with nothing to change says so", () => {
+	expect(admin(`edit-tenant --tenant ${restaurant.id}`)).toMatchObject({
+		status: 1,
+		stderr: "Give a name, a time zone or a locale to change\n",
+	});
 });
 
 test("set-password replaces the password", async () => {

@@ -39,7 +39,7 @@ export function createFakeApi({ clock }) {
 		addRestaurant: (details) => addRestaurant(server, details),
 		addOperator: (restaurants) => addOperator(server, restaurants),
 		takeBackup,
-		/** Runs addTenant, addUser or removeUser. */
+		/** Runs one of storage.js's admin commands. */
 		ask: async (command, details) => commands[command](details),
 	};
 	return server;

@@ -4,6 +4,7 @@ import { hasPassed } from "@passbell/domain/deadlines.js";
 import { DEFAULT_WORKFLOW, tenantAt } from "@passbell/domain/ordering.js";
 import { NO_RECEIPT_WORDS } from "@passbell/domain/printing/layouts.js";
 import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
+import union from "lodash/union.js";
 import pLimit from "p-limit";
 import { newSecret, sha256 } from "../../server/secrets.js";
 import { deadlinesIn, recordWrite, storedIn } from "./tenantData.js";
@@ -102,6 +103,19 @@ export function createStorageInMemory({ onTenantChanged }) {
 		addUser(details) {
 			const id = randomUUID();
 			users.set(id, { ...details, id });
+		},
+		grantTenants({ email, tenantIds }) {
+			const user = userWithEmail(email);
+			user.tenantIds = union(user.tenantIds, tenantIds);
+		},
+		revokeTenants({ email, tenantIds }) {
+			const user = userWithEmail(email);
+			user.tenantIds = user.tenantIds.filter((id) => !tenantIds.includes(id));
+			if (user.tenantIds.length > 0) return;
+			for (const [key, { userId }] of logins) if (userId === user.id) logins.delete(key);
+		},
+		setRole({ email, role }) {
+			userWithEmail(email).role = role;
 		},
 		removeUser({ email }) {
 			users.delete(userWithEmail(email).id);

@@ -1,5 +1,12 @@
 // The real server, in a process of its own that serverProcess.js steers by messages.
-import { addUser, removeUser, setPassword } from "../../server/accounts/manage.js";
+import {
+	addUser,
+	grantTenants,
+	removeUser,
+	revokeTenants,
+	setPassword,
+	setRole,
+} from "../../server/accounts/manage.js";
 import { openDatabase } from "../../server/database/pool.js";
 import { startServer } from "../../server/start.js";
 import { addTenant, setAdminLogin } from "../../server/tenants/manage.js";
@@ -34,6 +41,9 @@ const commands = {
 	resetClock: () => (clockOffset = 0),
 	addTenant: (details) => addTenant(db, details),
 	addUser: (details) => addUser(db, details),
+	grantTenants: (details) => grantTenants(db, details),
+	revokeTenants: (details) => revokeTenants(db, details),
+	setRole: (details) => setRole(db, details),
 	setPassword: (details) => setPassword(db, details),
 	removeUser: (details) => removeUser(db, details),
 	setAdminLogin: (tenantId, isOn) => setAdminLogin(db, tenantId, isOn),

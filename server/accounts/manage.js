@@ -4,10 +4,14 @@ import { ROLES } from "@passbell/domain/roles.js";
 import { signInFields } from "@passbell/domain/signIn.js";
 import { choice, invalidField, parse, record } from "@passbell/domain/validation.js";
 import * as v from "valibot";
-import { uuidOrNull } from "../database/documents.js";
 import { forgetFailedSignIns } from "../limits/signIns.js";
+import { knownTenantId } from "../tenants/manage.js";
+import { endLoginsWithoutTenant } from "./queries.js";
 
 const MIN_PASSWORD_LENGTH = 8;
+
+const GRANT = "INSERT INTO memberships (user_id, tenant_id) VALUES ($1, $2) ON CONFLICT DO NOTHING";
+const REVOKE = "DELETE FROM memberships WHERE user_id = $1 AND tenant_id = $2";
 
 const fields = {
 	email: v.pipe(
@@ -19,7 +23,9 @@ const fields = {
 		v.minLength(MIN_PASSWORD_LENGTH, `Password needs at least ${MIN_PASSWORD_LENGTH} characters`),
 	),
 };
-const newUserSchema = record({ ...fields, role: choice("Role", ROLES) });
+const role = choice("Role", ROLES);
+const newUserSchema = record({ ...fields, role });
+const roleSchema = record({ email: fields.email, role });
 const passwordSchema = record(fields);
 const emailSchema = record({ email: fields.email });
 
@@ -35,18 +41,50 @@ export async function addUser(db, details) {
 		);
 		if (!user) throw invalidField("email", `There is already a user with the email ${email}`);
 		await forgetFailedSignIns(tx, email);
-		return { ...user, tenantIds: await addMemberships(tx, user.id, details.tenantIds) };
+		return { ...user, tenantIds: await changeMemberships(tx, GRANT, user.id, details.tenantIds) };
 	});
 }
 
 /** Gives a user more tenants, without signing them out. */
-export async function grantTenants(db, details) {
-	const { email } = parse(emailSchema, details);
+export function grantTenants(db, details) {
 	return db.transaction(async (tx) => {
-		const [user] = await tx.query("SELECT id, email, role FROM users WHERE email = $1", [email]);
-		if (!user) throw notFound("user");
-		return { ...user, tenantIds: await addMemberships(tx, user.id, details.tenantIds) };
+		const user = await findUser(tx, details);
+		return { ...user, tenantIds: await changeMemberships(tx, GRANT, user.id, details.tenantIds) };
 	});
+}
+
+/** Takes tenants away from a user, who is signed out only if none is left. */
+export function revokeTenants(db, details) {
+	return db.transaction(async (tx) => {
+		const user = await findUser(tx, details);
+		const tenantIds = await changeMemberships(tx, REVOKE, user.id, details.tenantIds);
+		await endLoginsWithoutTenant(tx, [user.id]);
+		return { ...user, tenantIds };
+	});
+}
+
+/** Applies from the user's next call, without signing them out. */
+export async function setRole(db, details) {
+	const { email, role } = parse(roleSchema, details);
+	const [user] = await db.query(
+		"UPDATE users SET role = $2 WHERE email = $1 RETURNING id, email, role",
+		[email, role],
+	);
+	if (!user) throw notFound("user");
+	return user;
+}
+
+/** By email. With a tenant's id, only that tenant's users. */
+export async function listUsers(db, tenantId) {
+	return db.query(
+		`SELECT * FROM (
+			SELECT id, email, role,
+				ARRAY(SELECT tenant_id FROM memberships WHERE user_id = id) AS "tenantIds"
+			FROM users
+		) AS listed
+		WHERE $1::uuid IS NULL OR $1 = ANY ("tenantIds") ORDER BY email`,
+		[tenantId === undefined ? null : await knownTenantId(db, tenantId)],
+	);
 }
 
 /** Signs the user out everywhere, and lifts any lock-out. */
@@ -72,17 +110,17 @@ export async function removeUser(db, details) {
 	return user;
 }
 
-/** Returns the ids of all the user's tenants. */
-async function addMemberships(tx, userId, tenantIds = []) {
+async function findUser(db, details) {
+	const { email } = parse(emailSchema, details);
+	const [user] = await db.query("SELECT id, email, role FROM users WHERE email = $1", [email]);
+	if (!user) throw notFound("user");
+	return user;
+}
+
+/** Runs GRANT or REVOKE for each tenant, and returns the ids of all that the user then has. */
+async function changeMemberships(tx, sql, userId, tenantIds = []) {
 	if (tenantIds.length === 0) throw invalidField("tenant", "At least one tenant is required");
-	for (const id of tenantIds) {
-		const [tenant] = await tx.query("SELECT id FROM tenants WHERE id = $1", [uuidOrNull(id)]);
-		if (!tenant) throw invalidField("tenant", `There is no tenant with the id ${id}`);
-		await tx.query(
-			"INSERT INTO memberships (user_id, tenant_id) VALUES ($1, $2) ON CONFLICT DO NOTHING",
-			[userId, tenant.id],
-		);
-	}
+	for (const id of tenantIds) await tx.query(sql, [userId, await knownTenantId(tx, id)]);
 	const rows = await tx.query("SELECT tenant_id FROM memberships WHERE user_id = $1", [userId]);
 	return rows.map((row) => row.tenant_id);
 }

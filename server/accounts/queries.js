@@ -99,6 +99,17 @@ export async function findRevoked(db, credentials, now) {
 	return rows.map(({ position }) => position);
 }
 
+/** Signs out those of these users who have no tenant left to work in. */
+export async function endLoginsWithoutTenant(db, userIds) {
+	await db.query(
+		`DELETE FROM logins WHERE user_id = ANY ($1) AND NOT EXISTS (
+			SELECT FROM memberships JOIN tenants ON tenants.id = tenant_id
+			WHERE user_id = logins.user_id AND admin_login
+		)`,
+		[userIds],
+	);
+}
+
 export async function pruneLogins(db, now) {
 	await db.query("DELETE FROM logins WHERE expires_at <= $1", [new Date(now)]);
 }

@@ -1,6 +1,14 @@
 import { invalidField } from "@passbell/domain/validation.js";
-import { addUser, grantTenants, removeUser, setPassword } from "../accounts/manage.js";
-import { addTenant, rotateKey, setAdminLogin } from "../tenants/manage.js";
+import {
+	addUser,
+	grantTenants,
+	listUsers,
+	removeUser,
+	revokeTenants,
+	setPassword,
+	setRole,
+} from "../accounts/manage.js";
+import { addTenant, editTenant, listTenants, rotateKey, setAdminLogin } from "../tenants/manage.js";
 
 const one = { type: "string" };
 const many = { type: "string", multiple: true };
@@ -13,6 +21,13 @@ export const COMMANDS = [
 		options: { name: one, timezone: one, currency: one, locale: one },
 		run: addTenant,
 	},
+	{
+		name: "edit-tenant",
+		usage: "--tenant ID [--name N] [--timezone Z] [--locale L]",
+		options: { tenant: one, name: one, timezone: one, locale: one },
+		run: (db, { tenant, ...details }) => editTenant(db, tenant, details),
+	},
+	{ name: "list-tenants", usage: "", options: {}, run: listTenants },
 	{
 		name: "add-user",
 		usage: "--email E --role staff|admin|operator --tenant ID [--tenant ID] < password",
@@ -27,6 +42,18 @@ export const COMMANDS = [
 		run: (db, { email, tenant }) => grantTenants(db, { email, tenantIds: tenant }),
 	},
 	{
+		name: "revoke",
+		usage: "--email E --tenant ID [--tenant ID]",
+		options: { email: one, tenant: many },
+		run: (db, { email, tenant }) => revokeTenants(db, { email, tenantIds: tenant }),
+	},
+	{
+		name: "set-role",
+		usage: "--email E --role staff|admin|operator",
+		options: { email: one, role: one },
+		run: setRole,
+	},
+	{
 		name: "set-password",
 		usage: "--email E < password",
 		options: { email: one },
@@ -34,6 +61,12 @@ export const COMMANDS = [
 		run: setPassword,
 	},
 	{ name: "remove-user", usage: "--email E", options: { email: one }, run: removeUser },
+	{
+		name: "list-users",
+		usage: "[--tenant ID]",
+		options: { tenant: one },
+		run: (db, { tenant }) => listUsers(db, tenant),
+	},
 	{
 		name: "rotate-key",
 		usage: "--tenant ID",

@@ -4,6 +4,8 @@ import { notFound } from "@passbell/domain/refusal.js";
 import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
 import { timezoneNamed } from "@passbell/domain/time.js";
 import { invalidField, parse, record, requiredText } from "@passbell/domain/validation.js";
+import * as v from "valibot";
+import { endLoginsWithoutTenant } from "../accounts/queries.js";
 import { uuidOrNull } from "../database/documents.js";
 import { newSecret, sha256 } from "../secrets.js";
 
@@ -12,6 +14,11 @@ const tenantSchema = record({
 	timezone: requiredText("Time zone"),
 	currency: requiredText("Currency"),
 	locale: requiredText("Locale"),
+});
+const editSchema = record({
+	name: v.optional(requiredText("Name")),
+	timezone: v.optional(requiredText("Time zone")),
+	locale: v.optional(requiredText("Locale")),
 });
 
 /** The storefront key is given out this once; only its hash is kept. */
@@ -35,6 +42,42 @@ export async function addTenant(db, details) {
 	return { id, storefrontKey };
 }
 
+/** The currency can't be changed, as every stored amount is in it. */
+export async function editTenant(db, tenantId, details) {
+	const { name, timezone, locale } = parse(editSchema, details);
+	if (!name && !timezone && !locale) {
+		throw invalidField("name", "Give a name, a time zone or a locale to change");
+	}
+	const [tenant] = await db.query(
+		`UPDATE tenants SET name = coalesce($2, name), timezone = coalesce($3, timezone),
+			locale = coalesce($4, locale), settings_revision = settings_revision + 1,
+			reservations_revision = reservations_revision + 1
+		WHERE id = $1 RETURNING id, name, timezone, currency, locale`,
+		[
+			uuidOrNull(tenantId),
+			name,
+			timezone && knownTimezone(timezone),
+			locale && knownLocale(locale),
+		],
+	);
+	if (!tenant) throw notFound("tenant");
+	return tenant;
+}
+
+/** By name. */
+export function listTenants(db) {
+	return db.query(
+		`SELECT id, name, timezone, currency, locale, admin_login AS "adminLogin"
+		FROM tenants ORDER BY name, id`,
+	);
+}
+
+export async function knownTenantId(db, id) {
+	const [tenant] = await db.query("SELECT id FROM tenants WHERE id = $1", [uuidOrNull(id)]);
+	if (!tenant) throw invalidField("tenant", `There is no tenant with the id ${id}`);
+	return tenant.id;
+}
+
 export async function rotateKey(db, tenantId) {
 	const storefrontKey = newSecret();
 	const [tenant] = await db.query(
@@ -53,15 +96,11 @@ export function setAdminLogin(db, tenantId, adminLogin) {
 			[uuidOrNull(tenantId), adminLogin],
 		);
 		if (!tenant) throw notFound("tenant");
-		await tx.query(
-			`DELETE FROM logins
-			WHERE user_id IN (SELECT user_id FROM memberships WHERE tenant_id = $1)
-			AND NOT EXISTS (
-				SELECT FROM memberships JOIN tenants ON tenants.id = tenant_id
-				WHERE user_id = logins.user_id AND admin_login
-			)`,
-			[tenant.id],
-		);
+		const members = await tx.query("SELECT user_id FROM memberships WHERE tenant_id = $1", [
+			tenant.id,
+		]);
+		const userIds = members.map((member) => member.user_id);
+		await endLoginsWithoutTenant(tx, userIds);
 		return { id: tenant.id, adminLogin };
 	});
 }
