@@ -1,6 +1,7 @@
+import { businessDayAt, businessDayOn } from "@passbell/domain/businessDay.js";
 import { moneyFormatter } from "@passbell/domain/money.js";
 import { formatDate, localDate, localTime } from "@passbell/domain/time.js";
-import { createContext, use } from "react";
+import { createContext, use, useMemo } from "react";
 import { useStore } from "zustand";
 
 export const WorkspaceContext = createContext(null);
@@ -31,10 +32,17 @@ export function useServerTime(select) {
 	return useStore(useWorkspace().serverClock, ({ shownTime }) => select(shownTime));
 }
 
-/** The restaurant's date, which turns over at its own midnight. */
+/** The restaurant's calendar date, which turns over at its own midnight. */
 export function useToday() {
 	const timezone = useTimezone();
 	return useServerTime((now) => localDate(now, timezone));
+}
+
+/** The `{date, start, end}` of the day that orders and money now count on. */
+export function useBusinessDay() {
+	const tenant = useTenant((whole) => whole);
+	const date = useServerTime((now) => businessDayAt(now, tenant).date);
+	return useMemo(() => businessDayOn(date, tenant), [date, tenant]);
 }
 
 /** A function that shows an instant as "19:42" today, and as "6 Jan 19:42" on any other day. */

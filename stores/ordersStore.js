@@ -1,8 +1,8 @@
+import { businessDayAt } from "@passbell/domain/businessDay.js";
 import { isWorthKeeping } from "@passbell/domain/orders/board.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { unreadableAfter } from "@passbell/domain/orders/unreadable.js";
 import { isUnfinished } from "@passbell/domain/printing/jobs.js";
-import { todayBounds } from "@passbell/domain/time.js";
 import { EventEmitter } from "eventemitter3";
 import isEqual from "fast-deep-equal";
 import { createStore } from "zustand/vanilla";
@@ -111,8 +111,8 @@ export function createOrdersStore() {
 		unfinishedIds: () =>
 			[...store.getState().byId.values()].filter(isUnfinished).map(({ id }) => id),
 
-		forgetEarlierDays(now, { timezone }) {
-			const today = todayBounds(now, timezone);
+		forgetEarlierDays(now, tenant) {
+			const today = businessDayAt(now, tenant);
 			keepOnly((order) => isWorthKeeping(order, today.start, now));
 		},
 

@@ -7,7 +7,7 @@
 // A cursor is "AFTER.STAMP", where AFTER is the last change that the reader has. Between the pages
 // of a fresh load it is "AFTER-START.STAMP", where START is the last change before the load began.
 // The stamp is that of the later change.
-import { todayBounds } from "@passbell/domain/time.js";
+import { businessDayAt } from "@passbell/domain/businessDay.js";
 import { invalidField } from "@passbell/domain/validation.js";
 
 export const FEED_PAGE_SIZE = 200;
@@ -21,7 +21,7 @@ export async function readFeed(since, { stored, tenant, changeNumber, changeStam
 	if (since === cursorAt(latest)) return { orders: [], cursor: since, hasMore: false };
 
 	const isLoading = loadStart !== undefined;
-	const dayStart = isLoading && todayBounds(now, tenant.timezone).start;
+	const dayStart = isLoading && businessDayAt(now, tenant).start;
 	const found = isLoading
 		? await stored.orders.onBoard({
 				after,
