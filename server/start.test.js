@@ -87,7 +87,7 @@ describe("when PostgreSQL fails in the middle of a write", () => {
 	let outcome;
 
 	beforeAll(async () => {
-		await server.ask("query", "ALTER TABLE orders ADD CHECK (search_name <> 'zelda')");
+		await server.ask("query", "ALTER TABLE orders ADD CHECK (search_keys !~ 'zelda')");
 		restaurant = await server.addRestaurant();
 		const order = anOrderRequest({ ...CUSTOMER, draftId: (await restaurant.placeDraft()).id });
 		outcome = await outcomeOf(restaurant.storefront.post("/storefront/orders", order, withKey()));

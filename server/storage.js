@@ -7,6 +7,7 @@ import { orderQueries } from "./orders/queries.js";
 import { paymentQueries } from "./payments/queries.js";
 import { reservationQueries } from "./reservations/queries.js";
 import { salesQueries } from "./sales/queries.js";
+import { searchQueries } from "./search/queries.js";
 import { settingQueries } from "./settings/queries.js";
 import { lockRestaurant, tenantQueries } from "./tenants/queries.js";
 import { createWriteQueues } from "./tenants/writeQueues.js";
@@ -49,6 +50,7 @@ function storedFor(db, tenantId, counters) {
 		deadlines: deadlineQueries(db, tenantId),
 		reservations: reservationQueries(db, tenantId),
 		sales: salesQueries(db, tenantId),
+		search: searchQueries(db, tenantId),
 		settings: settingQueries(db, tenantId),
 		tenant: tenantQueries(db, tenantId),
 		idempotencyKeys: idempotencyQueries(db, tenantId),

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { searchTerms } from "@passbell/domain/orders/history.js";
 import { salesDays } from "@passbell/domain/sales.js";
+import { searchTerms } from "@passbell/domain/search.js";
 import { createThrowAwayDatabase } from "../dev/database.js";
 import { createStorageInMemory } from "../dev/fakeApi/storage.js";
 import { aPlacedOrder, NOW } from "../dev/testing/ruleFixtures.js";
@@ -102,6 +102,7 @@ describe.each([
 
 		await changeOrders((orders) => orders.save({ ...order, customerName: "Zoë Laurent" }));
 
-		expect(await stored.orders.finished({ before: 2, terms: searchTerms("zoe") })).toHaveLength(1);
+		const search = { terms: searchTerms("zoe"), openBelow: 0, finishedBelow: 2 };
+		expect(await stored.search.orders(search)).toHaveLength(1);
 	});
 });

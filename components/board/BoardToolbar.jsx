@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useHasRoom, useIsLandscape, useStyles } from "../../hooks/useTheme.js";
-import { HistoryDialog } from "../history/index.js";
 import { OrderingBadges } from "../pause/index.js";
+import { SearchDialog } from "../search/index.js";
 import { Button, Column, Row } from "../ui/index.js";
 import AllDayDialog from "./AllDayDialog.jsx";
 import BoardFilters from "./BoardFilters.jsx";
@@ -33,16 +33,16 @@ export default function BoardToolbar() {
 						onPress={() => setDialog("allDay")}
 					/>
 					<Button
-						label="History"
+						label="Search"
 						icon="search"
 						iconOnly={!hasRoomForButtonLabels}
-						onPress={() => setDialog("history")}
+						onPress={() => setDialog("search")}
 					/>
 				</Row>
 			</Row>
 			{!isLandscape && <BoardFilters />}
 			{dialog === "allDay" && <AllDayDialog onClose={close} />}
-			{dialog === "history" && <HistoryDialog onClose={close} />}
+			{dialog === "search" && <SearchDialog onClose={close} />}
 		</Column>
 	);
 }

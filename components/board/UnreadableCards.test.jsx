@@ -12,13 +12,13 @@ test("an unreadable order has a card that says to update Passbell, also once sil
 	expect(device.speaker.isRinging).toBe(false);
 });
 
-test("History lists an unreadable order among the others", async () => {
+test("Search lists an unreadable order among the others", async () => {
 	const { restaurant, placeOrder } = await openApp({ venue: await aVenueOnNewerServer() });
 	for (const order of [UNREADABLE, { customerName: "Zoë" }]) {
 		await moveElsewhere(restaurant, await placeOrder(order), ...TO_COMPLETED);
 	}
 
-	await tap("History");
+	await tap("Search");
 
 	expect(await screen.findByText("#2 · Zoë")).toBeVisible();
 	expect(screen.getByText("Update Passbell to see order #1")).toBeVisible();

@@ -1,13 +1,8 @@
-import { DAY, MINUTE, SECOND } from "@passbell/domain/time.js";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { MINUTE, SECOND } from "@passbell/domain/time.js";
+import { screen } from "@testing-library/react-native";
 import { fill, killApp, openApp, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
 import { aVenue, reconnect } from "../../dev/testing/testTablet.js";
-import {
-	cancelElsewhere,
-	moveElsewhere,
-	TO_COMPLETED,
-	TO_READY,
-} from "../../dev/testing/webAdmin.js";
+import { cancelElsewhere, moveElsewhere, TO_READY } from "../../dev/testing/webAdmin.js";
 
 async function placeAndMove({ restaurant }, details, statuses) {
 	return moveElsewhere(restaurant, await restaurant.placeOrder(details), ...statuses);
@@ -162,63 +157,6 @@ describe("a cancellation from elsewhere", () => {
 
 		expect(await screen.findByText("All caught up")).toBeVisible();
 		expect(screen.queryByText(NOTICE)).toBeNull();
-	});
-});
-
-describe("History", () => {
-	async function openHistoryOf(names) {
-		const venue = await aVenue();
-		for (const customerName of names) await placeAndMove(venue, { customerName }, TO_COMPLETED);
-		await venue.clock.advance(3 * DAY);
-		const rig = await openApp({ venue });
-		await tap("History");
-		await rig.clock.advance(SECOND);
-		return rig;
-	}
-
-	async function search({ clock }, text) {
-		await fill("Search by number, name or phone", text);
-		await clock.advance(SECOND);
-	}
-
-	test("finds a finished order by name", async () => {
-		const rig = await openHistoryOf(["Zoë Hart", "Marek Novak"]);
-
-		await search(rig, "zoe");
-
-		await waitFor(() => expect(screen.queryByText("#2 · Marek")).toBeNull());
-		expect(await screen.findByText("#1 · Zoë")).toBeVisible();
-	});
-
-	test("opens the detail of an order from an earlier day, with Reprint", async () => {
-		await openHistoryOf(["Zoë Hart"]);
-
-		await tap("#1 · Zoë");
-
-		expect(await screen.findByText("Margherita")).toBeVisible();
-		expect(screen.getByRole("button", { name: /^Reprint/ })).toBeVisible();
-	});
-
-	test("fetches the next page at the end of the list", async () => {
-		await openHistoryOf(Array.from({ length: 60 }, () => "Ana"));
-
-		fireEvent(await screen.findByLabelText("Finished orders"), "endReached");
-
-		await waitFor(() =>
-			expect(screen.getByLabelText("Finished orders").props.data).toHaveLength(60),
-		);
-	});
-
-	test("offers to try again when a search fails", async () => {
-		const rig = await openHistoryOf(["Zoë Hart"]);
-		rig.network.cut();
-		await search(rig, "zoe");
-		await screen.findByText("Couldn’t load orders");
-		rig.network.restore();
-
-		await tap("Try again");
-
-		expect(await screen.findByText("#1 · Zoë")).toBeVisible();
 	});
 });
 

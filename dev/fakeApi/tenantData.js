@@ -2,12 +2,12 @@ import { draftDeadline, hasPassed, orderDeadline } from "@passbell/domain/deadli
 import { MAX_MISSED_LISTED, missedAt } from "@passbell/domain/orders/answering.js";
 import { isOutstanding } from "@passbell/domain/orders/balance.js";
 import { adjustedBy } from "@passbell/domain/orders/basket.js";
-import { searchKeys } from "@passbell/domain/orders/history.js";
 import { wantedAt } from "@passbell/domain/orders/later.js";
 import { awaitsSlip } from "@passbell/domain/orders/slips.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { notFound } from "@passbell/domain/refusal.js";
 import { UNSOLD_STATUSES } from "@passbell/domain/sales.js";
+import { matcherFor, orderKeys } from "@passbell/domain/search.js";
 import { toIso } from "@passbell/domain/time.js";
 import sortBy from "lodash/sortBy.js";
 import sumBy from "lodash/sumBy.js";
@@ -65,11 +65,6 @@ export function storedIn(data) {
 							awaitsSlip(order, dayStart) ||
 							order.changeNumber > loadStart),
 				),
-			finished: async ({ before, terms }) =>
-				all("orders")
-					.filter((order) => !isOpen(order) && Number(order.number) < before)
-					.filter((order) => !terms || matches(order, terms))
-					.reverse(),
 			missedSince: async (instant) =>
 				sortBy(all("orders"), missedAt)
 					.filter((order) => Date.parse(missedAt(order)) >= instant)
@@ -113,6 +108,16 @@ export function storedIn(data) {
 			between: async (span) =>
 				sortBy(all("reservations"), "time").filter(({ time }) => isWithin(span, time)),
 			save: saving("reservations"),
+		},
+
+		search: {
+			async orders({ terms, openBelow, finishedBelow }) {
+				const matches = matcherFor(terms);
+				const found = all("orders")
+					.filter((order) => order.number < (isOpen(order) ? openBelow : finishedBelow))
+					.filter((order) => matches(orderKeys(order)));
+				return sortBy(found, isOpen).reverse();
+			},
 		},
 
 		sales: {
@@ -191,13 +196,4 @@ function totalDue(orders) {
 
 function isWithin({ start, end }, instant) {
 	return start <= Date.parse(instant) && Date.parse(instant) < end;
-}
-
-function matches(order, { number, phone, words }) {
-	const keys = searchKeys(order);
-	return (
-		order.number === number ||
-		(phone !== null && keys.phone.includes(phone)) ||
-		(words !== null && words.every((word) => keys.name.includes(word)))
-	);
 }

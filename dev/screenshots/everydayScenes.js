@@ -25,8 +25,6 @@ export const EVERYDAY_SCENES = {
 	"order-cancel": visit([], "min late", "Cancel order"),
 	"order-reprint": visit([], "min late", "Reprint"),
 	"order-mark-paid": visit([], "Collect £", "Mark paid"),
-	history: visit([], "History"),
-	"history-order": visit([], "History", "Completed"),
 	pause: visit([], "Pause"),
 	busy: visit([], "Busy"),
 

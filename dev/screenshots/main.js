@@ -8,6 +8,7 @@ import { findFaultyControls } from "./controls.js";
 import { EVERYDAY_SCENES } from "./everydayScenes.js";
 import { FEED_SCENES } from "./feedScenes.js";
 import { MONEY_SCENES } from "./moneyScenes.js";
+import { SEARCH_SCENES } from "./searchScenes.js";
 import { createStage } from "./stage.js";
 import { TROUBLE_SCENES } from "./troubleScenes.js";
 import { WRITE_SCENES } from "./writeScenes.js";
@@ -32,6 +33,7 @@ const LOOKS = {
 const filter = process.argv[2] ?? "";
 const scenes = Object.entries({
 	...EVERYDAY_SCENES,
+	...SEARCH_SCENES,
 	...FEED_SCENES,
 	...MONEY_SCENES,
 	...WRITE_SCENES,

@@ -47,6 +47,7 @@ const workflow = {
 const INPUTS = {
 	signIn: { email: "sam@example.test", password: "a test password" },
 	getFeed: { since: "0" },
+	searchOrders: { q: "ana", before: "open-10", finishedOnly: false },
 	searchHistory: { q: "ana", before: "10" },
 	moveOrder: { version, status: "ready", prepMinutes: 10, rejectReason: "No" },
 	markOrderPaid: { version, method: "cash" },

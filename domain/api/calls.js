@@ -4,6 +4,7 @@ import { orderCalls } from "./calls/orders.js";
 import { paymentCalls } from "./calls/payments.js";
 import { reservationCalls } from "./calls/reservations.js";
 import { salesCalls } from "./calls/sales.js";
+import { searchCalls } from "./calls/search.js";
 import { serviceCalls } from "./calls/service.js";
 import { settingsCalls } from "./calls/settings.js";
 import { storefrontCalls } from "./calls/storefront.js";
@@ -41,6 +42,7 @@ export const CALLS = {
 	...ticketCalls,
 	...draftCalls,
 	...reservationCalls,
+	...searchCalls,
 	...tenantCalls,
 	...salesCalls,
 	...settingsCalls,

@@ -5,6 +5,7 @@ import {
 	checkTogether,
 	choice,
 	dateAndTime,
+	flag,
 	isBlank,
 	list,
 	MAX_NOTE_LENGTH,
@@ -138,6 +139,11 @@ export const payDraftSchema = record({ method, tillId: optionalText("Till ID") }
 
 const before = cursor(/^\d{1,15}$/);
 
+export const orderSearchSchema = record({
+	q: optionalText("Search"),
+	before: cursor(/^(open-)?\d{1,15}$/),
+	finishedOnly: v.optional(flag("Finished only"), false),
+});
 export const historyQuerySchema = record({ q: optionalText("Search"), before });
 export const outstandingQuerySchema = record({ before });
 export const feedQuerySchema = record({ since: cursor(/^\d{1,15}(-\d{1,15})?(\.\d{1,18})?$/) });

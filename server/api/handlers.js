@@ -5,6 +5,7 @@ import { ticketHandlers } from "../orders/ticketHandlers.js";
 import { paymentHandlers } from "../payments/handlers.js";
 import { reservationHandlers } from "../reservations/handlers.js";
 import { salesHandlers } from "../sales/handlers.js";
+import { searchHandlers } from "../search/handlers.js";
 import { serviceHandlers } from "../service/handlers.js";
 import { settingsHandlers } from "../settings/handlers.js";
 import { storefrontHandlers } from "../storefront/handlers.js";
@@ -28,6 +29,7 @@ export const HANDLERS = {
 	...ticketHandlers,
 	...draftHandlers,
 	...reservationHandlers,
+	...searchHandlers,
 	...tenantHandlers,
 	...salesHandlers,
 	...settingsHandlers,

@@ -1,6 +1,5 @@
 import { shouldRecordPoll } from "@passbell/domain/ordering.js";
 import { MISSED_NEWS_FOR } from "@passbell/domain/orders/answering.js";
-import { HISTORY_PAGE_SIZE, searchTerms } from "@passbell/domain/orders/history.js";
 import {
 	cancelOrder,
 	delayOrder,
@@ -23,14 +22,6 @@ export const orderHandlers = {
 
 	getOrder: ({ id }, { stored }) => stored.orders.find(id),
 
-	async searchHistory({ query: { q, before } }, { stored }) {
-		const found = await stored.orders.finished({
-			before: Number(before ?? Number.MAX_SAFE_INTEGER),
-			terms: q && searchTerms(q),
-		});
-		return pageOf(found, HISTORY_PAGE_SIZE);
-	},
-
 	async listMissedOrders(_request, { stored, now }) {
 		const missed = await stored.orders.missedSince(now - MISSED_NEWS_FOR);
 		return { orders: missed.map(({ id, number, refundDue }) => ({ id, number, refundDue })) };
@@ -52,10 +43,10 @@ export const orderHandlers = {
 	},
 };
 
-/** @param found the highest number first, and more than a page of them if another page follows */
-export function pageOf(found, size) {
+/** @param found more than a page of orders if another page follows */
+export function pageOf(found, size, cursorAfter = (order) => order.number) {
 	const orders = found.slice(0, size);
-	return { orders, next: found.length > size ? orders.at(-1).number : null };
+	return { orders, next: found.length > size ? cursorAfter(orders.at(-1)) : null };
 }
 
 /** Makes the handler that applies one of the lifecycle's changes to the order in the URL. */

@@ -1,9 +1,9 @@
 import { orderDeadline } from "@passbell/domain/deadlines.js";
 import { MAX_MISSED_LISTED, missedAt } from "@passbell/domain/orders/answering.js";
 import { adjustedBy } from "@passbell/domain/orders/basket.js";
-import { HISTORY_PAGE_SIZE, searchKeys } from "@passbell/domain/orders/history.js";
 import { slipDueAt, slipsWantedSince } from "@passbell/domain/orders/slips.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
+import { orderKeys } from "@passbell/domain/search.js";
 import { documentsOf, findDocument } from "../database/documents.js";
 import { FEED_PAGE_SIZE } from "./feed.js";
 
@@ -39,19 +39,6 @@ const BOARD = feedPage(`
 	) AS ids
 	JOIN orders USING (id)`);
 
-// The inner query reads the history index alone; only the page that it picks is fetched whole.
-const finishedWhere = (condition) => `
-	SELECT (SELECT document FROM orders WHERE tenant_id = $1 AND number = page.number) FROM (
-		SELECT number FROM orders
-		WHERE tenant_id = $1 AND NOT is_open AND number < $2 AND (${condition})
-		ORDER BY number DESC LIMIT ${HISTORY_PAGE_SIZE + 1}
-	) AS page ORDER BY number DESC`;
-
-const FINISHED = finishedWhere("true");
-const FINISHED_MATCHING = finishedWhere(
-	"number::text = $3 OR strpos(search_phone, $4) > 0 OR search_name LIKE ALL ($5)",
-);
-
 const MISSED = `
 	SELECT document FROM orders WHERE tenant_id = $1 AND missed_at >= $2
 	ORDER BY missed_at DESC LIMIT ${MAX_MISSED_LISTED}`;
@@ -84,14 +71,6 @@ export function orderQueries(db, tenantId, counters) {
 				new Date(slipsWantedSince(dayStart)),
 			]),
 
-		/** Highest number first. `terms` come from `searchTerms`; with null, every order matches. */
-		finished({ before, terms }) {
-			if (!terms) return list(FINISHED, [before]);
-			// Search words are letters and digits, so none holds a wildcard.
-			const patterns = terms.words && terms.words.map((word) => `%${word}%`);
-			return list(FINISHED_MATCHING, [before, terms.number, terms.phone, patterns]);
-		},
-
 		missedSince: (instant) => list(MISSED, [new Date(instant)]),
 
 		nextNumber: () => String(counters.orderNumber + 1),
@@ -110,7 +89,6 @@ export function orderQueries(db, tenantId, counters) {
 }
 
 function columnsOf(order) {
-	const { name, phone } = searchKeys(order);
 	return {
 		number: order.number,
 		change_number: order.changeNumber,
@@ -123,8 +101,7 @@ function columnsOf(order) {
 		status: order.status,
 		is_open: isOpen(order),
 		slip_due_at: slipDueAt(order),
-		search_name: name,
-		search_phone: phone,
+		search_keys: orderKeys(order),
 		deadline_at: orderDeadline(order),
 		missed_at: missedAt(order),
 		document: order,

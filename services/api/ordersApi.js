@@ -11,7 +11,6 @@ export function createOrdersApi(request) {
 		fetchEvenIfUnreadable,
 		fetchOrder: (id) => fetchEvenIfUnreadable(id).then(requireReadable),
 
-		/** @param {{q: string, before?: string}} query `before` is the last page's `next` */
-		searchHistory: (query) => requestOrders(request, "searchHistory", { query }),
+		searchOrders: (body) => requestOrders(request, "searchOrders", { body }),
 	};
 }

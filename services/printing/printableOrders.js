@@ -2,7 +2,7 @@ import { owesPaper } from "@passbell/domain/printing/jobs.js";
 import { EventEmitter } from "eventemitter3";
 
 /**
- * The orders that print jobs are for. Most are on the board; one from History or from an earlier
+ * The orders that print jobs are for. Most are on the board; one from Search or from an earlier
  * day is held here, in memory only, for as long as it has a job.
  */
 export function createPrintableOrders({ board, jobs, api }) {

@@ -22,7 +22,7 @@ async function aFailedTicket() {
 	return Object.assign(rig, { order });
 }
 
-/** A kitchen with no rules, and an order that only History still has. */
+/** A kitchen with no rules, and an order that only Search still has. */
 async function anOldOrder() {
 	const rig = await aKitchen([]);
 	const { restaurant, clock } = rig;
@@ -131,7 +131,7 @@ test("a waiting reprint is dropped when its order is cancelled", async () => {
 	expect(ticketsOn(kitchen)).toEqual([]);
 });
 
-test("an order from History prints, and stays off the board", async () => {
+test("an order from Search prints, and stays off the board", async () => {
 	const { kitchen, kitchenId, order, workspace } = await anOldOrder();
 
 	workspace.printing.reprintOrder(order, kitchenId);
@@ -141,7 +141,7 @@ test("an order from History prints, and stays off the board", async () => {
 	expect(workspace.orders.getState().byId.size).toBe(0);
 });
 
-test("a waiting reprint from History outlasts a restart", async () => {
+test("a waiting reprint from Search outlasts a restart", async () => {
 	const { clock, kitchen, kitchenId, order, workspace, restart } = await anOldOrder();
 	kitchen.setState({ isUnplugged: true });
 	workspace.printing.reprintOrder(order, kitchenId);

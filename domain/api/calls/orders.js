@@ -4,7 +4,6 @@ import {
 	delaySchema,
 	feedQuerySchema,
 	finishSchema,
-	historyQuerySchema,
 	moveSchema,
 	versionSchema,
 } from "../../orders/schemas.js";
@@ -15,7 +14,6 @@ import {
 	missedOrdersShape,
 	orderShape,
 	tenantShape,
-	textOrNull,
 } from "../shapes.js";
 
 const orders = v.array(orderShape);
@@ -48,15 +46,6 @@ export const orderCalls = {
 		access: "staff",
 		summary: "Get an order",
 		reply: orderShape,
-	},
-	searchHistory: {
-		method: "GET",
-		path: "/order-history",
-		access: "staff",
-		summary: "Find finished orders by number, phone or name",
-		description: "The highest number comes first. Pass `next` as `before` until it is null.",
-		query: historyQuerySchema,
-		reply: v.object({ orders, next: textOrNull }),
 	},
 	listMissedOrders: {
 		method: "GET",

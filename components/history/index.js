@@ -1,1 +1,0 @@
-export { default as HistoryDialog } from "./HistoryDialog.jsx";
