@@ -1,3 +1,4 @@
+import { nameKey } from "../names.js";
 import { HOUR, MINUTE } from "../time.js";
 import { agesFrom, releasedAt, wantedAt } from "./later.js";
 import { awaitsSlip } from "./slips.js";
@@ -65,7 +66,7 @@ export function itemCount({ items }) {
 export function itemsToCook(orders) {
 	const dishes = new Map();
 	for (const { name, qty } of orders.filter(isInKitchen).flatMap((order) => order.items)) {
-		const key = name.normalize("NFC").toLowerCase();
+		const key = nameKey(name);
 		const dish = dishes.get(key) ?? { name, qty: 0 };
 		dishes.set(key, { ...dish, qty: dish.qty + qty });
 	}

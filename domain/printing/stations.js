@@ -1,4 +1,5 @@
 // A station is a place that gets tickets, such as "kitchen". The web admin calls it a printer ID.
+import { nameKey } from "../names.js";
 import { isReceiptRule } from "./layouts.js";
 
 /** The station of a slip that follows a copy which no rule asked for. */
@@ -46,13 +47,8 @@ function printsEverything({ categories = [] }) {
 /** A test of whether any of these rules asks for an item. */
 function listedBy(rules) {
 	if (rules.some(printsEverything)) return () => true;
-	const listed = new Set(rules.flatMap((rule) => rule.categories).map(categoryKey));
-	return ({ category }) => Boolean(category) && listed.has(categoryKey(category));
-}
-
-/** Through upper case, so that "Soßen" matches "SOSSEN". */
-function categoryKey(category) {
-	return category.normalize("NFKC").toUpperCase().replace(/\s+/g, " ");
+	const listed = new Set(rules.flatMap((rule) => rule.categories).map(nameKey));
+	return ({ category }) => Boolean(category) && listed.has(nameKey(category));
 }
 
 function isOnAny(tickets, index) {
