@@ -14,6 +14,7 @@ export const DEFAULT_WORKFLOW = {
 	usePreparing: true,
 	pauseWhenUnwatched: true,
 	answerMinutes: DEFAULT_ANSWER_MINUTES,
+	dayEndsAt: 0,
 };
 
 const UNWATCHED_AFTER = 5 * MINUTE;

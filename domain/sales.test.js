@@ -1,8 +1,8 @@
-import { NOW } from "../dev/testing/ruleFixtures.js";
-import { averageOrderValue, salesDays, salesSummary } from "./sales.js";
+import fc from "fast-check";
+import { aTenant, NOW } from "../dev/testing/ruleFixtures.js";
+import { averageOrderValue, salesDays, salesSummary, sharesOf } from "./sales.js";
 
-const summaryOf = (range, sales = []) =>
-	salesSummary(salesDays(range, NOW, "Europe/London"), sales);
+const summaryOf = (range, sales = []) => salesSummary(salesDays(range, NOW, aTenant()), sales);
 
 test.each([
 	["today", "2026-06-05"],
@@ -13,7 +13,9 @@ test.each([
 });
 
 test("days without sales are zero", () => {
-	const { daily } = summaryOf("7d", [{ date: "2026-06-03", type: "pickup", gross: 900, count: 1 }]);
+	const start = Date.parse("2026-06-03T00:00+01:00");
+
+	const { daily } = summaryOf("7d", [{ start, type: "pickup", gross: 900, count: 1 }]);
 
 	expect(daily.map(({ gross }) => gross)).toEqual([0, 0, 0, 0, 900, 0, 0]);
 });
@@ -23,4 +25,24 @@ test.each([
 	[0, 0, 0],
 ])("%i over %i orders averages %i", (gross, count, average) => {
 	expect(averageOrderValue(gross, count)).toBe(average);
+});
+
+test.each([
+	{ amounts: [100, 100, 100], shares: [34, 33, 33] },
+	{ amounts: [335, 335, 330], shares: [34, 33, 33] },
+	{ amounts: [104, 0, 896], shares: [10, 0, 90] },
+	{ amounts: [0, 0, 0], shares: [0, 0, 0] },
+])("$amounts have the shares $shares", ({ amounts, shares }) => {
+	expect(sharesOf(amounts)).toEqual(shares);
+});
+
+test("the shares of any sales add up to 100", () => {
+	fc.assert(
+		fc.property(fc.tuple(fc.integer({ min: 1 }), fc.nat(), fc.nat()), (amounts) => {
+			const [first, second, third] = sharesOf(amounts);
+
+			expect(first + second + third).toBe(100);
+		}),
+		{ seed: 15, numRuns: 500 },
+	);
 });

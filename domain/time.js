@@ -52,6 +52,10 @@ export function todayBounds(now, timezone) {
 	return dayBounds(localDate(now, timezone), timezone);
 }
 
+export function isWithin({ start, end }, isoTime) {
+	return start <= Date.parse(isoTime) && Date.parse(isoTime) < end;
+}
+
 /** 0 is Sunday. */
 export function weekday(date) {
 	return moment.utc(date).day();

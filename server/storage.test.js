@@ -3,7 +3,7 @@ import { salesDays } from "@passbell/domain/sales.js";
 import { searchTerms } from "@passbell/domain/search.js";
 import { createThrowAwayDatabase } from "../dev/database.js";
 import { createStorageInMemory } from "../dev/fakeApi/storage.js";
-import { aPlacedOrder, NOW } from "../dev/testing/ruleFixtures.js";
+import { aPlacedOrder, aTenant, NOW } from "../dev/testing/ruleFixtures.js";
 import { migrate } from "./database/migrate.js";
 import { openDatabase } from "./database/pool.js";
 import { createStorage } from "./storage.js";
@@ -92,7 +92,7 @@ describe.each([
 
 		await changeOrders((orders) => orders.save({ ...order, total: 500 }));
 
-		expect(await stored.sales.onDays(salesDays("today", NOW, "UTC"))).toMatchObject([
+		expect(await stored.sales.inSpans(salesDays("today", NOW, aTenant()))).toMatchObject([
 			{ gross: 500 },
 		]);
 	});

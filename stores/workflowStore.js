@@ -1,3 +1,4 @@
+import { dayEndTime } from "@passbell/domain/businessDay.js";
 import { Refusal } from "@passbell/domain/refusal.js";
 import { createStore } from "zustand/vanilla";
 
@@ -11,6 +12,7 @@ const WRITE_NAMES = {
 	pauseWhenUnwatched: turning("Pause when unwatched"),
 	answerMinutes: (minutes) =>
 		minutes ? `Set the answer limit to ${minutes} min` : "Turn the answer limit off",
+	dayEndsAt: (hour) => `End the day at ${dayEndTime(hour)}`,
 };
 
 /** `pending` holds the fields on their way to the server. The saved ones are part of the tenant. */

@@ -1,14 +1,14 @@
 import { formatDate } from "@passbell/domain/time.js";
 import { useState } from "react";
 import { counted, dotted } from "../../constants/wording.js";
-import { useMoney, useToday } from "../../hooks/useWorkspace.js";
+import { useBusinessDay, useMoney } from "../../hooks/useWorkspace.js";
 import { Button, Caption, Card, Column, Row, Text } from "../ui/index.js";
 import DailyChart from "./DailyChart.jsx";
 
 /** The chart under one day's figures. Thirty bars are each thinner than a finger, hence the arrows. */
 export default function DailyGross({ days, style }) {
 	const money = useMoney();
-	const today = useToday();
+	const today = useBusinessDay().date;
 	const last = days.length - 1;
 	const [chosen, setChosen] = useState(last);
 	const { date, gross, count } = days[chosen];

@@ -1,3 +1,5 @@
+import { dayEndTime, LATEST_DAY_END } from "@passbell/domain/businessDay.js";
+import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
 import { MAX_PREP_MINUTES, MIN_PREP_MINUTES } from "@passbell/domain/orders/promise.js";
 import { useStore } from "zustand";
 import { useIsOffline, useTenant, useWorkspace } from "../../hooks/useWorkspace.js";
@@ -12,7 +14,7 @@ export default function WorkflowSection() {
 	const isOffline = useIsOffline();
 
 	const controlOf = (name) => ({
-		value: { ...saved, ...pending }[name],
+		value: { ...DEFAULT_WORKFLOW, ...saved, ...pending }[name],
 		disabled: isOffline,
 		onChange: (value) => workflow.change({ [name]: value }),
 	});
@@ -53,6 +55,19 @@ export default function WorkflowSection() {
 				{...controlOf("pauseWhenUnwatched")}
 			/>
 			<AnswerLimitRows {...controlOf("answerMinutes")} />
+			<ListRow
+				icon="moon-outline"
+				title="Day ends at"
+				detail="If you trade past midnight, orders and money up to this time count with the evening before: on the board, in Sales and in the day report."
+			>
+				<Stepper
+					label="the day’s end"
+					min={0}
+					max={LATEST_DAY_END}
+					format={dayEndTime}
+					{...controlOf("dayEndsAt")}
+				/>
+			</ListRow>
 		</Page>
 	);
 }

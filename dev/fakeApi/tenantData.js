@@ -1,17 +1,16 @@
 import { draftDeadline, hasPassed, orderDeadline } from "@passbell/domain/deadlines.js";
 import { MAX_MISSED_LISTED, missedAt } from "@passbell/domain/orders/answering.js";
 import { isOutstanding } from "@passbell/domain/orders/balance.js";
-import { adjustedBy } from "@passbell/domain/orders/basket.js";
 import { wantedAt } from "@passbell/domain/orders/later.js";
 import { awaitsSlip } from "@passbell/domain/orders/slips.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { notFound } from "@passbell/domain/refusal.js";
-import { UNSOLD_STATUSES } from "@passbell/domain/sales.js";
 import { matcherFor, orderKeys } from "@passbell/domain/search.js";
-import { toIso } from "@passbell/domain/time.js";
+import { isWithin, toIso } from "@passbell/domain/time.js";
 import sortBy from "lodash/sortBy.js";
 import sumBy from "lodash/sumBy.js";
 import uniqueId from "lodash/uniqueId.js";
+import { salesAmong } from "./sales.js";
 
 /**
  * The queries of the server's subjects, over one tenant's data. A save replaces a field of `data`
@@ -120,20 +119,7 @@ export function storedIn(data) {
 			},
 		},
 
-		sales: {
-			onDays: async (days) =>
-				days.flatMap((day) =>
-					all("orders")
-						.filter(({ status }) => !UNSOLD_STATUSES.includes(status))
-						.filter((order) => isWithin(day, wantedAt(order)))
-						.map((order) => ({
-							date: day.date,
-							type: order.type,
-							gross: order.total - adjustedBy("tip", order),
-							count: 1,
-						})),
-				),
-		},
+		sales: salesAmong(() => all("orders")),
 
 		settings: {
 			read: async (name) => data.settings[name],
@@ -192,8 +178,4 @@ export function recordWrite(data, { keyHash, subject }) {
 
 function totalDue(orders) {
 	return { count: orders.length, amount: Math.abs(sumBy(orders, "amountDue")) };
-}
-
-function isWithin({ start, end }, instant) {
-	return start <= Date.parse(instant) && Date.parse(instant) < end;
 }

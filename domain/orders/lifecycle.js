@@ -1,8 +1,9 @@
 // Each change takes (order, parsed request, { tenant, rules, now, who }) and returns the changed
 // order or throws a Refusal. Storage then gives the order its next changeNumber.
+import { businessDayAt } from "../businessDay.js";
 import { ONLINE } from "../money.js";
 import { Refusal } from "../refusal.js";
-import { MINUTE, todayBounds, toIso } from "../time.js";
+import { MINUTE, toIso } from "../time.js";
 import { NOT_ANSWERED } from "./answering.js";
 import { settled } from "./balance.js";
 import { isLeftOver } from "./finishing.js";
@@ -74,7 +75,7 @@ export function fromStorefront(mark) {
 export function finishLeftOver(current, { version }, context) {
 	const { tenant, now } = context;
 	const order = nextVersion(current, version);
-	if (!isLeftOver(order, todayBounds(now, tenant.timezone).start, now)) {
+	if (!isLeftOver(order, businessDayAt(now, tenant).start, now)) {
 		throw new Refusal("not_allowed", `Order #${order.number} is not left from an earlier day`);
 	}
 	return order.status === "new"

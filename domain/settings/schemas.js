@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { LATEST_DAY_END } from "../businessDay.js";
 import { PAUSE_MINUTES } from "../ordering.js";
 import { MAX_ANSWER_MINUTES, MIN_ANSWER_MINUTES } from "../orders/answering.js";
 import { prepMinutes } from "../orders/schemas.js";
@@ -74,6 +75,7 @@ export const workflowSchema = record({
 	usePreparing: v.optional(flag("The Preparing step")),
 	pauseWhenUnwatched: v.optional(flag("Pause when unwatched")),
 	answerMinutes: v.nullish(wholeNumber("Answer limit", MIN_ANSWER_MINUTES, MAX_ANSWER_MINUTES)),
+	dayEndsAt: v.optional(wholeNumber("The day’s end", 0, LATEST_DAY_END)),
 });
 
 export const zonesSchema = record({

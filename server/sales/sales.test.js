@@ -1,5 +1,6 @@
 import { dataOf, walk } from "../../dev/testing/apiChecks.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
+import { changeWorkflow } from "../../dev/testing/webAdmin.js";
 
 const server = setUpTestServer();
 
@@ -31,6 +32,7 @@ test("sales are summed in all, by type and by day", async () => {
 			dinein: { gross: 0, count: 0 },
 		},
 		daily: [{ date: "2026-06-05", gross: 3250, count: 2 }],
+		hourly: expect.any(Array),
 	});
 });
 
@@ -64,6 +66,41 @@ test("25 October 2026 in Paris covers 25 hours", async () => {
 	const { daily } = await salesOf(restaurant, "30d");
 
 	expect(daily.slice(-3).map(({ gross }) => gross)).toEqual([1, 110, 1000]);
+});
+
+test("today is summed by the restaurant's own hours, even half an hour off UTC's", async () => {
+	const restaurant = await server.addRestaurant({ timezone: "Asia/Kolkata" });
+	await sell(restaurant, "2026-06-05T12:00+05:30", costing(1));
+	await sell(restaurant, "2026-06-05T12:59+05:30", costing(10));
+	await sell(restaurant, "2026-06-05T13:00+05:30", costing(100));
+
+	const { hourly } = await salesOf(restaurant, "today");
+
+	expect(hourly.slice(11, 15).map(({ gross }) => gross)).toEqual([0, 11, 100, 0]);
+});
+
+test.each([
+	["2026-03-29T23:30+01:00", 23],
+	["2026-06-05T23:30+01:00", 24],
+	["2026-10-25T23:30Z", 25],
+])("a sale at %s is in the last of that day's %i hours", async (instant, hourCount) => {
+	await server.clock.set(instant);
+	const restaurant = await server.addRestaurant();
+	await sell(restaurant, instant);
+
+	const { hourly } = await salesOf(restaurant, "today");
+
+	expect(hourly.map(({ count }) => count)).toEqual([...Array(hourCount - 1).fill(0), 1]);
+});
+
+test("when the day ends at 04:00, today at 01:30 on Saturday is still Friday", async () => {
+	const restaurant = await server.addRestaurant();
+	await changeWorkflow(restaurant, { dayEndsAt: 4 });
+	await sell(restaurant, "2026-06-05T03:59+01:00", costing(1));
+	await sell(restaurant, "2026-06-05T20:00+01:00", costing(10));
+	await sell(restaurant, "2026-06-06T01:30+01:00", costing(100));
+
+	expect(await salesOf(restaurant, "today")).toMatchObject({ to: "2026-06-05", gross: 110 });
 });
 
 test("a sum beyond 32 bits stays an exact number", async () => {

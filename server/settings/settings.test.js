@@ -11,6 +11,7 @@ const WORKFLOW = {
 	usePreparing: false,
 	pauseWhenUnwatched: false,
 	answerMinutes: 30,
+	dayEndsAt: 4,
 };
 const EVENINGS = ALWAYS_OPEN.map(({ day }) => ({
 	day,

@@ -7,6 +7,8 @@ export const salesCalls = {
 		path: "/sales",
 		access: "admins",
 		summary: "Sum up sales by order type and by day",
+		description:
+			"An order counts once accepted, on the day that it is for, at its total without tips. Rejected and cancelled orders don't count. Days end at the workflow's `dayEndsAt`.",
 		query: salesQuerySchema,
 		reply: salesShape,
 	},

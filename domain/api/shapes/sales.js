@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { ORDER_TYPES } from "../../orders/status.js";
-import { calendarDate, integer, minorUnits } from "./parts.js";
+import { calendarDate, described, instant, integer, minorUnits } from "./parts.js";
 
 const totals = { gross: minorUnits, count: integer };
 
@@ -10,4 +10,10 @@ export const salesShape = v.object({
 	...totals,
 	byType: v.object(v.entriesFromList(ORDER_TYPES, v.object(totals))),
 	daily: v.pipe(v.array(v.object({ date: calendarDate, ...totals })), v.nonEmpty()),
+	hourly: v.optional(
+		described(
+			v.array(v.object({ start: instant, ...totals })),
+			"For `today` only: each of the day's hours, so 23 or 25 when the clocks change",
+		),
+	),
 });

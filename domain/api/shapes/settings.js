@@ -11,6 +11,7 @@ export const workflowShape = v.object({
 	usePreparing: v.boolean(),
 	pauseWhenUnwatched: v.boolean(),
 	answerMinutes: described(v.nullish(integer), "How long a new order may wait; null for no limit"),
+	dayEndsAt: v.optional(described(integer, "The hour, 0 to 6, at which the business day ends")),
 });
 
 const intervals = v.array(v.object({ open: v.string(), close: v.string() }));
