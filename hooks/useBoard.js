@@ -8,17 +8,16 @@ import {
 } from "@passbell/domain/orders/board.js";
 import { isLeftOver, unpaidFirst } from "@passbell/domain/orders/finishing.js";
 import { punctuality } from "@passbell/domain/orders/promise.js";
-import { dayBounds, formatStopwatch, startOfMinute } from "@passbell/domain/time.js";
+import { formatStopwatch, startOfMinute } from "@passbell/domain/time.js";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { newOrders, shownStatus } from "../stores/ordersStore.js";
+import { newOrders, ordersInLanes, shownStatus } from "../stores/ordersStore.js";
 import {
+	useBusinessDay,
 	useOrders,
 	useServerTime,
 	useTenant,
-	useTimezone,
-	useToday,
 	useWorkspace,
 } from "./useWorkspace.js";
 
@@ -28,12 +27,6 @@ export function useFilter() {
 	// Only the two-hour filter depends on the time, and once a minute is often enough for it.
 	const now = useServerTime((time) => (filters.period === "today" ? 0 : startOfMinute(time)));
 	return (order) => passesFilters(order, filters, now);
-}
-
-function useTodayStart() {
-	const today = useToday();
-	const timezone = useTimezone();
-	return useMemo(() => dayBounds(today, timezone).start, [today, timezone]);
 }
 
 /** With the Preparing step off, its lane stays until it is empty. */
@@ -48,7 +41,7 @@ export function useLaneOrderIds(lane) {
 	const passes = useFilter();
 	return useOrders(
 		useShallow((state) =>
-			state.open
+			ordersInLanes(state)
 				.filter((order) => LANES[lane].includes(shownStatus(state, order)) && passes(order))
 				.sort(oldestFirst)
 				.map((order) => order.id),
@@ -75,7 +68,7 @@ export function useNewOrderCount() {
 
 export function useHiddenOrderCount() {
 	const passes = useFilter();
-	return useOrders(({ open }) => open.filter((order) => !passes(order)).length);
+	return useOrders((state) => ordersInLanes(state).filter((order) => !passes(order)).length);
 }
 
 export function useLateOrderCount() {
@@ -85,7 +78,7 @@ export function useLateOrderCount() {
 
 /** The orders that are still open from an earlier day, the unpaid ones first. */
 export function useLeftOverIds() {
-	const todayStart = useTodayStart();
+	const todayStart = useBusinessDay().start;
 	const now = useServerTime(startOfMinute);
 	return useOrders(
 		useShallow(({ open }) =>
@@ -99,7 +92,7 @@ export function useLeftOverIds() {
 
 /** Null until the server has answered, as the cache lacks the finished orders. */
 export function useAveragePrepMinutes() {
-	const todayStart = useTodayStart();
+	const todayStart = useBusinessDay().start;
 	const byId = useOrders((state) => (state.source === "server" ? state.byId : null));
 	return useMemo(
 		() => byId && averagePrepMinutes([...byId.values()], todayStart),
@@ -108,6 +101,6 @@ export function useAveragePrepMinutes() {
 }
 
 export function useHasOrdersToday() {
-	const todayStart = useTodayStart();
+	const todayStart = useBusinessDay().start;
 	return useOrders(({ byId }) => [...byId.values()].some((order) => beganSince(order, todayStart)));
 }

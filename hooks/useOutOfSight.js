@@ -14,18 +14,18 @@ const NUMBER_BOTTOM = 56;
 
 /** Of the orders that ring with no card or detail in sight: the one to name, and how many. */
 export function useRingingOutOfSight(isBoardShown) {
-	const { board, rewind } = useWorkspace();
+	const { board, later, rewind } = useWorkspace();
+	const quietIds = useStore(later, (state) => state.quietIds);
 	const openedIds = useStore(board, (state) => state.openedIds);
 	const scrolledAwayIds = useStore(board, (state) => state.scrolledAwayIds);
 	const passes = useFilter();
+	const rings = (order) => !quietIds.includes(order.id) && !rewind.wasAnswered(order);
 	const isInSight = (order) =>
 		openedIds.includes(order.id) ||
 		(isBoardShown && passes(order) && !scrolledAwayIds.includes(order.id));
 
 	const orders = useOrders(
-		useShallow((state) =>
-			newOrders(state).filter((order) => !isInSight(order) && !rewind.wasAnswered(order)),
-		),
+		useShallow((state) => newOrders(state).filter((order) => rings(order) && !isInSight(order))),
 	);
 	const order = useServerTime((now) => mostPressing(orders, now));
 	return { order, count: orders.length };

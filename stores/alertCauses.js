@@ -8,7 +8,7 @@ import { newOrders } from "./ordersStore.js";
  * All that a workspace has to sound for.
  * @param options.chimeSources see chimes.js
  */
-export function createAlertCauses({ watch, orders, rewind, notices, chimeSources }) {
+export function createAlertCauses({ watch, orders, later, rewind, notices, chimeSources }) {
 	// The cached board may be hours old, so it counts only once the server has had its chance.
 	const hasPolled = createStore(() => false);
 	watch.on("update", () => hasPolled.setState(true));
@@ -16,7 +16,9 @@ export function createAlertCauses({ watch, orders, rewind, notices, chimeSources
 
 	function waiting() {
 		const state = orders.getState();
-		const unanswered = newOrders(state).filter((order) => !rewind.wasAnswered(order));
+		const unanswered = newOrders(state).filter(
+			(order) => !rewind.wasAnswered(order) && !later.isQuiet(order),
+		);
 		return [...state.unreadable.filter(isRinging), ...unanswered.sort(oldestFirst)];
 	}
 
@@ -36,6 +38,6 @@ export function createAlertCauses({ watch, orders, rewind, notices, chimeSources
 		},
 
 		subscribe: (listener) =>
-			subscribeToAll([hasPolled, orders, rewind, notices, ...chimeSources], listener),
+			subscribeToAll([hasPolled, orders, later, rewind, notices, ...chimeSources], listener),
 	};
 }

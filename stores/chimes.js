@@ -2,20 +2,19 @@
 // lists a Message for each thing that is still news. Each sounds once, also across a restart.
 import { oldestFirst } from "@passbell/domain/orders/board.js";
 import { AUTO_ACCEPT } from "@passbell/domain/orders/placing.js";
-import { arrivalMessage } from "../services/alerts/messages.js";
+import { arrivalMessage, releaseMessage } from "../services/alerts/messages.js";
 
-export function orderChimes(orders) {
+/** An order is news while the last thing that happened to it is its auto-accept or its release. */
+export function orderChimes({ orders, later }) {
+	function chimesFor(order) {
+		const { what, who } = order.timeline.at(-1) ?? {};
+		if (what === "released") return [releaseMessage(order)];
+		if (who !== AUTO_ACCEPT) return [];
+		return [{ ...arrivalMessage(order), ...(later.isQuiet(order) && { isSilent: true }) }];
+	}
+
 	return {
 		subscribe: orders.subscribe,
-		getChimes: () =>
-			orders
-				.getState()
-				.open.filter(isUntouchedSinceAutoAccept)
-				.sort(oldestFirst)
-				.map(arrivalMessage),
+		getChimes: () => [...orders.getState().open].sort(oldestFirst).flatMap(chimesFor),
 	};
-}
-
-function isUntouchedSinceAutoAccept(order) {
-	return order.timeline.at(-1)?.who === AUTO_ACCEPT;
 }

@@ -27,6 +27,8 @@ export function createHoursStore({ request, lists, write }) {
 			fromSaved: (saved) => ({ specialDays: [], ...saved }),
 		}),
 
+		subscribe: (listener) => lists.onData(KEY, listener),
+
 		/** Only these days are sent, so another tablet's change to the rest stands. */
 		async saveDays(days) {
 			const saved = await write({

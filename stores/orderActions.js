@@ -1,3 +1,4 @@
+import { timeToCook } from "@passbell/domain/orders/promise.js";
 import { Refusal } from "@passbell/domain/refusal.js";
 import { PAYMENT_METHOD_LABELS, paymentName, statusLabel } from "../constants/orderLabels.js";
 import { counted } from "../constants/wording.js";
@@ -7,19 +8,27 @@ import { reviewOrderWrite } from "./orderReviews.js";
 export const LEFT_OVER = "leftOver";
 
 /** What staff can do to an order. Each action rejects with a message to show when it is not done. */
-export function createOrderActions({ api, write, orders, tenant }) {
+export function createOrderActions({ api, write, orders, tenant, serverClock }) {
 	const latest = (id) => orders.getState().byId.get(id);
 
-	/** Sends the version of the copy that staff saw. */
-	async function send({ id, number, version, status }, { name, call, body = {} }) {
+	function willHold({ requestedFor }, { status, prepMinutes }) {
+		const now = serverClock.now();
+		const start = timeToCook({ requestedFor, prepMinutes }, tenant.getState().tenant, now);
+		return status === "accepted" && start > now;
+	}
+
+	/** Sends the version of the copy that staff saw, and resolves to the order as it then is. */
+	async function send(order, { name, call, body = {} }) {
+		const { id, number, version, status } = order;
 		if (orders.getState().pending.has(id)) {
 			throw new Refusal("not_allowed", `The last change to #${number} is still being saved`);
 		}
 		// The card changes lane at once, and comes back if the move is not done.
 		const shownStatus = body.status && body.status !== "rejected" ? body.status : status;
-		orders.beginWrite(id, { call, shownStatus, version });
+		orders.beginWrite(id, { call, shownStatus, version, willHold: willHold(order, body) });
 		try {
 			orders.merge([await write({ name, call, subjectId: id, body: { ...body, version } })]);
+			return latest(id);
 		} catch (error) {
 			if (error.code !== "stale_version") throw error;
 			orders.merge([await api.fetchOrder(id)]);
@@ -69,6 +78,7 @@ export function createOrderActions({ api, write, orders, tenant }) {
 				call: "moveOrder",
 				body: { status: "rejected", rejectReason },
 			}),
+		start: (order) => send(order, { name: `Start #${order.number} now`, call: "startOrder" }),
 		cancel: (order, reason) =>
 			send(order, { name: `Cancel #${order.number}`, call: "cancelOrder", body: { reason } }),
 		delay: (order, minutes) =>

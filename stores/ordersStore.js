@@ -1,6 +1,6 @@
 import { businessDayAt } from "@passbell/domain/businessDay.js";
 import { isWorthKeeping } from "@passbell/domain/orders/board.js";
-import { isOpen } from "@passbell/domain/orders/status.js";
+import { isHeld, isOpen } from "@passbell/domain/orders/status.js";
 import { unreadableAfter } from "@passbell/domain/orders/unreadable.js";
 import { isUnfinished } from "@passbell/domain/printing/jobs.js";
 import { EventEmitter } from "eventemitter3";
@@ -15,6 +15,16 @@ export function shownStatus({ pending }, order) {
 
 export function newOrders(state) {
 	return state.open.filter((order) => shownStatus(state, order) === "new");
+}
+
+/** The open orders that wait in Later. Here too, an Accept that is on its way counts already. */
+export function laterOrders(state) {
+	return state.open.filter((order) => isShownAsHeld(state, order));
+}
+
+/** The other open orders, which have a card in a lane. */
+export function ordersInLanes(state) {
+	return state.open.filter((order) => !isShownAsHeld(state, order));
 }
 
 /**
@@ -116,7 +126,7 @@ export function createOrdersStore() {
 			keepOnly((order) => isWorthKeeping(order, today.start, now));
 		},
 
-		/** @param {{call: string, version: number, shownStatus: string}} write */
+		/** @param {{call: string, version: number, shownStatus: string, willHold: boolean}} write */
 		beginWrite: (id, write) => changePending((pending) => pending.set(id, write)),
 		endWrite: (id) => changePending((pending) => pending.delete(id)),
 	};
@@ -124,6 +134,11 @@ export function createOrdersStore() {
 
 export function indexed(byId) {
 	return { byId, open: [...byId.values()].filter(isOpen) };
+}
+
+function isShownAsHeld({ pending }, order) {
+	const write = pending.get(order.id);
+	return isHeld(order) || (write?.version === order.version && write.willHold);
 }
 
 function isNewer(order, heldCopy) {

@@ -5,6 +5,7 @@ import { createLifetime } from "../../services/lifetime.js";
 import { listenForNudges } from "../../services/nudge.js";
 import { createServerLists } from "../../services/serverLists.js";
 import { createCache } from "../../services/storage/cache.js";
+import { createLaterStore } from "../../stores/laterStore.js";
 import { createMissedOrdersStore } from "../../stores/missedOrdersStore.js";
 import { createNoticesStore } from "../../stores/noticesStore.js";
 import { unreadableNotices } from "../../stores/unreadableNotices.js";
@@ -62,7 +63,7 @@ export function openWorkspace({
 		cancellations,
 		missedOrders,
 		lists,
-		...wireOrders({ ordersApi, write, orders, tenant }),
+		...wireOrders({ ordersApi, write, orders, tenant, serverClock }),
 		...wireFrontOfHouse({ request, write, lists, serverClock, tenant }),
 		...(hasAdminRights(role) &&
 			wireAdmin({ request, write, lists, serverClock, tenant, appState })),
@@ -82,11 +83,14 @@ export function openWorkspace({
 			onClose,
 		}),
 	};
+	const { hours } = workspace;
+	const later = createLaterStore({ orders, hours, tenant, serverClock, connectivity });
 	const reviewers = { order: workspace.orderActions.reviewer, draft: workspace.drafts.reviewer };
 	const writeNotices = createWriteNotices({ writes, tenantId, reviewers, onClose });
 	const notices = createNoticesStore([
 		workspace.cancellations,
 		missedOrders,
+		later,
 		unreadableNotices(orders),
 		rewind,
 		...workspace.printing.noticeSources,
@@ -99,6 +103,7 @@ export function openWorkspace({
 	onClose(lists.close);
 	return {
 		...workspace,
+		later,
 		notices,
 		writeNotices,
 		started: start(watch.start),

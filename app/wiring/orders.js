@@ -3,9 +3,9 @@ import { createOrderActions } from "../../stores/orderActions.js";
 import { createOrderSearch } from "../../stores/orderSearch.js";
 
 /** What staff see of the orders and do to them. */
-export function wireOrders({ ordersApi, write, orders, tenant }) {
+export function wireOrders({ ordersApi, write, orders, tenant, serverClock }) {
 	return {
-		orderActions: createOrderActions({ api: ordersApi, write, orders, tenant }),
+		orderActions: createOrderActions({ api: ordersApi, write, orders, tenant, serverClock }),
 		board: createBoardStore(),
 		orderSearch: createOrderSearch({ api: ordersApi }),
 	};

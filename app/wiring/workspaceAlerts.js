@@ -8,15 +8,15 @@ import { orderChimes } from "../../stores/chimes.js";
 /** Starts the alerts of a workspace that has just opened. Returns a function that ends them. */
 export function startWorkspaceAlerts({
 	device: { backgroundWork, clock, log, storage },
-	workspace: { tenantId, watch, orders, rewind, notices },
+	workspace: { tenantId, watch, orders, later, rewind, notices },
 	notifier,
 	sounds,
 	appState,
 	preferences,
 }) {
-	const chimeSources = [orderChimes(orders)];
+	const chimeSources = [orderChimes({ orders, later })];
 	const orderAlerts = createOrderAlerts({
-		causes: createAlertCauses({ watch, orders, rewind, notices, chimeSources }),
+		causes: createAlertCauses({ watch, orders, later, rewind, notices, chimeSources }),
 		announced: createAnnounced({ storage, log, tenantId }),
 		clock,
 		notifier,

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useHasRoom, useIsLandscape, useStyles } from "../../hooks/useTheme.js";
+import { LaterButton } from "../later/index.js";
 import { OrderingBadges } from "../pause/index.js";
 import { SearchDialog } from "../search/index.js";
 import { Button, Column, Row } from "../ui/index.js";
@@ -24,6 +25,7 @@ export default function BoardToolbar() {
 					<GlanceStrip gap={hasRoomForBadgeLabels ? "xl" : "md"} />
 					<OrderingBadges iconOnly={!hasRoomForBadgeLabels} />
 				</Row>
+				<LaterButton />
 				{isLandscape && <BoardFilters />}
 				<Row>
 					<Button

@@ -54,7 +54,9 @@ describe("on Friday at 19:00, the staff's board", () => {
 	])("says “%s”", async (words, days) => {
 		await openWithHours(days);
 
-		expect(await screen.findByText(`${words} · The storefront is not taking orders`)).toBeVisible();
+		expect(
+			await screen.findByText(`${words} · The storefront takes no orders for now`),
+		).toBeVisible();
 	});
 
 	test("stops saying so when the restaurant opens", async () => {

@@ -1,4 +1,5 @@
 import { firstName, itemCount } from "@passbell/domain/orders/board.js";
+import { agesFrom } from "@passbell/domain/orders/later.js";
 import { isInKitchen } from "@passbell/domain/orders/status.js";
 import { formatElapsed, formatStopwatch, HOUR } from "@passbell/domain/time.js";
 import { StyleSheet } from "react-native";
@@ -8,7 +9,7 @@ import { useAnswerCountdown } from "../../hooks/useBoard.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useMoney, useServerTime } from "../../hooks/useWorkspace.js";
 import { useIsUnconfirmed } from "../../hooks/useWrites.js";
-import { DueChip, PromiseChip, SetbackChips } from "../orders/index.js";
+import { DueChip, PromiseChip, RequestedTime, SetbackChips } from "../orders/index.js";
 import { TicketChip } from "../printers/index.js";
 import { Chip, Column, Icon, Row, Text } from "../ui/index.js";
 
@@ -31,6 +32,7 @@ export default function OrderSummary({ order, timing }) {
 				</Text>
 				<Age order={order} tone={order.status === "new" ? "brand" : AGE_TONES[timing]} />
 			</Row>
+			{order.requestedFor && <RequestedTime order={order} />}
 			<Row gap="xs">
 				<Icon name={type.icon} size="sm" tone="muted" />
 				<Text numberOfLines={1}>{dotted(type.label, order.tableLabel ?? firstName(order))}</Text>
@@ -55,7 +57,7 @@ export default function OrderSummary({ order, timing }) {
 function Age({ order, tone }) {
 	const timeLeft = useAnswerCountdown(order);
 	const age = useServerTime((now) => {
-		const elapsed = now - Date.parse(order.createdAt);
+		const elapsed = now - Date.parse(agesFrom(order));
 		const showsSeconds = order.status === "new" && elapsed < HOUR;
 		return showsSeconds ? formatStopwatch(elapsed) : formatElapsed(elapsed);
 	});

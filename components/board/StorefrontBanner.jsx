@@ -15,7 +15,7 @@ export default function StorefrontBanner() {
 	if (closure) {
 		const message = dotted(
 			closedUntil(closure.opening, today),
-			"The storefront is not taking orders",
+			"The storefront takes no orders for now",
 		);
 		return <Banner tone="info" icon="moon" message={message} />;
 	}

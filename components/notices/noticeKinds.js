@@ -28,6 +28,14 @@ export const NOTICE_KINDS = {
 		],
 	},
 	...PRINT_FAILURE_KINDS,
+	timeToStart: {
+		tone: "danger",
+		icon: "alarm",
+		buttons: [
+			{ label: "Open", run: ({ board }, { id }) => board.openOrder(id) },
+			{ label: "Got it", run: ({ later }, { id }) => later.acknowledge(id) },
+		],
+	},
 	notDone: {
 		tone: "danger",
 		icon: "alert-circle",

@@ -41,7 +41,7 @@ export default function DetailActions({ order, prepMinutes }) {
 					<UndoButton order={order} />
 				</TapGuard>
 			</Row>
-			<TapGuard showing={order.status}>
+			<TapGuard showing={order.heldUntil ?? order.status}>
 				<NextStepButton primary order={order} prepMinutes={prepMinutes} style={styles.main} />
 				{!isOpen(order) && <SettleButton primary {...settleProps} style={styles.main} />}
 			</TapGuard>

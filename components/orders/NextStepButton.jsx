@@ -1,10 +1,12 @@
 import { asksAboutPayment } from "@passbell/domain/orders/balance.js";
-import { nextStatus } from "@passbell/domain/orders/status.js";
+import { isHeld, nextStatus } from "@passbell/domain/orders/status.js";
 import { moveLabel, STATUS_LOOKS } from "../../constants/orderLabels.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useToast } from "../../hooks/useToast.js";
 import { useTenant, useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button } from "../ui/index.js";
+import StartNowButton from "./StartNowButton.jsx";
 
 /**
  * Moves an order one step along its path.
@@ -14,7 +16,12 @@ export default function NextStepButton({ order, prepMinutes, ...buttonProps }) {
 	const { orderActions, board } = useWorkspace();
 	const status = useTenant((tenant) => nextStatus(order, tenant.workflow));
 	const canWrite = useCanWrite(order.id);
-	const [move] = useAction(() => orderActions.move(order, { status, prepMinutes }));
+	const toast = useToast();
+	const [move] = useAction(async () => {
+		const moved = await orderActions.move(order, { status, prepMinutes });
+		if (moved?.heldUntil) toast("success", `#${order.number} waits in Later`);
+	});
+	if (isHeld(order)) return <StartNowButton order={order} {...buttonProps} />;
 	if (!status) return null;
 
 	function handlePress() {

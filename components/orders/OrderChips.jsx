@@ -1,3 +1,4 @@
+import { isHeld } from "@passbell/domain/orders/status.js";
 import { STATUS_LOOKS, statusLabel, TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { useIsUnconfirmed, useIsWriting } from "../../hooks/useWrites.js";
 import { Chip } from "../ui/index.js";
@@ -20,6 +21,7 @@ function StatusChip({ order }) {
 	const isUnconfirmed = useIsUnconfirmed(order.id);
 	if (isUnconfirmed) return <Chip label="Not confirmed" icon="hourglass" tone="brand" />;
 	if (isWriting) return <Chip label="Saving…" />;
+	if (isHeld(order)) return <Chip label="Later" icon="time-outline" tone="info" />;
 	return (
 		<Chip label={statusLabel(order.type, order.status)} tone={STATUS_LOOKS[order.status].tone} />
 	);

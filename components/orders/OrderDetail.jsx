@@ -9,6 +9,7 @@ import DetailActions from "./DetailActions.jsx";
 import OrderChips from "./OrderChips.jsx";
 import OrderContents from "./OrderContents.jsx";
 import PromisePanel from "./PromisePanel.jsx";
+import RequestedTime from "./RequestedTime.jsx";
 import SetbackChips from "./SetbackChips.jsx";
 
 /** @param props.pastOrder the copy to show when the order is too old for the tablet to hold */
@@ -22,6 +23,7 @@ export default function OrderDetail({ orderId, pastOrder, onClose }) {
 			title={`#${order.number}`}
 			chips={
 				<>
+					{order.requestedFor && <RequestedTime order={order} />}
 					<OrderChips order={order} />
 					<AnswerChip order={order} />
 					<SetbackChips order={order} />

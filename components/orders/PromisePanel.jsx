@@ -1,13 +1,14 @@
 import {
-	currentPrepMinutes,
 	DELAY_MINUTES,
 	MAX_PREP_MINUTES,
 	MIN_PREP_MINUTES,
+	prepMinutesFor,
 } from "@passbell/domain/orders/promise.js";
-import { isInKitchen } from "@passbell/domain/orders/status.js";
+import { isHeld, isInKitchen } from "@passbell/domain/orders/status.js";
 import { localTime } from "@passbell/domain/time.js";
 import { StyleSheet } from "react-native";
 import { useAction } from "../../hooks/useAction.js";
+import { useDayAndTime } from "../../hooks/useLater.js";
 import { useServerTime, useTenant, useTimezone, useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button, Card, Row, Stepper, TapGuard, Text } from "../ui/index.js";
@@ -15,14 +16,17 @@ import PromiseChip from "./PromiseChip.jsx";
 
 /** Sets the prep time before Accept, and puts the promised time back while the order is cooking. */
 export default function PromisePanel({ order, prepMinutes, onChange }) {
-	if (order.status === "new") return <PrepTime chosenMinutes={prepMinutes} onChange={onChange} />;
+	if (order.status === "new") {
+		return <PrepTime order={order} chosenMinutes={prepMinutes} onChange={onChange} />;
+	}
+	if (isHeld(order)) return <StartTime order={order} />;
 	if (isInKitchen(order) && order.promisedAt) return <PromisedTime order={order} />;
 	return null;
 }
 
-function PrepTime({ chosenMinutes, onChange }) {
+function PrepTime({ order, chosenMinutes, onChange }) {
 	const tenant = useTenant((current) => current);
-	const defaultMinutes = useServerTime((now) => currentPrepMinutes(tenant, now));
+	const defaultMinutes = useServerTime((now) => prepMinutesFor(order, tenant, now));
 
 	return (
 		<Card raised caption="Prep time">
@@ -35,6 +39,19 @@ function PrepTime({ chosenMinutes, onChange }) {
 				value={chosenMinutes ?? defaultMinutes}
 				onChange={onChange}
 			/>
+		</Card>
+	);
+}
+
+function StartTime({ order }) {
+	const dayAndTime = useDayAndTime();
+
+	return (
+		<Card raised caption="Goes to the kitchen">
+			<Text size="md" weight="bold">
+				{dayAndTime(order.heldUntil)}
+			</Text>
+			<Text tone="muted">{order.prepMinutes} min to prepare</Text>
 		</Card>
 	);
 }

@@ -45,6 +45,8 @@ function describe(entry, order) {
 	switch (entry.what) {
 		case "placed":
 			return "Placed online";
+		case "released":
+			return "Sent to the kitchen";
 		case "paid":
 			return dotted("Paid", PAYMENT_METHOD_LABELS[entry.method]);
 		case "refunded":

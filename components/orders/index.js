@@ -9,5 +9,7 @@ export { default as OrderDetail } from "./OrderDetail.jsx";
 export { default as PaymentMethodSelect } from "./PaymentMethodSelect.jsx";
 export { default as PaymentQuestion } from "./PaymentQuestion.jsx";
 export { default as PromiseChip } from "./PromiseChip.jsx";
+export { default as RequestedTime } from "./RequestedTime.jsx";
 export { default as SetbackChips } from "./SetbackChips.jsx";
+export { default as StartNowButton } from "./StartNowButton.jsx";
 export { default as UndoButton } from "./UndoButton.jsx";

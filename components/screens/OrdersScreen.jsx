@@ -1,6 +1,7 @@
 import { needsCard } from "@passbell/domain/orders/unreadable.js";
 import { useStore } from "zustand";
 import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
+import { ordersInLanes } from "../../stores/ordersStore.js";
 import { AlertsOffBanner, SoundOffBanner } from "../alerts/index.js";
 import {
 	BoardToolbar,
@@ -15,7 +16,7 @@ import { SteadyArea } from "../ui/index.js";
 
 export default function OrdersScreen() {
 	const hasCards = useOrders(
-		({ open, unreadable }) => open.length > 0 || unreadable.some(needsCard),
+		(state) => ordersInLanes(state).length > 0 || state.unreadable.some(needsCard),
 	);
 	const { board } = useWorkspace();
 	const openedIds = useStore(board, (state) => state.openedIds);

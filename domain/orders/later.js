@@ -8,13 +8,12 @@ export function isWaitingForItsTime(order) {
 	return isHeld(order) || (order.status === "new" && Boolean(order.requestedFor));
 }
 
-/** A new order for later doesn't ring while the restaurant is closed, until it is time to cook it. */
-export function waitsQuietly(order, { tenant, hours }, now) {
-	return (
-		order.status === "new" &&
-		timeToCook(order, tenant, now) > now &&
-		!isOpenAt(hours, now, tenant.timezone)
+/** While the restaurant is closed, an order for later makes no sound until it is time to cook it. */
+export function quietOrders(orders, { tenant, hours }, now) {
+	const early = orders.filter(
+		(order) => isWaitingForItsTime(order) && timeToCook(order, tenant, now) > now,
 	);
+	return early.length > 0 && isOpenAt(hours, now, tenant.timezone) ? [] : early;
 }
 
 /** The instant that gives an order its day, on the board and in sales. */

@@ -19,15 +19,29 @@ export function isAboutTheRestaurant(notificationId) {
 
 export function arrivalMessage(order) {
 	if (order.isUnreadable) return unreadableMessage(order);
-	const { id, number, status, type } = order;
+	const { id, number, status } = order;
 	const isWaiting = status === "new";
 	return {
 		id: `order/${id}`,
 		sound: isWaiting ? "newOrder" : "chime",
 		title: `New order #${number} — ${isWaiting ? "open app to accept" : "accepted automatically"}`,
-		body: dotted(TYPE_LOOKS[type].label, counted(itemCount(order), "item")),
+		body: dotted(order.requestedFor && "For later", summaryOf(order)),
 		data: { orderId: id },
 	};
+}
+
+export function releaseMessage(order) {
+	return {
+		id: `release/${order.id}`,
+		sound: "chime",
+		title: `Time to start order #${order.number}`,
+		body: summaryOf(order),
+		data: { orderId: order.id },
+	};
+}
+
+function summaryOf(order) {
+	return dotted(TYPE_LOOKS[order.type].label, counted(itemCount(order), "item"));
 }
 
 function unreadableMessage(order) {

@@ -1,8 +1,10 @@
+import { isHeld } from "@passbell/domain/orders/status.js";
+
 /** A tap on a notification highlights its order, or offers Reprint for what has not printed. */
 export function followNotificationTaps({ notifications, current }) {
 	function open({ orderId, noticeKind }) {
 		const { workspace } = current.getState();
-		if (orderId) workspace?.board.highlight(orderId);
+		if (orderId && workspace) showOrder(orderId, workspace);
 		if (noticeKind === "unprinted") workspace?.printing.troubles.openList();
 	}
 
@@ -10,4 +12,11 @@ export function followNotificationTaps({ notifications, current }) {
 		// Any earlier, the tap that launched the app would find no board.
 		if (isStarted && !before.isStarted) notifications.onTap(open);
 	});
+}
+
+/** A held order has no card, so its detail opens instead. */
+function showOrder(orderId, { board, orders }) {
+	const order = orders.getState().byId.get(orderId);
+	board.highlight(orderId);
+	if (order && isHeld(order)) board.openOrder(orderId);
 }

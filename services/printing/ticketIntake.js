@@ -1,3 +1,4 @@
+import { papersOf } from "@passbell/domain/orders/papers.js";
 import { isUnclaimed } from "@passbell/domain/orders/tickets.js";
 import { newJob, PRINTABLE_KINDS, reviewed } from "@passbell/domain/printing/jobs.js";
 import { printersFor } from "@passbell/domain/printing/mappings.js";
@@ -27,13 +28,23 @@ export function createTicketIntake({ device, records, setup, memory, jobs, order
 		for (const { ticket, order } of unclaimedIn(received, now)) {
 			const toUse = printersFor(ticket, { printers, mappings }, deviceId);
 			if (inHand.has(ticket.id) || !toUse.some((printer) => withRoom.includes(printer))) continue;
-			const mayHavePrinted = ticket.state !== "due" || memory.wasSent(ticket.id);
+			const mayHavePrinted =
+				ticket.state !== "due" || memory.wasSent(ticket.id) || wasPrintedAhead(ticket, order);
 			for (const { id: printerId } of toUse) {
 				added.push(newJob({ id: device.newId(), order, ticket, printerId, now, mayHavePrinted }));
 			}
 			withRoom = printersWithRoom(printers, [...jobs.all(), ...added]);
 		}
 		return added;
+	}
+
+	/** Staff may have printed an order for later by hand, before this tablet heard of its release. */
+	function wasPrintedAhead({ kind }, order) {
+		if (!order.requestedFor) return false;
+		const unreported = jobs.getState().papers.filter(({ orderId }) => orderId === order.id);
+		return [...papersOf(order), ...unreported].some(
+			(paper) => !paper.ticketId && paper.kind === kind,
+		);
 	}
 
 	return {

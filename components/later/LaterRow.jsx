@@ -1,0 +1,56 @@
+import { firstName, itemCount } from "@passbell/domain/orders/board.js";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { TYPE_LOOKS } from "../../constants/orderLabels.js";
+import { counted, dotted } from "../../constants/wording.js";
+import { useStyles } from "../../hooks/useTheme.js";
+import { useMoney, useWhen, useWorkspace } from "../../hooks/useWorkspace.js";
+import { useIsUnconfirmed } from "../../hooks/useWrites.js";
+import { DueChip, RequestedTime, StartNowButton } from "../orders/index.js";
+import { Chip, Row, Tappable, Text } from "../ui/index.js";
+
+/** An order has no `heldUntil` for as long as its Accept is on its way to the server. */
+function LaterRow({ order }) {
+	const styles = useStyles(createStyles);
+	const { board } = useWorkspace();
+	const money = useMoney();
+	const when = useWhen();
+	const isUnconfirmed = useIsUnconfirmed(order.id);
+	const { id, number, type, tableLabel, total, heldUntil } = order;
+
+	return (
+		<Row gap="md" style={styles.row}>
+			<Tappable
+				accessibilityHint="Opens the order"
+				onPress={() => board.openOrder(id)}
+				style={styles.summary}
+			>
+				<Row wrap>
+					<RequestedTime order={order} />
+					{order.allergyNote && <Chip label="Allergy" icon="warning" tone="danger" />}
+					<DueChip order={order} />
+					{isUnconfirmed && <Chip label="Not confirmed" icon="cloud-offline" tone="brand" />}
+				</Row>
+				<Text size="md" weight="semibold" numberOfLines={1}>
+					{dotted(`#${number}`, TYPE_LOOKS[type].label, tableLabel ?? firstName(order))}
+				</Text>
+				<Text tone="muted">
+					{dotted(
+						counted(itemCount(order), "item"),
+						money(total),
+						heldUntil && `Starts ${when(heldUntil)}`,
+					)}
+				</Text>
+			</Tappable>
+			<StartNowButton order={order} tone="info" />
+		</Row>
+	);
+}
+
+export default memo(LaterRow);
+
+const createStyles = ({ colors, space }) =>
+	StyleSheet.create({
+		row: { borderBottomWidth: 1, borderColor: colors.line },
+		summary: { flex: 1, gap: space.xs, paddingVertical: space.md },
+	});

@@ -1,0 +1,1 @@
+export { default as LaterButton } from "./LaterButton.jsx";

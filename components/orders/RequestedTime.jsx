@@ -1,0 +1,13 @@
+import { useDayAndTime } from "../../hooks/useLater.js";
+import { Text } from "../ui/index.js";
+
+/** The day and time of an order for later, in large type. */
+export default function RequestedTime({ order }) {
+	const dayAndTime = useDayAndTime();
+
+	return (
+		<Text size="lg" weight="bold" tone="info">
+			{dayAndTime(order.requestedFor)}
+		</Text>
+	);
+}
