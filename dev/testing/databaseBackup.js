@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-const TABLES = "SELECT tablename FROM pg_tables WHERE schemaname = 'public'";
+const WRITABLE_COLUMNS = `
+	SELECT table_name::text AS "table", string_agg(quote_ident(column_name), ', ') AS columns
+	FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
+	WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND is_generated = 'NEVER'
+	GROUP BY table_name`;
 
 /**
  * Copies every table of a database in use, and gives the function that takes it back to that copy.
@@ -9,7 +13,11 @@ const TABLES = "SELECT tablename FROM pg_tables WHERE schemaname = 'public'";
  */
 export async function takeBackup(db) {
 	const copy = `"backup ${randomUUID()}"`;
-	const tables = (await db.query(TABLES)).map((row) => row.tablename);
+	const rows = await db.query(WRITABLE_COLUMNS);
+	const columnsOf = Object.fromEntries(rows.map(({ table, columns }) => [table, columns]));
+	const tables = Object.keys(columnsOf);
+	const copyBack = (table) =>
+		`INSERT INTO ${table} (${columnsOf[table]}) SELECT ${columnsOf[table]} FROM ${copy}.${table}`;
 
 	/** In one statement, at whose end the foreign keys hold again. */
 	const onAllTables = (statementFor) =>
@@ -23,7 +31,7 @@ export async function takeBackup(db) {
 
 	async function restore(tx) {
 		await tx.query(onAllTables((table) => `DELETE FROM ${table}`));
-		await tx.query(onAllTables((table) => `INSERT INTO ${table} TABLE ${copy}.${table}`));
+		await tx.query(onAllTables(copyBack));
 		await tx.query(`DROP SCHEMA ${copy} CASCADE`);
 	}
 
