@@ -1,6 +1,11 @@
-import { SECOND } from "@passbell/domain/time.js";
+import { HOUR, SECOND } from "@passbell/domain/time.js";
 import { aVenue, settle, signedInTablet } from "../dev/testing/testTablet.js";
-import { changeWorkflow, savedWorkflow } from "../dev/testing/webAdmin.js";
+import {
+	changeWorkflow,
+	moveElsewhere,
+	savedWorkflow,
+	TO_COMPLETED,
+} from "../dev/testing/webAdmin.js";
 import { noticeTitles } from "../dev/testing/writes.js";
 
 const anAdminTablet = async () => signedInTablet(await aVenue());
@@ -78,4 +83,35 @@ test("a switch that was not saved goes back, and is named in a notice", async ()
 
 	expect(rig.workspace.workflow.getState().pending).toEqual({});
 	expect(noticeTitles(rig)).toEqual(["Not done: Turn Auto-accept on"]);
+});
+
+describe("at 01:00, with an order that was completed at 19:00", () => {
+	async function afterMidnight(dayEndsAt) {
+		const venue = await aVenue();
+		await changeWorkflow(venue.restaurant, { dayEndsAt });
+		await moveElsewhere(venue.restaurant, await venue.restaurant.placeOrder(), ...TO_COMPLETED);
+		venue.clock.set(venue.clock.now() + 6 * HOUR);
+		const rig = await signedInTablet(venue);
+		return { ...rig, ordersHeld: () => rig.workspace.orders.getState().byId.size };
+	}
+
+	test.each([
+		[0, 0],
+		[4, 1],
+	])("a day that ends at hour %i has %i orders", async (dayEndsAt, count) => {
+		const { clock, ordersHeld } = await afterMidnight(dayEndsAt);
+
+		await clock.advance(HOUR / 4);
+
+		expect(ordersHeld()).toBe(count);
+	});
+
+	test("ending the day later brings the order back into today", async () => {
+		const { restaurant, ordersHeld } = await afterMidnight(0);
+
+		await changeWorkflow(restaurant, { dayEndsAt: 4 });
+		await settle();
+
+		expect(ordersHeld()).toBe(1);
+	});
 });

@@ -7,6 +7,7 @@ import { useIsKeyboardUp } from "../../hooks/useIsKeyboardUp.js";
 import { useIsOffline, useServerTime, useTimezone } from "../../hooks/useWorkspace.js";
 import { Chip, Column, ConfirmDialog, Heading, Page, Text } from "../ui/index.js";
 import CopyHoursDialog from "./CopyHoursDialog.jsx";
+import DayEndOffer from "./DayEndOffer.jsx";
 import DayHours from "./DayHours.jsx";
 import SaveBar from "./SaveBar.jsx";
 import SpecialDays from "./SpecialDays.jsx";
@@ -51,6 +52,7 @@ export default function HoursEditor({ hours }) {
 			</Page>
 			<SplitOffer nights={form.overnights} disabled={isLocked} onSplit={form.changeNights} />
 			{!isKeyboardUp && saveBar}
+			<DayEndOffer week={hours.days} />
 			{copiedDay !== null && (
 				<CopyHoursDialog
 					source={form.nights[copiedDay]}

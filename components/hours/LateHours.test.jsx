@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { FRIDAY, on, SATURDAY, SUNDAY } from "../../dev/testing/hoursFixtures.js";
 import { enter, openHours, save } from "../../dev/testing/hoursScreen.js";
 import { fill, isInScrollingPart, tap } from "../../dev/testing/testApp.jsx";
-import { savedWeek } from "../../dev/testing/webAdmin.js";
+import { settle } from "../../dev/testing/testTablet.js";
+import { savedWeek, savedWorkflow } from "../../dev/testing/webAdmin.js";
 
 const LATE_FRIDAY = [on(FRIDAY, "18:00–24:00"), on(SATURDAY, "00:00–02:00", "12:00–23:00")];
 
@@ -66,4 +67,18 @@ test("late hours that would be the next day's fourth interval hold back the save
 
 	expect(screen.getByText(/^Saturday can have 3 intervals/)).toBeVisible();
 	expect(screen.getByRole("button", { name: "Save hours" })).toBeDisabled();
+});
+
+test.each([
+	["End the day at 02:00", 2],
+	["Keep 00:00", 0],
+])("after late hours are saved, %s leaves the day ending at hour %i", async (answer, dayEndsAt) => {
+	const { restaurant } = await openHours(...LATE_FRIDAY);
+	await fill("Friday opens", "17");
+	await save();
+
+	await tap(answer);
+	await settle();
+
+	expect(await savedWorkflow(restaurant)).toMatchObject({ dayEndsAt });
 });

@@ -6,11 +6,14 @@ import { useTheme } from "../../hooks/useTheme.js";
 import { useToday } from "../../hooks/useWorkspace.js";
 import { Button, Dialog } from "../ui/index.js";
 
-/** Names a day, and opens the calendar to choose another. */
-export default function DayButton({ date, isShort, onChange, style }) {
+/**
+ * Names a day, and opens the calendar to choose another.
+ * @param [props.today] the date to call today, if it is not the calendar's
+ */
+export default function DayButton({ date, today, isShort, onChange, style }) {
 	const { DatePicker } = useTablet().device;
 	const theme = useTheme();
-	const today = useToday();
+	const calendarToday = useToday();
 	const [isPicking, setIsPicking] = useState(false);
 
 	function open() {
@@ -27,8 +30,8 @@ export default function DayButton({ date, isShort, onChange, style }) {
 		<>
 			<Button
 				icon="calendar-outline"
-				label={dayName(date, today, isShort)}
-				aria-label={`Choose a day, now ${dayName(date, today)}`}
+				label={dayName(date, today ?? calendarToday, isShort)}
+				aria-label={`Choose a day, now ${dayName(date, today ?? calendarToday)}`}
 				onPress={open}
 				style={style}
 			/>

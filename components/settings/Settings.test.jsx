@@ -27,6 +27,7 @@ describe("Workflow", () => {
 		["Pause when unwatched", "switch", { pauseWhenUnwatched: true }],
 		["Answer limit", "switch", { answerMinutes: 15 }],
 		["Increase default prep time", "button", { defaultPrepMinutes: 25 }],
+		["Increase the day’s end", "button", { dayEndsAt: 1 }],
 	])("one tap on %s is saved", async (name, role, change) => {
 		const { restaurant } = await openSection("Workflow");
 

@@ -72,6 +72,14 @@ describe("an order that is left from an earlier day", () => {
 		expect(refusalOf(() => finish(handedOver(), NOW + 4 * HOUR)).code).toBe("not_allowed");
 	});
 
+	test("is not one from the evening before, until a late day has ended", () => {
+		const atThree = aContext({ now: NOW + 8 * HOUR, workflow: { dayEndsAt: 4 } });
+
+		const refusal = refusalOf(() => changed(handedOver(), finishLeftOver, {}, atThree));
+
+		expect(refusal.code).toBe("not_allowed");
+	});
+
 	test("is not one that is being cooked across midnight", () => {
 		const midnight = NOW + 5 * HOUR;
 		const late = at(midnight - 10 * MINUTE);

@@ -1,5 +1,6 @@
 // Hours are stored by calendar day, so Friday 18:00–02:00 is one interval on Friday and another on
 // Saturday. They are edited by night, so that the late hours go wherever Friday's do.
+import { LATEST_DAY_END } from "../businessDay.js";
 import {
 	DAY_END,
 	DAY_START,
@@ -54,6 +55,16 @@ export function weekAsNights(days) {
 		day,
 		...nightBetween(on(dayBefore(day)), on(day), on(dayAfter(day))),
 	}));
+}
+
+/** A `dayEndsAt` that would cover the week's latest night, or null if this one does as well. */
+export function laterDayEndFor(days, dayEndsAt = 0) {
+	const closingHours = weekAsNights(days).map(({ lateUntil }) => {
+		const [hour, minute] = (lateUntil ?? DAY_START).split(":").map(Number);
+		return Math.ceil(hour + minute / 60);
+	});
+	const needed = Math.min(Math.max(...closingHours), LATEST_DAY_END);
+	return needed > dayEndsAt ? needed : null;
 }
 
 /** The stored days that these seven nights would change. */

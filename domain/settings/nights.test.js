@@ -1,7 +1,13 @@
 import fc from "fast-check";
 import { FRIDAY, on, SATURDAY, SUNDAY } from "../../dev/testing/hoursFixtures.js";
 import { ALWAYS_OPEN, wholeWeek, withDays } from "./hours.js";
-import { changedDays, overnightInterval, splitAtMidnight, weekAsNights } from "./nights.js";
+import {
+	changedDays,
+	laterDayEndFor,
+	overnightInterval,
+	splitAtMidnight,
+	weekAsNights,
+} from "./nights.js";
 
 const LATE_FRIDAY = wholeWeek([
 	on(FRIDAY, "18:00–24:00"),
@@ -93,4 +99,25 @@ test("any week that is read as nights is stored as it was", () => {
 		fc.property(weeks, (week) => changedDays(week, weekAsNights(week)).length === 0),
 		{ seed: 1 },
 	);
+});
+
+describe("the day's end to offer", () => {
+	const fridayUntil = (close) =>
+		wholeWeek([on(FRIDAY, "18:00–24:00"), on(SATURDAY, `00:00–${close}`)]);
+
+	test.each([
+		["02:00", 2],
+		["02:30", 3],
+		["08:00", 6],
+	])("for a night that closes at %s is hour %i", (close, dayEndsAt) => {
+		expect(laterDayEndFor(fridayUntil(close), 0)).toBe(dayEndsAt);
+	});
+
+	test("is none if the day already ends late enough", () => {
+		expect(laterDayEndFor(fridayUntil("02:00"), 2)).toBeNull();
+	});
+
+	test("is none for a restaurant that never closes", () => {
+		expect(laterDayEndFor(ALWAYS_OPEN, 0)).toBeNull();
+	});
 });

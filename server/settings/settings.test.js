@@ -37,6 +37,12 @@ test("a new restaurant has a 15-minute answer limit, and pauses when unwatched",
 	expect(await get("/workflow")).toMatchObject({ answerMinutes: 15, pauseWhenUnwatched: true });
 });
 
+test.each([-1, 2.5, 7, "4", null])("a day's end of %p is refused", async (dayEndsAt) => {
+	const { data } = await responseTo(restaurant.webAdmin.put("/workflow", { dayEndsAt }));
+
+	expect(Object.keys(data.error.fields)).toEqual(["dayEndsAt"]);
+});
+
 test.each([0, 4, 121, "15"])("an answer limit of %p is refused", async (answerMinutes) => {
 	const { data } = await responseTo(restaurant.webAdmin.put("/workflow", { answerMinutes }));
 
