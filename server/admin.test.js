@@ -23,6 +23,8 @@ function admin(commandLine, { input, databaseUrl = server.databaseUrl } = {}) {
 	return spawnSync(process.execPath, args, { env, input, encoding: "utf8" });
 }
 
+const listedTenant = () =>
+	JSON.parse(admin("list-tenants").stdout).find(({ id }) => id === restaurant.id);
 const signIn = (credentials) => apiClient(server).post("/sign-in", credentials);
 const tryKey = (token) => outcomeOf(apiClient(server, { token }).get("/storefront/status"));
 const tryToken = (token, { id: tenantId }, url = "/orders") =>
@@ -127,9 +129,15 @@ test("list-users without a tenant also gives a user who has none", async () => {
 test("list-tenants gives each tenant's details", () => {
 	const { id, name, timezone, currency, locale } = restaurant;
 
-	const tenants = JSON.parse(admin("list-tenants").stdout);
-
-	expect(tenants).toContainEqual({ id, name, timezone, currency, locale, adminLogin: true });
+	expect(listedTenant()).toEqual({
+		id,
+		name,
+		timezone,
+		currency,
+		locale,
+		adminLogin: true,
+		webhook: null,
+	});
 });
 
 test("edit-tenant changes only what it is given, and the next poll has it", async () => {
@@ -172,6 +180,29 @@ test("admin-login turns signing in off and on", async () => {
 
 	admin(`admin-login --tenant ${restaurant.id} on`);
 	expect(await outcomeOf(signIn(login))).toBe("ok");
+});
+
+test("set-webhook prints a secret, and list-tenants the address", () => {
+	const { stdout } = admin(`set-webhook --tenant ${restaurant.id} --url HTTPS://LocalHost/Hook`);
+
+	expect(JSON.parse(stdout)).toEqual({ secret: expect.stringMatching(/^whsec_.{44}$/) });
+	expect(listedTenant().webhook).toMatchObject({ url: "https://localhost/Hook", failing: false });
+});
+
+test("set-webhook --off removes the address", () => {
+	admin(`set-webhook --tenant ${restaurant.id} --url https://localhost/hook`);
+
+	admin(`set-webhook --tenant ${restaurant.id} --off`);
+
+	expect(listedTenant().webhook).toBeNull();
+});
+
+test.each([
+	["--url http://localhost/hook", "HTTPS required"],
+	["--url https://", "URL must look like https://example.com/passbell"],
+	["--url https://localhost/hook --off", "Give either --url or --off"],
+])("set-webhook %s is refused", (options, message) => {
+	expect(admin(`set-webhook --tenant ${restaurant.id} ${options}`).stderr).toBe(`${message}\n`);
 });
 
 test("an unknown command fails with the usage", () => {

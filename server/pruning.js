@@ -1,8 +1,10 @@
-import { HOUR } from "@passbell/domain/time.js";
+import { DAY, HOUR } from "@passbell/domain/time.js";
 import { pruneLogins } from "./accounts/queries.js";
-import { pruneKeys } from "./idempotency/queries.js";
 import { pruneSignIns } from "./limits/signIns.js";
 import { logFailure } from "./logging.js";
+
+const LIFETIMES = { idempotency_keys: 30 * DAY, write_ids: 30 * DAY, webhook_events: 7 * DAY };
+const BATCH = 5000;
 
 /**
  * Deletes what has expired, now and every hour. Several processes may do so at once.
@@ -13,8 +15,9 @@ export function startPruning({ db, clock, log }) {
 		try {
 			const now = await earliestTime(db, clock);
 			await pruneLogins(db, now);
-			await pruneKeys(db, "idempotency_keys", now);
-			await pruneKeys(db, "write_ids", now);
+			for (const [table, lifetime] of Object.entries(LIFETIMES)) {
+				await pruneCreatedBefore(db, table, now - lifetime);
+			}
 			await pruneSignIns(db, now);
 		} catch (error) {
 			logFailure(log, error, "Pruning failed");
@@ -27,6 +30,19 @@ export function startPruning({ db, clock, log }) {
 		clearInterval(timer);
 		return latestRun;
 	};
+}
+
+/** In batches, so that a backlog can't outlast the statement timeout. */
+async function pruneCreatedBefore(db, table, instant) {
+	let pruned;
+	do {
+		pruned = await db.query(
+			`DELETE FROM ${table} WHERE ctid = ANY (ARRAY(
+				SELECT ctid FROM ${table} WHERE created_at < $1 ORDER BY created_at LIMIT ${BATCH}
+			)) RETURNING true`,
+			[new Date(instant)],
+		);
+	} while (pruned.length === BATCH);
 }
 
 /** Deleting can't be undone, so no single clock that runs fast may bring it on. */

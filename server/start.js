@@ -9,6 +9,7 @@ import { createStorefrontLimit } from "./limits/storefront.js";
 import { startNudges } from "./nudges/start.js";
 import { startPruning } from "./pruning.js";
 import { createStorage } from "./storage.js";
+import { startWebhooks } from "./webhooks/start.js";
 
 /**
  * Applies migrations and serves the API.
@@ -33,6 +34,7 @@ export async function startServer({ databaseUrl, host, port, tls, trustProxy, cl
 
 	for (const migration of await migrate(databaseUrl)) log.info({ migration }, "Migration applied");
 
+	const stopWebhooks = await startWebhooks({ db, clock, log });
 	const stopNudges = await startNudges({
 		databaseUrl,
 		httpServer,
@@ -46,7 +48,7 @@ export async function startServer({ databaseUrl, host, port, tls, trustProxy, cl
 	const stopTimer = startDeadlineTimer({ storage, changeTenant: api.changeTenant, clock, log });
 	app.addHook("preClose", stopNudges);
 	app.addHook("onClose", async () => {
-		await Promise.all([stopPruning(), stopTimer()]);
+		await Promise.all([stopPruning(), stopTimer(), stopWebhooks()]);
 		await db.close();
 	});
 

@@ -11,6 +11,7 @@ import { searchQueries } from "./search/queries.js";
 import { settingQueries } from "./settings/queries.js";
 import { lockRestaurant, tenantQueries } from "./tenants/queries.js";
 import { createWriteQueues } from "./tenants/writeQueues.js";
+import { createChangeSaver } from "./webhooks/recording.js";
 import { writeIdQueries } from "./writeIds/queries.js";
 
 /** @typedef {ReturnType<typeof createStorage>} Storage */
@@ -38,17 +39,18 @@ export function createStorage(db) {
 
 /** Takes the tenant's lock. Gives the restaurant's fields, and its data as `stored`. */
 export async function lockTenant(tx, tenantId, now, write) {
-	const { restaurant, counters } = await lockRestaurant(tx, tenantId, now, write);
-	return { ...restaurant, stored: storedFor(tx, tenantId, counters) };
+	const { restaurant, counters, hasWebhook } = await lockRestaurant(tx, tenantId, now, write);
+	const saveChange = createChangeSaver(tx, { tenantId, hasWebhook });
+	return { ...restaurant, stored: storedFor(tx, tenantId, { counters, saveChange }) };
 }
 
-function storedFor(db, tenantId, counters) {
+function storedFor(db, tenantId, { counters, saveChange } = {}) {
 	return {
-		orders: orderQueries(db, tenantId, counters),
+		orders: orderQueries(db, tenantId, { counters, saveChange }),
 		payments: paymentQueries(db, tenantId),
 		drafts: draftQueries(db, tenantId),
 		deadlines: deadlineQueries(db, tenantId),
-		reservations: reservationQueries(db, tenantId),
+		reservations: reservationQueries(db, tenantId, { saveChange }),
 		sales: salesQueries(db, tenantId),
 		search: searchQueries(db, tenantId),
 		settings: settingQueries(db, tenantId),

@@ -40,7 +40,7 @@ export function createFakeApi({ clock }) {
 		addOperator: (restaurants) => addOperator(server, restaurants),
 		takeBackup,
 		/** Runs one of storage.js's admin commands. */
-		ask: async (command, details) => commands[command](details),
+		ask: async (command, ...args) => commands[command](...args),
 	};
 	return server;
 }

@@ -100,6 +100,11 @@ export function createStorageInMemory({ onTenantChanged }) {
 			tenantIdsByKey.set(hex(sha256(storefrontKey)), id);
 			return { id, storefrontKey };
 		},
+		editTenant(tenantId, details) {
+			const data = tenants.get(tenantId);
+			data.tenant = { ...data.tenant, ...details };
+			onTenantChanged(tenantId);
+		},
 		addUser(details) {
 			const id = randomUUID();
 			users.set(id, { ...details, id });

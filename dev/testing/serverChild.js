@@ -9,12 +9,14 @@ import {
 } from "../../server/accounts/manage.js";
 import { openDatabase } from "../../server/database/pool.js";
 import { startServer } from "../../server/start.js";
-import { addTenant, setAdminLogin } from "../../server/tenants/manage.js";
+import { addTenant, editTenant, listTenants, setAdminLogin } from "../../server/tenants/manage.js";
+import { setWebhook, turnWebhookOff } from "../../server/webhooks/manage.js";
 import { createCertificate } from "../certificate.js";
 
 const HOST = "127.0.0.1";
 const LOG_LINES_KEPT = 2000;
 
+let server;
 let db;
 let clockOffset = 0;
 const clock = { now: () => Date.now() + clockOffset };
@@ -31,15 +33,20 @@ const commands = {
 	async start({ databaseUrl, port = 0, certificate }) {
 		const tls = certificate ?? (await createCertificate([HOST, "localhost"]));
 		const logger = { stream: logStream };
-		const server = await startServer({ databaseUrl, host: HOST, port, tls, clock, logger });
+		server = await startServer({ databaseUrl, host: HOST, port, tls, clock, logger });
 		db = openDatabase(databaseUrl);
 		return { port: server.port, certificate: tls };
 	},
+	close: () => server.close(),
 	now: clock.now,
 	setClock: (instant) => (clockOffset = new Date(instant).getTime() - Date.now()),
 	advanceClock: (milliseconds) => (clockOffset += milliseconds),
 	resetClock: () => (clockOffset = 0),
 	addTenant: (details) => addTenant(db, details),
+	editTenant: (tenantId, details) => editTenant(db, tenantId, details),
+	listTenants: () => listTenants(db),
+	setWebhook: (tenantId, details) => setWebhook(db, tenantId, details),
+	turnWebhookOff: (tenantId) => turnWebhookOff(db, tenantId),
 	addUser: (details) => addUser(db, details),
 	grantTenants: (details) => grantTenants(db, details),
 	revokeTenants: (details) => revokeTenants(db, details),

@@ -12,10 +12,10 @@ const CHILD = createRequire(path.resolve("package.json")).resolve(
 /**
  * Starts the real server on loopback, over HTTPS, in a child process. It needs no Jest. Pass the
  * `certificate` and `port` of an earlier one to start its twin or its successor.
- * @param {{ databaseUrl: string, port?: number, certificate?: { cert: string, key: string } }} options
+ * @param {{ databaseUrl: string, port?: number, certificate?: object, env?: object }} options
  */
-export async function startServerProcess(options) {
-	const { pid, ask, kill } = forkChild();
+export async function startServerProcess({ env, ...options }) {
+	const { pid, ask, kill } = forkChild(env);
 	const { port, certificate } = await ask("start", options).catch(async (error) => {
 		await kill();
 		throw error;
@@ -45,8 +45,8 @@ export async function startServerProcess(options) {
 	return server;
 }
 
-function forkChild() {
-	const child = fork(CHILD, { execArgv: [] });
+function forkChild(env) {
+	const child = fork(CHILD, { execArgv: [], env: { ...process.env, ...env } });
 	const waiting = new Map();
 	let lastId = 0;
 

@@ -5,14 +5,15 @@ import { startServerProcess } from "./serverProcess.js";
  * Gives a test file the real server on a database of its own. Call it at the top of the file; the
  * object has `startServerProcess`'s fields once the tests run. Each test adds its own restaurant,
  * so none sees another's data.
+ * @param [getEnv] gives more environment variables for the server, just before it starts
  */
-export function setUpTestServer() {
+export function setUpTestServer(getEnv) {
 	const server = {};
 	let database;
 
 	beforeAll(async () => {
 		database = await createThrowAwayDatabase();
-		Object.assign(server, await startServerProcess({ databaseUrl: database.url }));
+		Object.assign(server, await startServerProcess({ databaseUrl: database.url, env: getEnv?.() }));
 	});
 
 	afterEach(() => server.clock.reset());

@@ -9,6 +9,7 @@ import {
 	setRole,
 } from "../accounts/manage.js";
 import { addTenant, editTenant, listTenants, rotateKey, setAdminLogin } from "../tenants/manage.js";
+import { setWebhook, turnWebhookOff } from "../webhooks/manage.js";
 
 const one = { type: "string" };
 const many = { type: "string", multiple: true };
@@ -79,6 +80,15 @@ export const COMMANDS = [
 		options: { tenant: one },
 		allowPositionals: true,
 		run: (db, { tenant, positionals }) => setAdminLogin(db, tenant, isOn(positionals.join(" "))),
+	},
+	{
+		name: "set-webhook",
+		usage: "--tenant ID --url URL|--off",
+		options: { tenant: one, url: one, off: { type: "boolean" } },
+		run(db, { tenant, url, off }) {
+			if (url && off) throw invalidField("url", "Give either --url or --off");
+			return off ? turnWebhookOff(db, tenant) : setWebhook(db, tenant, { url });
+		},
 	},
 ];
 

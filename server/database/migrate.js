@@ -1,5 +1,6 @@
 import { fileURLToPath } from "node:url";
 import { runner } from "node-pg-migrate";
+import { migrateJobs } from "../webhooks/jobs.js";
 import { checkDatabase } from "./checks.js";
 import { withConnection } from "./connection.js";
 
@@ -21,5 +22,6 @@ export async function migrate(databaseUrl) {
 			logger: QUIET,
 		}),
 	);
+	await withConnection(databaseUrl, migrateJobs);
 	return applied.map(({ name }) => name);
 }

@@ -80,6 +80,8 @@ export function openDatabase(databaseUrl) {
 	return {
 		query: (text, values) => withClient((client) => client.query(text, values)),
 		transaction,
+		/** For several statements, which can't be prepared. After an error, pg closes the connection. */
+		runScript: async (text) => (await pool.query({ text, query_timeout: REPLY_TIMEOUT })).rows,
 		close: () => pool.end(),
 	};
 }

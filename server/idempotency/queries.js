@@ -1,8 +1,3 @@
-import { DAY } from "@passbell/domain/time.js";
-
-const KEY_LIFETIME = 30 * DAY;
-const PRUNE_BATCH = 5000;
-
 export function idempotencyQueries(db, tenantId) {
 	return {
 		/** What was saved for the key's first call, or undefined. */
@@ -23,21 +18,4 @@ export function idempotencyQueries(db, tenantId) {
 			);
 		},
 	};
-}
-
-/**
- * In batches, so that a backlog can't outlast the statement timeout.
- * @param {"idempotency_keys" | "write_ids"} table
- */
-export async function pruneKeys(db, table, now) {
-	let pruned;
-	do {
-		pruned = await db.query(
-			`DELETE FROM ${table} WHERE (tenant_id, key_hash) IN (
-				SELECT tenant_id, key_hash FROM ${table}
-				WHERE created_at < $1 ORDER BY created_at LIMIT ${PRUNE_BATCH}
-			) RETURNING true`,
-			[new Date(now - KEY_LIFETIME)],
-		);
-	} while (pruned.length === PRUNE_BATCH);
 }

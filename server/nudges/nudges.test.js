@@ -87,13 +87,20 @@ test.each([
 	expect((await dropped)[0]).toBe("io server disconnect");
 });
 
-test("an operator loses only the socket of the tenant whose admin login is turned off", async () => {
+test.each([
+	["whose admin login is turned off", () => server.ask("setAdminLogin", restaurant.id, false)],
+	[
+		"that is revoked",
+		({ email }) => server.ask("revokeTenants", { email, tenantIds: [restaurant.id] }),
+	],
+])("an operator loses only the socket of the tenant %s", async (_cause, takeAway) => {
 	const other = await server.addRestaurant();
-	const token = await tokenFor(server, await server.addOperator([restaurant, other]));
+	const operator = await server.addOperator([restaurant, other]);
+	const token = await tokenFor(server, operator);
 	const nudge = nextEvent(await connect({ token, tenantId: other.id }), "changed");
 	const dropped = nextEvent(await connect({ token }), "disconnect");
 
-	await server.ask("setAdminLogin", restaurant.id, false);
+	await takeAway(operator);
 	await dropped;
 	await other.placeOrder();
 

@@ -43,8 +43,8 @@ const MISSED = `
 	SELECT document FROM orders WHERE tenant_id = $1 AND missed_at >= $2
 	ORDER BY missed_at DESC LIMIT ${MAX_MISSED_LISTED}`;
 
-/** @param [counters] the tenant's `{ changeNumber, orderNumber }`, known only under its lock */
-export function orderQueries(db, tenantId, counters) {
+/** `saveChange` and the tenant's `counters`, `{ changeNumber, orderNumber }`, come with its lock. */
+export function orderQueries(db, tenantId, { counters, saveChange }) {
 	const list = async (sql, values) => documentsOf(await db.query(sql, [tenantId, ...values]));
 
 	async function changes(sql, basis, values) {
@@ -76,13 +76,17 @@ export function orderQueries(db, tenantId, counters) {
 		nextNumber: () => String(counters.orderNumber + 1),
 
 		/** Inserts or updates an order, and gives it the tenant's next change number. */
-		async save(changed) {
+		async save(changed, before) {
 			counters.changeNumber += 1;
 			counters.orderNumber = Math.max(counters.orderNumber, Number(changed.number));
 			const order = { ...changed, changeNumber: counters.changeNumber };
 			const columns = columnsOf(order);
 			const values = [tenantId, counters.changeNumber, counters.orderNumber, order.id];
-			await db.query(saveStatement(Object.keys(columns)), [...values, ...Object.values(columns)]);
+			await saveChange(
+				saveStatement(Object.keys(columns)),
+				[...values, ...Object.values(columns)],
+				{ type: "order.changed", before, after: order },
+			);
 			return order;
 		},
 	};

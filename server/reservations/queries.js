@@ -1,6 +1,6 @@
 import { documentsOf, findDocument } from "../database/documents.js";
 
-export function reservationQueries(db, tenantId) {
+export function reservationQueries(db, tenantId, { saveChange }) {
 	return {
 		find: (id) => findDocument(db, { table: "reservations", subject: "reservation", tenantId, id }),
 
@@ -14,14 +14,16 @@ export function reservationQueries(db, tenantId) {
 			return documentsOf(rows);
 		},
 
-		async save(reservation) {
-			await db.query(
+		async save(reservation, before) {
+			const change = { type: "booking.changed", before, after: reservation };
+			await saveChange(
 				`WITH revision AS (
 					UPDATE tenants SET reservations_revision = reservations_revision + 1 WHERE id = $2
 				)
 				INSERT INTO reservations (id, tenant_id, starts_at, document) VALUES ($1, $2, $3, $4)
 				ON CONFLICT (id) DO UPDATE SET starts_at = excluded.starts_at, document = excluded.document`,
 				[reservation.id, tenantId, reservation.time, reservation],
+				reservation.kind === "booking" ? change : null,
 			);
 			return reservation;
 		},

@@ -8,6 +8,7 @@ import * as v from "valibot";
 import { endLoginsWithoutTenant } from "../accounts/queries.js";
 import { uuidOrNull } from "../database/documents.js";
 import { newSecret, sha256 } from "../secrets.js";
+import { webhookStates } from "../webhooks/manage.js";
 
 const tenantSchema = record({
 	name: requiredText("Name"),
@@ -65,11 +66,13 @@ export async function editTenant(db, tenantId, details) {
 }
 
 /** By name. */
-export function listTenants(db) {
-	return db.query(
+export async function listTenants(db) {
+	const webhooks = await webhookStates(db);
+	const tenants = await db.query(
 		`SELECT id, name, timezone, currency, locale, admin_login AS "adminLogin"
 		FROM tenants ORDER BY name, id`,
 	);
+	return tenants.map((tenant) => ({ ...tenant, webhook: webhooks.get(tenant.id) ?? null }));
 }
 
 export async function knownTenantId(db, id) {

@@ -8,7 +8,8 @@ export const RESTAURANT_COLUMNS = `
 	outstanding_revision, reservations_revision, settings_revision`;
 
 const LOCK = `
-	SELECT ${RESTAURANT_COLUMNS}, opening_hours, special_days, print_rules, last_order_number
+	SELECT ${RESTAURANT_COLUMNS}, opening_hours, special_days, print_rules, last_order_number,
+		webhook_url IS NOT NULL AS has_webhook
 	FROM tenants WHERE id = $1 FOR NO KEY UPDATE`;
 const LOCK_AND_RECORD = recordingWrite(LOCK);
 
@@ -54,7 +55,7 @@ export async function lockRestaurant(tx, tenantId, now, write) {
 		changeNumber: restaurant.changeNumber,
 		orderNumber: Number(row.last_order_number),
 	};
-	return { restaurant, counters };
+	return { restaurant, counters, hasWebhook: row.has_webhook };
 }
 
 export function tenantQueries(db, tenantId) {
