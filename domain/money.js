@@ -50,7 +50,7 @@ export function subtotalOf(items) {
 	return items.reduce((sum, item) => sum + lineTotal(item), 0);
 }
 
-/** Of payments or adjustments. */
-export function sumOf(entries) {
-	return entries.reduce((sum, { amount }) => sum + amount, 0);
+/** Of payments, adjustments or any other rows. */
+export function sumOf(entries, field = "amount") {
+	return entries.reduce((sum, entry) => sum + entry[field], 0);
 }

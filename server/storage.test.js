@@ -1,38 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { salesDays } from "@passbell/domain/sales.js";
 import { searchTerms } from "@passbell/domain/search.js";
-import { createThrowAwayDatabase } from "../dev/database.js";
-import { createStorageInMemory } from "../dev/fakeApi/storage.js";
 import { aPlacedOrder, aTenant, NOW } from "../dev/testing/ruleFixtures.js";
-import { migrate } from "./database/migrate.js";
-import { openDatabase } from "./database/pool.js";
-import { createStorage } from "./storage.js";
-import { addTenant } from "./tenants/manage.js";
+import { setUpStorages } from "../dev/testing/storages.js";
 
-const TENANT = { name: "The Copper Pot", timezone: "UTC", currency: "GBP", locale: "en-GB" };
-
-let database;
-let db;
-
-beforeAll(async () => {
-	database = await createThrowAwayDatabase();
-	await migrate(database.url);
-	db = openDatabase(database.url);
-});
-
-afterAll(async () => {
-	await db?.close();
-	await database?.drop();
-});
-
-async function inPostgres() {
-	return { storage: createStorage(db), tenant: await addTenant(db, TENANT) };
-}
-
-async function inMemory() {
-	const { storage, commands } = createStorageInMemory({ onTenantChanged() {} });
-	return { storage, tenant: commands.addTenant(TENANT) };
-}
+const { inPostgres, inMemory } = setUpStorages();
 
 const addOrder = (orders, fields) =>
 	orders.save({ ...aPlacedOrder(), id: randomUUID(), number: orders.nextNumber(), ...fields });

@@ -1,3 +1,4 @@
+import { lineTotal } from "@passbell/domain/money.js";
 import { adjustedBy } from "@passbell/domain/orders/basket.js";
 import { wantedAt } from "@passbell/domain/orders/later.js";
 import { isSold } from "@passbell/domain/sales.js";
@@ -19,7 +20,37 @@ export function salesAmong(allOrders) {
 						count: 1,
 					})),
 			),
+
+		ofDay: async (day) => ({
+			orders: wantedIn(day).map((order) => ({
+				status: order.status,
+				missed: order.missed,
+				count: 1,
+				gross: grossOf(order),
+				tips: adjustedBy("tip", order),
+				amountDue: order.amountDue,
+			})),
+			lines: wantedIn(day).filter(isSold).flatMap(linesOf),
+			payments: allOrders().flatMap((order) =>
+				order.payments
+					.filter(({ when }) => isWithin(day, when))
+					.map((payment) => ({ ...payment, isForOtherDay: !isWithin(day, wantedAt(order)) })),
+			),
+		}),
 	};
+}
+
+function linesOf({ items, adjustments, deliveryFee }) {
+	return [
+		...items.map((item) => ({
+			kind: "item",
+			label: item.name,
+			qty: item.qty,
+			amount: lineTotal(item),
+		})),
+		...adjustments.map((adjustment) => ({ ...adjustment, qty: 1 })),
+		{ kind: "delivery_fee", label: null, qty: 1, amount: deliveryFee },
+	];
 }
 
 function grossOf(order) {

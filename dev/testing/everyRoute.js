@@ -68,6 +68,7 @@ const INPUTS = {
 	pause: { minutes: 15 },
 	setBusy: { extraMinutes: 10, minutes: 30 },
 	getSales: { range: "7d" },
+	getDayReport: { date: "2026-06-05" },
 	saveHours: { days: [{ day: 1, intervals: [{ open: "11:00", close: "22:00" }] }] },
 	changeHours: { days: [{ day: 1, intervals: [{ open: "11:00", close: "22:00" }] }] },
 	saveSpecialDays: {

@@ -44,10 +44,7 @@ export function adjustedBy(kind, { adjustments }) {
  * The `sum` adds up to the total, and is empty when the items alone do.
  */
 export function priceLines({ subtotal, deliveryFee, adjustments }) {
-	const labelled = adjustments.map((line) => ({
-		...line,
-		label: line.label ?? ADJUSTMENTS[line.kind].name,
-	}));
+	const labelled = adjustments.map((line) => ({ ...line, label: labelOf(line) }));
 	const extras = [
 		...(deliveryFee > 0 ? [{ label: "Delivery fee", amount: deliveryFee }] : []),
 		...labelled.filter(({ kind }) => kind !== "included_tax").map(signed),
@@ -56,6 +53,10 @@ export function priceLines({ subtotal, deliveryFee, adjustments }) {
 		sum: extras.length > 0 ? [{ label: "Subtotal", amount: subtotal }, ...extras] : [],
 		includedTaxes: ofKind("included_tax", labelled),
 	};
+}
+
+export function labelOf({ kind, label }) {
+	return label ?? ADJUSTMENTS[kind].name;
 }
 
 function signed({ kind, label, amount }) {

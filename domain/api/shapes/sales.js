@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { REFUND_METHODS } from "../../money.js";
 import { ORDER_TYPES } from "../../orders/status.js";
 import { calendarDate, described, instant, integer, minorUnits } from "./parts.js";
 
@@ -16,4 +17,39 @@ export const salesShape = v.object({
 			"For `today` only: each of the day's hours, so 23 or 25 when the clocks change",
 		),
 	),
+});
+
+const due = v.object({ count: integer, amount: minorUnits });
+
+export const dayReportShape = v.object({
+	date: calendarDate,
+	start: instant,
+	end: instant,
+	...totals,
+	subtotal: described(minorUnits, "The items alone"),
+	discounts: minorUnits,
+	deliveryFees: minorUnits,
+	fees: described(minorUnits, "Adjustments of the kind `fee`"),
+	addedTax: described(minorUnits, "The part of `taxes` that came on top of the prices"),
+	taxes: described(
+		v.array(v.object({ label: v.string(), amount: minorUnits })),
+		"All the tax within `gross`, added or included",
+	),
+	tips: minorUnits,
+	bestSellers: described(
+		v.array(v.object({ name: v.string(), qty: integer, amount: minorUnits })),
+		"Up to ten dishes, by quantity",
+	),
+	taken: described(minorUnits, "The sum of `byMethod`"),
+	byMethod: v.object(v.entriesFromList(REFUND_METHODS, minorUnits)),
+	refunded: described(minorUnits, "Already taken off `byMethod`"),
+	unpaid: described(due, "Still to collect for the day's sales"),
+	toRefund: described(due, "Still to give back for the day's orders"),
+	paidUnanswered: described(minorUnits, "Paid for the day's orders that are still new"),
+	paidOnOtherDays: described(minorUnits, "Recorded on other days for this day's orders"),
+	paidForOtherDays: described(minorUnits, "Recorded on this day for other days' orders"),
+	rejected: described(v.object(totals), "Without the missed ones"),
+	missed: v.object(totals),
+	cancelled: v.object(totals),
+	unanswered: described(v.object(totals), "Still new"),
 });
