@@ -29,11 +29,16 @@ const TABS = [
 export default function MainTabs({ navigation }) {
 	const hasAdminRights = useHasAdminRights();
 	const highlight = useStore(useWorkspace().board, (board) => board.highlight);
+	const areBookingsOpen = useStore(useWorkspace().unseenBookings, (state) => state.isListOpen);
 	const tabs = TABS.filter((tab) => hasAdminRights || !tab.adminOnly);
 
 	useEffect(() => {
 		if (highlight) navigation.popTo("Main", { screen: "Orders" });
 	}, [highlight, navigation]);
+
+	useEffect(() => {
+		if (areBookingsOpen) navigation.popTo("Main", { screen: "Reservations" });
+	}, [areBookingsOpen, navigation]);
 
 	return (
 		<KeyboardSafeArea edges={["left", "right", "bottom"]}>

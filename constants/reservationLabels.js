@@ -10,10 +10,20 @@ export const STATE_LOOKS = {
 
 /** The button or swipe that moves a reservation to each state. */
 export const MOVE_LOOKS = {
-	seated: { label: "Seat", icon: "restaurant", tone: "info" },
-	completed: { label: "Complete", icon: "checkmark-done", tone: "success" },
-	cancelled: { label: "Cancel booking", icon: "close-circle", tone: "danger" },
-	no_show: { label: "No-show", icon: "person-remove", tone: "brand" },
+	seated: { label: "Seat", undoLabel: "Undo seating", icon: "restaurant", tone: "info" },
+	completed: {
+		label: "Complete",
+		undoLabel: "Undo completion",
+		icon: "checkmark-done",
+		tone: "success",
+	},
+	cancelled: {
+		label: "Cancel booking",
+		undoLabel: "Undo cancellation",
+		icon: "close-circle",
+		tone: "danger",
+	},
+	no_show: { label: "No-show", undoLabel: "Undo no-show", icon: "person-remove", tone: "brand" },
 };
 
 export const KIND_LOOKS = {

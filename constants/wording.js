@@ -1,3 +1,5 @@
+import { addDays, formatDate } from "@passbell/domain/time.js";
+
 /** "1 item", "2 items". */
 export function counted(count, singular, plural = `${singular}s`) {
 	return `${count} ${count === 1 ? singular : plural}`;
@@ -10,4 +12,11 @@ export function dotted(...facts) {
 
 export function timezoneLabel(timezone) {
 	return timezone.replace(/_/g, " ");
+}
+
+/** "Today", "Tomorrow" or "Sat 13 Jun". Another year is named. */
+export function shortDay(date, today) {
+	if (date === today) return "Today";
+	if (date === addDays(today, 1)) return "Tomorrow";
+	return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "ddd D MMM" : "D MMM YYYY");
 }

@@ -10,6 +10,7 @@ export const HTTP_STATUS = {
 	not_allowed: 422,
 	paused: 422,
 	closed: 422,
+	full: 422,
 	key_reused: 422,
 	withdrawn: 422,
 	rate_limited: 429,

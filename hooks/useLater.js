@@ -1,6 +1,7 @@
 import { soonestFirst } from "@passbell/domain/orders/later.js";
-import { addDays, formatDate, localDate, localTime } from "@passbell/domain/time.js";
+import { localDate, localTime } from "@passbell/domain/time.js";
 import { useShallow } from "zustand/react/shallow";
+import { shortDay } from "../constants/wording.js";
 import { laterOrders } from "../stores/ordersStore.js";
 import { useOrders, useTimezone, useToday } from "./useWorkspace.js";
 
@@ -14,10 +15,6 @@ export function useDayAndTime() {
 	const timezone = useTimezone();
 	const today = useToday();
 
-	function dayOf(date) {
-		if (date === today) return "Today";
-		return date === addDays(today, 1) ? "Tomorrow" : formatDate(date, "ddd D MMM");
-	}
-
-	return (instant) => `${dayOf(localDate(instant, timezone))} ${localTime(instant, timezone)}`;
+	return (instant) =>
+		`${shortDay(localDate(instant, timezone), today)} ${localTime(instant, timezone)}`;
 }

@@ -1,23 +1,12 @@
+import { isForLaterDay } from "@passbell/domain/reservations/day.js";
+import { nextStates } from "@passbell/domain/reservations/states.js";
 import { useState } from "react";
 import { partyName, STATE_LOOKS } from "../constants/reservationLabels.js";
 import { dotted } from "../constants/wording.js";
-import { useList } from "./useList.js";
+import { useDayAndTime } from "./useLater.js";
 import { useTablet } from "./useTablet.js";
 import { useToast } from "./useToast.js";
-import { useToday, useWorkspace } from "./useWorkspace.js";
-
-/** `[date, showDate]` for the day view. Left on today, it turns over at midnight. */
-export function useShownDate() {
-	const today = useToday();
-	const [otherDate, showDate] = useState(null);
-	if (otherDate === today) showDate(null);
-	return [otherDate ?? today, showDate];
-}
-
-/** One day's reservations, kept up to date; undefined until they have arrived. */
-export function useReservationsOn(date) {
-	return useList(useWorkspace().reservations.on(date)).data?.reservations;
-}
+import { useServerTime, useTimezone, useWorkspace } from "./useWorkspace.js";
 
 /** One form's `save(fields)`. A reservation with no id is added. */
 export function useReservationSave(reservation) {
@@ -33,24 +22,35 @@ export function useReservationSave(reservation) {
 		);
 }
 
-/** A function that moves this reservation to a state. */
-export function useReservationMove(reservation) {
+/** A function that takes back the move which put a reservation in its state. */
+export function useReservationUndo() {
 	const { reservations } = useWorkspace();
 	const announce = useAnnouncement();
-	return (state) => reservations.move(reservation, state).then(announce);
+	return (reservation) => reservations.undo(reservation).then(announce);
 }
 
-// On a long day, the row that changed may be out of sight.
+/** The states to offer. A later day's booking can only be cancelled, so it has no `usualState`. */
+export function useOfferedStates(reservation) {
+	const timezone = useTimezone();
+	const isTooEarly = useServerTime((now) => isForLaterDay(reservation, { timezone, now }));
+	const [usualState, ...otherStates] = nextStates(reservation);
+	return isTooEarly ? { otherStates: ["cancelled"] } : { usualState, otherStates };
+}
+
+// The row that changed may be out of sight, and a time without am or pm may have been misread.
 function useAnnouncement() {
 	const toast = useToast();
+	const dayAndTime = useDayAndTime();
 
-	return ({ reservation, warnings: [warning] }) => {
+	return ({ reservation, warnings }) => {
+		const { state, time } = reservation;
 		const words = dotted(
 			partyName(reservation),
-			STATE_LOOKS[reservation.state].label,
-			warning?.message,
+			STATE_LOOKS[state].label,
+			state === "booked" && dayAndTime(time),
+			...warnings.map(({ message }) => message),
 		);
-		toast(warning ? "warning" : "success", words);
+		toast(warnings.length > 0 ? "warning" : "success", words);
 		return reservation;
 	};
 }

@@ -1,50 +1,58 @@
 import { tablesAt } from "@passbell/domain/reservations/day.js";
-import { tableWarning } from "@passbell/domain/reservations/form.js";
-import { dayBounds, MINUTE, startOfMinute, toIso } from "@passbell/domain/time.js";
+import { formWarnings } from "@passbell/domain/reservations/form.js";
+import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
+import { dayBounds } from "@passbell/domain/time.js";
 import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { useList } from "./useList.js";
-import { useReservationsOn } from "./useReservations.js";
-import { useServerTime, useTimezone, useToday, useWorkspace } from "./useWorkspace.js";
+import { useDay, useEndOfMinute } from "./useReservationLists.js";
+import { useTimezone, useToday, useWorkspace } from "./useWorkspace.js";
+
+// With these a form warns of no closing, and asks for am or pm.
+const UNKNOWN_HOURS = { days: ALWAYS_OPEN, specialDays: [] };
+
+export function useHours() {
+	return useList(useWorkspace().hours).data ?? UNKNOWN_HOURS;
+}
 
 /**
- * The instant for which a day's tables are shown: its start or, today, the end of this minute,
- * so that a party seated a moment ago already holds its table.
+ * The restaurant's tables, as `tablesAt` describes them: at a given `time`, or else now. Another
+ * day's are shown as it starts, with none of the night before.
  */
-export function useInstantOn(date) {
+export function useTablesOn(date, { time, exceptId } = {}) {
 	const timezone = useTimezone();
 	const isToday = useToday() === date;
-	const endOfMinute = useServerTime((now) => startOfMinute(now) + MINUTE - 1);
-	return isToday ? endOfMinute : dayBounds(date, timezone).start;
-}
-
-/** The restaurant's tables, as `tablesAt` describes them. */
-export function useTablesAt(instant, reservations) {
-	const timezone = useTimezone();
+	const now = useEndOfMinute();
 	const tables = useList(useWorkspace().tables).data;
-	return useMemo(
-		() => tablesAt(tables ?? [], reservations ?? [], instant, timezone),
-		[tables, reservations, instant, timezone],
-	);
+	const day = useDay(date);
+
+	return useMemo(() => {
+		function at(instant, reservations = []) {
+			const others = reservations.filter(({ id }) => id !== exceptId);
+			return tablesAt(tables ?? [], others, instant, { timezone, now });
+		}
+		if (time) return at(Date.parse(time), day?.all);
+		return isToday ? at(now, day?.all) : at(dayBounds(date, timezone).start, day?.own);
+	}, [tables, day, date, time, exceptId, isToday, timezone, now]);
 }
 
 /**
- * For a reservation's form: the `tables` as its party will find them, and any `warning` about the
- * chosen one. `arrival` is undefined until a time has been entered.
+ * For a reservation's form: the `tables` as its party will find them, and any `warning`.
+ * @param party its `{id, state, time, seatedAt}`; a new booking has no `time` until one is entered
  */
-export function useTableChoice(control, { id, state, date, arrival }) {
+export function useTableChoice(control, party, date) {
 	const timezone = useTimezone();
+	const hours = useHours();
+	const now = useEndOfMinute();
 	const [partySize, tableLabel] = useWatch({ control, name: ["partySize", "tableLabel"] });
-	const reservations = useReservationsOn(date);
-	const others = useMemo(
-		() => (reservations ?? []).filter((other) => other.id !== id),
-		[reservations, id],
-	);
-	const dayInstant = useInstantOn(date);
-	const tables = useTablesAt(arrival ?? dayInstant, others);
-	if (!arrival || !tableLabel) return { tables };
+	const isSeated = party.state === "seated";
+	const today = useToday();
+	const dateThere = isSeated ? today : date;
+	const day = useDay(dateThere);
+	const tables = useTablesOn(dateThere, { time: !isSeated && party.time, exceptId: party.id });
+	if (!party.time) return { tables };
 
-	const time = toIso(arrival);
-	const party = { state, time, seatedAt: time, partySize: Number(partySize), tableLabel };
-	return { tables, warning: tableWarning(party, others, tables, timezone) };
+	const room = { reservations: day?.all ?? [], tables, hours, timezone, now };
+	const warnings = formWarnings({ ...party, partySize: Number(partySize) || 0, tableLabel }, room);
+	return { tables, warning: warnings.join(". ") || undefined };
 }

@@ -2,7 +2,7 @@
 // lists a Message for each thing that is still news. Each sounds once, also across a restart.
 import { oldestFirst } from "@passbell/domain/orders/board.js";
 import { AUTO_ACCEPT } from "@passbell/domain/orders/placing.js";
-import { arrivalMessage, releaseMessage } from "../services/alerts/messages.js";
+import { arrivalMessage, bookingMessage, releaseMessage } from "../services/alerts/messages.js";
 
 /** An order is news while the last thing that happened to it is its auto-accept or its release. */
 export function orderChimes({ orders, later }) {
@@ -16,5 +16,21 @@ export function orderChimes({ orders, later }) {
 	return {
 		subscribe: orders.subscribe,
 		getChimes: () => [...orders.getState().open].sort(oldestFirst).flatMap(chimesFor),
+	};
+}
+
+export function bookingChimes({ unseenBookings, tenant }) {
+	// Chimes are asked for at every change of an order, and formatting dates is slow.
+	let last = { bookings: undefined, chimes: [] };
+
+	return {
+		subscribe: unseenBookings.onData,
+		getChimes() {
+			const bookings = unseenBookings.list.read() ?? [];
+			if (bookings === last.bookings) return last.chimes;
+			const { timezone } = tenant.getState().tenant;
+			last = { bookings, chimes: bookings.map((booking) => bookingMessage(booking, timezone)) };
+			return last.chimes;
+		},
 	};
 }

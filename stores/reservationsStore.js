@@ -1,19 +1,31 @@
 import { reservationShape } from "@passbell/domain/api/shapes.js";
-import { addDays, localDate } from "@passbell/domain/time.js";
+import { dayOf } from "@passbell/domain/reservations/day.js";
+import { previousState } from "@passbell/domain/reservations/states.js";
+import { addDays, localDate, MINUTE } from "@passbell/domain/time.js";
 import * as v from "valibot";
+import { createStore } from "zustand/vanilla";
 import { partyName, STATE_LOOKS } from "../constants/reservationLabels.js";
 import { asManyAsFit } from "./cacheLimit.js";
 
 const KEY = ["reservations"];
 const MAX_CACHED_CHARACTERS = 400_000;
+const UNDO_OFFERED_FOR = MINUTE;
 
-const dayShape = v.object({ date: v.string(), reservations: v.array(reservationShape) });
+const dayShape = v.object({
+	date: v.string(),
+	reservations: v.array(reservationShape),
+	neighbours: v.optional(v.array(reservationShape)),
+});
 
-/** Today is always held, and so is tomorrow, for a tablet that is offline at midnight. */
-export function createReservationsStore({ request, lists, write, serverClock, tenant }) {
-	const dateOf = (instant) => localDate(instant, tenant.getState().tenant.timezone);
+/**
+ * Today is always held, and so is tomorrow, for a tablet that is offline at midnight.
+ * - `lastMove`: for a minute, the reply to this tablet's latest change of state.
+ */
+export function createReservationsStore({ request, lists, write, clock, serverClock, tenant }) {
+	const store = createStore(() => ({ lastMove: null }));
+	const timezone = () => tenant.getState().tenant.timezone;
 
-	/** One day's list, of `{date, reservations}`. */
+	/** One day's list, of `{date, reservations, neighbours}`. */
 	const on = (date) =>
 		lists.define({
 			key: [...KEY, date],
@@ -22,7 +34,7 @@ export function createReservationsStore({ request, lists, write, serverClock, te
 		});
 
 	function todayAndTomorrow() {
-		const today = dateOf(serverClock.now());
+		const today = localDate(serverClock.now(), timezone());
 		return [on(today), on(addDays(today, 1))];
 	}
 
@@ -34,9 +46,9 @@ export function createReservationsStore({ request, lists, write, serverClock, te
 
 	function show(reply) {
 		const saved = reply.reservation;
-		lists.show(KEY, ({ date, reservations }) => {
-			const others = reservations.filter(({ id }) => id !== saved.id);
-			return { date, reservations: date === dateOf(saved.time) ? [...others, saved] : others };
+		lists.show(KEY, ({ date, reservations, neighbours }) => {
+			const others = [...reservations, ...neighbours].filter(({ id }) => id !== saved.id);
+			return { date, ...dayOf(date, [...others, saved], timezone()) };
 		});
 		return reply;
 	}
@@ -45,20 +57,47 @@ export function createReservationsStore({ request, lists, write, serverClock, te
 		return write({ name, call: "changeReservation", subjectId: id, body }).then(show);
 	}
 
+	function offerUndo(lastMove) {
+		store.setState({ lastMove });
+		clock.after(UNDO_OFFERED_FOR, () => {
+			if (store.getState().lastMove === lastMove) store.setState({ lastMove: null });
+		});
+	}
+
 	lists.hold(() => todayAndTomorrow().map((list) => list.query));
 	lists.keepCopy(KEY, {
 		shape: v.object({ data: v.nullable(v.array(dayShape)) }),
 		toSaved,
-		restore: ({ data }) => data?.forEach((day) => on(day.date).restore(day)),
+		restore: ({ data }) => data?.forEach((day) => on(day.date).restore({ neighbours: [], ...day })),
 	});
 
 	return {
+		...store,
 		on,
 
-		// Each write resolves to `{reservation, warnings}`.
-		move(reservation, state) {
-			const name = `Mark ${partyName(reservation)} as ${STATE_LOOKS[state].label.toLowerCase()}`;
-			return change(reservation, name, { state });
+		/** The list of those that match a search, from today onward. */
+		matching: (q) =>
+			lists.define({
+				key: ["reservationSearch", q],
+				follows: ["reservations"],
+				fetch: async () => (await request("searchReservations", { body: { q } })).reservations,
+			}),
+
+		move: (reservation, state) =>
+			change(reservation, markAs(reservation, state), { state }).then(offerUndo),
+
+		// Each of these resolves to `{reservation, warnings}`.
+		async undo(reservation) {
+			const { id, state } = reservation;
+			const name = `${markAs(reservation, previousState(reservation))} again`;
+			const reply = await write({
+				name,
+				call: "undoReservationMove",
+				subjectId: id,
+				body: { state },
+			});
+			if (store.getState().lastMove?.reservation.id === id) store.setState({ lastMove: null });
+			return show(reply);
 		},
 
 		/** Sends only the fields that differ, so another tablet's edit of the rest stands. */
@@ -77,4 +116,8 @@ export function createReservationsStore({ request, lists, write, serverClock, te
 			return write({ name, call: "addReservation", subjectId: formId, body: fields }).then(show);
 		},
 	};
+}
+
+function markAs(reservation, state) {
+	return `Mark ${partyName(reservation)} as ${STATE_LOOKS[state].label.toLowerCase()}`;
 }

@@ -116,6 +116,40 @@ describe("editing", () => {
 	});
 });
 
+describe("the offer to undo", () => {
+	async function afterSeatingBen() {
+		const rig = await aTablet();
+		await rig.store.move(await reserveElsewhere(rig.restaurant), "seated");
+		return rig;
+	}
+
+	test("ends after a minute", async () => {
+		const { store, clock } = await afterSeatingBen();
+
+		await clock.advance(MINUTE);
+
+		expect(store.getState().lastMove).toBeNull();
+	});
+
+	test("runs for a full minute from a later move", async () => {
+		const { store, clock, restaurant } = await afterSeatingBen();
+		await clock.advance(30 * SECOND);
+
+		await store.move(await reserveElsewhere(restaurant, { name: "Cleo" }), "no_show");
+		await clock.advance(59 * SECOND);
+
+		expect(store.getState().lastMove.reservation.name).toBe("Cleo");
+	});
+
+	test("ends when it is taken up", async () => {
+		const { store } = await afterSeatingBen();
+
+		await store.undo(store.getState().lastMove.reservation);
+
+		expect(store.getState().lastMove).toBeNull();
+	});
+});
+
 describe("the days held", () => {
 	test("a day on screen is kept up to date", async () => {
 		const { workspace, store, restaurant } = await aTablet();
@@ -156,6 +190,7 @@ describe("the days held", () => {
 		workspace.lists.show(["reservations"], ({ date }) => ({
 			date,
 			reservations: Array(date === FRIDAY ? 500 : 5000).fill(booking),
+			neighbours: [],
 		}));
 		await clock.advance(SECOND);
 

@@ -111,8 +111,8 @@ test("when one tablet marks a draft paid while another voids it, exactly one win
 });
 
 test.each([
-	["booked", "Cleo · Booked · t2 is also held for Ben at 19:00"],
-	["cancelled", "Cleo · Booked"],
+	["booked", "Cleo · Booked · Today 19:30 · t2 is also held for Ben at 19:00"],
+	["cancelled", "Cleo · Booked · Today 19:30"],
 ])("with T2 %s at 19:00, saving t2 at 19:30 reports %j", async (state, report) => {
 	const { restaurant } = await openApp({ venue: await aFridayEvening() });
 	const ben = await reserveElsewhere(restaurant, { time: londonTime("19:00"), tableLabel: "T2" });

@@ -5,9 +5,10 @@ import { createHoursStore } from "../../stores/hoursStore.js";
 import { createOrderingActions } from "../../stores/orderingActions.js";
 import { createOutstandingStore } from "../../stores/outstandingStore.js";
 import { createReservationsStore } from "../../stores/reservationsStore.js";
+import { createUnseenBookingsStore } from "../../stores/unseenBookingsStore.js";
 
 /** What awaits payment, reservations with their tables, opening hours, pause and busy. */
-export function wireFrontOfHouse({ request, write, lists, serverClock, tenant }) {
+export function wireFrontOfHouse({ request, write, lists, clock, serverClock, tenant }) {
 	return {
 		drafts: createDraftsStore({ request, lists, write }),
 		outstanding: createOutstandingStore({ request, lists }),
@@ -19,6 +20,7 @@ export function wireFrontOfHouse({ request, write, lists, serverClock, tenant })
 			fetch: async () => (await request("getTables")).tables,
 			shape: v.array(tableShape),
 		}),
-		reservations: createReservationsStore({ request, lists, write, serverClock, tenant }),
+		reservations: createReservationsStore({ request, lists, write, clock, serverClock, tenant }),
+		unseenBookings: createUnseenBookingsStore({ request, lists, write }),
 	};
 }

@@ -64,7 +64,7 @@ export function openWorkspace({
 		missedOrders,
 		lists,
 		...wireOrders({ ordersApi, write, orders, tenant, serverClock }),
-		...wireFrontOfHouse({ request, write, lists, serverClock, tenant }),
+		...wireFrontOfHouse({ request, write, lists, clock, serverClock, tenant }),
 		...(hasAdminRights(role) &&
 			wireAdmin({ request, write, lists, serverClock, tenant, appState })),
 		printing: wirePrinting({

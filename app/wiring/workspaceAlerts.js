@@ -3,18 +3,18 @@ import { startLeavingWarning } from "../../services/alerts/leavingWarning.js";
 import { createOrderAlerts } from "../../services/alerts/orderAlerts.js";
 import { startWatchdog } from "../../services/alerts/watchdog.js";
 import { createAlertCauses } from "../../stores/alertCauses.js";
-import { orderChimes } from "../../stores/chimes.js";
+import { bookingChimes, orderChimes } from "../../stores/chimes.js";
 
 /** Starts the alerts of a workspace that has just opened. Returns a function that ends them. */
 export function startWorkspaceAlerts({
 	device: { backgroundWork, clock, log, storage },
-	workspace: { tenantId, watch, orders, later, rewind, notices },
+	workspace: { tenantId, watch, orders, later, rewind, notices, unseenBookings, tenant },
 	notifier,
 	sounds,
 	appState,
 	preferences,
 }) {
-	const chimeSources = [orderChimes({ orders, later })];
+	const chimeSources = [orderChimes({ orders, later }), bookingChimes({ unseenBookings, tenant })];
 	const orderAlerts = createOrderAlerts({
 		causes: createAlertCauses({ watch, orders, later, rewind, notices, chimeSources }),
 		announced: createAnnounced({ storage, log, tenantId }),

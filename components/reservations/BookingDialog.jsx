@@ -2,14 +2,14 @@ import {
 	bookingFields,
 	bookingFormSchema,
 	bookingFormValues,
+	bookingTime,
 } from "@passbell/domain/reservations/form.js";
-import { readTypedTime } from "@passbell/domain/reservations/typedTime.js";
-import { instantAt } from "@passbell/domain/time.js";
+import { startOfMinute } from "@passbell/domain/time.js";
 import { useController, useWatch } from "react-hook-form";
 import { useReservationSave } from "../../hooks/useReservations.js";
-import { useTableChoice } from "../../hooks/useTables.js";
+import { useHours, useTableChoice } from "../../hooks/useTables.js";
 import { useWhileMounted } from "../../hooks/useWhileMounted.js";
-import { useIsOffline, useTimezone } from "../../hooks/useWorkspace.js";
+import { useIsOffline, useServerTime, useTimezone } from "../../hooks/useWorkspace.js";
 import { useYupForm } from "../../hooks/useYupForm.js";
 import { Field, FormDialog, TextField } from "../ui/index.js";
 import DayButton from "./DayButton.jsx";
@@ -19,21 +19,22 @@ import TableField from "./TableField.jsx";
 
 /** @param props.reservation the booking to edit; one with no id is added, on its `date` */
 export default function BookingDialog({ reservation, onSaved, onClose }) {
-	const { id } = reservation;
+	const { id, state = "booked" } = reservation;
 	const isOffline = useIsOffline();
 	const timezone = useTimezone();
+	const context = { timezone, hours: useHours(), now: useServerTime(startOfMinute) };
 	const save = useReservationSave(reservation);
 	const showSaved = useWhileMounted(onSaved);
 	const form = useYupForm({
 		schema: bookingFormSchema,
 		defaultValues: bookingFormValues(reservation, timezone),
-		onSubmit: async (values) => showSaved(await save(bookingFields(values, reservation, timezone))),
+		onSubmit: async (values) => showSaved(await save(bookingFields(values, reservation, context))),
 	});
 	const { control } = form;
 	const { value: date, onChange: setDate } = useController({ control, name: "date" }).field;
-	const { time } = readTypedTime(useWatch({ control, name: "time" }));
-	const arrival = time && instantAt(date, time, timezone);
-	const { tables, warning } = useTableChoice(control, { id, state: "booked", date, arrival });
+	const typedTime = useWatch({ control, name: "time" });
+	const { time } = bookingTime({ date, time: typedTime }, reservation, context);
+	const { tables, warning } = useTableChoice(control, { ...reservation, state, time }, date);
 
 	return (
 		<FormDialog
@@ -47,7 +48,7 @@ export default function BookingDialog({ reservation, onSaved, onClose }) {
 		>
 			<FieldRow>
 				<Field label="Date">
-					<DayButton isShort date={date} onChange={setDate} />
+					<DayButton isShort date={date} disabled={state === "seated"} onChange={setDate} />
 				</Field>
 				<TextField
 					control={control}

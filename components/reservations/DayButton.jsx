@@ -10,7 +10,7 @@ import { Button, Dialog } from "../ui/index.js";
  * Names a day, and opens the calendar to choose another.
  * @param [props.today] the date to call today, if it is not the calendar's
  */
-export default function DayButton({ date, today, isShort, onChange, style }) {
+export default function DayButton({ date, today, isShort, disabled, onChange, style }) {
 	const { DatePicker } = useTablet().device;
 	const theme = useTheme();
 	const calendarToday = useToday();
@@ -32,6 +32,7 @@ export default function DayButton({ date, today, isShort, onChange, style }) {
 				icon="calendar-outline"
 				label={dayName(date, today ?? calendarToday, isShort)}
 				aria-label={`Choose a day, now ${dayName(date, today ?? calendarToday)}`}
+				disabled={disabled}
 				onPress={open}
 				style={style}
 			/>

@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { KIND_LOOKS } from "../../constants/reservationLabels.js";
 import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
-import { Caption, Column, PillTabs, Row } from "../ui/index.js";
+import { Caption, Card, Column, PillTabs, Row, Text } from "../ui/index.js";
 import ReservationList from "./ReservationList.jsx";
 
 /** Bookings beside walk-ins or, where only one list fits, the one of `shownKind`. */
@@ -33,7 +33,18 @@ export default function DayLists({ reservations, shownKind, onShowKind, ...listP
 								<PillTabs label="Lists" options={tabs} value={kind} onChange={onShowKind} />
 							</Row>
 						)}
-						<ReservationList kind={kind} reservations={rows} {...listProps} />
+						<ReservationList
+							label={`${title} list`}
+							reservations={rows}
+							footer={
+								rows.length === 0 && (
+									<Card>
+										<Text tone="muted">{KIND_LOOKS[kind].empty}</Text>
+									</Card>
+								)
+							}
+							{...listProps}
+						/>
 					</Column>
 				))}
 		</Row>

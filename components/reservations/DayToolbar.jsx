@@ -31,7 +31,7 @@ export default function DayToolbar({ date, onShowDate, onSearch, onAdd, children
 				{children}
 			</Row>
 			<Row style={styles.actions}>
-				<Button iconOnly icon="search" label="Search this day" onPress={onSearch} />
+				<Button iconOnly icon="search" label="Search reservations" onPress={onSearch} />
 				<Button
 					icon="walk"
 					label={isNarrow ? "Walk-in" : "Add walk-in"}

@@ -1,46 +1,50 @@
-import { coverCount, searchReservations } from "@passbell/domain/reservations/day.js";
-import { useMemo, useState } from "react";
+import { coverCount } from "@passbell/domain/reservations/day.js";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useInstantOn, useTablesAt } from "../../hooks/useTables.js";
+import { useDay } from "../../hooks/useReservationLists.js";
+import { useTablesOn } from "../../hooks/useTables.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useToday, useWorkspace } from "../../hooks/useWorkspace.js";
 import { NotLoaded, OutOfDateBanner } from "../lists/index.js";
-import { Column, Figure, SteadyArea } from "../ui/index.js";
+import { Column, EmptyState, Figure } from "../ui/index.js";
 import DayLists from "./DayLists.jsx";
-import DaySearch from "./DaySearch.jsx";
 import DayToolbar from "./DayToolbar.jsx";
-import EmptyDay from "./EmptyDay.jsx";
+import ListArea from "./ListArea.jsx";
+import ReservationSearch from "./ReservationSearch.jsx";
 import TableStrip from "./TableStrip.jsx";
+import UnseenBanner from "./UnseenBanner.jsx";
 
-/** @param props.reservations those of `date`; undefined until they have arrived */
-export default function DayView({ date, reservations, onShowDate, onAdd, onOpen, ...listProps }) {
+export default function DayView({ date, onShowDate, onAdd, onOpen, ...listProps }) {
 	const styles = useStyles(createStyles);
 	const list = useWorkspace().reservations.on(date);
-	const today = useToday();
-	const isToday = date === today;
-	const tables = useTablesAt(useInstantOn(date), reservations);
+	const day = useDay(date);
+	const isToday = useToday() === date;
+	const tables = useTablesOn(date);
 	const freeCount = tables.filter(({ holder }) => !holder).length;
-	const [query, setQuery] = useState(null);
-	const matches = useMemo(
-		() => searchReservations(reservations ?? [], query ?? ""),
-		[reservations, query],
-	);
+	const [isSearching, setIsSearching] = useState(false);
 
 	function openTable({ label, holder }) {
-		if (holder) onOpen(holder.id);
+		if (holder) onOpen(holder);
 		else onAdd({ kind: isToday ? "walkin" : "booking", tableLabel: label });
 	}
 
+	if (isSearching) {
+		return (
+			<Column grow gap="md" style={styles.day}>
+				<ReservationSearch onOpen={onOpen} onClose={() => setIsSearching(false)} />
+			</Column>
+		);
+	}
 	return (
 		<Column grow gap="md" style={styles.day}>
 			<DayToolbar
 				date={date}
 				onShowDate={onShowDate}
-				onSearch={() => setQuery(query ?? "")}
+				onSearch={() => setIsSearching(true)}
 				onAdd={onAdd}
 			>
-				<Figure label="Covers" value={reservations ? coverCount(reservations) : "—"} />
-				{reservations && isToday && tables.length > 0 && (
+				<Figure label="Covers" value={day ? coverCount(day.own) : "—"} />
+				{day && isToday && tables.length > 0 && (
 					<Figure
 						label="Tables free"
 						value={freeCount}
@@ -48,22 +52,28 @@ export default function DayView({ date, reservations, onShowDate, onAdd, onOpen,
 					/>
 				)}
 			</DayToolbar>
-			{reservations && <OutOfDateBanner list={list} what="reservations" />}
-			{query !== null && <DaySearch onChange={setQuery} onClose={() => setQuery(null)} />}
-			{query === null && reservations && <TableStrip tables={tables} onPress={openTable} />}
-			{!reservations && <NotLoaded list={list} what="reservations" />}
-			{reservations && matches.length === 0 && <EmptyDay isSearched={reservations.length > 0} />}
-			{matches.length > 0 && (
-				<SteadyArea>
+			{day && <OutOfDateBanner list={list} what="reservations" />}
+			{day && <TableStrip tables={tables} onPress={openTable} />}
+			<UnseenBanner />
+			<ListArea>
+				{!day && <NotLoaded list={list} what="reservations" />}
+				{day?.shown.length === 0 && (
+					<EmptyState
+						icon="calendar-outline"
+						title="No reservations for this day"
+						message="Add a booking or a walk-in above. Online bookings appear here as they are made."
+					/>
+				)}
+				{day?.shown.length > 0 && (
 					<DayLists
 						key={date}
-						reservations={matches}
-						isLaterDay={date > today}
+						date={date}
+						reservations={day.shown}
 						onOpen={onOpen}
 						{...listProps}
 					/>
-				</SteadyArea>
-			)}
+				)}
+			</ListArea>
 		</Column>
 	);
 }

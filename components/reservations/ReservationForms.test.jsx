@@ -1,7 +1,9 @@
 import { screen, waitFor, within } from "@testing-library/react-native";
+import { on, SATURDAY } from "../../dev/testing/hoursFixtures.js";
 import { londonTime } from "../../dev/testing/reservations.js";
 import { resizeScreen } from "../../dev/testing/screenSize.js";
 import { fill, isInScrollingPart, tap } from "../../dev/testing/testApp.jsx";
+import { changeHours } from "../../dev/testing/webAdmin.js";
 import { comeBackOnline } from "../../dev/testing/writes.js";
 import { openReservations } from "../../dev/testing/reservationsScreen.js";
 
@@ -26,6 +28,17 @@ test("a booking for a day from the calendar is shown on that day", async () => {
 
 	expect(await screen.findByText("19:30")).toBeVisible();
 	expect(screen.getByText("Friday 12 June")).toBeVisible();
+});
+
+test("the opening hours settle 10:30, and the toast gives the day and time", async () => {
+	const { restaurant } = await openReservations();
+	await changeHours(restaurant, on(SATURDAY, "17:00–23:00"));
+	await tap("Next day");
+	await typeBooking("Cleo", "10:30");
+
+	await tap("Save booking");
+
+	expect(await screen.findByText("Cleo · Booked · Tomorrow 22:30")).toBeOnTheScreen();
 });
 
 test("a time in the past is refused, at its field and beside the buttons", async () => {
@@ -85,7 +98,7 @@ test("a late answer to one form leaves the next one open", async () => {
 	await typeBooking("Dev", "21:00");
 
 	reply.release();
-	await screen.findByText("Cleo · Booked");
+	await screen.findByText("Cleo · Booked · Today 20:00");
 
 	expect(screen.getByLabelText("Name")).toHaveDisplayValue("Dev");
 });
@@ -108,6 +121,23 @@ test("a held table earns its warning before the save", async () => {
 	await tap("T2, 4 seats, Held 20:00", "radio");
 
 	expect(await screen.findByText("T2 is also held for Ben at 20:00")).toBeVisible();
+});
+
+test("more guests than seats earns a warning before the save, with no table chosen", async () => {
+	await openReservations({ ...BEN, partySize: 7 });
+
+	await typeBooking("Cleo", "20:30");
+
+	expect(await screen.findByText("Overbooked: 9 guests at once, with seats for 8")).toBeVisible();
+});
+
+test("a booking's table shows although it is no longer on the list", async () => {
+	await openReservations({ ...BEN, tableLabel: "T9" });
+
+	await tap("More for Ben");
+	await tap("Edit");
+
+	expect(await screen.findByRole("radio", { name: "T9, No longer listed" })).toBeChecked();
 });
 
 test("a late booking can still be given a table", async () => {

@@ -1,32 +1,27 @@
 import { useMemo } from "react";
 import { FlatList } from "react-native";
-import { KIND_LOOKS } from "../../constants/reservationLabels.js";
 import { useSlideGuard } from "../../hooks/useSlideGuard.js";
-import { Card, TapGuard, Text } from "../ui/index.js";
+import { TapGuard } from "../ui/index.js";
 import ReservationRow from "./ReservationRow.jsx";
 
 // The state is part of it, since Complete appears just where Seat was.
 const buttonKey = ({ id, state }) => `${id} ${state}`;
 
-export default function ReservationList({ kind, reservations, isLaterDay, onOpen }) {
-	const { title, empty } = KIND_LOOKS[kind];
+/** @param [props.date] the day that the list is of, which its rows then needn't name */
+export default function ReservationList({ label, date, reservations, footer, onOpen }) {
 	const keys = useMemo(() => reservations.map(buttonKey), [reservations]);
 	const guard = useSlideGuard(keys);
 
 	return (
 		<FlatList
-			aria-label={`${title} list`}
+			aria-label={label}
 			data={reservations}
 			renderItem={({ item }) => (
 				<TapGuard among={guard} showing={buttonKey(item)}>
-					<ReservationRow reservation={item} isLaterDay={isLaterDay} onOpen={onOpen} />
+					<ReservationRow reservation={item} listDate={date} onOpen={onOpen} />
 				</TapGuard>
 			)}
-			ListEmptyComponent={
-				<Card>
-					<Text tone="muted">{empty}</Text>
-				</Card>
-			}
+			ListFooterComponent={footer}
 			windowSize={3}
 			keyboardDismissMode="on-drag"
 			keyboardShouldPersistTaps="handled"

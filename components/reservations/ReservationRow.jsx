@@ -1,33 +1,33 @@
-import { isActive, nextStates } from "@passbell/domain/reservations/states.js";
+import { isActive } from "@passbell/domain/reservations/states.js";
 import isEqual from "fast-deep-equal";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { MOVE_LOOKS, partyName } from "../../constants/reservationLabels.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useReservationMove } from "../../hooks/useReservations.js";
+import { useOfferedStates } from "../../hooks/useReservations.js";
 import { useStyles } from "../../hooks/useTheme.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button, Row, Tappable } from "../ui/index.js";
 import ReservationSummary from "./ReservationSummary.jsx";
 import SwipeMoves from "./SwipeMoves.jsx";
 
-function ReservationRow({ reservation, isLaterDay, onOpen }) {
+function ReservationRow({ reservation, listDate, onOpen }) {
 	const styles = useStyles(createStyles);
 	const canWrite = useCanWrite(reservation.id);
-	const [move] = useAction(useReservationMove(reservation));
-	const [firstState, ...otherStates] = nextStates(reservation);
-	// Seating cannot be taken back, so no stray tap or swipe may seat next week's booking.
-	const usualState = isLaterDay ? undefined : firstState;
+	const { reservations } = useWorkspace();
+	const [move] = useAction((state) => reservations.move(reservation, state));
+	const { usualState, otherStates } = useOfferedStates(reservation);
 	const canMove = isActive(reservation) && canWrite;
 	const name = partyName(reservation);
 
 	// The finger that lifts at the end of a swipe is not a tap.
 	function renderContent(isAtRest) {
-		const open = () => isAtRest && onOpen(reservation.id);
+		const open = () => isAtRest && onOpen(reservation);
 		return (
 			<Row style={styles.content}>
 				<Tappable accessibilityHint="Opens the reservation" onPress={open} style={styles.summary}>
-					<ReservationSummary reservation={reservation} />
+					<ReservationSummary reservation={reservation} listDate={listDate} />
 				</Tappable>
 				{usualState && (
 					<Button

@@ -1,23 +1,34 @@
 import { isActive } from "@passbell/domain/reservations/states.js";
-import { localTime } from "@passbell/domain/time.js";
-import { StyleSheet } from "react-native";
+import { localDate, localTime } from "@passbell/domain/time.js";
+import { StyleSheet, View } from "react-native";
 import { partyName } from "../../constants/reservationLabels.js";
-import { dotted } from "../../constants/wording.js";
-import { useTimezone } from "../../hooks/useWorkspace.js";
+import { dotted, shortDay } from "../../constants/wording.js";
+import { useStyles } from "../../hooks/useTheme.js";
+import { useTimezone, useToday } from "../../hooks/useWorkspace.js";
 import { Column, Icon, Row, Text } from "../ui/index.js";
 import StateChips from "./StateChips.jsx";
 
-/** What a row says about its reservation. */
-export default function ReservationSummary({ reservation }) {
+/** What a row says about its reservation. It names the day, unless that is `listDate`. */
+export default function ReservationSummary({ reservation, listDate }) {
+	const styles = useStyles(createStyles);
+	const today = useToday();
 	const timezone = useTimezone();
 	const { time, partySize, tableLabel, note } = reservation;
+	const date = localDate(time, timezone);
 	const tone = isActive(reservation) ? "text" : "muted";
 
 	return (
 		<Row gap="md">
-			<Text size="lg" weight="bold" tone={tone} style={styles.time}>
-				{localTime(time, timezone)}
-			</Text>
+			<View>
+				<Text size="lg" weight="bold" tone={tone}>
+					{localTime(time, timezone)}
+				</Text>
+				{date !== listDate && (
+					<Text size="xs" weight="semibold" tone="muted" style={!listDate && styles.day}>
+						{shortDay(date, today)}
+					</Text>
+				)}
+			</View>
 			<Column gap="xs" grow>
 				<Row wrap style={styles.title}>
 					<Text size="md" weight="bold" tone={tone} numberOfLines={1}>
@@ -36,7 +47,9 @@ export default function ReservationSummary({ reservation }) {
 	);
 }
 
-const styles = StyleSheet.create({
-	time: { flexShrink: 0 },
-	title: { rowGap: 2 },
-});
+const createStyles = ({ scaled }) =>
+	StyleSheet.create({
+		// Keeps the names in line, in a list of several days.
+		day: { minWidth: scaled(84) },
+		title: { rowGap: 2 },
+	});

@@ -5,6 +5,7 @@ import { useServerTime } from "../../hooks/useWorkspace.js";
 import { Chip } from "../ui/index.js";
 
 export default function StateChips({ reservation }) {
+	const look = STATE_LOOKS[reservation.state];
 	const lateBy = useServerTime((now) => {
 		const overdue = lateness(reservation, now);
 		return overdue > 0 && formatElapsed(overdue);
@@ -12,7 +13,8 @@ export default function StateChips({ reservation }) {
 
 	return (
 		<>
-			<Chip {...STATE_LOOKS[reservation.state]} />
+			<Chip {...look} label={reservation.isCancelledOnline ? "Cancelled by guest" : look.label} />
+			{reservation.isUnseen && <Chip label="New" icon="notifications" tone="brand" />}
 			{lateBy && <Chip label={`${lateBy} late`} icon="alarm" tone="danger" />}
 		</>
 	);

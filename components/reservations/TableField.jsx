@@ -1,4 +1,4 @@
-import { tableKey } from "@passbell/domain/reservations/tables.js";
+import { listedTable, tableKey } from "@passbell/domain/reservations/tables.js";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useTheme.js";
@@ -25,16 +25,20 @@ export default function TableField({ control, tables, onlyFree = false }) {
 
 function TableChoices({ control, tables, onlyFree }) {
 	const styles = useStyles(createStyles);
-	const { value, onChange } = useController({ control, name: "tableLabel" }).field;
+	const { field, formState } = useController({ control, name: "tableLabel" });
+	const { value, onChange } = field;
 	const isChosen = (table) => tableKey(table.label) === tableKey(value);
-	const offered = tables.filter((table) => !onlyFree || !table.holder || isChosen(table));
+	const offered = [
+		...unlisted(formState.defaultValues.tableLabel, tables),
+		...tables.filter((table) => !onlyFree || !table.holder || isChosen(table)),
+	];
 
 	return (
 		<Field label={LABEL} hint={offered.length === 0 && "No table is free right now."}>
 			<Row wrap role="radiogroup" aria-label={LABEL}>
 				{offered.map((table) => (
 					<TableTile
-						key={table.id}
+						key={table.label}
 						table={table}
 						role="radio"
 						aria-checked={isChosen(table)}
@@ -45,6 +49,11 @@ function TableChoices({ control, tables, onlyFree }) {
 			</Row>
 		</Field>
 	);
+}
+
+/** A reservation keeps its table when that is taken off the restaurant's list. */
+function unlisted(label, tables) {
+	return label && !listedTable(label, tables) ? [{ label, isUnlisted: true }] : [];
 }
 
 const createStyles = ({ colors, scaled, tints }) =>

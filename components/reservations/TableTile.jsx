@@ -6,15 +6,15 @@ import { useStyles } from "../../hooks/useTheme.js";
 import { useTimezone } from "../../hooks/useWorkspace.js";
 import { Row, Tappable, Text } from "../ui/index.js";
 
-/** @param props.table one of `tablesAt` */
+/** @param props.table one of `tablesAt`, or the `label` of one that `isUnlisted` */
 export default function TableTile({ table, style, ...props }) {
 	const styles = useStyles(createStyles);
 	const status = statusOf(table, useTimezone());
-	const seats = counted(table.seats, "seat");
+	const seats = !table.isUnlisted && counted(table.seats, "seat");
 
 	return (
 		<Tappable
-			aria-label={`${table.label}, ${seats}, ${status.label}`}
+			aria-label={[table.label, seats, status.label].filter(Boolean).join(", ")}
 			style={[styles.tile, style]}
 			{...props}
 		>
@@ -33,7 +33,8 @@ export default function TableTile({ table, style, ...props }) {
 	);
 }
 
-function statusOf({ holder, nextBooking, isNeededSoon }, timezone) {
+function statusOf({ isUnlisted, holder, nextBooking, isNeededSoon }, timezone) {
+	if (isUnlisted) return { label: "No longer listed", tone: "danger" };
 	if (holder?.state === "seated") return STATE_LOOKS.seated;
 	if (holder) return { label: `Held ${localTime(holder.time, timezone)}`, tone: "brand" };
 	const label = nextBooking ? `Free to ${localTime(nextBooking.time, timezone)}` : "Free";

@@ -1,8 +1,10 @@
 import { walkInFormSchema, walkInFormValues } from "@passbell/domain/reservations/form.js";
+import { toIso } from "@passbell/domain/time.js";
+import { useEndOfMinute } from "../../hooks/useReservationLists.js";
 import { useReservationSave } from "../../hooks/useReservations.js";
-import { useInstantOn, useTableChoice } from "../../hooks/useTables.js";
+import { useTableChoice } from "../../hooks/useTables.js";
 import { useWhileMounted } from "../../hooks/useWhileMounted.js";
-import { useIsOffline, useToday } from "../../hooks/useWorkspace.js";
+import { useIsOffline } from "../../hooks/useWorkspace.js";
 import { useYupForm } from "../../hooks/useYupForm.js";
 import { FormDialog, TextField } from "../ui/index.js";
 import FieldRow from "./FieldRow.jsx";
@@ -21,9 +23,9 @@ export default function WalkInDialog({ reservation, onSaved, onClose }) {
 		onSubmit: async (values) => showSaved(await save({ ...values, kind: "walkin" })),
 	});
 	const { control } = form;
-	const date = useToday();
-	const arrival = useInstantOn(date);
-	const { tables, warning } = useTableChoice(control, { id, state: "seated", date, arrival });
+	const now = toIso(useEndOfMinute());
+	const party = { state: "seated", time: now, seatedAt: now, ...reservation };
+	const { tables, warning } = useTableChoice(control, party);
 
 	return (
 		<FormDialog

@@ -1,52 +1,51 @@
 import { localDate } from "@passbell/domain/time.js";
 import { useState } from "react";
-import { useReservationsOn, useShownDate } from "../../hooks/useReservations.js";
-import { useTimezone, useToday } from "../../hooks/useWorkspace.js";
-import { BookingDialog, DayView, ReservationDetail, WalkInDialog } from "../reservations/index.js";
+import { useStore } from "zustand";
+import { useShownDate } from "../../hooks/useReservationLists.js";
+import { useTimezone, useToday, useWorkspace } from "../../hooks/useWorkspace.js";
+import {
+	BookingDialog,
+	DayView,
+	ReservationDetail,
+	UnseenDialog,
+	WalkInDialog,
+} from "../reservations/index.js";
 
 export default function ReservationsScreen() {
+	const { unseenBookings } = useWorkspace();
+	const isUnseenListOpen = useStore(unseenBookings, (state) => state.isListOpen);
 	const timezone = useTimezone();
 	const today = useToday();
 	const [date, showDate] = useShownDate();
 	const [shownKind, showKind] = useState("booking");
-	const [openedId, setOpenedId] = useState(null);
+	const [opened, open] = useState(null);
 	const [edited, setEdited] = useState(null);
-	const reservations = useReservationsOn(date);
-	const opened = reservations?.find(({ id }) => id === openedId);
 	const Form = edited?.kind === "walkin" ? WalkInDialog : BookingDialog;
 
-	// It has moved to another day, and must not spring open when that day is shown.
-	if (openedId && !opened) setOpenedId(null);
-
-	function editOpened() {
-		setOpenedId(null);
-		setEdited(opened);
+	function edit(reservation) {
+		open(null);
+		setEdited(reservation);
 	}
 
-	function showSaved({ kind, time }) {
+	function showSaved({ kind, state, time }) {
 		setEdited(null);
 		showKind(kind);
-		showDate(localDate(time, timezone));
+		// A party that sat down before midnight is among today's.
+		showDate(state === "seated" ? today : localDate(time, timezone));
 	}
 
 	return (
 		<>
 			<DayView
 				date={date}
-				reservations={reservations}
 				shownKind={shownKind}
 				onShowDate={showDate}
 				onShowKind={showKind}
 				onAdd={(start) => setEdited({ ...start, date: date < today ? today : date })}
-				onOpen={setOpenedId}
+				onOpen={open}
 			/>
-			{opened && (
-				<ReservationDetail
-					reservation={opened}
-					onEdit={editOpened}
-					onClose={() => setOpenedId(null)}
-				/>
-			)}
+			{isUnseenListOpen && <UnseenDialog onOpen={open} onClose={unseenBookings.closeList} />}
+			{opened && <ReservationDetail opened={opened} onEdit={edit} onClose={() => open(null)} />}
 			{edited && <Form reservation={edited} onSaved={showSaved} onClose={() => setEdited(null)} />}
 		</>
 	);

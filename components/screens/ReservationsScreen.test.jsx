@@ -77,13 +77,31 @@ describe("the day", () => {
 		expect(screen.getAllByText("Ben").length).toBeLessThan(30);
 	});
 
-	test("a search narrows the lists", async () => {
-		await openReservations(BEN, CLEO);
+	test("parties from before midnight stay in view after it, with their tables taken", async () => {
+		const { clock, restaurant } = await openReservations();
+		clock.set(londonTime("23:50"));
+		await reserveElsewhere(restaurant, { ...BEN, kind: "walkin", tableLabel: "T1" });
+		await reserveElsewhere(restaurant, { ...CLEO, time: londonTime("23:55"), tableLabel: "T2" });
+		await screen.findByText("Cleo");
 
-		await tap("Search this day");
+		clock.set(londonTime("23:59:59"));
+		await clock.advance(SECOND);
+
+		await screen.findByText("Today, Saturday 6 June");
+		const names = ["Complete Ben", "Seat Cleo", "T1, 4 seats, Seated", "T2, 4 seats, Held 23:55"];
+		for (const name of names) expect(await screen.findByRole("button", { name })).toBeVisible();
+	});
+
+	test("a search lists today's walk-in together with a booking weeks away", async () => {
+		const inJuly = { ...CLEO, time: londonTime("20:00", "2026-07-10") };
+		const { clock } = await openReservations(BEN, inJuly, { kind: "walkin", name: "Clem" });
+
+		await tap("Search reservations");
 		await fill("Name, table or phone", "cle");
+		await clock.advance(SECOND);
 
-		expect(screen.getByText("Cleo")).toBeVisible();
+		await screen.findByText("Cleo");
+		expect(screen.getByLabelText("Reservations found")).toHaveTextContent(/Clem.*Fri 10 Jul.*Cleo/);
 		expect(screen.queryByText("Ben")).toBeNull();
 	});
 
@@ -162,12 +180,35 @@ describe("changing state", () => {
 		expect(await screen.findByText("Ben · Cancelled")).toBeOnTheScreen();
 	});
 
-	test("tomorrow's booking has no Seat button in its row", async () => {
+	test("tomorrow's booking offers neither Seat nor No-show, in its row or when opened", async () => {
 		await openReservations({ ...BEN, time: londonTime("20:00", SATURDAY) });
-
 		await tap("Next day");
 
-		expect(await screen.findByText("Ben")).toBeVisible();
-		expect(screen.queryByRole("button", { name: "Seat Ben" })).toBeNull();
+		await tap("More for Ben");
+
+		expect(await screen.findByRole("button", { name: "Cancel booking" })).toBeVisible();
+		expect(screen.queryByText(/^(Seat|No-show)$/, { includeHiddenElements: true })).toBeNull();
+	});
+
+	test("Undo takes back a Seat", async () => {
+		await openReservations(BEN);
+		await tap("Seat Ben");
+
+		await tap("Undo: Ben · Seated");
+
+		expect(await list("Bookings").findByText("Booked")).toBeVisible();
+	});
+
+	test("a no-show who turns up after all is undone from the detail", async () => {
+		const { restaurant, clock } = await openReservations();
+		const { id } = await reserveElsewhere(restaurant, BEN);
+		await restaurant.webAdmin.post(`/reservations/${id}`, { state: "no_show" });
+		await screen.findByText("No-show");
+		await clock.advance(SECOND);
+
+		await tap("More for Ben");
+		await tap("Undo no-show");
+
+		expect(await statesOnServer(restaurant)).toEqual(["booked"]);
 	});
 });

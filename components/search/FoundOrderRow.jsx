@@ -51,7 +51,8 @@ function timing(order, when) {
 	if (isHandedOver(order)) {
 		return `Left ${when(order.timeline.findLast(({ what }) => what === order.status).when)}`;
 	}
-	return order.promisedAt ? `Due ${when(order.promisedAt)}` : `Placed ${when(order.createdAt)}`;
+	const dueAt = order.promisedAt ?? order.requestedFor;
+	return dueAt ? `Due ${when(dueAt)}` : `Placed ${when(order.createdAt)}`;
 }
 
 const createStyles = ({ colors, space }) =>

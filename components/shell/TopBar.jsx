@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useNewOrderCount } from "../../hooks/useBoard.js";
 import { useAwaitingCount } from "../../hooks/useOutstanding.js";
+import { useUnseenBookings } from "../../hooks/useReservationLists.js";
 import { useHasRoom, useIsLandscape, useStyles } from "../../hooks/useTheme.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { NoticeStrip } from "../notices/index.js";
@@ -19,7 +20,11 @@ export default function TopBar({ tabs, currentTab, onChangeTab }) {
 	const isLandscape = useIsLandscape();
 	const hasRoomForAllLabels = useHasRoom(1260);
 	const hasRoomForOneLabel = useHasRoom(isLandscape ? 800 : 500);
-	const counts = { Orders: useNewOrderCount(), "Awaiting Payment": useAwaitingCount() };
+	const counts = {
+		Orders: useNewOrderCount(),
+		"Awaiting Payment": useAwaitingCount(),
+		Reservations: useUnseenBookings().length,
+	};
 
 	const options = tabs.map(({ name, icon }) => ({
 		value: name,

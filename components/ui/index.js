@@ -38,3 +38,4 @@ export { default as Tappable } from "./Tappable.jsx";
 export { default as Text } from "./Text.jsx";
 export { default as TextField } from "./TextField.jsx";
 export { default as Toasts } from "./Toasts.jsx";
+export { default as UndoBar } from "./UndoBar.jsx";

@@ -5,6 +5,7 @@ import { wantedAt } from "@passbell/domain/orders/later.js";
 import { awaitsSlip } from "@passbell/domain/orders/slips.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { notFound } from "@passbell/domain/refusal.js";
+import { MAX_LISTED } from "@passbell/domain/reservations/schemas.js";
 import { matcherFor, orderKeys } from "@passbell/domain/search.js";
 import { isWithin, toIso } from "@passbell/domain/time.js";
 import sortBy from "lodash/sortBy.js";
@@ -44,6 +45,9 @@ export function storedIn(data) {
 		const orders = sortBy(all("orders").filter(isWanted), "changeNumber");
 		return orders.map((order) => ({ order, change: changeOf(order) }));
 	}
+
+	const reservationsFrom = (start) =>
+		sortBy(all("reservations"), "time").filter(({ time }) => Date.parse(time) >= start);
 
 	const dueIds = (table, now) =>
 		sortBy(deadlinesIn(data), "at")
@@ -105,7 +109,12 @@ export function storedIn(data) {
 		reservations: {
 			find: finding("reservations", "reservation"),
 			between: async (span) =>
-				sortBy(all("reservations"), "time").filter(({ time }) => isWithin(span, time)),
+				reservationsFrom(span.start).filter(({ time }) => isWithin(span, time)),
+			from: async (start) => reservationsFrom(start),
+			unseenFrom: async (start) =>
+				reservationsFrom(start)
+					.filter(({ isUnseen }) => isUnseen)
+					.slice(0, MAX_LISTED),
 			save: saving("reservations"),
 		},
 

@@ -8,7 +8,7 @@ const RUSH_SIZE = 12;
 const BOOKING_SLOT = 15 * 60 * 1000;
 
 /** The storefront's form. The basket, and a name that is left blank, are made up. */
-export function openCheckout({ restaurant, storefront }, onOrder) {
+export function openCheckout({ restaurant, storefront }, { onOrder, onBooking }) {
 	const form = byId("checkout");
 	const { customerName, type, note, allergyNote, isPaid } = form.elements;
 	const chance = createChance(Math.random);
@@ -50,13 +50,14 @@ export function openCheckout({ restaurant, storefront }, onOrder) {
 			const slot = Math.ceil(Date.now() / BOOKING_SLOT) + chance.between(1, 6);
 			const time = new Date(slot * BOOKING_SLOT);
 			const partySize = chance.between(2, 6);
-			await storefront.post("/storefront/bookings", {
+			const { reservation } = await storefront.post("/storefront/bookings", {
 				name,
 				phone,
 				partySize,
 				time,
 				note: note.value,
 			});
+			onBooking(reservation);
 			return `Booked ${name}, party of ${partySize}, at ${clockTime(time, restaurant)}`;
 		},
 	};

@@ -62,6 +62,14 @@
 					<ul id="drafts"></ul>
 					<p id="drafts-outcome" role="status"></p>
 				</section>
+
+				<section class="card" aria-label="Your last booking">
+					<h3>Your last booking</h3>
+					<ul id="last-booking">
+						<li class="muted">Book a table to follow it here.</li>
+					</ul>
+					<p id="booking-outcome" role="status"></p>
+				</section>
 			</section>
 
 			<section id="web-admin" aria-label="Web admin">

@@ -3,6 +3,7 @@ import { connect } from "./api.js";
 import { openCheckout } from "./checkout.js";
 import { byId } from "./dom.js";
 import { createDraftList } from "./draftList.js";
+import { createLastBooking } from "./lastBooking.js";
 import { createOrderList } from "./orderList.js";
 import { createSettingsEditors } from "./settings.js";
 import { createShopWindow } from "./shopWindow.js";
@@ -19,9 +20,10 @@ async function openPage() {
 
 	const shopWindow = createShopWindow(platform);
 	const drafts = createDraftList(platform, shopWindow.follow);
-	openCheckout(platform, shopWindow.follow);
+	const lastBooking = createLastBooking(platform);
+	openCheckout(platform, { onOrder: shopWindow.follow, onBooking: lastBooking.follow });
 	byId("web-admin").append(...(await createSettingsEditors(platform)));
-	await keepFresh([shopWindow, drafts, createOrderList(platform)]);
+	await keepFresh([shopWindow, drafts, lastBooking, createOrderList(platform)]);
 	document.querySelector("main").inert = false;
 }
 

@@ -34,7 +34,7 @@ export const EVERYDAY_SCENES = {
 	reservations: visit(["Reservations"]),
 	reservation: visit(["Reservations"], "More for"),
 	"reservations-day": visit(["Reservations"], "Choose a day"),
-	"reservations-search": visit(["Reservations"], "Search this day"),
+	"reservations-search": visit(["Reservations"], "Search reservations"),
 	"reservations-add-booking": visit(["Reservations"], "Add booking"),
 	"reservations-add-walk-in": visit(["Reservations"], "Add walk-in"),
 

@@ -8,6 +8,7 @@ import { findFaultyControls } from "./controls.js";
 import { EVERYDAY_SCENES } from "./everydayScenes.js";
 import { FEED_SCENES } from "./feedScenes.js";
 import { MONEY_SCENES } from "./moneyScenes.js";
+import { RESERVATION_SCENES } from "./reservationScenes.js";
 import { SEARCH_SCENES } from "./searchScenes.js";
 import { createStage } from "./stage.js";
 import { TROUBLE_SCENES } from "./troubleScenes.js";
@@ -34,6 +35,7 @@ const filter = process.argv[2] ?? "";
 const scenes = Object.entries({
 	...EVERYDAY_SCENES,
 	...SEARCH_SCENES,
+	...RESERVATION_SCENES,
 	...FEED_SCENES,
 	...MONEY_SCENES,
 	...WRITE_SCENES,

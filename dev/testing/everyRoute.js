@@ -65,6 +65,9 @@ const INPUTS = {
 	listReservations: { date: "2026-06-05" },
 	addReservation: aBookingRequest({ kind: "booking", tableLabel: "T1" }),
 	changeReservation: aBookingRequest({ state: "seated", tableLabel: "T1" }),
+	undoReservationMove: { state: "seated" },
+	markBookingsSeen: { reservations: [{ id: "a booking", state: "booked" }] },
+	searchReservations: { q: "ana" },
 	pause: { minutes: 15 },
 	setBusy: { extraMinutes: 10, minutes: 30 },
 	getSales: { range: "7d" },
@@ -121,6 +124,7 @@ export async function stock(restaurant) {
 		tickets: order.tickets[0].id,
 		drafts: (await restaurant.placeDraft()).id,
 		reservations: (await restaurant.placeBooking()).id,
+		bookings: (await restaurant.placeBooking()).id,
 	};
 }
 

@@ -1,3 +1,4 @@
+import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
 import { withKey } from "./requests.js";
 
 // The day on which a test's clock starts, at 19:00 in London, and the day after.
@@ -21,4 +22,24 @@ export async function reserveElsewhere({ webAdmin }, fields) {
 /** @param [date] today, if left out */
 export async function reservationsOnServer({ webAdmin }, date) {
 	return (await webAdmin.get("/reservations", { params: { date } })).data.reservations;
+}
+
+/** A stored booking: by default Ben, for two, at T2 on Friday. */
+export function bookedAt(clockTime, { date, ...fields } = {}) {
+	const time = londonTime(clockTime, date);
+	const booking = { kind: "booking", state: "booked", name: "Ben", partySize: 2, tableLabel: "T2" };
+	return { id: clockTime, ...booking, time, seatedAt: null, ...fields };
+}
+
+/** A stored walk-in, likewise. */
+export function seatedAt(clockTime, fields) {
+	const walkIn = bookedAt(clockTime, { kind: "walkin", state: "seated", name: null, ...fields });
+	return { ...walkIn, seatedAt: walkIn.time };
+}
+
+/** A Room in London at a time on Friday: always open, with no tables listed and nobody booked. */
+export function aRoomAt(clockTime, { date, ...fields } = {}) {
+	const now = Date.parse(londonTime(clockTime, date));
+	const hours = { days: ALWAYS_OPEN, specialDays: [] };
+	return { reservations: [], tables: [], hours, timezone: "Europe/London", now, ...fields };
 }

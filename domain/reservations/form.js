@@ -6,8 +6,9 @@ import { formRule } from "../forms.js";
 import { instantAt, localDate, localTime, toIso } from "../time.js";
 import { invalidField, nullIfBlank, requiredText, tidied } from "../validation.js";
 import { reservationFields } from "./schemas.js";
-import { reservationWarnings, tableKey } from "./tables.js";
-import { readTypedTime } from "./typedTime.js";
+import { listedTable } from "./tables.js";
+import { readTypedTime, settleTypedTime } from "./typedTime.js";
+import { reservationWarnings } from "./warnings.js";
 
 const { name, partySize, phone, tableLabel, note } = reservationFields;
 
@@ -55,24 +56,39 @@ export function bookingFormValues(booking, timezone) {
 	};
 }
 
-/** The fields to save, from a parsed bookingFormSchema and the booking that the form began with. */
-export function bookingFields({ date, time: typed, ...fields }, booking, timezone) {
-	const clockTime = readTypedTime(typed).time;
+/**
+ * The `{time}` that a form's date and typed time stand for, as an instant, or else `{problem}`.
+ * @param booking the one that the form began with
+ */
+export function bookingTime({ date, time: typed }, booking, { hours, timezone, now }) {
 	const initial = bookingFormValues(booking, timezone);
+	// The form's own "10:30" is on the 24-hour clock.
+	const isUntouched = booking.time && typed === initial.time;
+	const { time: clockTime, problem } = isUntouched
+		? initial
+		: settleTypedTime(typed, date, { hours, timezone, now });
+	if (problem) return { problem };
 	// The form drops seconds, and shows both 01:30s alike on the night that the clocks go back.
-	if (date === initial.date && clockTime === initial.time) return { ...fields, time: booking.time };
+	if (date === initial.date && clockTime === initial.time) return { time: booking.time };
 
 	const instant = instantAt(date, clockTime, timezone);
 	if (localTime(instant, timezone) !== clockTime) {
-		throw invalidField("time", `The clocks go forward that night, so there is no ${clockTime}`);
+		return { problem: `The clocks go forward that night, so there is no ${clockTime}` };
 	}
-	return { ...fields, time: toIso(instant) };
+	return { time: toIso(instant) };
 }
 
-/** What staff should know before they give a party its table. It never stops the save. */
-export function tableWarning(party, others, tables, timezone) {
-	const [clash] = reservationWarnings(party, others, timezone);
-	if (clash) return clash.message;
-	const table = tables.find(({ label }) => tableKey(label) === tableKey(party.tableLabel));
-	return table?.seats < party.partySize ? `${table.label} seats only ${table.seats}` : undefined;
+/** The fields to save, from a parsed bookingFormSchema. */
+export function bookingFields({ date, ...fields }, booking, context) {
+	const { time, problem } = bookingTime({ date, time: fields.time }, booking, context);
+	if (problem) throw invalidField("time", problem);
+	return { ...fields, time };
+}
+
+/** All that staff should know before they save. None of it stops the save. */
+export function formWarnings(party, room) {
+	const messages = reservationWarnings(party, room).map(({ message }) => message);
+	const table = listedTable(party.tableLabel, room.tables);
+	const isTooSmall = table?.seats < party.partySize;
+	return isTooSmall ? [`${table.label} seats only ${table.seats}`, ...messages] : messages;
 }

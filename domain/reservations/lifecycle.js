@@ -1,7 +1,7 @@
 import { Refusal } from "../refusal.js";
-import { MINUTE, toIso } from "../time.js";
+import { localDate, MINUTE, toIso } from "../time.js";
 import { invalidField } from "../validation.js";
-import { isActive, nextStates } from "./states.js";
+import { isActive, nextStates, previousState } from "./states.js";
 import { listedLabel } from "./tables.js";
 
 /**
@@ -22,6 +22,8 @@ export function createReservation(request, { tenant, tables, now }) {
 		phone: request.phone,
 		tableLabel: request.tableLabel ? listedLabel(request.tableLabel, tables) : null,
 		note: request.note,
+		isUnseen: false,
+		isCancelledOnline: false,
 	};
 }
 
@@ -29,7 +31,7 @@ export function createReservation(request, { tenant, tables, now }) {
  * Sets the fields of a parsed reservationChangeSchema. When they are all set already, as after a
  * lost reply, it returns the very reservation that was passed in.
  */
-export function changeReservation(reservation, request, { tables, now }) {
+export function changeReservation(reservation, request, { tenant, tables, now }) {
 	const changes = differences(reservation, {
 		...request,
 		time: request.time && toIso(request.time),
@@ -40,23 +42,46 @@ export function changeReservation(reservation, request, { tables, now }) {
 	const isAllowed = changes.state
 		? nextStates(reservation).includes(changes.state)
 		: isActive(reservation);
-	if (!isAllowed) {
-		const state = reservation.state === "no_show" ? "a no-show" : reservation.state;
-		throw new Refusal("not_allowed", `This reservation is ${state}, so that change can’t be made`);
-	}
+	if (!isAllowed) throw notAllowed(reservation);
 	if (changes.name === null && reservation.kind === "booking") {
 		throw invalidField("name", "Name is required");
 	}
-	if (changes.time) changes.time = bookableTime(changes.time, now);
+	if (changes.time) changes.time = movedTime(reservation, changes.time, { tenant, now });
+	if (changes.state) changes.isUnseen = false;
 	if (changes.state === "seated") changes.seatedAt = toIso(now);
 	return { ...reservation, ...changes };
 }
 
+/** Takes back the move to `state`. A repeat returns the very reservation that was passed in. */
+export function undoReservationMove(reservation, { state }) {
+	const previous = previousState({ ...reservation, state });
+	if (reservation.state === previous) return reservation;
+	if (reservation.state !== state || !previous) throw notAllowed(reservation);
+	const seatedAt = previous === "booked" ? null : reservation.seatedAt;
+	return { ...reservation, state: previous, seatedAt };
+}
+
+export function notAllowed(reservation) {
+	const state = reservation.state === "no_show" ? "a no-show" : reservation.state;
+	return new Refusal("not_allowed", `This reservation is ${state}, so that change can’t be made`);
+}
+
+/** Times are picked to the minute, so the current minute is still bookable. */
+export function isBookable(instant, now) {
+	return instant > now - MINUTE;
+}
+
 function bookableTime(time, now) {
-	// Times are picked to the minute, so the current minute is still bookable.
-	const isPast = Date.parse(time) <= now - MINUTE;
-	if (isPast) throw invalidField("time", "A booking can’t be in the past");
-	return toIso(time);
+	if (isBookable(Date.parse(time), now)) return toIso(time);
+	throw invalidField("time", "A booking can’t be in the past");
+}
+
+function movedTime(reservation, time, { tenant: { timezone }, now }) {
+	const isOnLaterDay = localDate(time, timezone) > localDate(reservation.time, timezone);
+	if (reservation.state === "seated" && isOnLaterDay) {
+		throw new Refusal("not_allowed", "A seated party can’t be moved to a later day");
+	}
+	return bookableTime(time, now);
 }
 
 function differences(reservation, fields) {

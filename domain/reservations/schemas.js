@@ -4,6 +4,7 @@ import {
 	choice,
 	dateAndTime,
 	either,
+	list,
 	MAX_NOTE_LENGTH,
 	nullIfBlank,
 	optionalText,
@@ -13,6 +14,9 @@ import {
 	wholeNumber,
 } from "../validation.js";
 import { RESERVATION_KINDS, RESERVATION_STATES } from "./states.js";
+
+/** The longest list of unseen bookings, or of a search's results. */
+export const MAX_LISTED = 200;
 
 const MAX_PARTY_SIZE = 50;
 
@@ -27,6 +31,7 @@ export const reservationFields = {
 };
 
 const { name, partySize, time, phone, tableLabel, note } = reservationFields;
+const state = choice("State", RESERVATION_STATES);
 const walkInKind = choice("Kind", ["walkin"]);
 const walkIn = record({
 	kind: walkInKind,
@@ -51,7 +56,7 @@ export const storefrontBookingSchema = strictRecord({ name, partySize, time, pho
 
 /** A field that is left out stays as it is, and null clears it. */
 export const reservationChangeSchema = record({
-	state: v.optional(choice("State", RESERVATION_STATES)),
+	state: v.optional(state),
 	name: withoutDefault(nullIfBlank(name)),
 	partySize: v.optional(partySize),
 	time: v.optional(time),
@@ -59,6 +64,14 @@ export const reservationChangeSchema = record({
 	tableLabel: withoutDefault(tableLabel),
 	note: withoutDefault(note),
 });
+
+export const reservationUndoSchema = record({ state });
+
+export const seenBookingsSchema = record({
+	reservations: list("Reservations", record({ id: requiredText("ID"), state }), MAX_LISTED),
+});
+
+export const reservationSearchSchema = record({ q: optionalText("Search") });
 
 /** With no date, the day is today. */
 export const reservationsQuerySchema = record({ date: nullIfBlank(calendarDate("Date")) });

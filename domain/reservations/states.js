@@ -12,3 +12,9 @@ export function nextStates(reservation) {
 export function isActive(reservation) {
 	return nextStates(reservation).length > 0;
 }
+
+/** The state that Undo leads back to. A walk-in was never booked, and a guest's own word stands. */
+export function previousState({ kind, state, isCancelledOnline }) {
+	if (isCancelledOnline || (kind === "walkin" && state === "seated")) return undefined;
+	return Object.keys(MOVES).find((from) => MOVES[from].includes(state));
+}

@@ -8,6 +8,7 @@ import { salesHandlers } from "../sales/handlers.js";
 import { searchHandlers } from "../search/handlers.js";
 import { serviceHandlers } from "../service/handlers.js";
 import { settingsHandlers } from "../settings/handlers.js";
+import { storefrontBookingHandlers } from "../storefront/bookingHandlers.js";
 import { storefrontHandlers } from "../storefront/handlers.js";
 import { tenantHandlers } from "../tenants/handlers.js";
 import { writeIdHandlers } from "../writeIds/handlers.js";
@@ -23,6 +24,7 @@ import { writeIdHandlers } from "../writeIds/handlers.js";
 export const HANDLERS = {
 	...serviceHandlers,
 	...storefrontHandlers,
+	...storefrontBookingHandlers,
 	...accountHandlers,
 	...orderHandlers,
 	...paymentHandlers,

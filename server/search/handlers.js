@@ -1,5 +1,8 @@
 import { isOpen } from "@passbell/domain/orders/status.js";
+import { searchReservations } from "@passbell/domain/reservations/day.js";
+import { MAX_LISTED } from "@passbell/domain/reservations/schemas.js";
 import { searchTerms } from "@passbell/domain/search.js";
+import { dayBounds, localDate } from "@passbell/domain/time.js";
 import { pageOf } from "../orders/handlers.js";
 import { PAGE_SIZE } from "./queries.js";
 
@@ -10,6 +13,13 @@ const HIGHEST = Number.MAX_SAFE_INTEGER;
 export const searchHandlers = {
 	searchOrders: ({ body }, { stored }) => findOrders(body, stored),
 	searchHistory: ({ query }, { stored }) => findOrders({ ...query, finishedOnly: true }, stored),
+
+	async searchReservations({ body }, { stored, tenant: { timezone }, now }) {
+		const upcoming = await stored.reservations.from(
+			dayBounds(localDate(now, timezone), timezone).start,
+		);
+		return { reservations: searchReservations(upcoming, body.q).slice(0, MAX_LISTED) };
+	},
 };
 
 async function findOrders({ q, before, finishedOnly }, { search }) {

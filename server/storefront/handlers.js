@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { bookingView, draftView, orderView } from "@passbell/domain/api/storefrontViews.js";
+import { draftView, orderView } from "@passbell/domain/api/storefrontViews.js";
 import { checkOutDraft, openDraft } from "@passbell/domain/drafts.js";
 import {
 	assertAccepting,
@@ -14,7 +14,6 @@ import {
 } from "@passbell/domain/orders/lifecycle.js";
 import { placeOrder } from "@passbell/domain/orders/placing.js";
 import { settledRequestedFor } from "@passbell/domain/orders/scheduling.js";
-import { createReservation } from "@passbell/domain/reservations/lifecycle.js";
 import { changingOrder } from "../orders/handlers.js";
 
 export const storefrontHandlers = {
@@ -46,12 +45,6 @@ export const storefrontHandlers = {
 		assertAccepting(context, context.now);
 		const draft = openDraft({ ...body, id: randomUUID() }, context);
 		return draftView(await context.stored.drafts.save(draft));
-	},
-
-	/** A booking is for later, so a pause or closed doors don't stop it. */
-	async placeBooking({ body }, context) {
-		const booking = createReservation({ ...body, id: randomUUID() }, context);
-		return bookingView(await context.stored.reservations.save(booking));
 	},
 };
 

@@ -1,7 +1,7 @@
 import { Refusal } from "@passbell/domain/refusal.js";
 import { withdrawn } from "@passbell/domain/writes.js";
 import { orderHandlers } from "../orders/handlers.js";
-import { withWarnings } from "../reservations/handlers.js";
+import { changingReservation, reservationHandlers } from "../reservations/handlers.js";
 import { sha256 } from "../secrets.js";
 import { settingsHandlers } from "../settings/handlers.js";
 
@@ -14,8 +14,8 @@ const PRESENT_STATE = {
 		return { orders };
 	},
 	draft: ({ id }, { stored }) => stored.drafts.find(id),
-	reservation: async ({ id }, context) =>
-		withWarnings(await context.stored.reservations.find(id), context),
+	reservation: changingReservation((unchanged) => unchanged),
+	unseenBookings: reservationHandlers.listUnseenBookings,
 	tenant: (_request, { tenant }) => tenant,
 	hours: settingsHandlers.getHours,
 	specialDays: settingsHandlers.getSpecialDays,

@@ -1,5 +1,6 @@
 import { itemCount } from "@passbell/domain/orders/board.js";
 import { updateAdvice } from "@passbell/domain/orders/unreadable.js";
+import { formatDate, localDate, localTime } from "@passbell/domain/time.js";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
 
@@ -10,7 +11,7 @@ import { counted, dotted } from "../../constants/wording.js";
  * @property {"newOrder" | "chime" | "cancelled" | "warning"} sound
  * @property {string} title
  * @property {string} body
- * @property {{orderId?: string, noticeKind?: string}} [data] what a tap opens
+ * @property {{orderId?: string, noticeKind?: string, isBooking?: boolean}} [data] what a tap opens
  */
 
 export function isAboutTheRestaurant(notificationId) {
@@ -51,6 +52,17 @@ function unreadableMessage(order) {
 		title: updateAdvice(order),
 		body: "Open Passbell to silence it.",
 		data: { orderId: order.id },
+	};
+}
+
+export function bookingMessage({ id, state, partySize, time }, timezone) {
+	const day = formatDate(localDate(time, timezone), "ddd D MMM");
+	return {
+		id: `booking/${id}/${state}`,
+		sound: "chime",
+		title: state === "cancelled" ? "Booking cancelled online" : "New online booking",
+		body: dotted(counted(partySize, "guest"), `${day}, ${localTime(time, timezone)}`),
+		data: { isBooking: true },
 	};
 }
 

@@ -1,11 +1,12 @@
 import { isHeld } from "@passbell/domain/orders/status.js";
 
-/** A tap on a notification highlights its order, or offers Reprint for what has not printed. */
+/** A tap on a notification highlights its order, or opens the list that it is about. */
 export function followNotificationTaps({ notifications, current }) {
-	function open({ orderId, noticeKind }) {
+	function open({ orderId, noticeKind, isBooking }) {
 		const { workspace } = current.getState();
 		if (orderId && workspace) showOrder(orderId, workspace);
 		if (noticeKind === "unprinted") workspace?.printing.troubles.openList();
+		if (isBooking) workspace?.unseenBookings.openList();
 	}
 
 	current.subscribe(({ isStarted }, before) => {

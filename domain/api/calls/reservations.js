@@ -1,14 +1,19 @@
 import * as v from "valibot";
 import {
+	MAX_LISTED,
 	newReservationSchema,
 	reservationChangeSchema,
 	reservationsQuerySchema,
+	reservationUndoSchema,
+	seenBookingsSchema,
 } from "../../reservations/schemas.js";
-import { reservationShape, wordSuchAs } from "../shapes.js";
+import { described, reservationListShape, reservationShape, wordSuchAs } from "../shapes.js";
 
 const savedShape = v.object({
 	reservation: reservationShape,
-	warnings: v.array(v.object({ code: wordSuchAs(["double_booked"]), message: v.string() })),
+	warnings: v.array(
+		v.object({ code: wordSuchAs(["closed", "double_booked", "full"]), message: v.string() }),
+	),
 });
 
 export const reservationCalls = {
@@ -18,7 +23,13 @@ export const reservationCalls = {
 		access: "staff",
 		summary: "List a day's reservations by time; today's without a date",
 		query: reservationsQuerySchema,
-		reply: v.object({ reservations: v.array(reservationShape) }),
+		reply: v.object({
+			reservations: v.array(reservationShape),
+			neighbours: described(
+				v.array(reservationShape),
+				"Those of other days that may hold a table during this one, or just after it",
+			),
+		}),
 	},
 	addReservation: {
 		method: "POST",
@@ -26,6 +37,7 @@ export const reservationCalls = {
 		access: "staff",
 		changes: "reservation",
 		summary: "Add a booking, or seat a walk-in",
+		description: "It is saved whatever its `warnings` say.",
 		creates: true,
 		body: newReservationSchema,
 		reply: savedShape,
@@ -36,9 +48,39 @@ export const reservationCalls = {
 		access: "staff",
 		changes: "reservation",
 		summary: "Change a reservation or its state",
-		description: "A field that is left out stays as it is, and null clears it.",
+		description:
+			"A field that is left out stays as it is, and null clears it. A seated party can't move to a later day.",
 		body: reservationChangeSchema,
 		reply: savedShape,
 		refusals: ["not_allowed"],
+	},
+	undoReservationMove: {
+		method: "POST",
+		path: "/reservations/:id/undo",
+		access: "staff",
+		changes: "reservation",
+		summary: "Take back a reservation's move to `state`",
+		description: "A walk-in's seating and a guest's own cancellation can't be undone.",
+		body: reservationUndoSchema,
+		reply: savedShape,
+		refusals: ["not_allowed"],
+	},
+	listUnseenBookings: {
+		method: "GET",
+		path: "/unseen-bookings",
+		access: "staff",
+		summary: "List the online bookings and cancellations that staff have not seen",
+		description: `The first ${MAX_LISTED} by time. Each drops out a day after its time.`,
+		reply: reservationListShape,
+	},
+	markBookingsSeen: {
+		method: "POST",
+		path: "/unseen-bookings/mark-seen",
+		access: "staff",
+		changes: "unseenBookings",
+		summary: "Mark bookings as seen, and list those that remain",
+		description: "One whose `state` is no longer the one given stays unseen.",
+		body: seenBookingsSchema,
+		reply: reservationListShape,
 	},
 };

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { historyQuerySchema, orderSearchSchema } from "../../orders/schemas.js";
-import { orderShape, textOrNull } from "../shapes.js";
+import { MAX_LISTED, reservationSearchSchema } from "../../reservations/schemas.js";
+import { orderShape, reservationListShape, textOrNull } from "../shapes.js";
 
 const pageShape = v.object({ orders: v.array(orderShape), next: textOrNull });
 
@@ -26,5 +27,15 @@ export const searchCalls = {
 		description: "As `POST /order-search` with `finishedOnly`, but the search text is in the URL.",
 		query: historyQuerySchema,
 		reply: pageShape,
+	},
+	searchReservations: {
+		method: "POST",
+		path: "/reservation-search",
+		access: "staff",
+		onlyReads: true,
+		summary: "Find bookings and walk-ins from today onward, by name, phone or table",
+		description: `The first ${MAX_LISTED} by time.`,
+		body: reservationSearchSchema,
+		reply: reservationListShape,
 	},
 };

@@ -88,8 +88,28 @@ export const storefrontCalls = {
 		path: "/storefront/bookings",
 		access: "storefront",
 		summary: "Book a table",
+		description:
+			"It is `closed` outside the opening hours, and `full` if at any moment of its 90 minutes " +
+			"the guests would outnumber the seats. With no tables listed there is no cap. " +
+			"A pause doesn't stop it.",
 		creates: true,
 		body: storefrontBookingSchema,
 		reply: storefrontBookingShape,
+		refusals: ["closed", "full"],
+	},
+	getStorefrontBooking: {
+		method: "GET",
+		path: "/storefront/bookings/:id",
+		access: "storefront",
+		summary: "Get a booking",
+		reply: storefrontBookingShape,
+	},
+	cancelStorefrontBooking: {
+		method: "POST",
+		path: "/storefront/bookings/:id/cancel",
+		access: "storefront",
+		summary: "Cancel a booking that is still expected; a repeat changes nothing",
+		reply: storefrontBookingShape,
+		refusals: ["not_allowed"],
 	},
 };

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { RESERVATION_KINDS, RESERVATION_STATES } from "../../reservations/states.js";
-import { instant, integer, textOrNull } from "./parts.js";
+import { described, instant, integer, textOrNull } from "./parts.js";
 
 export const reservationShape = v.object({
 	id: v.string(),
@@ -14,4 +14,8 @@ export const reservationShape = v.object({
 	phone: textOrNull,
 	tableLabel: textOrNull,
 	note: textOrNull,
+	isUnseen: v.optional(described(v.boolean(), "Made or cancelled online since staff last looked")),
+	isCancelledOnline: v.optional(v.boolean()),
 });
+
+export const reservationListShape = v.object({ reservations: v.array(reservationShape) });

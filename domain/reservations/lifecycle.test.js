@@ -1,12 +1,12 @@
 import { aContext, NOW, refusalOf } from "../../dev/testing/ruleFixtures.js";
 import { SECOND, toIso } from "../time.js";
 import { parse } from "../validation.js";
-import { changeReservation, createReservation } from "./lifecycle.js";
+import { changeReservation, createReservation, undoReservationMove } from "./lifecycle.js";
+import { cancelOnline } from "./online.js";
 import { newReservationSchema, reservationChangeSchema } from "./schemas.js";
-import { reservationWarnings, tableHolder } from "./tables.js";
 
-const TIMEZONE = "Europe/London";
 const TABLES = [{ label: "T1" }, { label: "T2" }];
+const NEXT_WEEK = "2026-06-12T20:00+01:00";
 
 const friday = (time) => `2026-06-05T${time}+01:00`;
 
@@ -23,8 +23,6 @@ const booking = (time, overrides, context) =>
 const walkIn = () => create({ kind: "walkin", partySize: 4, tableLabel: "T2" });
 const change = (reservation, request, context = aContext()) =>
 	changeReservation(reservation, parse(reservationChangeSchema, request), context);
-const freeAt = (instant, reservations) =>
-	["T1", "T2"].filter((label) => !tableHolder(label, reservations, Date.parse(instant), TIMEZONE));
 
 describe("creating", () => {
 	test("a walk-in needs no name or time, whatever the case of its kind", () => {
@@ -101,6 +99,12 @@ describe("changing", () => {
 		},
 	);
 
+	test("a seated booking can't be moved to next week", () => {
+		const move = () => change(change(booking("20:00"), { state: "seated" }), { time: NEXT_WEEK });
+
+		expect(refusalOf(move).message).toBe("A seated party can’t be moved to a later day");
+	});
+
 	test("a change that is sent again changes nothing", () => {
 		const completed = change(walkIn(), { state: "completed" });
 
@@ -108,42 +112,32 @@ describe("changing", () => {
 	});
 });
 
-describe("holding a table", () => {
-	test("T2 at 19:00 and then t2 at 19:30 gives a warning", () => {
-		expect(
-			reservationWarnings(booking("19:30", { tableLabel: "t2" }), [booking("19:00")], TIMEZONE),
-		).toEqual([{ code: "double_booked", message: "t2 is also held for Ben at 19:00" }]);
+describe("undoing", () => {
+	const undo = (reservation, state) => undoReservationMove(reservation, { state });
+
+	test.each(["seated", "cancelled", "no_show"])("%s leaves the booking as it was", (state) => {
+		expect(undo(change(booking("20:00"), { state }), state)).toEqual(booking("20:00"));
+	});
+
+	test("completed seats the party again, as of the time that it first sat down", () => {
+		expect(undo(change(walkIn(), { state: "completed" }), "completed")).toEqual(walkIn());
+	});
+
+	test("on two tablets at once goes back only one step", () => {
+		const seatedAgain = change(booking("20:00"), { state: "seated" });
+
+		expect(undo(seatedAgain, "completed")).toBe(seatedAgain);
 	});
 
 	test.each([
-		["is cancelled", () => change(booking("20:00"), { state: "cancelled" })],
-		["is 90 minutes earlier", () => booking("19:00")],
-		["is at another table", () => booking("20:00", { tableLabel: "T1" })],
-		["is the same booking", () => booking("20:30")],
-	])("there is no warning when the other booking %s", (_case, other) => {
-		expect(reservationWarnings(booking("20:30"), [other()], TIMEZONE)).toEqual([]);
-	});
-
-	test("a booking frees its table after 90 minutes", () => {
-		expect(freeAt(friday("20:29"), [booking("19:00")])).toEqual(["T1"]);
-		expect(freeAt(friday("20:30"), [booking("19:00")])).toEqual(["T1", "T2"]);
-	});
-
-	test("a seated party keeps its table until the day ends", () => {
-		expect(freeAt(friday("23:59"), [walkIn()])).toEqual(["T1"]);
-		expect(freeAt("2026-06-06T00:00+01:00", [walkIn()])).toEqual(["T1", "T2"]);
-	});
-
-	test("a party seated early holds its table from then", () => {
-		expect(freeAt(friday("19:00"), [change(booking("20:00"), { state: "seated" })])).toEqual([
-			"T1",
-		]);
-	});
-
-	test("completing frees the table", () => {
-		expect(freeAt(friday("19:30"), [change(walkIn(), { state: "completed" })])).toEqual([
-			"T1",
-			"T2",
-		]);
+		["a walk-in's seating", "seated", walkIn],
+		["a guest's own cancellation", "cancelled", () => cancelOnline(booking("20:00"))],
+		[
+			"a move that isn't the latest",
+			"no_show",
+			() => change(booking("20:00"), { state: "seated" }),
+		],
+	])("%s is refused", (_case, state, reservation) => {
+		expect(refusalOf(() => undo(reservation(), state)).code).toBe("not_allowed");
 	});
 });
