@@ -205,6 +205,14 @@ test.each([
 	expect(admin(`set-webhook --tenant ${restaurant.id} ${options}`).stderr).toBe(`${message}\n`);
 });
 
+test("erase-customer prints what it changed", async () => {
+	await restaurant.placeBooking({ phone: "07700 900123" });
+
+	const { stdout } = admin(`erase-customer --tenant ${restaurant.id} --phone +447700900123`);
+
+	expect(JSON.parse(stdout)).toEqual({ orders: 0, drafts: 0, reservations: 1 });
+});
+
 test("an unknown command fails with the usage", () => {
 	expect(admin("add-restaurant")).toMatchObject({
 		status: 1,

@@ -8,6 +8,7 @@ import {
 	setRole,
 } from "../../server/accounts/manage.js";
 import { openDatabase } from "../../server/database/pool.js";
+import { eraseCustomer } from "../../server/erasure/eraseCustomer.js";
 import { startServer } from "../../server/start.js";
 import { addTenant, editTenant, listTenants, setAdminLogin } from "../../server/tenants/manage.js";
 import { setWebhook, turnWebhookOff } from "../../server/webhooks/manage.js";
@@ -47,6 +48,7 @@ const commands = {
 	listTenants: () => listTenants(db),
 	setWebhook: (tenantId, details) => setWebhook(db, tenantId, details),
 	turnWebhookOff: (tenantId) => turnWebhookOff(db, tenantId),
+	eraseCustomer: (tenantId, details) => eraseCustomer(db, tenantId, details),
 	addUser: (details) => addUser(db, details),
 	grantTenants: (details) => grantTenants(db, details),
 	revokeTenants: (details) => revokeTenants(db, details),

@@ -8,6 +8,7 @@ import {
 	setPassword,
 	setRole,
 } from "../accounts/manage.js";
+import { eraseCustomer } from "../erasure/eraseCustomer.js";
 import { addTenant, editTenant, listTenants, rotateKey, setAdminLogin } from "../tenants/manage.js";
 import { setWebhook, turnWebhookOff } from "../webhooks/manage.js";
 
@@ -89,6 +90,12 @@ export const COMMANDS = [
 			if (url && off) throw invalidField("url", "Give either --url or --off");
 			return off ? turnWebhookOff(db, tenant) : setWebhook(db, tenant, { url });
 		},
+	},
+	{
+		name: "erase-customer",
+		usage: "--tenant ID --phone P",
+		options: { tenant: one, phone: one },
+		run: (db, { tenant, phone }) => eraseCustomer(db, tenant, { phone }),
 	},
 ];
 

@@ -1,7 +1,7 @@
 import { Refusal } from "@passbell/domain/refusal.js";
 import { SECOND } from "@passbell/domain/time.js";
 import pg from "pg";
-import { connectionTo } from "./connection.js";
+import { connectionTo, withConnection } from "./connection.js";
 
 // With one more each for LISTEN, two processes and the admin command fit in stock PgBouncer's 20.
 const POOL_SIZE = 8;
@@ -82,6 +82,9 @@ export function openDatabase(databaseUrl) {
 		transaction,
 		/** For several statements, which can't be prepared. After an error, pg closes the connection. */
 		runScript: async (text) => (await pool.query({ text, query_timeout: REPLY_TIMEOUT })).rows,
+		/** For the admin command: on a connection of its own, with no time limit. */
+		slowQuery: (text, values) =>
+			withConnection(databaseUrl, async (client) => (await client.query(text, values)).rows),
 		close: () => pool.end(),
 	};
 }

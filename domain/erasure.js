@@ -1,0 +1,73 @@
+// What erasing a customer does to an order, a draft or a reservation. The rules go by the names of
+// fields at any depth, so they also reach items, recorded changes and copies kept in replies.
+import { isSamePhone, phoneSpellings } from "./phones.js";
+
+export const ERASED = "Erased";
+
+/** With fewer, a number would be found in addresses and references. */
+export const MIN_PHONE_DIGITS = 6;
+
+const PHONE_FIELDS = ["customerPhone", "phone"];
+const NOTE_FIELDS = ["address", "note", "allergyNote"];
+const REASON_FIELDS = ["rejectReason", "cancelReason"];
+const LABEL_FIELDS = ["customerName", "name", "label", "tableLabel", "reference", "modifiers"];
+
+// A field may hold two numbers, or words such as "ext. 2" or "after 6".
+const NOT_PART_OF_A_PHONE = /[\p{L},;/]+/u;
+// Western, Arabic, Persian and full-width digits: those that phones.js reads.
+const ZEROS = [0x30, 0x660, 0x6f0, 0xff10];
+
+/** The digits that are written whether or not a country code or a leading 0 is. */
+export function coreDigits(phone) {
+	const [shortest = ""] = phoneSpellings(phone).sort((a, b) => a.length - b.length);
+	return shortest.replace(/^0+/, "");
+}
+
+/** A regular expression for these digits, however they are spaced. PostgreSQL reads it too. */
+export function digitsPattern(digits) {
+	const inAnyScript = (digit) => ZEROS.map((zero) => String.fromCodePoint(zero + Number(digit)));
+	return [...digits].map((digit) => `(?:${inAnyScript(digit).join("|")})`).join("\\D{0,4}");
+}
+
+/** Whether this is, or once was, the phone of the document's customer. */
+export function belongsTo(phone, document) {
+	const isTheirs = (text) =>
+		[text, ...text.split(NOT_PART_OF_A_PHONE)].some((part) => isSamePhone(part, phone));
+	return textsIn(document).some(([field, text]) => PHONE_FIELDS.includes(field) && isTheirs(text));
+}
+
+/** Amounts, dishes, times and what staff did all stay. */
+export function withoutCustomer(document) {
+	const blanked = mapTexts(document, (text, field) => {
+		if (PHONE_FIELDS.includes(field) || NOTE_FIELDS.includes(field)) return null;
+		return field === "customerName" || REASON_FIELDS.includes(field) ? ERASED : text;
+	});
+	if ("partySize" in document) return { ...blanked, name: ERASED };
+	// A draft's label is often a name, and it becomes the order's table label.
+	return { ...blanked, tableLabel: null, ...(document.label && { label: ERASED }) };
+}
+
+/** For a number that somebody typed into a note, an address or the like. */
+export function withoutMentionsOf(phone, document) {
+	const mention = new RegExp(`0*${digitsPattern(coreDigits(phone))}(?!\\d)`, "g");
+	const typedFields = [...NOTE_FIELDS, ...REASON_FIELDS, ...LABEL_FIELDS];
+	return mapTexts(document, (text, field) =>
+		typedFields.includes(field) ? text.replace(mention, ERASED) : text,
+	);
+}
+
+/** `[field, text]` for each text at any depth. */
+function textsIn(document) {
+	const found = [];
+	mapTexts(document, (text, field) => found.push([field, text]));
+	return found;
+}
+
+function mapTexts(value, change, field) {
+	if (typeof value === "string") return change(value, field);
+	if (Array.isArray(value)) return value.map((entry) => mapTexts(entry, change, field));
+	if (typeof value !== "object" || value === null) return value;
+	return Object.fromEntries(
+		Object.entries(value).map(([name, inner]) => [name, mapTexts(inner, change, name)]),
+	);
+}

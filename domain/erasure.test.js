@@ -1,0 +1,57 @@
+import { aPlacedOrder } from "../dev/testing/ruleFixtures.js";
+import { belongsTo, withoutCustomer, withoutMentionsOf } from "./erasure.js";
+
+const PHONE = "+44 7700 900123";
+
+test.each([
+	"07700 900123",
+	"+44 (0)7700 900-123",
+	"0044 7700.900.123",
+	"07700/900123",
+	"０７７００ ９００１２３",
+	"07700 900123 ext. 2",
+	"020 7946 0000 or 07700 900123",
+])("an order with the phone %j is the customer's", (customerPhone) => {
+	expect(belongsTo(PHONE, { customerPhone })).toBe(true);
+});
+
+test.each(["07700 900124", "01632 900123", "+91 77009 00123", "none", null])(
+	"an order with the phone %j is somebody else's",
+	(customerPhone) => {
+		expect(belongsTo(PHONE, { customerPhone })).toBe(false);
+	},
+);
+
+test("a note that names the phone doesn't make an order the customer's", () => {
+	expect(belongsTo(PHONE, { customerPhone: null, note: `Ring ${PHONE}` })).toBe(false);
+});
+
+test.each([
+	["Ring 07700 900123 at the gate", "Ring Erased at the gate"],
+	["Flat 2 (07700) 900-123", "Flat 2 (Erased"],
+	["٧٧٠٠٩٠٠١٢٣", "Erased"],
+	["Code 900123", "Code 900123"],
+	["Voucher 77009001234", "Voucher 77009001234"],
+])("somebody else's note %j becomes %j", (note, kept) => {
+	expect(withoutMentionsOf(PHONE, { note })).toEqual({ note: kept });
+});
+
+test("an id that happens to hold the digits is left alone", () => {
+	const order = { id: "9b1deb4d-3b7d-4bad-9bdd-a7700900123f" };
+
+	expect(withoutMentionsOf(PHONE, order)).toEqual(order);
+});
+
+test("an order keeps all but its customer's details", () => {
+	const order = aPlacedOrder();
+	const personal = {
+		...order,
+		customerPhone: PHONE,
+		address: "12 Mill Lane",
+		note: "Ring twice",
+		allergyNote: "Peanuts",
+		items: order.items.map((item) => ({ ...item, note: "For Ana" })),
+	};
+
+	expect(withoutCustomer(personal)).toEqual({ ...order, customerName: "Erased" });
+});
