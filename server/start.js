@@ -34,7 +34,7 @@ export async function startServer({ databaseUrl, host, port, tls, trustProxy, cl
 
 	for (const migration of await migrate(databaseUrl)) log.info({ migration }, "Migration applied");
 
-	const stopWebhooks = await startWebhooks({ db, clock, log });
+	const webhooks = await startWebhooks({ db, clock, log });
 	const stopNudges = await startNudges({
 		databaseUrl,
 		httpServer,
@@ -42,13 +42,14 @@ export async function startServer({ databaseUrl, host, port, tls, trustProxy, cl
 		db,
 		clock,
 		cameOverTls,
+		wakeWebhooks: webhooks.wake,
 		log,
 	});
 	const stopPruning = startPruning({ db, clock, log });
 	const stopTimer = startDeadlineTimer({ storage, changeTenant: api.changeTenant, clock, log });
 	app.addHook("preClose", stopNudges);
 	app.addHook("onClose", async () => {
-		await Promise.all([stopPruning(), stopTimer(), stopWebhooks()]);
+		await Promise.all([stopPruning(), stopTimer(), webhooks.stop()]);
 		await db.close();
 	});
 

@@ -2,7 +2,7 @@ import { DAY } from "@passbell/domain/time.js";
 import pg from "pg";
 import { createThrowAwayDatabase } from "../dev/database.js";
 import { dataOf, eventually, outcomeOf, times } from "../dev/testing/apiChecks.js";
-import { openFaultyLink } from "../dev/testing/faultyLink.js";
+import { openDatabaseLink } from "../dev/testing/faultyLink.js";
 import { anOrderRequest, withKey } from "../dev/testing/requests.js";
 import { apiClient } from "../dev/testing/serverNetwork.js";
 import { startServerProcess } from "../dev/testing/serverProcess.js";
@@ -145,10 +145,8 @@ describe("a process whose link to the database fails", () => {
 	let auth;
 
 	beforeEach(async () => {
-		const url = new URL(server.databaseUrl);
-		link = await openFaultyLink({ host: url.hostname, port: Number(url.port || 5432) });
-		url.host = `127.0.0.1:${link.port}`;
-		distant = await startServerProcess({ databaseUrl: url.href });
+		link = await openDatabaseLink(server.databaseUrl);
+		distant = await startServerProcess({ databaseUrl: link.databaseUrl });
 		restaurant = await server.addRestaurant();
 		auth = { token: await tokenFor(distant, restaurant.logins.staff), tenantId: restaurant.id };
 	});

@@ -1,14 +1,11 @@
-import { openFaultyLink } from "../testing/faultyLink.js";
+import { openDatabaseLink, openFaultyLink } from "../testing/faultyLink.js";
 import { startServerProcess } from "../testing/serverProcess.js";
 
 const LOOPBACK = "127.0.0.1";
-const POSTGRES_PORT = 5432;
 
 /** A server process that reaches the database through its own faulty `link`. */
 export async function startKillableServer({ name, databaseUrl, certificate }) {
-	const url = new URL(databaseUrl);
-	const link = await openFaultyLink({ host: url.hostname, port: url.port || POSTGRES_PORT });
-	url.host = `${LOOPBACK}:${link.port}`;
+	const link = await openDatabaseLink(databaseUrl);
 
 	const clientLinks = [];
 	let running;
@@ -16,7 +13,7 @@ export async function startKillableServer({ name, databaseUrl, certificate }) {
 
 	/** On a new port each time, as anything may have taken the old one. */
 	async function start() {
-		running = await startServerProcess({ databaseUrl: url.href, certificate });
+		running = await startServerProcess({ databaseUrl: link.databaseUrl, certificate });
 		for (const clientLink of clientLinks) clientLink.pointAt(address());
 	}
 

@@ -70,3 +70,11 @@ export async function openFaultyLink(firstTarget) {
 		},
 	};
 }
+
+/** A faulty link to PostgreSQL, with the `databaseUrl` that leads through it. */
+export async function openDatabaseLink(directUrl) {
+	const url = new URL(directUrl);
+	const link = await openFaultyLink({ host: url.hostname, port: Number(url.port || 5432) });
+	url.host = `127.0.0.1:${link.port}`;
+	return { ...link, databaseUrl: url.href };
+}

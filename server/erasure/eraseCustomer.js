@@ -82,8 +82,10 @@ async function findCandidates({ db, storage, search, phone }) {
 	const own = found.filter((document) => belongsTo(phone, document));
 
 	for (const { orderId, draftId } of own) {
-		if (orderId && !foundIds.has(orderId)) candidates.orders.push(await stored.orders.find(orderId));
-		if (draftId && !foundIds.has(draftId)) candidates.drafts.push(await stored.drafts.find(draftId));
+		if (orderId && !foundIds.has(orderId))
+			candidates.orders.push(await stored.orders.find(orderId));
+		if (draftId && !foundIds.has(draftId))
+			candidates.drafts.push(await stored.drafts.find(draftId));
 	}
 	const ownIds = own.flatMap(({ id, orderId, draftId }) => [id, orderId, draftId]).filter(Boolean);
 	return { candidates, ownIds: new Set(ownIds) };

@@ -1,6 +1,11 @@
 import { dataOf, outcomeOf, walk } from "../../dev/testing/apiChecks.js";
 import { tablesHolding } from "../../dev/testing/databaseText.js";
-import { aBookingRequest, anOrderRequest, aPrintRule, withKey } from "../../dev/testing/requests.js";
+import {
+	aBookingRequest,
+	anOrderRequest,
+	aPrintRule,
+	withKey,
+} from "../../dev/testing/requests.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { setUpReceivers, untilDelivered } from "../../dev/testing/testWebhooks.js";
 import { withStatus } from "../../dev/testing/webhookReceivers.js";
@@ -65,7 +70,14 @@ describe("no table holds the customer's details", () => {
 	test("when a draft that was labelled with their name was paid at the till", async () => {
 		const draft = await restaurant.placeDraft({ label: "Ottoline", customerPhone: "07700900123" });
 		const paid = await dataOf(tablet.post(`/drafts/${draft.id}/mark-paid`, { method: "cash" }));
-		await walk(tablet, { id: paid.orderId, version: 1 }, "preparing", "ready", "collected", "completed");
+		await walk(
+			tablet,
+			{ id: paid.orderId, version: 1 },
+			"preparing",
+			"ready",
+			"collected",
+			"completed",
+		);
 
 		await erase();
 
@@ -94,7 +106,10 @@ describe("no table holds the customer's details", () => {
 
 	test("when a process of 1.0.0 filled the old search columns", async () => {
 		await aFinishedOrder();
-		await server.ask("query", "UPDATE orders SET search_name = 'ottoline', search_phone = '07700900123'");
+		await server.ask(
+			"query",
+			"UPDATE orders SET search_name = 'ottoline', search_phone = '07700900123'",
+		);
 
 		await erase();
 
@@ -115,7 +130,11 @@ test("another customer's note loses the phone, and nothing else", async () => {
 
 	await erase();
 
-	expect(await reload(order)).toMatchObject({ ...CUSTOMER, customerPhone: "07700 900456", note: "Or Erased" });
+	expect(await reload(order)).toMatchObject({
+		...CUSTOMER,
+		customerPhone: "07700 900456",
+		note: "Or Erased",
+	});
 });
 
 test("a customer whose phone only ends the same is left alone", async () => {
@@ -160,7 +179,8 @@ test.each(["0123", "Ottoline"])("%j is refused, as it is not a whole number", as
 });
 
 test("a retry of an erased order's key gets that order, and cooks nothing", async () => {
-	const place = () => dataOf(storefront.post("/storefront/orders", anOrderRequest(CUSTOMER), withKey("cart-1")));
+	const place = () =>
+		dataOf(storefront.post("/storefront/orders", anOrderRequest(CUSTOMER), withKey("cart-1")));
 	const { id } = await finish(await place());
 	await erase();
 

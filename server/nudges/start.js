@@ -4,10 +4,19 @@ import { logFailure } from "../logging.js";
 import { openSockets } from "./sockets.js";
 
 /**
- * Passes PostgreSQL's notifications on to tablets, whichever process made the change.
+ * Passes PostgreSQL's notifications on to tablets and webhooks, whichever process made the change.
  * @returns {Promise<() => Promise<void>>} a function that stops it
  */
-export async function startNudges({ databaseUrl, httpServer, api, db, clock, cameOverTls, log }) {
+export async function startNudges({
+	databaseUrl,
+	httpServer,
+	api,
+	db,
+	clock,
+	cameOverTls,
+	wakeWebhooks,
+	log,
+}) {
 	const sockets = openSockets({ httpServer, api, db, clock, cameOverTls, log });
 	const dropRevoked = () =>
 		sockets
@@ -16,10 +25,15 @@ export async function startNudges({ databaseUrl, httpServer, api, db, clock, cam
 
 	const stopListening = await listen({
 		databaseUrl,
-		channels: { tenant_changed: sockets.nudge, access_ended: dropRevoked },
+		channels: {
+			tenant_changed: sockets.nudge,
+			access_ended: dropRevoked,
+			event_recorded: wakeWebhooks,
+		},
 		onListening() {
 			sockets.nudgeAll();
 			dropRevoked();
+			wakeWebhooks();
 		},
 		onError: (error) => logFailure(log, error, "Not listening for changes"),
 	});

@@ -1,11 +1,14 @@
+import { randomUUID } from "node:crypto";
 import { DAY } from "@passbell/domain/time.js";
 import { createThrowAwayDatabase } from "../../dev/database.js";
 import { eventually, times } from "../../dev/testing/apiChecks.js";
-import { openFaultyLink } from "../../dev/testing/faultyLink.js";
+import { openDatabaseLink } from "../../dev/testing/faultyLink.js";
+import { aPlacedOrder, NOW } from "../../dev/testing/ruleFixtures.js";
 import { startServerProcess } from "../../dev/testing/serverProcess.js";
 import { setUpReceivers, untilCalled, untilDelivered } from "../../dev/testing/testWebhooks.js";
 import { hanging, withStatus } from "../../dev/testing/webhookReceivers.js";
 import { openDatabase } from "../database/pool.js";
+import { createStorage } from "../storage.js";
 import { openJobs } from "./jobs.js";
 
 const receivers = setUpReceivers();
@@ -30,6 +33,8 @@ async function aServer(databaseUrl = database.url) {
 	servers.push(server);
 	return server;
 }
+
+const jobStates = () => db.query("SELECT state FROM pgboss.job");
 
 /** The server is left waiting for the receiver's answer. */
 async function aDeliveryUnderWay(server) {
@@ -70,7 +75,7 @@ test("a process that stops hands its jobs back, and doesn't blame the receiver",
 
 	await server.ask("close");
 
-	expect(await db.query("SELECT state FROM pgboss.job")).toEqual([{ state: "retry" }]);
+	expect(await jobStates()).toEqual([{ state: "retry" }]);
 	expect(await db.query("TABLE webhook_failures")).toEqual([]);
 });
 
@@ -84,22 +89,38 @@ test("a delivered event leaves no job behind", async () => {
 	await eventually(async () => expect(await db.query("TABLE pgboss.job")).toEqual([]));
 });
 
-test("deliveries go on after the database has been away", async () => {
-	const url = new URL(database.url);
-	const link = await openFaultyLink({ host: url.hostname, port: Number(url.port || 5432) });
-	url.host = `127.0.0.1:${link.port}`;
-	const server = await aServer(url.href);
+test("an event that was recorded while a process was cut off is delivered once it is back", async () => {
+	const link = await openDatabaseLink(database.url);
+	const server = await aServer(link.databaseUrl);
 	const restaurant = await server.addRestaurant();
 	const receiver = await receivers.addFor(server, restaurant);
 	link.cut();
-	await eventually(async () => expect(await server.ask("log")).toContain("Webhooks held up"));
+	const order = { ...aPlacedOrder(), id: randomUUID() };
+	await createStorage(db).withTenantLocked({ tenantId: restaurant.id, now: NOW }, ({ stored }) =>
+		stored.orders.save(order),
+	);
 
 	link.restore();
-	const { id } = await restaurant.placeOrder();
 	await untilCalled(receiver);
 	await link.close();
 
-	expect(receiver.calls[0].event.data.id).toBe(id);
+	expect(receiver.calls[0].event.data.id).toBe(order.id);
+});
+
+test("retries go on after the database has been away", async () => {
+	const link = await openDatabaseLink(database.url);
+	const server = await aServer(link.databaseUrl);
+	const restaurant = await server.addRestaurant();
+	const receiver = await receivers.addFor(server, restaurant, withStatus(500));
+	await restaurant.placeOrder();
+	await eventually(async () => expect(await jobStates()).toEqual([{ state: "retry" }]));
+	link.cut();
+	await eventually(async () => expect(await server.ask("log")).toContain("Webhooks held up"));
+
+	receiver.answer(withStatus(204));
+	link.restore();
+
+	await untilDelivered(server, restaurant).finally(link.close);
 });
 
 test("an event is tried for more than a day before the queue gives up", async () => {

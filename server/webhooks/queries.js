@@ -1,3 +1,7 @@
+export async function hasEvents(db) {
+	return (await db.query("SELECT FROM webhook_events LIMIT 1")).length > 0;
+}
+
 /** An event with its tenant's address and secret. Undefined once it is delivered or withdrawn. */
 export async function findEvent(db, { tenantId, eventId }) {
 	const [event] = await db.query(

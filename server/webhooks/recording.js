@@ -29,7 +29,7 @@ function withRecording(sql, places) {
 	return `
 		WITH event AS (
 			INSERT INTO webhook_events (tenant_id, subject_id, type, data) VALUES (${places.join(", ")})
-			RETURNING tenant_id, id, subject_id, created_at
+			RETURNING tenant_id, id, subject_id, created_at, pg_notify('event_recorded', '')
 		),
 		job AS (${addingJobsFor("event")}),
 		${sql.replace("WITH", "")}`;

@@ -14,6 +14,7 @@ export function createSender({ clock }) {
 		autoSelectFamily: true,
 		lookup: createHostLookup(dns.lookup),
 	});
+	let isClosed = false;
 
 	/** Resolves to the reply's status. Node follows no redirect. */
 	function post(url, headers, body) {
@@ -30,6 +31,7 @@ export function createSender({ clock }) {
 	return {
 		/** Resolves to null, or to why the receiver didn't take it, in words that hold no address. */
 		async send({ id, type, timestamp, data, url, secret }) {
+			if (isClosed) return "The server is stopping";
 			const body = JSON.stringify({ type, timestamp, data });
 			const sentAt = new Date(clock.now());
 			const headers = {
@@ -49,7 +51,10 @@ export function createSender({ clock }) {
 		},
 
 		/** Cuts off the calls under way. */
-		close: () => agent.destroy(),
+		close() {
+			isClosed = true;
+			agent.destroy();
+		},
 	};
 }
 
