@@ -5,6 +5,7 @@ import { currentPrepMinutes, isBusy } from "./orders/promise.js";
 import { Refusal } from "./refusal.js";
 import { isOpenAt } from "./settings/hours.js";
 import { gapBetween, MINUTE, SECOND, toIso } from "./time.js";
+import { invalidField } from "./validation.js";
 
 export const PAUSE_MINUTES = [15, 30, 60];
 
@@ -36,8 +37,11 @@ export function tenantAt(tenant, now) {
 	};
 }
 
-export function pauseOrdering(tenant, { minutes }, now) {
-	const pausedUntil = minutes === null ? null : toIso(now + minutes * MINUTE);
+/** With `extend`, the minutes are added to a pause that is on, so they never shorten it. */
+export function pauseOrdering(tenant, { minutes, extend }, now) {
+	const from = extend && isPaused(tenant, now) ? tenant.pausedUntil : toIso(now);
+	const hasEnd = minutes !== null && from !== null;
+	const pausedUntil = hasEnd ? toIso(Date.parse(from) + minutes * MINUTE) : null;
 	return { ...tenant, paused: true, pausedUntil };
 }
 
@@ -45,9 +49,14 @@ export function resumeOrdering(tenant) {
 	return { ...tenant, ...NOT_PAUSED };
 }
 
+/** Without `minutes`, the spell that is on keeps its end. */
 export function setBusy(tenant, { extraMinutes, minutes }, now) {
 	if (extraMinutes === 0) return { ...tenant, ...NOT_BUSY };
-	return { ...tenant, busyExtraMinutes: extraMinutes, busyUntil: toIso(now + minutes * MINUTE) };
+	if (!minutes && !isBusy(tenant, now)) {
+		throw invalidField("minutes", "Busy mode is off, so say how long it should last");
+	}
+	const busyUntil = minutes ? toIso(now + minutes * MINUTE) : tenant.busyUntil;
+	return { ...tenant, busyExtraMinutes: extraMinutes, busyUntil };
 }
 
 /** Polls are recorded only now and again, so that most of them write nothing. */

@@ -32,6 +32,35 @@ test("a pause and a busy spell that have ended leave no trace", () => {
 	expect(tenantAt(busy(pausedFor(15)), NOW + 30 * MINUTE)).toEqual(aTenant());
 });
 
+describe("extending a pause by 15 minutes", () => {
+	const extended = (tenant, minutesLater) =>
+		pauseOrdering(tenant, { minutes: 15, extend: true }, NOW + minutesLater * MINUTE);
+
+	test("adds them to its end", () => {
+		expect(extended(pausedFor(60), 10).pausedUntil).toBe(toIso(NOW + 75 * MINUTE));
+	});
+
+	test("just after it ran out pauses again from now", () => {
+		expect(extended(pausedFor(15), 16).pausedUntil).toBe(toIso(NOW + 31 * MINUTE));
+	});
+
+	test("gives no end to a pause until resumed", () => {
+		expect(extended(pausedFor(null), 10)).toEqual(pausedFor(null));
+	});
+});
+
+test("other extra minutes keep the end of busy mode", () => {
+	const tenant = setBusy(busy(aTenant()), { extraMinutes: 20 }, NOW + 90_500);
+
+	expect(tenant).toMatchObject({ busyExtraMinutes: 20, busyUntil: toIso(NOW + 30 * MINUTE) });
+});
+
+test("busy mode that has ended can't start again without a length", () => {
+	const change = () => setBusy(busy(aTenant()), { extraMinutes: 20 }, NOW + 30 * MINUTE);
+
+	expect(change).toThrow("Busy mode is off");
+});
+
 test("0 extra minutes ends busy mode", () => {
 	expect(setBusy(busy(aTenant()), { extraMinutes: 0 }, NOW)).toEqual(aTenant());
 });

@@ -13,6 +13,7 @@ const DURATIONS = [
 	{ value: 120, label: "2 hours" },
 	{ value: 240, label: "4 hours" },
 ];
+const USUAL_DURATION = 60;
 
 export default function BusyDialog({ onClose }) {
 	const { ordering } = useWorkspace();
@@ -21,8 +22,11 @@ export default function BusyDialog({ onClose }) {
 	const spell = useBusySpell();
 	const usualMinutes = useTenant((tenant) => tenant.workflow.defaultPrepMinutes);
 	const [extraMinutes, setExtraMinutes] = useState(spell?.extraMinutes ?? 10);
-	const [minutes, setMinutes] = useState(60);
-	const endsAt = useServerTime((now) => localTime(now + minutes * MINUTE, timezone));
+	const [chosenMinutes, setMinutes] = useState(undefined);
+	// With no length, a spell that is on keeps its end.
+	const minutes = spell ? chosenMinutes : (chosenMinutes ?? USUAL_DURATION);
+	const sameEnd = spell ? [{ value: undefined, label: `Until ${spell.endsAt}` }] : [];
+	const endsAt = useServerTime((now) => minutes ? localTime(now + minutes * MINUTE, timezone) : spell.endsAt);
 	const [start, isStarting] = useAction(() =>
 		ordering.startBusy({ extraMinutes, minutes }).then(onClose),
 	);
@@ -49,7 +53,7 @@ export default function BusyDialog({ onClose }) {
 		<Dialog
 			title="Busy mode"
 			chips={spell && <Chip label={`On until ${spell.endsAt}`} tone="brand" />}
-			width={480}
+			width={spell ? 560 : 480}
 			actions={actions}
 			locked={isStarting || isEnding}
 			onClose={onClose}
@@ -62,8 +66,8 @@ export default function BusyDialog({ onClose }) {
 					onChange={setExtraMinutes}
 				/>
 			</Field>
-			<Field label="For the next">
-				<Choices label="For the next" options={DURATIONS} value={minutes} onChange={setMinutes} />
+			<Field label="How long">
+				<Choices label="How long" options={[...sameEnd, ...DURATIONS]} value={minutes} onChange={setMinutes} />
 			</Field>
 			<Banner
 				inset

@@ -31,6 +31,23 @@ test("the banner counts down on every screen", async () => {
 	expect(await screen.findByText("Ordering paused · resumes in 12:41")).toBeVisible();
 });
 
+test("a pause can be extended from its banner", async () => {
+	await openPausedApp();
+
+	await tap("Extend 15 min");
+
+	expect(await screen.findByText("Ordering paused · resumes in 30:00")).toBeVisible();
+});
+
+test("a double tap on Extend counts once", async () => {
+	await openPausedApp();
+
+	await tap("Extend 15 min");
+	await tap("Extend 15 min");
+
+	expect(await screen.findByText(/resumes in 30:00/)).toBeVisible();
+});
+
 test("a pause until resumed has no countdown", async () => {
 	await openApp();
 
@@ -131,6 +148,28 @@ test("busy mode ends by itself", async () => {
 
 	expect(await screen.findByRole("button", { name: "Busy" })).toBeVisible();
 	expect(screen.queryByText(/Busy to/)).toBeNull();
+});
+
+test("changing the extra minutes keeps the end of busy mode", async () => {
+	const { clock } = await openBusyApp();
+	await skip(clock, 25 * MINUTE);
+
+	await tap("Busy, +20 min");
+	await tap("+30 min", "radio");
+	await tap("Update");
+
+	expect(await screen.findByRole("button", { name: "Busy, +30 min" })).toBeVisible();
+	expect(screen.getByText("Busy to 20:00")).toBeVisible();
+});
+
+test("busy mode can be given another end", async () => {
+	await openBusyApp();
+
+	await tap("Busy, +20 min");
+	await tap("4 hours", "radio");
+	await tap("Update");
+
+	expect(await screen.findByText("Busy to 23:00")).toBeVisible();
 });
 
 test("busy mode can be ended early", async () => {

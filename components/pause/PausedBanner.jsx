@@ -12,8 +12,10 @@ import {
 	useWhen,
 	useWorkspace,
 } from "../../hooks/useWorkspace.js";
-import { AlertText, Button, Icon, Row } from "../ui/index.js";
+import { useCanWrite } from "../../hooks/useWrites.js";
+import { AlertText, Button, Icon, Row, TapGuard } from "../ui/index.js";
 
+const EXTENSION_MINUTES = 15;
 const LINGER = 1.5 * SECOND;
 
 export default function PausedBanner() {
@@ -34,6 +36,7 @@ export default function PausedBanner() {
 			<Row style={[styles.banner, styles.paused]}>
 				<Icon name="pause-circle" tone="onAlarm" />
 				<Countdown />
+				<ExtendButton />
 				<Button
 					label="Resume"
 					tone="alarmOnWhite"
@@ -53,6 +56,27 @@ export default function PausedBanner() {
 				Ordering resumed
 			</AlertText>
 		</Row>
+	);
+}
+
+function ExtendButton() {
+	const styles = useStyles(createStyles);
+	const { ordering } = useWorkspace();
+	const canWrite = useCanWrite("pause");
+	const endsAt = useTenant((tenant) => tenant.pausedUntil);
+	const [extend] = useAction(() => ordering.extendPause(EXTENSION_MINUTES));
+	if (!endsAt) return null;
+
+	return (
+		<TapGuard showing={endsAt}>
+			<Button
+				label={`Extend ${EXTENSION_MINUTES} min`}
+				tone="onAlarm"
+				disabled={!canWrite}
+				onPress={extend}
+				style={styles.extend}
+			/>
+		</TapGuard>
 	);
 }
 
@@ -81,5 +105,6 @@ const createStyles = ({ colors, space, tints, touch }) =>
 		paused: { backgroundColor: colors.alarmFill },
 		resumed: { backgroundColor: tints.success },
 		message: { flex: 1 },
+		extend: { borderColor: colors.onAlarm, backgroundColor: colors.alarmFill },
 		resume: { borderWidth: 0, backgroundColor: colors.onAlarm },
 	});
