@@ -3,11 +3,12 @@
 import { businessDayAt } from "../businessDay.js";
 import { ONLINE } from "../money.js";
 import { Refusal } from "../refusal.js";
-import { MINUTE, toIso } from "../time.js";
+import { toIso } from "../time.js";
 import { NOT_ANSWERED } from "./answering.js";
 import { settled } from "./balance.js";
 import { isLeftOver } from "./finishing.js";
 import { STOREFRONT } from "./placing.js";
+import { delayed } from "./promise.js";
 import { accepted, released } from "./scheduling.js";
 import {
 	canStaffCancel,
@@ -86,12 +87,7 @@ export function finishLeftOver(current, { version }, context) {
 export function delayOrder(current, { version, minutes }, context) {
 	const order = nextVersion(current, version);
 	if (!isPromised(order)) throw notAllowed(order, "delayed");
-	const delayed = {
-		...order,
-		prepMinutes: order.prepMinutes + minutes,
-		promisedAt: toIso(Date.parse(order.promisedAt) + minutes * MINUTE),
-	};
-	return withEntry(delayed, { what: "delayed", minutes }, context);
+	return withEntry(delayed(order, minutes, context.now), { what: "delayed", minutes }, context);
 }
 
 export function cancelOrder(current, { version, reason }, context) {

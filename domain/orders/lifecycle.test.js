@@ -110,6 +110,14 @@ describe("the promised time", () => {
 		expect(order).toMatchObject({ prepMinutes: 30, promisedAt: promiseAfter(30) });
 	});
 
+	test("five more minutes for an order that is nine minutes late run from now", () => {
+		const now = NOW + 29 * MINUTE;
+
+		const order = changed(orderAfter(["accepted"]), delayOrder, { minutes: 5 }, { now });
+
+		expect(order).toMatchObject({ prepMinutes: 34, promisedAt: promiseAfter(34) });
+	});
+
 	test("an order that is ready can't be delayed", () => {
 		expect(refusalCode(orderAfter(TO_READY), delayOrder, { minutes: 5 })).toBe("not_allowed");
 	});

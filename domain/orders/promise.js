@@ -1,4 +1,4 @@
-import { MINUTE } from "../time.js";
+import { MINUTE, toIso } from "../time.js";
 import { isInKitchen } from "./status.js";
 
 export const MIN_PREP_MINUTES = 1;
@@ -6,6 +6,7 @@ export const MAX_PREP_MINUTES = 240;
 export const DELAY_MINUTES = [5, 10, 20];
 
 const DUE_SOON = 5 * MINUTE;
+const LONG_IN_READY = 10 * MINUTE;
 
 export function isBusy(tenant, now) {
 	return tenant.busyUntil !== null && Date.parse(tenant.busyUntil) > now;
@@ -30,6 +31,14 @@ export function timeToCook(order, tenant, now) {
 	return startFor(order.requestedFor, order.prepMinutes ?? prepMinutesFor(order, tenant, now), now);
 }
 
+/** A late order's minutes count from now, so that its new promise is never in the past. */
+export function delayed(order, minutes, now) {
+	const before = Date.parse(order.promisedAt);
+	const after = Math.max(before, now) + minutes * MINUTE;
+	const prepMinutes = order.prepMinutes + Math.round((after - before) / MINUTE);
+	return { ...order, prepMinutes, promisedAt: toIso(after) };
+}
+
 /** "onTime", "dueSoon" or "late". An order that is not in the kitchen is never late. */
 export function punctuality(order, now) {
 	if (!isInKitchen(order) || !order.promisedAt) return "onTime";
@@ -41,6 +50,13 @@ export function punctuality(order, now) {
 /** Whole minutes between now and the promised time, before or after it; at least 1. */
 export function minutesFromPromise(order, now) {
 	return Math.max(1, Math.floor(Math.abs(now - Date.parse(order.promisedAt)) / MINUTE));
+}
+
+/** How long an order has stood in Ready, once that is long enough to say so. Otherwise null. */
+export function longWaitInReady(order, now) {
+	if (order.status !== "ready" || !order.readyAt) return null;
+	const wait = now - Date.parse(order.readyAt);
+	return wait >= LONG_IN_READY ? wait : null;
 }
 
 function startFor(requestedFor, prepMinutes, now) {
