@@ -7,7 +7,8 @@ export function createOrderingActions({ write, tenant }) {
 	return {
 		/** @param {number | null} minutes null pauses until someone resumes */
 		pause: (minutes) => setPause("Pause ordering", { minutes }),
-		extendPause: (minutes) => setPause(`Extend the pause by ${minutes} min`, { minutes, extend: true }),
+		extendPause: (minutes) =>
+			setPause(`Extend the pause by ${minutes} min`, { minutes, extend: true }),
 		resume: () => send({ name: "Resume ordering", call: "resume", subjectId: "pause" }),
 
 		/** @param {{extraMinutes: number, minutes?: number}} spell without minutes, it keeps its end */

@@ -1,4 +1,5 @@
-import { firstName, itemCount } from "@passbell/domain/orders/board.js";
+import { itemCount } from "@passbell/domain/orders/board.js";
+import { nameToCall } from "@passbell/domain/orders/customer.js";
 import { agesFrom } from "@passbell/domain/orders/later.js";
 import { isInKitchen } from "@passbell/domain/orders/status.js";
 import { formatElapsed, formatStopwatch, HOUR } from "@passbell/domain/time.js";
@@ -35,7 +36,7 @@ export default function OrderSummary({ order, timing }) {
 			{order.requestedFor && <RequestedTime order={order} />}
 			<Row gap="xs">
 				<Icon name={type.icon} size="sm" tone="muted" />
-				<Text numberOfLines={1}>{dotted(type.label, order.tableLabel ?? firstName(order))}</Text>
+				<Text numberOfLines={1}>{dotted(type.label, order.tableLabel ?? nameToCall(order))}</Text>
 			</Row>
 			<Row spread wrap style={styles.line}>
 				<Text tone="muted">{counted(itemCount(order), "item")}</Text>

@@ -1,4 +1,5 @@
-import { firstName, itemCount } from "@passbell/domain/orders/board.js";
+import { itemCount } from "@passbell/domain/orders/board.js";
+import { nameToCall } from "@passbell/domain/orders/customer.js";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
@@ -32,7 +33,7 @@ function LaterRow({ order }) {
 					{isUnconfirmed && <Chip label="Not confirmed" icon="cloud-offline" tone="brand" />}
 				</Row>
 				<Text size="md" weight="semibold" numberOfLines={1}>
-					{dotted(`#${number}`, TYPE_LOOKS[type].label, tableLabel ?? firstName(order))}
+					{dotted(`#${number}`, TYPE_LOOKS[type].label, tableLabel ?? nameToCall(order))}
 				</Text>
 				<Text tone="muted">
 					{dotted(

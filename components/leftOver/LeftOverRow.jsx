@@ -1,4 +1,4 @@
-import { firstName } from "@passbell/domain/orders/board.js";
+import { nameToCall } from "@passbell/domain/orders/customer.js";
 import { StyleSheet } from "react-native";
 import { statusLabel, TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
@@ -22,7 +22,7 @@ export default function LeftOverRow({ order, isChosen, onToggle, onPay }) {
 			>
 				<Column gap="xs" grow>
 					<Text size="md" weight="bold" numberOfLines={1}>
-						{dotted(`#${number}`, order.tableLabel ?? firstName(order))}
+						{dotted(`#${number}`, order.tableLabel ?? nameToCall(order))}
 					</Text>
 					<Text tone="muted">
 						{dotted(statusLabel(type, status), TYPE_LOOKS[type].label, when(order.createdAt))}

@@ -1,4 +1,4 @@
-import { firstName } from "@passbell/domain/orders/board.js";
+import { nameToCall } from "@passbell/domain/orders/customer.js";
 import { Card, Text } from "../ui/index.js";
 
 const CAPTIONS = { delivery: "Deliver to", pickup: "Pickup for", dinein: "Serve to" };
@@ -12,7 +12,7 @@ export default function CustomerPanel({ basket }) {
 		<Card raised gap="xs" caption={CAPTIONS[type]}>
 			{customerName && (
 				<Text size="md" weight="bold">
-					{firstName(basket)}
+					{nameToCall(basket)}
 				</Text>
 			)}
 			{tableLabel && <Text>{type === "dinein" ? `Table: ${tableLabel}` : tableLabel}</Text>}

@@ -26,7 +26,9 @@ export default function BusyDialog({ onClose }) {
 	// With no length, a spell that is on keeps its end.
 	const minutes = spell ? chosenMinutes : (chosenMinutes ?? USUAL_DURATION);
 	const sameEnd = spell ? [{ value: undefined, label: `Until ${spell.endsAt}` }] : [];
-	const endsAt = useServerTime((now) => minutes ? localTime(now + minutes * MINUTE, timezone) : spell.endsAt);
+	const endsAt = useServerTime((now) =>
+		minutes ? localTime(now + minutes * MINUTE, timezone) : spell.endsAt,
+	);
 	const [start, isStarting] = useAction(() =>
 		ordering.startBusy({ extraMinutes, minutes }).then(onClose),
 	);
@@ -67,7 +69,12 @@ export default function BusyDialog({ onClose }) {
 				/>
 			</Field>
 			<Field label="How long">
-				<Choices label="How long" options={[...sameEnd, ...DURATIONS]} value={minutes} onChange={setMinutes} />
+				<Choices
+					label="How long"
+					options={[...sameEnd, ...DURATIONS]}
+					value={minutes}
+					onChange={setMinutes}
+				/>
 			</Field>
 			<Banner
 				inset

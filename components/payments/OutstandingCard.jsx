@@ -1,4 +1,4 @@
-import { firstName } from "@passbell/domain/orders/board.js";
+import { nameToCall } from "@passbell/domain/orders/customer.js";
 import { updateAdvice } from "@passbell/domain/orders/unreadable.js";
 import { statusLabel } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
@@ -16,7 +16,7 @@ export default function OutstandingCard({ order, onPress }) {
 		<PaymentCard
 			basket={order}
 			title={`#${order.number}`}
-			customer={dotted(order.tableLabel, firstName(order))}
+			customer={dotted(order.tableLabel, nameToCall(order))}
 			amount={Math.abs(order.amountDue)}
 			tone={order.refundDue ? "danger" : "brand"}
 			accessibilityHint="Opens the order"

@@ -1,4 +1,5 @@
-import { firstName, oldestFirst } from "@passbell/domain/orders/board.js";
+import { oldestFirst } from "@passbell/domain/orders/board.js";
+import { nameToCall } from "@passbell/domain/orders/customer.js";
 import { FlatList, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { statusLabel } from "../../constants/orderLabels.js";
@@ -54,7 +55,7 @@ function OrderRow({ order, isLost }) {
 
 	return (
 		<ListRow
-			title={`#${order.number} · ${firstName(order)}`}
+			title={`#${order.number} · ${nameToCall(order)}`}
 			chip={isLost ? <Chip label="Lost" tone="danger" /> : <SetbackChips order={order} />}
 			detail={
 				isLost

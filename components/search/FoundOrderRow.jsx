@@ -1,4 +1,4 @@
-import { firstName } from "@passbell/domain/orders/board.js";
+import { nameToCall } from "@passbell/domain/orders/customer.js";
 import { isHandedOver, isOpen } from "@passbell/domain/orders/status.js";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
@@ -21,7 +21,7 @@ function FoundOrderRow({ found, onOpen }) {
 			<Column gap="xs" grow>
 				<Row>
 					<Text size="md" weight="bold" numberOfLines={1} style={styles.title}>
-						#{number} · {firstName(order)}
+						#{number} · {nameToCall(order)}
 					</Text>
 					<Text tone="muted" numberOfLines={1}>
 						{dotted(reference, customerPhone, address ?? tableLabel)}

@@ -54,10 +54,6 @@ export function averagePrepMinutes(orders, todayStart) {
 	return Math.round(prepTimes.reduce((sum, time) => sum + time) / prepTimes.length / MINUTE);
 }
 
-export function firstName(order) {
-	return order.customerName.trim().split(/\s+/)[0];
-}
-
 export function itemCount({ items }) {
 	return items.reduce((count, item) => count + item.qty, 0);
 }

@@ -1,5 +1,5 @@
 // What a kitchen ticket and a receipt say in the same words.
-import { firstName } from "../orders/board.js";
+import { nameToCall } from "../orders/customer.js";
 import { formatDate, localDate, localTime } from "../time.js";
 import { HEADING } from "./document.js";
 
@@ -26,7 +26,7 @@ export function requestedBlocks({ requestedFor }, timezone) {
 export function recipientBlocks(order) {
 	const { type, address, customerPhone } = order;
 	return [
-		{ text: firstName(order), lead: "For: " },
+		{ text: nameToCall(order), lead: "For: " },
 		address && { text: address, lead: "To: ", bold: true },
 		type === "delivery" && customerPhone && { text: customerPhone, lead: "Tel: ", bold: true },
 	];

@@ -117,10 +117,16 @@ export const receiptSchema = record({
 });
 
 /** Null minutes pause until someone resumes. */
-export const pauseSchema = record({ minutes: v.nullable(choice("Minutes", PAUSE_MINUTES)), extend: v.optional(flag("Extend")) });
+export const pauseSchema = record({
+	minutes: v.nullable(choice("Minutes", PAUSE_MINUTES)),
+	extend: v.optional(flag("Extend")),
+});
 
 const extraMinutes = wholeNumber("Extra minutes", 0, MAX_BUSY_EXTRA_MINUTES);
-const busyStart = record({ extraMinutes, minutes: v.optional(wholeNumber("Minutes", 1, MAX_BUSY_MINUTES)) });
+const busyStart = record({
+	extraMinutes,
+	minutes: v.optional(wholeNumber("Minutes", 1, MAX_BUSY_MINUTES)),
+});
 const busyEnd = record({ extraMinutes: v.literal(0) });
 
 export const busySchema = either((request) => request?.extraMinutes === 0, busyEnd, busyStart);
