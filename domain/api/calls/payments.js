@@ -31,7 +31,8 @@ export const paymentCalls = {
 		path: "/outstanding-orders",
 		access: "staff",
 		summary: "List the unpaid orders that were handed over, and the refunds due",
-		description: "The highest number comes first. Pass `next` as `before` until it is null.",
+		description:
+			"The highest number comes first, 50 a page. Pass `next` as `before` until it is null. Refunds that 1.0.0 flagged more than a week before the upgrade are left out.",
 		query: outstandingQuerySchema,
 		reply: outstandingShape,
 	},
