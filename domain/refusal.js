@@ -11,6 +11,7 @@ export const HTTP_STATUS = {
 	paused: 422,
 	closed: 422,
 	full: 422,
+	sold_out: 422,
 	key_reused: 422,
 	withdrawn: 422,
 	rate_limited: 429,

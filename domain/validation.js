@@ -78,6 +78,11 @@ export function nullIfBlank(schema) {
 	return v.optional(tidied(blankAsNull, v.nullable(schema)), null);
 }
 
+/** For a change to a `nullIfBlank` field: when it is absent, it stays so. */
+export function unlessLeftOut(field) {
+	return v.optional(v.unwrap(field));
+}
+
 export function wholeNumber(label, min, max) {
 	const message = `${label} must be a whole number from ${min} to ${max}`;
 	return v.pipe(

@@ -1,5 +1,6 @@
 import { DAY, HOUR } from "@passbell/domain/time.js";
 import { pruneLogins } from "./accounts/queries.js";
+import { pruneDishes } from "./dishes/queries.js";
 import { pruneSignIns } from "./limits/signIns.js";
 import { logFailure } from "./logging.js";
 
@@ -19,6 +20,7 @@ export function startPruning({ db, clock, log }) {
 				await pruneCreatedBefore(db, table, now - lifetime);
 			}
 			await pruneSignIns(db, now);
+			await pruneDishes(db, now);
 		} catch (error) {
 			logFailure(log, error, "Pruning failed");
 		}

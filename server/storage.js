@@ -1,6 +1,7 @@
 // What handlers may ask of the database. dev/fakeApi/ keeps the same things in memory.
 import { accountQueries } from "./accounts/queries.js";
 import { deadlineQueries, tenantsWithDue } from "./deadlines/queries.js";
+import { dishQueries } from "./dishes/queries.js";
 import { draftQueries } from "./drafts/queries.js";
 import { idempotencyQueries } from "./idempotency/queries.js";
 import { orderQueries } from "./orders/queries.js";
@@ -48,6 +49,7 @@ function storedFor(db, tenantId, { counters, saveChange } = {}) {
 	return {
 		orders: orderQueries(db, tenantId, { counters, saveChange }),
 		payments: paymentQueries(db, tenantId),
+		dishes: dishQueries(db, tenantId),
 		drafts: draftQueries(db, tenantId),
 		deadlines: deadlineQueries(db, tenantId),
 		reservations: reservationQueries(db, tenantId, { saveChange }),

@@ -1,5 +1,5 @@
-import { paperShape, textOrNull } from "@passbell/domain/api/shapes.js";
-import { LAYOUTS } from "@passbell/domain/printing/layouts.js";
+import { paperShape, slipChangeShape, textOrNull } from "@passbell/domain/api/shapes.js";
+import { JOB_LAYOUTS } from "@passbell/domain/printing/layouts.js";
 import { PRINT_STATUSES } from "@passbell/domain/printing/status.js";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
@@ -20,7 +20,8 @@ const queueShape = v.object({
 			orderNumber: v.string(),
 			ticketId: textOrNull,
 			station: textOrNull,
-			layout: v.optional(v.picklist(LAYOUTS)),
+			layout: v.optional(v.picklist(JOB_LAYOUTS)),
+			change: v.optional(slipChangeShape),
 			copies: v.number(),
 			printerId: v.string(),
 			createdAt: v.number(),

@@ -69,11 +69,12 @@ export function createStorageInMemory({ onTenantChanged }) {
 		const data = tenants.get(tenantId);
 		// What is saved lies over the data, and nobody else sees it until the work is done.
 		const changes = Object.create(data);
-		const { days, specialDays, rules } = data.settings;
+		const { days, specialDays, rules, soldOut } = data.settings;
 		const result = await work({
 			...restaurantOf(tenantId, now),
 			hours: { days, specialDays },
 			rules,
+			soldOut,
 			isRepeat: write && !recordWrite(changes, write),
 			stored: storedIn(changes),
 		});
@@ -146,6 +147,7 @@ function newTenantData(details) {
 			zones: [],
 			tables: [],
 			rules: [],
+			soldOut: [],
 			receipt: NO_RECEIPT_WORDS,
 		},
 		watchedAt: null,
@@ -153,6 +155,7 @@ function newTenantData(details) {
 		stamps: ["0"],
 		revisions: { drafts: 0, outstanding: 0, reservations: 0, settings: 0 },
 		orders: new Map(),
+		addedItems: [],
 		drafts: new Map(),
 		reservations: new Map(),
 		idempotencyKeys: new Map(),

@@ -11,6 +11,7 @@ import { isWithin, toIso } from "@passbell/domain/time.js";
 import sortBy from "lodash/sortBy.js";
 import sumBy from "lodash/sumBy.js";
 import uniqueId from "lodash/uniqueId.js";
+import { dishesIn } from "./dishes.js";
 import { salesAmong } from "./sales.js";
 
 /**
@@ -92,6 +93,8 @@ export function storedIn(data) {
 				};
 			},
 		},
+
+		dishes: dishesIn(data),
 
 		drafts: {
 			find: finding("drafts", "draft"),

@@ -1,6 +1,6 @@
 import { createPrinterModel } from "./printerModel.js";
 
-const KIND_BY_MARK = { CANCELLED: "cancellation", RECEIPT: "receipt" };
+const KIND_BY_MARK = { CANCELLED: "cancellation", CHANGED: "change", RECEIPT: "receipt" };
 
 /**
  * What a cook would read from a piece of paper. `marks` are its white-on-black lines, such as

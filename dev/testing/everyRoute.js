@@ -1,5 +1,6 @@
 import { CALLS } from "@passbell/domain/api/calls.js";
 import { DAY, toIso } from "@passbell/domain/time.js";
+import omit from "lodash/omit.js";
 import { walk } from "./apiChecks.js";
 import {
 	aBookingRequest,
@@ -36,6 +37,12 @@ const extras = {
 	note: "Ring twice",
 	allergyNote: "Nuts",
 };
+const aChange = {
+	version,
+	items: anOrderRequest().items,
+	requestedFor: null,
+	...omit(extras, ["deliveryFee", "total", "reference"]),
+};
 const workflow = {
 	autoAccept: false,
 	defaultPrepMinutes: 20,
@@ -58,6 +65,11 @@ const INPUTS = {
 	delayOrder: { version, minutes: 5 },
 	cancelOrder: { version, reason: "Oven broke" },
 	undoMove: { version },
+	changeOrder: aChange,
+	changeStorefrontOrder: aChange,
+	markChangesSeen: { version },
+	markSoldOut: { name: "Margherita", until: "day_end" },
+	bringBack: { name: "Margherita" },
 	claimTicket: { deviceId: "A" },
 	reportOutcome: { deviceId: "A", state: "printed", reprint: true },
 	reportPapers: { deviceId: "A", papers: [aPaperRequest()] },

@@ -1,4 +1,6 @@
 // Objects for testing the domain's rules, built by those same rules.
+import { changeOrder } from "@passbell/domain/changes/changing.js";
+import { changeSchema } from "@passbell/domain/changes/schemas.js";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
 import { moveOrder } from "@passbell/domain/orders/lifecycle.js";
 import { placeOrder } from "@passbell/domain/orders/placing.js";
@@ -46,6 +48,11 @@ export function aPlacedOrder(overrides, context = aContext()) {
 /** Applies one of the lifecycle's changes, as a tablet with an up-to-date copy would. */
 export function changed(order, change, request, context = aContext()) {
 	return change(order, { version: order.version, ...request }, context);
+}
+
+/** The order with other items or details. */
+export function edited(order, request, context = aContext()) {
+	return changeOrder(order, parse(changeSchema, { version: order.version, ...request }), context);
 }
 
 export function movedThrough(order, statuses, context) {

@@ -1,4 +1,6 @@
 import { accountCalls } from "./calls/accounts.js";
+import { changeCalls } from "./calls/changes.js";
+import { dishCalls } from "./calls/dishes.js";
 import { draftCalls } from "./calls/drafts.js";
 import { orderCalls } from "./calls/orders.js";
 import { paymentCalls } from "./calls/payments.js";
@@ -38,8 +40,10 @@ export const CALLS = {
 	...storefrontCalls,
 	...accountCalls,
 	...orderCalls,
+	...changeCalls,
 	...paymentCalls,
 	...ticketCalls,
+	...dishCalls,
 	...draftCalls,
 	...reservationCalls,
 	...searchCalls,

@@ -30,6 +30,7 @@ const ORDER = [
 	"number",
 	"status",
 	...BASKET,
+	"quote",
 	"amountDue",
 	"paymentStatus",
 	"paidMethod",

@@ -34,6 +34,10 @@ export function totalOf({ items, deliveryFee, adjustments }) {
 	return subtotalOf(items) + (deliveryFee ?? 0) + sumOf(adjustments.map(signed));
 }
 
+export function isTax({ kind }) {
+	return kind === "tax" || kind === "included_tax";
+}
+
 /** The sum of a basket's adjustments of one kind, such as its tips. */
 export function adjustedBy(kind, { adjustments }) {
 	return sumOf(ofKind(kind, adjustments));
@@ -43,8 +47,11 @@ export function adjustedBy(kind, { adjustments }) {
  * What a screen or a receipt shows under the items, each line as `{label, amount}`.
  * The `sum` adds up to the total, and is empty when the items alone do.
  */
-export function priceLines({ subtotal, deliveryFee, adjustments }) {
-	const labelled = adjustments.map((line) => ({ ...line, label: labelOf(line) }));
+export function priceLines({ subtotal, deliveryFee, adjustments, quote }) {
+	const labelled = adjustments.map((line) => {
+		const label = labelOf(line);
+		return { ...line, label: quote && isTax(line) ? `${label} (estimate)` : label };
+	});
 	const extras = [
 		...(deliveryFee > 0 ? [{ label: "Delivery fee", amount: deliveryFee }] : []),
 		...labelled.filter(({ kind }) => kind !== "included_tax").map(signed),

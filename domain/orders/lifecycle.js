@@ -116,7 +116,7 @@ export function undoMove(current, { version }, context) {
 	return withEntry(restored, { what: "undone", status: order.status }, context);
 }
 
-function nextVersion(order, versionSeen) {
+export function nextVersion(order, versionSeen) {
 	if (versionSeen !== order.version) throw new Refusal("stale_version", "Updated elsewhere");
 	return { ...order, version: order.version + 1 };
 }
@@ -136,7 +136,7 @@ function previousStatus(order) {
 	return path[path.length - 2];
 }
 
-function notAllowed(order, action) {
+export function notAllowed(order, action) {
 	return new Refusal(
 		"not_allowed",
 		`This order is ${inWords(order.status)}, so it can’t be ${action}`,

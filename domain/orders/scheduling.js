@@ -7,7 +7,7 @@ import { answerDeadline } from "./answering.js";
 import { prepMinutesFor, timeToCook } from "./promise.js";
 import { isHeld } from "./status.js";
 import { withEntry, withStatus } from "./steps.js";
-import { withAllTicketsDue, withTicketsDue } from "./tickets.js";
+import { isStanding, withAllTicketsDue, withTicketsDue } from "./tickets.js";
 
 const MAX_DAYS_AHEAD = 30;
 const SLOW_CHECKOUT_MINUTES = 30;
@@ -73,5 +73,5 @@ function awaitingAnswer(order, context) {
 }
 
 function hasFiredRules({ tickets }) {
-	return tickets.some(({ ruleId }) => ruleId !== null);
+	return tickets.some(isStanding);
 }

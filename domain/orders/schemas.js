@@ -23,7 +23,7 @@ import { DELAY_MINUTES, MAX_PREP_MINUTES, MIN_PREP_MINUTES } from "./promise.js"
 import { ORDER_STATUSES, ORDER_TYPES, PAYMENT_STATUSES } from "./status.js";
 
 const MAX_ITEMS = 200;
-const MAX_QUANTITY = 999;
+export const MAX_QUANTITY = 999;
 const MAX_MODIFIERS = 30;
 const MAX_ADJUSTMENTS = 20;
 const MAX_VERSION = 1_000_000_000;
@@ -48,14 +48,17 @@ const adjustment = strictRecord({
 	amount: amount("Adjustment amount"),
 });
 
+export const adjustments = list("Adjustments", adjustment, MAX_ADJUSTMENTS);
+export const requestedFor = nullIfBlank(dateAndTime("Requested time"));
+
 /** What an order and a draft have in common. */
-const basket = {
+export const basket = {
 	type: choice("Order type", ORDER_TYPES),
 	items: v.pipe(list("Items", item, MAX_ITEMS), v.nonEmpty("An order needs at least one item")),
 	address: optionalText("Address", MAX_NOTE_LENGTH),
 	tableLabel: optionalText("Table"),
 	deliveryFee: v.nullish(amount("Delivery fee")),
-	adjustments: v.nullish(list("Adjustments", adjustment, MAX_ADJUSTMENTS), []),
+	adjustments: v.nullish(adjustments, []),
 	total: v.nullish(wholeNumber("Total", 0, Number.MAX_SAFE_INTEGER)),
 	reference: optionalText("Reference"),
 	customerPhone: optionalText("Phone"),
@@ -98,7 +101,7 @@ export const newOrderSchema = v.pipe(
 		customerName: requiredText("Customer name"),
 		paymentStatus: choice("Payment status", PAYMENT_STATUSES),
 		draftId: optionalText("Draft ID"),
-		requestedFor: nullIfBlank(dateAndTime("Requested time")),
+		requestedFor,
 	}),
 	...basketChecks,
 );

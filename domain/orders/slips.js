@@ -35,7 +35,9 @@ export function awaitsSlip(order, todayStart) {
 
 /** `{ruleId, remotePrinterId, printer}`, once for each place that has one of these to cook from. */
 function placesCookingFrom(papers, order) {
-	const all = papers.filter(({ kind }) => kind === "order").map((paper) => placeOf(paper, order));
+	const all = papers
+		.filter(({ kind }) => kind === "order" || kind === "change")
+		.map((paper) => placeOf(paper, order));
 	const hasStation = (place) => stationOf(place) !== NO_STATION;
 	const places = [];
 	for (const place of [...all.filter(hasStation), ...all.filter((other) => !hasStation(other))]) {
@@ -44,7 +46,7 @@ function placesCookingFrom(papers, order) {
 	return places;
 }
 
-function placeOf(paper, { tickets }) {
+export function placeOf(paper, { tickets }) {
 	const ticket = tickets.find(({ id }) => id === paper.ticketId);
 	return {
 		ruleId: ticket?.ruleId ?? null,
@@ -54,13 +56,13 @@ function placeOf(paper, { tickets }) {
 }
 
 /** Stations that share a printer get a slip each. Any slip there does for a copy with no station. */
-function reaches(slip, place) {
+export function reaches(slip, place) {
 	const station = stationOf(place);
 	if (!isSamePrinter(slip.printer, place.printer)) return false;
 	return station === NO_STATION || station === stationOf(slip);
 }
 
 /** A tablet that is offline can reprint an order after its slip has come out. */
-function follows(slip, paper) {
+export function follows(slip, paper) {
 	return slip.state !== "printed" || Date.parse(slip.dueAt) >= Date.parse(paper.when);
 }

@@ -58,6 +58,10 @@ export function isHandedOver(order) {
 	return ["out_for_delivery", "collected", "completed"].includes(order.status);
 }
 
+export function canChange(order) {
+	return isOpen(order) && !isHandedOver(order);
+}
+
 /** Staff reject a new order; they cancel one that they have accepted. */
 export function canStaffCancel(order) {
 	return isOpen(order) && order.status !== "new";

@@ -1,3 +1,4 @@
+import { correctionsFor, slipsAhead } from "../changes/slips.js";
 import { isReceiptRule } from "../printing/layouts.js";
 import { itemIndexesFor, itemIndexesLeft, stationOf } from "../printing/stations.js";
 import { notFound } from "../refusal.js";
@@ -20,6 +21,9 @@ import { cancellationSlipsFor } from "./slips.js";
  * @property {string} dueAt
  * @property {?string} claimedUntil
  * @property {string[]} claimedBy every tablet that has held the claim, the current holder last
+ * @property {number} [firstClaimedVersion] the order's version when a tablet first claimed it
+ * @property {object} [change] for a CHANGED slip, which change it tells of and which of its lines
+ * @property {boolean} [isRecalled] its order was put off, and gets another ticket in its time
  */
 
 export const TICKET_KINDS = ["order", "cancellation", "change", "receipt"];
@@ -49,10 +53,22 @@ export function withAllTicketsDue(order, { rules, now }) {
 
 /** For an order that has just become final. */
 export function withTicketsClosed(order, now) {
-	const tickets = order.tickets.map((ticket) =>
-		ticket.state === "printed" ? ticket : { ...ticket, state: "withdrawn", claimedUntil: null },
-	);
-	return withSlipsFor(papersOf(order), { ...order, tickets }, now);
+	return withSlipsDue({ ...order, tickets: order.tickets.map(withdrawnIfUnprinted) }, now);
+}
+
+/** For an order that has just been changed or called off. */
+export function withSlipsDue(order, now) {
+	return withSlipsFor(papersOf(order), order, now);
+}
+
+export function withdrawnIfUnprinted(ticket) {
+	return ticket.state === "printed" ? ticket : { ...ticket, state: "withdrawn", claimedUntil: null };
+}
+
+/** A rule's ticket or receipt that no change has emptied or recalled. */
+export function isStanding(ticket) {
+	const { kind, ruleId, isRecalled } = ticket;
+	return ["order", "receipt"].includes(kind) && ruleId !== null && hasItems(ticket) && !isRecalled;
 }
 
 /**
@@ -63,7 +79,7 @@ export function claimTicket(order, ticketId, tablet, now) {
 	const { deviceId } = tablet;
 	const ticket = ticketOf(order, ticketId);
 	const isFree = isUnclaimed(ticket, now) || isHeldBy(deviceId, ticket);
-	if (!isFree || !canPrint(tablet, ticket)) {
+	if (!isFree || !canPrint(tablet, ticket) || slipsAhead(ticket, order).length > 0) {
 		return { claimed: false, possibleDuplicate: false, order };
 	}
 	const otherHolders = ticket.claimedBy.filter((holder) => holder !== deviceId);
@@ -72,11 +88,11 @@ export function claimTicket(order, ticketId, tablet, now) {
 		state: "claimed",
 		claimedUntil: toIso(now + CLAIM_LENGTH),
 		claimedBy: [...otherHolders, deviceId],
+		firstClaimedVersion: ticket.claimedBy.length > 0 ? ticket.firstClaimedVersion : order.version,
 	};
-	const hasPaper = papersOf(order).some((paper) => paper.ticketId === ticketId);
 	return {
 		claimed: true,
-		possibleDuplicate: otherHolders.length > 0 || hasPaper,
+		possibleDuplicate: otherHolders.length > 0 || hasPaper(ticket, order),
 		order: withTicket(order, claimed),
 	};
 }
@@ -112,6 +128,14 @@ function isHeldBy(deviceId, { state, claimedBy }) {
 	return state === "claimed" && claimedBy[claimedBy.length - 1] === deviceId;
 }
 
+/** A ticket that was recalled counts too, as the kitchen may have begun on it. */
+function hasPaper(ticket, order) {
+	const isForerunner = (other) =>
+		other.isRecalled && other.kind === ticket.kind && stationOf(other) === stationOf(ticket);
+	const ids = [ticket, ...order.tickets.filter(isForerunner)].map(({ id }) => id);
+	return papersOf(order).some(({ ticketId }) => ids.includes(ticketId));
+}
+
 /** A tablet would print a kind that it doesn't know as an order, and a slip on the wrong printer. */
 function canPrint({ deviceId, kinds, printerAddresses }, { kind, printer }) {
 	if (!kinds.includes(kind)) return false;
@@ -128,26 +152,37 @@ function outcomeCounts({ deviceId, state, reprint }, ticket) {
 function ticketsFiredBy(trigger, order, rules) {
 	return rules
 		.filter((rule) => rule.trigger === trigger && rule.orderTypes.includes(order.type))
-		.map((rule) => ({
-			kind: isReceiptRule(rule) ? "receipt" : "order",
-			ruleId: rule.id,
-			remotePrinterId: stationOf(rule),
-			printer: null,
-			itemIndexes: itemIndexesFor(rule, order, rules),
-			copies: rule.copies,
-		}))
+		.map((rule) => ticketFor(rule, order, rules))
 		.filter(hasItems);
 }
 
+export function ticketFor(rule, order, rules) {
+	return {
+		kind: isReceiptRule(rule) ? "receipt" : "order",
+		ruleId: rule.id,
+		remotePrinterId: stationOf(rule),
+		printer: null,
+		itemIndexes: itemIndexesFor(rule, order, rules),
+		copies: rule.copies,
+	};
+}
+
 function hasItems({ itemIndexes }) {
-	return itemIndexes === null || itemIndexes.length > 0;
+	return !itemIndexes || itemIndexes.length > 0;
 }
 
 function withSlipsFor(papers, order, now) {
-	return withNewTickets(order, cancellationSlipsFor(papers, order), now);
+	const slips = [...correctionsFor(papers, order), ...cancellationSlipsFor(papers, order)];
+	// A CHANGED slip that has failed would hold up the new ones, so it is tried again.
+	const tickets = order.tickets.map((ticket) =>
+		slips.length > 0 && ticket.kind === "change" && ticket.state === "failed"
+			? { ...ticket, state: "due" }
+			: ticket,
+	);
+	return withNewTickets({ ...order, tickets }, slips, now);
 }
 
-function withNewTickets(order, tickets, now) {
+export function withNewTickets(order, tickets, now) {
 	const added = tickets.map((ticket, index) => ({
 		id: `${order.id}_${order.tickets.length + index + 1}`,
 		...ticket,

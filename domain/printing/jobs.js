@@ -15,7 +15,8 @@ import { stationOf } from "./stations.js";
  * @property {string} orderNumber
  * @property {?string} ticketId the ticket that it settles; a reprint may have none
  * @property {?string} station
- * @property {string} layout one of LAYOUTS
+ * @property {string} layout one of JOB_LAYOUTS
+ * @property {object} [change] what a CHANGED slip says, copied from its ticket
  * @property {number} copies
  * @property {string} printerId where it goes next, which may by now be a backup
  * @property {number} createdAt
@@ -31,7 +32,7 @@ import { stationOf } from "./stations.js";
  */
 
 /** The kinds of ticket that this release can lay out. */
-export const PRINTABLE_KINDS = ["order", "cancellation", "receipt"];
+export const PRINTABLE_KINDS = ["order", "cancellation", "change", "receipt"];
 
 const RETRY_DELAYS = [5 * SECOND, 15 * SECOND, 45 * SECOND];
 const RENEW_CLAIM_AFTER = 30 * SECOND;
@@ -55,6 +56,7 @@ export function newJob({
 		ticketId: ticket?.id ?? null,
 		station: ticket ? stationOf(ticket) : null,
 		layout,
+		change: ticket?.change,
 		copies: ticket?.copies ?? 1,
 		printerId,
 		createdAt: now,
@@ -87,7 +89,8 @@ export function newPaper({ id, job, order, printer, now }) {
 
 function paperKind(job, order) {
 	if (job.layout === "receipt") return "receipt";
-	return isCalledOff(order) ? "cancellation" : "order";
+	if (isCalledOff(order)) return "cancellation";
+	return job.change ? "change" : "order";
 }
 
 /** No slip can follow a reprint of a finished order, and its record would wake every tablet. */
@@ -111,6 +114,15 @@ export function isUnfinished(order) {
 /** A reprint needs no claim, as it is always marked. */
 export function mayPrint(job, now) {
 	return job.state === "queued" && (job.isReprint || now < job.claimedUntil - CLAIM_MARGIN);
+}
+
+/** Reprints need no claim, so the tablet itself keeps those of CHANGED slips in order. */
+export function waitsFor(earlier, job) {
+	return (
+		earlier.state === "queued" &&
+		earlier.change?.version < job.change?.version &&
+		["orderId", "printerId", "station"].every((field) => earlier[field] === job[field])
+	);
 }
 
 export function owesOutcome(job) {
@@ -166,6 +178,8 @@ export function reviewed(job, order, now) {
 function isStillWanted(job, order, ticket, now) {
 	// A reported failure is kept only to say why the ticket failed.
 	if (job.isReported) return ticket?.state === "failed";
+	// After a restored backup, a ticket's id can be given out again.
+	if (job.ticketId && order && job.change?.version !== ticket?.change?.version) return false;
 	if (job.ticketId) return !ticket || !isSettled(ticket);
 	const hasOrderEnded = job.isForOpenOrder && order && !isOpen(order);
 	return !hasOrderEnded && now - job.createdAt < DAY;

@@ -2,6 +2,9 @@
 
 export const LAYOUTS = ["kitchen", "receipt"];
 
+/** A CHANGED slip has its own, so that no reprint of the whole ticket takes its place. */
+export const JOB_LAYOUTS = [...LAYOUTS, "change"];
+
 /** What a restaurant's receipts say until an admin has written something. */
 export const NO_RECEIPT_WORDS = { header: "", footer: "" };
 
@@ -11,7 +14,7 @@ export function isReceiptRule({ layout }) {
 }
 
 export function layoutOfTicket({ kind }) {
-	return kind === "receipt" ? "receipt" : "kitchen";
+	return kind === "receipt" || kind === "change" ? kind : "kitchen";
 }
 
 /** @param printout a job, a ticket that has no job, or both */

@@ -1,5 +1,6 @@
 // How far an order's paper has got, from this tablet's jobs and from what the server says of the
 // other tablets.
+import { slipsAhead } from "../changes/slips.js";
 import { papersOf } from "../orders/papers.js";
 import { MINUTE } from "../time.js";
 import { layoutOfPrintout } from "./layouts.js";
@@ -68,6 +69,12 @@ export function printoutReplacedBy({ printerId, layout }, order, facts) {
 	return owed.find(isOwn) ?? owed.find(isGivenUp) ?? owed.find(isTrouble);
 }
 
+/** The CHANGED slips that are in trouble and must come out before this one. */
+export function troublesAhead({ ticket }, order, facts) {
+	const ahead = slipsAhead(ticket, order);
+	return printoutsOf(order, facts).filter((other) => ahead.includes(other.ticket) && isTrouble(other));
+}
+
 /** Whether a ticket waits for a printer that this tablet has deleted. */
 export function isStranded(ticket, facts) {
 	if (!ticket.printer) return hasLostItsPrinter(stationOf(ticket), facts);
@@ -92,7 +99,7 @@ function printoutsOf(order, facts) {
 			id: ticket.id,
 			orderId: order.id,
 			orderNumber: order.number,
-			progress: progressOfTicket(ticket, facts),
+			progress: progressOfTicket(ticket, order, facts),
 			ticket,
 		})),
 	];
@@ -121,10 +128,11 @@ function progressOfJob(job, ticket, now) {
 	return job.lastError ? "retrying" : "printing";
 }
 
-function progressOfTicket(ticket, facts) {
+function progressOfTicket(ticket, order, facts) {
 	if (ticket.state === "printed" || ticket.state === "failed") return ticket.state;
 	const hasNowhereToGo =
 		ticket.state === "due" && isStranded(ticket, facts) && !isServedElsewhere(ticket, facts);
 	const isLate = facts.now - Date.parse(ticket.dueAt) >= OVERDUE_AFTER;
-	return hasNowhereToGo || isLate ? "overdue" : "printing";
+	const isHeldUp = slipsAhead(ticket, order).some(({ state }) => state === "failed");
+	return hasNowhereToGo || isHeldUp || isLate ? "overdue" : "printing";
 }

@@ -1,15 +1,19 @@
 // What a kitchen ticket and a receipt say in the same words.
+import { changesOf } from "../changes/record.js";
 import { nameToCall } from "../orders/customer.js";
 import { formatDate, localDate, localTime } from "../time.js";
 import { HEADING } from "./document.js";
 
 export const TYPE_HEADINGS = { delivery: "DELIVERY", pickup: "PICKUP", dinein: "DINE-IN" };
 
-export function placedBlocks({ createdAt, reference }, timezone, datePattern) {
+export function placedBlocks(order, timezone, datePattern) {
+	const { createdAt, reference } = order;
+	const lastChange = changesOf(order).at(-1);
 	const date = formatDate(localDate(createdAt, timezone), datePattern);
 	return [
 		reference && { text: reference, lead: "Ref: " },
 		{ text: `Placed ${localTime(createdAt, timezone)}, ${date}` },
+		lastChange && { text: `Includes the change at ${localTime(lastChange.when, timezone)}`, bold: true },
 	];
 }
 

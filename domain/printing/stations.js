@@ -37,7 +37,11 @@ export function itemsToPrint({ ticketId, station }, order) {
 	);
 	if (atStation.length === 0) return order.items;
 	const own = atStation.find(({ id }) => id === ticketId);
-	return order.items.filter((_item, index) => isOnAny(own ? [own] : atStation, index));
+	return itemsOn(own ? [own] : atStation, order);
+}
+
+export function itemsOn(tickets, { items }) {
+	return items.filter((_item, index) => isOnAny(tickets, index));
 }
 
 function printsEverything({ categories = [] }) {
@@ -55,6 +59,6 @@ function isOnAny(tickets, index) {
 	return tickets.some(({ itemIndexes }) => !itemIndexes || itemIndexes.includes(index));
 }
 
-function indexesOf({ items }, isWanted) {
+export function indexesOf({ items }, isWanted) {
 	return [...items.keys()].filter((index) => isWanted(items[index], index));
 }

@@ -1,11 +1,12 @@
-import { moneyFormatter } from "../money.js";
 import { itemCount } from "../orders/board.js";
 import { isCalledOff } from "../orders/status.js";
 import { localTime } from "../time.js";
-import { HEADING, MARK, RULE, STRONG } from "./document.js";
+import { changeSlipBlocks } from "./changeSlip.js";
+import { MARK, RULE, STRONG } from "./document.js";
+import { allergyBlocks, collectBlock, headingBlocks, itemBlocks } from "./kitchenBlocks.js";
 import { NO_RECEIPT_WORDS } from "./layouts.js";
 import { receiptBlocks } from "./receipt.js";
-import { placedBlocks, recipientBlocks, requestedBlocks, TYPE_HEADINGS } from "./sharedBlocks.js";
+import { placedBlocks, recipientBlocks, requestedBlocks } from "./sharedBlocks.js";
 
 /**
  * An order's kitchen ticket or its receipt, with a paper for each copy.
@@ -13,6 +14,7 @@ import { placedBlocks, recipientBlocks, requestedBlocks, TYPE_HEADINGS } from ".
  * @param {string} [options.layout] one of LAYOUTS
  * @param {string} [options.station] the printer ID of the rule that asked for it
  * @param {object[]} [options.items] those of the order's items that this station makes
+ * @param {?object} [options.change] makes it that CHANGED slip
  * @returns {import("./document.js").Document}
  */
 export function ticketDocument({
@@ -22,6 +24,7 @@ export function ticketDocument({
 	receiptWords = NO_RECEIPT_WORDS,
 	station,
 	items = order.items,
+	change,
 	copies = 1,
 	isReprint,
 	possibleDuplicate,
@@ -31,7 +34,7 @@ export function ticketDocument({
 		possibleDuplicate && { text: "POSSIBLE DUPLICATE", ...MARK },
 		...(layout === "receipt"
 			? receiptBlocks(order, tenant, receiptWords)
-			: kitchenBlocks({ order, tenant, station, items })),
+			: kitchenBlocks({ order, tenant, station, items, change })),
 	];
 	const papers = Array.from({ length: copies }, (_, index) => [
 		copies > 1 && { text: `COPY ${index + 1} OF ${copies}`, ...MARK, height: 1 },
@@ -41,24 +44,20 @@ export function ticketDocument({
 }
 
 /** An order that is called off always prints as a slip, so that even a reprint can't be cooked. */
-function kitchenBlocks({ order, tenant, station, items }) {
-	return [
-		...(isCalledOff(order) ? slipBlocks(order, items) : orderBlocks(order, items, tenant)),
-		station && { text: station, lead: "Station: " },
-	];
+function kitchenBlocks({ order, tenant, station, items, change }) {
+	const foot = station && { text: station, lead: "Station: " };
+	if (isCalledOff(order)) return [...slipBlocks(order, items), foot];
+	if (change) return [...changeSlipBlocks(order, tenant, change), foot];
+	return [...orderBlocks(order, items, tenant), foot];
 }
 
 function orderBlocks(order, items, tenant) {
-	const { amountDue, promisedAt, note } = order;
+	const { promisedAt, note } = order;
 	return [
 		...headingBlocks(order),
 		...requestedBlocks(order, tenant.timezone),
 		order.paymentStatus === "unpaid" && { text: "UNPAID", ...MARK, width: 2 },
-		amountDue > 0 && {
-			text: `Collect ${moneyFormatter(tenant)(amountDue)}`,
-			...STRONG,
-			centred: true,
-		},
+		collectBlock(order, tenant),
 		RULE,
 		...placedBlocks(order, tenant.timezone, "ddd D MMM"),
 		promisedAt && { text: `Ready by ${localTime(promisedAt, tenant.timezone)}`, bold: true },
@@ -79,33 +78,10 @@ function slipBlocks(order, items) {
 		{ text: "CANCELLED", ...MARK, width: 3, height: 3 },
 		...headingBlocks(order),
 		RULE,
-		{ text: "Do not make:", ...STRONG },
+		{ text: items.length > 0 ? "Do not make:" : "Make nothing", ...STRONG },
 		...items.map(({ qty, name }) => ({ text: name, lead: `${qty} x ` })),
 		RULE,
 		reason && { text: reason, lead: "Reason: " },
-	];
-}
-
-function headingBlocks(order) {
-	return [
-		{ text: `#${order.number}`, ...HEADING, width: 3, height: 3 },
-		{ text: TYPE_HEADINGS[order.type], ...HEADING },
-		order.tableLabel && { text: order.tableLabel, ...HEADING },
-	];
-}
-
-function allergyBlocks({ allergyNote }) {
-	if (!allergyNote) return [];
-	return [RULE, { text: "ALLERGY", ...MARK, width: 2 }, { text: allergyNote, ...STRONG }];
-}
-
-function itemBlocks({ qty, name, modifiers = [], note }) {
-	const lead = `${qty} x `;
-	const indent = " ".repeat(lead.length);
-	return [
-		{ text: name, lead, ...STRONG },
-		...modifiers.map((modifier) => ({ text: modifier, lead: `${indent}* `, height: 2 })),
-		note && { text: note, lead: `${indent}Note: `, ...STRONG },
 	];
 }
 

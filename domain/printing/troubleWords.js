@@ -8,6 +8,7 @@ import { PRINT_STATUSES } from "./status.js";
 export function troubleTitle(trouble) {
 	const { orderNumber, ticket } = trouble;
 	if (layoutOfPrintout(trouble) === "receipt") return `Receipt for #${orderNumber}`;
+	if (layoutOfPrintout(trouble) === "change") return `Change slip for #${orderNumber}`;
 	return ticket?.kind === "cancellation"
 		? `Cancellation slip for #${orderNumber}`
 		: `Ticket for #${orderNumber}`;

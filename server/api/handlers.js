@@ -1,4 +1,6 @@
 import { accountHandlers } from "../accounts/handlers.js";
+import { changeHandlers } from "../changes/handlers.js";
+import { dishHandlers } from "../dishes/handlers.js";
 import { draftHandlers } from "../drafts/handlers.js";
 import { orderHandlers } from "../orders/handlers.js";
 import { ticketHandlers } from "../orders/ticketHandlers.js";
@@ -19,7 +21,7 @@ import { writeIdHandlers } from "../writeIds/handlers.js";
  *
  * - for no tenant: `{ storage, limits, now }`
  * - a read: `{ tenant, watchedAt, changeNumber, revisions, stored, now }`
- * - a write, which runs under the tenant's lock: those, and `{ hours, rules, who }`
+ * - a write, which runs under the tenant's lock: those, and `{ hours, rules, soldOut, who }`
  */
 export const HANDLERS = {
 	...serviceHandlers,
@@ -27,8 +29,10 @@ export const HANDLERS = {
 	...storefrontBookingHandlers,
 	...accountHandlers,
 	...orderHandlers,
+	...changeHandlers,
 	...paymentHandlers,
 	...ticketHandlers,
+	...dishHandlers,
 	...draftHandlers,
 	...reservationHandlers,
 	...searchHandlers,

@@ -6,6 +6,7 @@ const COLUMNS = {
 	tables: "dining_tables",
 	rules: "print_rules",
 	receipt: "receipt",
+	soldOut: "sold_out",
 };
 
 export function settingQueries(db, tenantId) {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { draftView, orderView } from "@passbell/domain/api/storefrontViews.js";
+import { assertInStock, soldOutAt } from "@passbell/domain/dishes/soldOut.js";
 import { checkOutDraft, openDraft } from "@passbell/domain/drafts.js";
 import {
 	assertAccepting,
@@ -20,13 +21,17 @@ export const storefrontHandlers = {
 	async getStorefrontStatus(_request, { stored, tenant, watchedAt, now }) {
 		const days = await stored.settings.read("days");
 		const specialDays = await stored.settings.read("specialDays");
-		return storefrontStatus({ tenant, watchedAt, hours: { days, specialDays } }, now);
+		return {
+			...storefrontStatus({ tenant, watchedAt, hours: { days, specialDays } }, now),
+			soldOut: soldOutAt(await stored.settings.read("soldOut"), now),
+		};
 	},
 
 	async placeOrder({ body }, context) {
 		const requestedFor = settledRequestedFor(body.requestedFor, context);
 		if (requestedFor) assertAcceptingForLater(context, context.now);
 		else assertAccepting(context, context.now);
+		assertInStock({ items: body.items, requestedFor }, context);
 		const { orders } = context.stored;
 		const request = { ...body, requestedFor, id: randomUUID(), number: orders.nextNumber() };
 		const order = body.draftId
@@ -43,6 +48,7 @@ export const storefrontHandlers = {
 
 	async placeDraft({ body }, context) {
 		assertAccepting(context, context.now);
+		assertInStock(body, context);
 		const draft = openDraft({ ...body, id: randomUUID() }, context);
 		return draftView(await context.stored.drafts.save(draft));
 	},

@@ -125,6 +125,7 @@ describe("a 15-minute pause", () => {
 			accepting: false,
 			reason: "paused",
 			pausedUntil: tenant.pausedUntil,
+			soldOut: [],
 			prepMinutes: 20,
 		});
 	});

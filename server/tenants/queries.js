@@ -9,7 +9,7 @@ export const RESTAURANT_COLUMNS = `
 
 const LOCK = `
 	SELECT ${RESTAURANT_COLUMNS}, opening_hours, special_days, print_rules, last_order_number,
-		webhook_url IS NOT NULL AS has_webhook
+		sold_out, webhook_url IS NOT NULL AS has_webhook
 	FROM tenants WHERE id = $1 FOR NO KEY UPDATE`;
 const LOCK_AND_RECORD = recordingWrite(LOCK);
 
@@ -49,6 +49,7 @@ export async function lockRestaurant(tx, tenantId, now, write) {
 		...restaurantOf(row, now),
 		hours: { days: row.opening_hours, specialDays: row.special_days },
 		rules: row.print_rules,
+		soldOut: row.sold_out,
 		isRepeat: row.is_repeat,
 	};
 	const counters = {

@@ -1,5 +1,6 @@
 import { Refusal } from "@passbell/domain/refusal.js";
 import { withdrawn } from "@passbell/domain/writes.js";
+import { dishHandlers } from "../dishes/handlers.js";
 import { orderHandlers } from "../orders/handlers.js";
 import { changingReservation, reservationHandlers } from "../reservations/handlers.js";
 import { sha256 } from "../secrets.js";
@@ -24,6 +25,7 @@ const PRESENT_STATE = {
 	tables: settingsHandlers.getTables,
 	printRules: settingsHandlers.getPrintRules,
 	receipt: settingsHandlers.getReceipt,
+	soldOut: dishHandlers.getSoldOut,
 };
 
 /** All that is stored of a write that has an id. */

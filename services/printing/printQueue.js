@@ -1,9 +1,11 @@
+import { isSaidTwice } from "@passbell/domain/changes/slips.js";
 import {
 	afterFailedAttempt,
 	isWorthRecording,
 	mayPrint,
 	newPaper,
 	retryDelay,
+	waitsFor,
 } from "@passbell/domain/printing/jobs.js";
 import { itemsToPrint } from "@passbell/domain/printing/stations.js";
 import { ticketDocument } from "@passbell/domain/printing/ticket.js";
@@ -32,9 +34,11 @@ export function createPrintQueue({
 
 	const isReady = (job) => !retryTimers.has(job.id) && mayPrint(job, serverClock.now());
 	const jobsAt = (printerId) => jobs.all().filter((job) => job.printerId === printerId);
+	const hasItsTurn = (job) =>
+		!busyPrinterIds.has(job.printerId) && !jobs.all().some((other) => waitsFor(other, job));
 
 	function advance() {
-		const job = jobs.all().find((next) => isReady(next) && !busyPrinterIds.has(next.printerId));
+		const job = jobs.all().find((next) => isReady(next) && hasItsTurn(next));
 		if (!job || isStopped) return;
 		busyPrinterIds.add(job.printerId);
 		attempt(job).finally(() => {
@@ -44,7 +48,8 @@ export function createPrintQueue({
 		advance();
 	}
 
-	async function attempt({ id, orderId, printerId, layout }) {
+	async function attempt(attempted) {
+		const { id, orderId, printerId, layout } = attempted;
 		const printer = setup.findPrinter(printerId);
 		if (!printer) return jobs.update(id, { state: "failed", lastError: "printerDeleted" });
 
@@ -65,7 +70,7 @@ export function createPrintQueue({
 			// Letting each job find a dead printer for itself would hold up a backlog for minutes.
 			const isShared = isPrinterFault && !document;
 			const failed = jobsAt(printerId).filter((job) =>
-				job.id === id ? job.state === "queued" : isShared && isReady(job),
+				job.id === id || waitsFor(attempted, job) ? job.state === "queued" : isShared && isReady(job),
 			);
 			countFailure(new Set(failed), printerId, isPrinterFault ? error.status : "tabletError");
 			const hasMoved = (job) => !job.isOnBackup && jobs.find(job.id)?.isOnBackup;
@@ -78,6 +83,7 @@ export function createPrintQueue({
 		const job = jobs.find(id);
 		if (isStopped || !job || !mayPrint(job, serverClock.now())) return null;
 		const order = orders.find(job.orderId);
+		const paper = newPaper({ id: device.newId(), job, order, printer, now: serverClock.now() });
 		const document = ticketDocument({
 			order,
 			tenant: tenant.getState().tenant,
@@ -85,11 +91,11 @@ export function createPrintQueue({
 			receiptWords: receiptWords.read(),
 			station: job.station,
 			items: itemsToPrint(job, order),
+			change: job.change,
 			copies: job.copies,
 			isReprint: job.isReprint,
-			possibleDuplicate: job.mayHavePrinted || hasTwin(job),
+			possibleDuplicate: job.mayHavePrinted || hasTwin(job) || isSaidTwice(paper, order),
 		});
-		const paper = newPaper({ id: device.newId(), job, order, printer, now: serverClock.now() });
 		await jobs.noteSending(job, isWorthRecording(job, order) ? [paper] : []);
 		if (job.ticketId) memory.noteSent([job.ticketId]);
 		// Nothing is saved once the workspace has closed, so the next one might not know of this copy.

@@ -1,6 +1,6 @@
 import { isSettled, newJob } from "@passbell/domain/printing/jobs.js";
 import { layoutOfPrintout } from "@passbell/domain/printing/layouts.js";
-import { printoutReplacedBy } from "@passbell/domain/printing/progress.js";
+import { printoutReplacedBy, troublesAhead } from "@passbell/domain/printing/progress.js";
 
 /** Staff's own requests to print. A reprint takes the place of the printout that it makes up for. */
 export function createReprints({ device, facts, jobs, orders, serverClock }) {
@@ -18,8 +18,8 @@ export function createReprints({ device, facts, jobs, orders, serverClock }) {
 			isReprint: true,
 		});
 		if (!replaced?.job) return jobs.add([reprint]);
-		const { id, station, mayHavePrinted } = replaced.job;
-		jobs.replace(id, { ...reprint, station, mayHavePrinted });
+		const { id, station, change, mayHavePrinted } = replaced.job;
+		jobs.replace(id, { ...reprint, station, change, mayHavePrinted });
 	}
 
 	return {
@@ -30,9 +30,13 @@ export function createReprints({ device, facts, jobs, orders, serverClock }) {
 
 		/** @param troubles from `troublesIn` */
 		async reprintTroubles(troubles, printerId) {
+			const isLeftOut = ({ id }) => !troubles.some((trouble) => trouble.id === id);
 			for (const trouble of troubles) {
-				const wanted = { printerId, layout: layoutOfPrintout(trouble) };
-				queue(await orders.load(trouble.orderId), wanted, trouble);
+				const order = await orders.load(trouble.orderId);
+				const ahead = troublesAhead(trouble, order, facts.getState()).filter(isLeftOut);
+				for (const printout of [...ahead, trouble]) {
+					queue(order, { printerId, layout: layoutOfPrintout(printout) }, printout);
+				}
 			}
 		},
 	};

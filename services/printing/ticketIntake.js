@@ -1,3 +1,4 @@
+import { slipsAhead } from "@passbell/domain/changes/slips.js";
 import { papersOf } from "@passbell/domain/orders/papers.js";
 import { isUnclaimed } from "@passbell/domain/orders/tickets.js";
 import { newJob, PRINTABLE_KINDS, reviewed } from "@passbell/domain/printing/jobs.js";
@@ -70,5 +71,6 @@ function unclaimedIn(orders, now) {
 	return orders
 		.flatMap((order) => order.tickets.map((ticket) => ({ ticket, order })))
 		.filter(({ ticket }) => PRINTABLE_KINDS.includes(ticket.kind) && isUnclaimed(ticket, now))
+		.filter(({ ticket, order }) => slipsAhead(ticket, order).length === 0)
 		.sort((a, b) => Date.parse(a.ticket.dueAt) - Date.parse(b.ticket.dueAt));
 }

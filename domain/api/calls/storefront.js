@@ -6,7 +6,7 @@ import {
 	versionSchema,
 } from "../../orders/schemas.js";
 import { storefrontBookingSchema } from "../../reservations/schemas.js";
-import { instant, integer, wordSuchAs } from "../shapes.js";
+import { instant, integer, soldOutShape, wordSuchAs } from "../shapes.js";
 import {
 	storefrontBookingShape,
 	storefrontDraftShape,
@@ -24,6 +24,7 @@ export const storefrontCalls = {
 			reason: v.nullable(wordSuchAs(["paused", "closed", "unwatched"])),
 			pausedUntil: v.nullable(instant),
 			prepMinutes: integer,
+			...soldOutShape.entries,
 		}),
 	},
 	placeOrder: {
@@ -36,7 +37,7 @@ export const storefrontCalls = {
 		creates: true,
 		body: newOrderSchema,
 		reply: storefrontOrderShape,
-		refusals: ["paused", "closed", "not_found", "not_allowed"],
+		refusals: ["paused", "closed", "sold_out", "not_found", "not_allowed"],
 	},
 	getStorefrontOrder: {
 		method: "GET",
@@ -81,7 +82,7 @@ export const storefrontCalls = {
 		creates: true,
 		body: newDraftSchema,
 		reply: storefrontDraftShape,
-		refusals: ["paused", "closed"],
+		refusals: ["paused", "closed", "sold_out"],
 	},
 	placeBooking: {
 		method: "POST",

@@ -3,6 +3,7 @@ import { REFUND_METHODS } from "../../money.js";
 import { ADJUSTMENT_KINDS } from "../../orders/basket.js";
 import { ORDER_STATUSES, ORDER_TYPES, PAYMENT_STATUSES } from "../../orders/status.js";
 import { TICKET_KINDS } from "../../orders/tickets.js";
+import { changeShape, slipChangeShape } from "./changes.js";
 import { described, instant, integer, minorUnits, textOrNull, wordSuchAs } from "./parts.js";
 
 export const paymentMethod = wordSuchAs(REFUND_METHODS);
@@ -49,6 +50,7 @@ export const timelineEntryShape = v.object({
 		"placed",
 		...ORDER_STATUSES,
 		"released",
+		"changed",
 		"paid",
 		"refunded",
 		"delayed",
@@ -59,6 +61,7 @@ export const timelineEntryShape = v.object({
 	method: v.optional(described(paymentMethod, "With `paid` and `refunded`")),
 	minutes: v.optional(described(integer, "With `delayed`")),
 	status: v.optional(described(v.string(), "With `undone`: the status that was taken back")),
+	change: v.optional(described(changeShape, "With `changed`")),
 });
 
 const printerFields = { id: v.string(), address: v.string(), name: v.string() };
@@ -91,6 +94,9 @@ export const ticketShape = v.object({
 		v.array(v.string()),
 		"The devices that have held the claim, the latest last",
 	),
+	firstClaimedVersion: v.optional(described(integer, "The order's, at the first claim")),
+	change: v.optional(described(slipChangeShape, "What a CHANGED slip tells of")),
+	isRecalled: v.optional(described(v.boolean(), "Its order has been put off since")),
 });
 
 /**
@@ -106,6 +112,12 @@ export const orderShape = v.object({
 	status: v.picklist(ORDER_STATUSES),
 	customerName: v.string(),
 	...basketFields,
+	quote: v.nullish(
+		described(
+			v.object({ subtotal: minorUnits, adjustments: v.array(adjustmentShape) }),
+			"The platform's last own figures, for as long as `adjustments` are estimated from them",
+		),
+	),
 	payments: v.array(paymentShape),
 	amountDue: described(integer, "In minor units: still to collect, or negative if a refund is due"),
 	paymentStatus: v.picklist(PAYMENT_STATUSES),
@@ -137,6 +149,7 @@ export const orderShape = v.object({
 	timeline: v.array(timelineEntryShape),
 	tickets: v.array(ticketShape),
 	papers: v.optional(described(v.array(paperShape), "What has been printed, or may have been")),
+	unseenVersions: v.optional(described(v.array(integer), "A storefront's changes, until staff see them")),
 	version: described(integer, "Sent with each write. Printing doesn't raise it."),
 	changeNumber: described(integer, "Of two copies of an order, keep the one where this is higher"),
 });

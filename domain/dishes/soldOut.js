@@ -1,0 +1,54 @@
+// A dish comes back by comparison with the clock, so nothing has to run at that moment.
+import { businessDayAt } from "../businessDay.js";
+import { isSameName, nameKey } from "../names.js";
+import { Refusal } from "../refusal.js";
+import { toIso } from "../time.js";
+
+/**
+ * @typedef {object} SoldOut
+ * @property {string} name of a dish or a modifier
+ * @property {?string} until null for further notice
+ */
+
+export const DAY_END = "day_end";
+
+const MAX_SOLD_OUT = 500;
+
+export function soldOutAt(soldOut, instant) {
+	return soldOut.filter(({ until }) => until === null || Date.parse(until) > instant);
+}
+
+export function markSoldOut(soldOut, { name, until }, { tenant, now }) {
+	const others = bringBack(soldOut, { name }, { now });
+	if (others.length >= MAX_SOLD_OUT) {
+		throw new Refusal("not_allowed", `At most ${MAX_SOLD_OUT} dishes can be sold out at once`);
+	}
+	return [...others, { name, until: until === DAY_END ? toIso(businessDayAt(now, tenant).end) : null }];
+}
+
+export function bringBack(soldOut, { name }, { now }) {
+	return soldOutAt(soldOut, now).filter((entry) => !isSameName(entry.name, name));
+}
+
+/** What could run out for this line of an order. */
+export function namesOn(item) {
+	return [item.name, ...item.modifiers];
+}
+
+/** The entries that these items need. */
+export function soldOutAmong(items, soldOut) {
+	if (soldOut.length === 0) return [];
+	const needed = new Set(items.flatMap(namesOn).map(nameKey));
+	return soldOut.filter(({ name }) => needed.has(nameKey(name)));
+}
+
+/** An order for later needs its dishes only by then. */
+export function assertInStock({ items, requestedFor }, { soldOut, now }) {
+	const neededAt = requestedFor ? Math.max(now, Date.parse(requestedFor)) : now;
+	const lacking = soldOutAmong(items, soldOutAt(soldOut, neededAt));
+	if (lacking.length > 0) throw new Refusal("sold_out", soldOutWords(lacking));
+}
+
+export function soldOutWords(entries) {
+	return `Sold out: ${entries.map(({ name }) => name).join(", ")}`;
+}
