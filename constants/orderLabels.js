@@ -47,6 +47,11 @@ export function statusLabel(type, status) {
 	return isServed(type, status) ? "Served" : STATUS_LOOKS[status]?.label;
 }
 
+/** Why a dialog's action no longer fits its order. */
+export function updatedElsewhere({ number, type, status }) {
+	return `Updated elsewhere: #${number} is now ${statusLabel(type, status).toLowerCase()}.`;
+}
+
 /** The words on the button that moves an order of this type to `status`. */
 export function moveLabel(type, status) {
 	return isServed(type, status) ? "Served" : MOVE_LABELS[status];

@@ -5,7 +5,14 @@ import { setUpTestServer } from "../dev/testing/testServer.js";
 import { openDatabase } from "./database/pool.js";
 import { startPruning } from "./pruning.js";
 
-const TABLES = ["logins", "idempotency_keys", "write_ids", "failed_sign_ins", "known_addresses", "dishes"];
+const TABLES = [
+	"logins",
+	"idempotency_keys",
+	"write_ids",
+	"failed_sign_ins",
+	"known_addresses",
+	"dishes",
+];
 
 const server = setUpTestServer();
 

@@ -79,6 +79,8 @@ export function createOrderActions({ api, write, orders, tenant, serverClock }) 
 				body: { status: "rejected", rejectReason },
 			}),
 		start: (order) => send(order, { name: `Start #${order.number} now`, call: "startOrder" }),
+		change: (order, body) =>
+			send(order, { name: `Change #${order.number}`, call: "changeOrder", body }),
 		cancel: (order, reason) =>
 			send(order, { name: `Cancel #${order.number}`, call: "cancelOrder", body: { reason } }),
 		delay: (order, minutes) =>

@@ -1,4 +1,6 @@
+import { changesSince } from "@passbell/domain/changes/record.js";
 import {
+	canChange,
 	canStaffCancel,
 	isCalledOff,
 	isHeld,
@@ -14,6 +16,9 @@ const STILL_FITS = {
 		status === "rejected" ? order.status === "new" : status === nextStatus(order, workflow),
 	markOrderPaid: (order) => order.amountDue > 0,
 	markOrderRefunded: (order) => order.refundDue,
+	// It holds the whole list of items, so it would undo a change made since.
+	changeOrder: (order, { version }) =>
+		canChange(order) && changesSince(version, order).length === 0,
 	cancelOrder: canStaffCancel,
 	delayOrder: isPromised,
 	startOrder: isHeld,
@@ -33,6 +38,9 @@ export function reviewOrderWrite({ call, body, refusal }, order, tenant) {
 		};
 	}
 
+	if (call === "changeOrder" && canChange(order)) {
+		return { canRetry: false, detail: "Updated elsewhere. Check the order, and change it again." };
+	}
 	if (call === "markOrderRefunded") {
 		return { canRetry: false, detail: "Already refunded. Don’t give the money back twice." };
 	}

@@ -22,6 +22,7 @@ const progressById = v.array(
 			status: v.picklist(ORDER_STATUSES),
 			isPaid: v.boolean(),
 			refunds: v.number(),
+			changes: v.number(),
 			steps: v.number(),
 			lastStep: v.string(),
 		}),

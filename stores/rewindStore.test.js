@@ -1,5 +1,6 @@
 import { lostProgress } from "@passbell/domain/orders/setbacks.js";
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
+import { changeElsewhere } from "../dev/testing/changes.js";
 import { reconnect, signedInTablet } from "../dev/testing/testTablet.js";
 import { moveElsewhere, TO_COMPLETED } from "../dev/testing/webAdmin.js";
 import { POLL_INTERVAL } from "../services/orderWatch.js";
@@ -59,6 +60,16 @@ test("ordinary work, an undo and a reload are no rewind, and cost no other reloa
 
 	expect(titles(rig)).toEqual([]);
 	expect(onLoading).toHaveBeenCalledTimes(1);
+});
+
+test("an order whose change was lost goes on saying so", async () => {
+	const rig = await signedInTablet();
+	const order = await rig.placeOrder();
+
+	await losing(rig, () => changeElsewhere(rig.restaurant, order, { allergyNote: "Nuts" }));
+	rig.workspace.rewind.acknowledge();
+
+	expect(lostProgress(board(rig)[0], progressLostBy(rig, order)).isChanged).toBe(true);
 });
 
 describe("a write that the server confirmed, and lost before the feed brought it", () => {
@@ -196,7 +207,7 @@ test("an order whose refund was lost says so, or it would be made twice", async 
 	await losing(rig, () => orderActions.markRefunded(orders.getState().byId.get(order.id), "cash"));
 
 	const lost = lostProgress(orders.getState().byId.get(order.id), progressLostBy(rig, order));
-	expect(lost).toEqual({ status: false, isPaid: false, isRefunded: true });
+	expect(lost).toEqual({ status: false, isPaid: false, isRefunded: true, isChanged: false });
 });
 
 test("an unanswered order whose payment was lost says so, and rings on", async () => {

@@ -6,9 +6,11 @@ import { listenForNudges } from "../../services/nudge.js";
 import { createServerLists } from "../../services/serverLists.js";
 import { createCache } from "../../services/storage/cache.js";
 import { createLaterStore } from "../../stores/laterStore.js";
+import { createDishesStore } from "../../stores/dishesStore.js";
 import { createMissedOrdersStore } from "../../stores/missedOrdersStore.js";
 import { createNoticesStore } from "../../stores/noticesStore.js";
 import { unreadableNotices } from "../../stores/unreadableNotices.js";
+import { createUnseenChangesStore } from "../../stores/unseenChangesStore.js";
 import { createWriteNotices } from "../../stores/writeNotices.js";
 import { wireAdmin } from "./admin.js";
 import { wireFeed } from "./feed.js";
@@ -63,6 +65,8 @@ export function openWorkspace({
 		cancellations,
 		missedOrders,
 		lists,
+		dishes: createDishesStore({ request, lists, write }),
+		unseenChanges: createUnseenChangesStore({ request, watch, orders, tenant, log }),
 		...wireOrders({ ordersApi, write, orders, tenant, serverClock }),
 		...wireFrontOfHouse({ request, write, lists, clock, serverClock, tenant }),
 		...(hasAdminRights(role) &&
@@ -89,6 +93,7 @@ export function openWorkspace({
 	const writeNotices = createWriteNotices({ writes, tenantId, reviewers, onClose });
 	const notices = createNoticesStore([
 		workspace.cancellations,
+		workspace.unseenChanges,
 		missedOrders,
 		later,
 		unreadableNotices(orders),

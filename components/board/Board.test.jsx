@@ -86,7 +86,7 @@ describe("lanes and cards", () => {
 	test("a dialog that was left open makes way for a highlighted order", async () => {
 		const { restaurant, workspace } = await openApp();
 		const order = await restaurant.placeOrder();
-		await tap("All day");
+		await tap("Dishes");
 		await screen.findByText("Nothing to cook");
 
 		workspace.board.highlight(order.id);

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useHasRoom, useIsLandscape, useStyles } from "../../hooks/useTheme.js";
+import { DishesButton } from "../dishes/index.js";
 import { LaterButton } from "../later/index.js";
 import { OrderingBadges } from "../pause/index.js";
 import { SearchDialog } from "../search/index.js";
 import { Button, Column, Row } from "../ui/index.js";
-import AllDayDialog from "./AllDayDialog.jsx";
 import BoardFilters from "./BoardFilters.jsx";
 import GlanceStrip from "./GlanceStrip.jsx";
 
@@ -28,12 +28,7 @@ export default function BoardToolbar() {
 				<LaterButton />
 				{isLandscape && <BoardFilters />}
 				<Row>
-					<Button
-						label="All day"
-						icon="layers-outline"
-						iconOnly={!hasRoomForButtonLabels}
-						onPress={() => setDialog("allDay")}
-					/>
+					<DishesButton isShort={!hasRoomForButtonLabels} />
 					<Button
 						label="Search"
 						icon="search"
@@ -43,7 +38,6 @@ export default function BoardToolbar() {
 				</Row>
 			</Row>
 			{!isLandscape && <BoardFilters />}
-			{dialog === "allDay" && <AllDayDialog onClose={close} />}
 			{dialog === "search" && <SearchDialog onClose={close} />}
 		</Column>
 	);

@@ -10,6 +10,7 @@ import { useAnswerCountdown } from "../../hooks/useBoard.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useMoney, useServerTime } from "../../hooks/useWorkspace.js";
 import { useIsUnconfirmed } from "../../hooks/useWrites.js";
+import { ChangedChip } from "../changes/index.js";
 import { DueChip, PromiseChip, RequestedTime, SetbackChips } from "../orders/index.js";
 import { TicketChip } from "../printers/index.js";
 import { Chip, Column, Icon, Row, Text } from "../ui/index.js";
@@ -44,6 +45,7 @@ export default function OrderSummary({ order, timing }) {
 			</Row>
 			<Row gap="xs" wrap style={keepsRoomForChips && styles.chipLine}>
 				{order.allergyNote && <Chip label="Allergy" icon="warning" tone="danger" />}
+				<ChangedChip order={order} />
 				<DueChip order={order} />
 				{isUnconfirmed && <Chip label="Not confirmed" icon="cloud-offline" tone="brand" />}
 				<SetbackChips order={order} />

@@ -27,6 +27,14 @@ export const NOTICE_KINDS = {
 			{ label: "Got it", run: ({ cancellations }, { id }) => cancellations.acknowledge(id) },
 		],
 	},
+	changed: {
+		tone: "brand",
+		icon: "create",
+		buttons: [
+			{ label: "Open", run: ({ board }, { orderId }) => board.openOrder(orderId) },
+			{ label: "Got it", run: ({ unseenChanges }, notice) => unseenChanges.acknowledge(notice) },
+		],
+	},
 	...PRINT_FAILURE_KINDS,
 	timeToStart: {
 		tone: "danger",

@@ -1,12 +1,15 @@
+import { removalOf } from "@passbell/domain/changes/edits.js";
 import { canStaffCancel, isOpen } from "@passbell/domain/orders/status.js";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
+import { ChangeDialog } from "../changes/index.js";
 import { ReprintButton } from "../printers/index.js";
 import { Button, Row, TapGuard } from "../ui/index.js";
 import MarkPaidDialog from "./MarkPaidDialog.jsx";
 import MarkRefundedDialog from "./MarkRefundedDialog.jsx";
+import MoreDialog from "./MoreDialog.jsx";
 import NextStepButton from "./NextStepButton.jsx";
 import ReasonDialog from "./ReasonDialog.jsx";
 import UndoButton from "./UndoButton.jsx";
@@ -23,20 +26,30 @@ export default function DetailActions({ order, prepMinutes }) {
 	const { orderActions } = useWorkspace();
 	const disabled = !useCanWrite(order.id);
 	const [dialog, setDialog] = useState(null);
-	const close = () => setDialog(null);
+	const [lineEdits, setLineEdits] = useState([]);
 	const canReject = order.status === "new";
 	const stopProps = { icon: "close-circle-outline", tone: "danger", disabled };
 	const settleProps = { order, disabled, onOpen: setDialog };
+
+	function close() {
+		setDialog(null);
+		setLineEdits([]);
+	}
+
+	function removeInstead(position) {
+		setLineEdits(removalOf(order, position));
+		setDialog("change");
+	}
 
 	return (
 		<>
 			<Row wrap style={styles.lesser}>
 				{canReject && <Button label="Reject" onPress={() => setDialog("reject")} {...stopProps} />}
-				{canStaffCancel(order) && (
-					<Button label="Cancel order" onPress={() => setDialog("cancel")} {...stopProps} />
-				)}
 				<ReprintButton order={order} />
 				{isOpen(order) && <SettleButton {...settleProps} />}
+				{isOpen(order) && (
+					<Button label="More" icon="ellipsis-horizontal" onPress={() => setDialog("more")} />
+				)}
 				<TapGuard showing={order.status}>
 					<UndoButton order={order} />
 				</TapGuard>
@@ -46,6 +59,8 @@ export default function DetailActions({ order, prepMinutes }) {
 				{!isOpen(order) && <SettleButton primary {...settleProps} style={styles.main} />}
 			</TapGuard>
 
+			{dialog === "more" && <MoreDialog order={order} onChoose={setDialog} onClose={close} />}
+			{dialog === "change" && <ChangeDialog order={order} lineEdits={lineEdits} onClose={close} />}
 			{dialog === "reject" && (
 				<ReasonDialog
 					title={`Reject #${order.number}`}
@@ -53,6 +68,7 @@ export default function DetailActions({ order, prepMinutes }) {
 					isAllowed={canReject}
 					quickReasons={REJECT_REASONS}
 					onConfirm={(reason) => orderActions.reject(order, reason)}
+					onRemove={removeInstead}
 					onClose={close}
 				/>
 			)}
@@ -63,6 +79,7 @@ export default function DetailActions({ order, prepMinutes }) {
 					isAllowed={canStaffCancel(order)}
 					quickReasons={CANCEL_REASONS}
 					onConfirm={(reason) => orderActions.cancel(order, reason)}
+					onRemove={removeInstead}
 					onClose={close}
 				/>
 			)}

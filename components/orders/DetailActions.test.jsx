@@ -56,6 +56,7 @@ describe("in Order detail", () => {
 	test("cancelling a paid order flags the refund", async () => {
 		await openDetailOf({ paymentStatus: "paid" }, ["accepted"]);
 
+		await tap("More");
 		await tap("Cancel order");
 		await tap("No driver", "radio");
 		await tap("Confirm");

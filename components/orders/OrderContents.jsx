@@ -1,32 +1,21 @@
-import { StyleSheet, View } from "react-native";
-import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
-import { Column } from "../ui/index.js";
+import { WithAside } from "../ui/index.js";
 import Basket from "./Basket.jsx";
 import CustomerPanel from "./CustomerPanel.jsx";
 import Timeline from "./Timeline.jsx";
 
 /** An order's items, customer and timeline. Children go between the last two. */
 export default function OrderContents({ order, children }) {
-	const styles = useStyles(createStyles);
-	const isSideBySide = useHasRoom(680);
+	const aside = (
+		<>
+			<CustomerPanel basket={order} />
+			{children}
+			<Timeline order={order} />
+		</>
+	);
 
 	return (
-		<View style={[styles.parts, isSideBySide && styles.sideBySide]}>
-			<Column grow={isSideBySide}>
-				<Basket basket={order} />
-			</Column>
-			<Column gap="md" style={isSideBySide && styles.aside}>
-				<CustomerPanel basket={order} />
-				{children}
-				<Timeline order={order} />
-			</Column>
-		</View>
+		<WithAside aside={aside}>
+			<Basket basket={order} />
+		</WithAside>
 	);
 }
-
-const createStyles = ({ space }) =>
-	StyleSheet.create({
-		parts: { gap: space.xxl },
-		sideBySide: { flexDirection: "row" },
-		aside: { width: "36%" },
-	});

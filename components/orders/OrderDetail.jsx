@@ -2,6 +2,7 @@ import { useState } from "react";
 import { STATUS_LOOKS } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
 import { useShownOrder } from "../../hooks/useBoard.js";
+import { ChangedBanner } from "../changes/index.js";
 import { TicketChip } from "../printers/index.js";
 import AnswerChip from "./AnswerChip.jsx";
 import { Dialog } from "../ui/index.js";
@@ -36,6 +37,7 @@ export default function OrderDetail({ orderId, pastOrder, onClose }) {
 			error={order.status === "cancelled" && dotted("This order is cancelled", order.cancelReason)}
 			onClose={onClose}
 		>
+			<ChangedBanner order={order} />
 			<OrderContents order={order}>
 				<PromisePanel order={order} prepMinutes={prepMinutes} onChange={setPrepMinutes} />
 			</OrderContents>

@@ -149,6 +149,7 @@ describe("a cancellation from elsewhere", () => {
 	test("is not raised for this tablet's own cancellation", async () => {
 		await placeAndMove(await openApp(), {}, ["accepted"]);
 		await tap("#1");
+		await tap("More");
 		await tap("Cancel order");
 		await tap("No driver", "radio");
 		await tap("Confirm");
@@ -160,12 +161,12 @@ describe("a cancellation from elsewhere", () => {
 	});
 });
 
-test("All day counts each dish that is still to cook", async () => {
+test("Dishes counts each dish that is still to cook", async () => {
 	const rig = await openApp();
 	await placeAndMove(rig, {}, ["accepted"]);
 	await placeAndMove(rig, {}, ["accepted", "preparing"]);
 
-	await tap("All day");
+	await tap("Dishes");
 
 	expect(await screen.findByLabelText("4 Margherita")).toBeVisible();
 });

@@ -1,15 +1,19 @@
 import { reasonFormSchema } from "@passbell/domain/forms.js";
 import { amountPaid } from "@passbell/domain/orders/balance.js";
 import { useWatch } from "react-hook-form";
-import { statusLabel } from "../../constants/orderLabels.js";
+import { updatedElsewhere } from "../../constants/orderLabels.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
 import { useYupForm } from "../../hooks/useYupForm.js";
+import { SoldOutOffer } from "../dishes/index.js";
 import { Choices, FormDialog, TextField } from "../ui/index.js";
+
+const SOLD_OUT = /sold[\s-]*out|out of stock/i;
 
 /**
  * Asks why an order is rejected or cancelled. Confirm stays disabled until there is a reason.
  * @param props.isAllowed false once the order has moved to a status that rules the action out
+ * @param props.onRemove is given the place of a sold-out item that is to go instead of the order
  */
 export default function ReasonDialog({
 	title,
@@ -17,6 +21,7 @@ export default function ReasonDialog({
 	isAllowed,
 	quickReasons,
 	onConfirm,
+	onRemove,
 	onClose,
 }) {
 	const money = useMoney();
@@ -31,16 +36,14 @@ export default function ReasonDialog({
 	});
 	const reason = useWatch({ control: form.control, name: "reason" });
 	const paid = amountPaid(order);
-	const status = statusLabel(order.type, order.status).toLowerCase();
 
 	return (
 		<FormDialog
 			title={title}
 			tone="danger"
+			width={680}
 			form={form}
-			error={
-				!isAllowed && !form.isSaving && `Updated elsewhere: #${order.number} is now ${status}.`
-			}
+			error={!isAllowed && !form.isSaving && updatedElsewhere(order)}
 			warning={paid > 0 && `Already paid: a refund of ${money(paid)} will be due.`}
 			submitLabel="Confirm"
 			disabled={reason.trim() === "" || !canWrite || !isAllowed}
@@ -52,6 +55,7 @@ export default function ReasonDialog({
 				value={reason}
 				onChange={(words) => form.setValue("reason", words, { shouldValidate: true })}
 			/>
+			{SOLD_OUT.test(reason) && <SoldOutOffer order={order} onRemove={onRemove} />}
 			<TextField
 				control={form.control}
 				name="reason"

@@ -9,12 +9,13 @@ export default function SetbackChips({ order }) {
 	const progress = useStore(useWorkspace().rewind, ({ setBack }) => setBack.get(order.id));
 	if (!progress) return null;
 
-	const { status, isPaid, isRefunded } = lostProgress(order, progress);
+	const { status, isPaid, isRefunded, isChanged } = lostProgress(order, progress);
 	return (
 		<>
 			{status && <Chip label={`Was ${statusLabel(order.type, status)}`} tone="danger" />}
 			{isPaid && <Chip label="Was paid" tone="danger" />}
 			{isRefunded && <Chip label="Was refunded" tone="danger" />}
+			{isChanged && <Chip label="A change was lost" tone="danger" />}
 		</>
 	);
 }

@@ -3,6 +3,7 @@ import { AUTO_ACCEPT, STOREFRONT } from "@passbell/domain/orders/placing.js";
 import { StyleSheet, View } from "react-native";
 import { PAYMENT_METHOD_LABELS, STATUS_LOOKS, statusLabel } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
+import { useChangeWords } from "../../hooks/useChanges.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { useWhen } from "../../hooks/useWorkspace.js";
 import { Card, Row, Text } from "../ui/index.js";
@@ -17,6 +18,7 @@ export default function Timeline({ order }) {
 	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
 	const when = useWhen();
+	const wordsOf = useChangeWords();
 
 	return (
 		<Card raised caption="Timeline" style={styles.timeline}>
@@ -29,8 +31,13 @@ export default function Timeline({ order }) {
 							<Text style={styles.what}>{describe(entry, order)}</Text>
 							<Text tone="muted">{when(entry.when)}</Text>
 						</Row>
+						{entry.change && (
+							<Text style={styles.indented}>
+								{wordsOf(entry.change).join("\n") || "Prices confirmed"}
+							</Text>
+						)}
 						{entry.what !== "placed" && (
-							<Text size="xs" tone="muted" numberOfLines={1} style={styles.who}>
+							<Text size="xs" tone="muted" numberOfLines={1} style={styles.indented}>
 								{NOT_STAFF[entry.who] ?? entry.who}
 							</Text>
 						)}
@@ -47,6 +54,8 @@ function describe(entry, order) {
 			return "Placed online";
 		case "released":
 			return "Sent to the kitchen";
+		case "changed":
+			return "Changed";
 		case "paid":
 			return dotted("Paid", PAYMENT_METHOD_LABELS[entry.method]);
 		case "refunded":
@@ -69,5 +78,5 @@ const createStyles = ({ space }) =>
 		timeline: { flexGrow: 1 },
 		dot: { width: space.sm, height: space.sm, borderRadius: space.xs },
 		what: { flex: 1 },
-		who: { marginLeft: space.lg },
+		indented: { marginLeft: space.lg },
 	});

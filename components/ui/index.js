@@ -39,3 +39,4 @@ export { default as Text } from "./Text.jsx";
 export { default as TextField } from "./TextField.jsx";
 export { default as Toasts } from "./Toasts.jsx";
 export { default as UndoBar } from "./UndoBar.jsx";
+export { default as WithAside } from "./WithAside.jsx";

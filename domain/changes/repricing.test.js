@@ -47,7 +47,9 @@ test("the figures are the same by any path of changes", () => {
 	const pricedAt = (order, unitPrice) => edited(order, { items: [{ ...SALAD, unitPrice }] });
 
 	const hasNoDrift = fc.property(fc.array(price), price, (path, last) => {
-		expect(amountsOf([...path, last].reduce(pricedAt, meal))).toEqual(amountsOf(pricedAt(meal, last)));
+		expect(amountsOf([...path, last].reduce(pricedAt, meal))).toEqual(
+			amountsOf(pricedAt(meal, last)),
+		);
 	});
 
 	fc.assert(hasNoDrift, { seed: 1 });

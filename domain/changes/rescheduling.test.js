@@ -33,12 +33,15 @@ test("a held order is held until its new time", () => {
 	});
 });
 
-test.each([null, 10])("a held order that is wanted in %s minutes goes to the kitchen", (minutes) => {
-	const order = wantedIn(minutes, anOrderFor(120, "accepted"));
+test.each([null, 10])(
+	"a held order that is wanted in %s minutes goes to the kitchen",
+	(minutes) => {
+		const order = wantedIn(minutes, anOrderFor(120, "accepted"));
 
-	expect(order).toMatchObject({ requestedFor: null, heldUntil: null, promisedAt: inMinutes(20) });
-	expect(statesOf(order)).toEqual(["due", "due"]);
-});
+		expect(order).toMatchObject({ requestedFor: null, heldUntil: null, promisedAt: inMinutes(20) });
+		expect(statesOf(order)).toEqual(["due", "due"]);
+	},
+);
 
 test("a dish that is added to a held order prints nothing", () => {
 	const order = edited(anOrderFor(120, "accepted"), { items: [BURGER, COLA] }, context);

@@ -17,9 +17,14 @@ export function withItemsReshared(before, order, { rules, now }) {
 
 	for (const rule of rulesInForce(order, rules)) {
 		const fresh = ticketFor(rule, order, rules);
-		const atStation = [...standing, ...added].filter((ticket) => stationOf(ticket) === stationOf(rule));
+		const atStation = [...standing, ...added].filter(
+			(ticket) => stationOf(ticket) === stationOf(rule),
+		);
 		const listed = itemsOn([fresh], order).filter((item) => newItems.includes(item));
-		const lacking = without(atStation.flatMap((ticket) => shares.get(ticket)), listed);
+		const lacking = without(
+			atStation.flatMap((ticket) => shares.get(ticket)),
+			listed,
+		);
 		if (lacking.length === 0) continue;
 		const own = atStation.find(({ ruleId }) => ruleId === rule.id) ?? atStation.at(-1) ?? fresh;
 		if (own === fresh) added.push(fresh);

@@ -83,7 +83,9 @@ function slipContent(change, paper, order) {
 
 /** That content less what these slips say, or null if they say it all. */
 function leftUnsaid(content, slips) {
-	const said = slips.map((slip) => slip.change).filter(({ version }) => version === content.version);
+	const said = slips
+		.map((slip) => slip.change)
+		.filter(({ version }) => version === content.version);
 	const saidIndexes = new Set(said.flatMap((change) => change.lineIndexes));
 	const lineIndexes = content.lineIndexes.filter((index) => !saidIndexes.has(index));
 	return said.length > 0 && lineIndexes.length === 0 ? null : { ...content, lineIndexes };

@@ -19,6 +19,11 @@ export function catalogueOf(ordered) {
 	};
 }
 
+export function categoriesIn(dishes) {
+	const categories = dishes.flatMap(({ category }) => (category ? { name: category } : []));
+	return eachNameOnce(categories).map(({ name }) => name);
+}
+
 /** In the order of their names. Of two with the same name, the first is kept. */
 export function eachNameOnce(entries) {
 	const byKey = new Map([...entries].reverse().map((entry) => [nameKey(entry.name), entry]));

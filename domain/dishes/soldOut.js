@@ -1,6 +1,8 @@
 // A dish comes back by comparison with the clock, so nothing has to run at that moment.
 import { businessDayAt } from "../businessDay.js";
 import { isSameName, nameKey } from "../names.js";
+import { oldestFirst } from "../orders/board.js";
+import { canChange } from "../orders/status.js";
 import { Refusal } from "../refusal.js";
 import { toIso } from "../time.js";
 
@@ -14,7 +16,9 @@ export const DAY_END = "day_end";
 
 const MAX_SOLD_OUT = 500;
 
-export function soldOutAt(soldOut, instant) {
+/** The entries that stand now and, given an order's `requestedFor`, will still stand then. */
+export function soldOutAt(soldOut, now, requestedFor) {
+	const instant = requestedFor ? Math.max(now, Date.parse(requestedFor)) : now;
 	return soldOut.filter(({ until }) => until === null || Date.parse(until) > instant);
 }
 
@@ -23,7 +27,10 @@ export function markSoldOut(soldOut, { name, until }, { tenant, now }) {
 	if (others.length >= MAX_SOLD_OUT) {
 		throw new Refusal("not_allowed", `At most ${MAX_SOLD_OUT} dishes can be sold out at once`);
 	}
-	return [...others, { name, until: until === DAY_END ? toIso(businessDayAt(now, tenant).end) : null }];
+	return [
+		...others,
+		{ name, until: until === DAY_END ? toIso(businessDayAt(now, tenant).end) : null },
+	];
 }
 
 export function bringBack(soldOut, { name }, { now }) {
@@ -42,10 +49,15 @@ export function soldOutAmong(items, soldOut) {
 	return soldOut.filter(({ name }) => needed.has(nameKey(name)));
 }
 
-/** An order for later needs its dishes only by then. */
+/** The orders, not yet handed over, that can't wait for this entry's dish to be back. */
+export function ordersNeeding(entry, orders, now) {
+	const needsIt = ({ items, requestedFor }) =>
+		soldOutAmong(items, soldOutAt([entry], now, requestedFor)).length > 0;
+	return orders.filter(canChange).filter(needsIt).sort(oldestFirst);
+}
+
 export function assertInStock({ items, requestedFor }, { soldOut, now }) {
-	const neededAt = requestedFor ? Math.max(now, Date.parse(requestedFor)) : now;
-	const lacking = soldOutAmong(items, soldOutAt(soldOut, neededAt));
+	const lacking = soldOutAmong(items, soldOutAt(soldOut, now, requestedFor));
 	if (lacking.length > 0) throw new Refusal("sold_out", soldOutWords(lacking));
 }
 

@@ -33,14 +33,15 @@ const modifiers = tidied(
 	list("Modifiers", requiredText("Modifier"), MAX_MODIFIERS),
 );
 
-const item = strictRecord({
+export const itemFields = {
 	name: requiredText("Item name"),
 	qty: wholeNumber("Quantity", 1, MAX_QUANTITY),
 	unitPrice: amount("Unit price"),
 	modifiers: v.nullish(modifiers, []),
 	note: optionalText("Item note", MAX_NOTE_LENGTH),
 	category: optionalText("Category"),
-});
+};
+const item = strictRecord(itemFields);
 
 const adjustment = strictRecord({
 	kind: choice("Adjustment kind", ADJUSTMENT_KINDS),

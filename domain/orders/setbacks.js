@@ -1,5 +1,6 @@
 // A restored backup or a promoted standby can take an order back to an earlier state. A timeline
 // only ever grows, so a copy that lacks a step which was seen before has been set back.
+import { changesOf } from "../changes/record.js";
 
 /**
  * How far an order had come when a tablet saw it. It holds no customer's details.
@@ -7,6 +8,7 @@
  * @property {string} status
  * @property {boolean} isPaid
  * @property {number} refunds how many it had
+ * @property {number} changes how often it had been changed
  * @property {number} steps the length of its timeline
  * @property {string} lastStep
  */
@@ -19,6 +21,7 @@ export function progressOf(order) {
 		status,
 		isPaid: paymentStatus === "paid",
 		refunds: refundCount(order),
+		changes: changesOf(order).length,
 		steps,
 		lastStep: stepAt(timeline, steps),
 	};
@@ -29,12 +32,13 @@ export function isSetBack(order, seen) {
 }
 
 /** What an order had reached and has not reached again. Each field may be false. */
-export function lostProgress(order, { status, isPaid, refunds }) {
+export function lostProgress(order, { status, isPaid, refunds, changes }) {
 	const hasReached = order.timeline.some(({ what }) => what === status || what === "completed");
 	return {
 		status: status !== "new" && !hasReached && status,
 		isPaid: isPaid && order.paymentStatus !== "paid" && refundCount(order) <= refunds,
 		isRefunded: refundCount(order) < refunds,
+		isChanged: changesOf(order).length < changes,
 	};
 }
 

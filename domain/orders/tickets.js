@@ -62,7 +62,9 @@ export function withSlipsDue(order, now) {
 }
 
 export function withdrawnIfUnprinted(ticket) {
-	return ticket.state === "printed" ? ticket : { ...ticket, state: "withdrawn", claimedUntil: null };
+	return ticket.state === "printed"
+		? ticket
+		: { ...ticket, state: "withdrawn", claimedUntil: null };
 }
 
 /** A rule's ticket or receipt that no change has emptied or recalled. */

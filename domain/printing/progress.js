@@ -72,7 +72,9 @@ export function printoutReplacedBy({ printerId, layout }, order, facts) {
 /** The CHANGED slips that are in trouble and must come out before this one. */
 export function troublesAhead({ ticket }, order, facts) {
 	const ahead = slipsAhead(ticket, order);
-	return printoutsOf(order, facts).filter((other) => ahead.includes(other.ticket) && isTrouble(other));
+	return printoutsOf(order, facts).filter(
+		(other) => ahead.includes(other.ticket) && isTrouble(other),
+	);
 }
 
 /** Whether a ticket waits for a printer that this tablet has deleted. */

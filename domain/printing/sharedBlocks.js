@@ -13,7 +13,10 @@ export function placedBlocks(order, timezone, datePattern) {
 	return [
 		reference && { text: reference, lead: "Ref: " },
 		{ text: `Placed ${localTime(createdAt, timezone)}, ${date}` },
-		lastChange && { text: `Includes the change at ${localTime(lastChange.when, timezone)}`, bold: true },
+		lastChange && {
+			text: `Includes the change at ${localTime(lastChange.when, timezone)}`,
+			bold: true,
+		},
 	];
 }
 

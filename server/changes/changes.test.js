@@ -68,7 +68,9 @@ test("the timeline says who changed what", async () => {
 });
 
 test("a request that alters nothing keeps the version", async () => {
-	expect(await dataOf(change({ items: order.items, note: " Ring twice " }))).toMatchObject({ version: 1 });
+	expect(await dataOf(change({ items: order.items, note: " Ring twice " }))).toMatchObject({
+		version: 1,
+	});
 });
 
 test("of two changes at once, one wins", async () => {

@@ -17,7 +17,11 @@ beforeEach(async () => {
 });
 
 const place = (request, key) =>
-	restaurant.storefront.post("/storefront/orders", anOrderRequest({ items: [BURGER], ...request }), withKey(key));
+	restaurant.storefront.post(
+		"/storefront/orders",
+		anOrderRequest({ items: [BURGER], ...request }),
+		withKey(key),
+	);
 
 test("the storefront reads the list in its status", async () => {
 	await sellOut(restaurant, "Burger");
@@ -58,7 +62,9 @@ test("a dish that is brought back can be ordered", async () => {
 test("a refusal names each dish and modifier that is sold out", async () => {
 	for (const name of ["burger", "Salad", "Extra ice"]) await sellOut(restaurant, name);
 
-	const { data } = await responseTo(place({ items: [BURGER, { ...COLA, modifiers: ["EXTRA ICE"] }] }));
+	const { data } = await responseTo(
+		place({ items: [BURGER, { ...COLA, modifiers: ["EXTRA ICE"] }] }),
+	);
 
 	expect(data.error).toEqual({ code: "sold_out", message: "Sold out: burger, Extra ice" });
 });
@@ -107,11 +113,18 @@ describe("changing an order whose dish has since sold out", () => {
 		["keep it", "ok", {}, { items: [BURGER, COLA] }],
 		["ask for more", "422 sold_out", {}, MORE],
 		["ask for more tomorrow", "ok", { requestedFor: TOMORROW }, MORE],
-		["bring tomorrow's forward", "422 sold_out", { requestedFor: TOMORROW }, { requestedFor: null }],
+		[
+			"bring tomorrow's forward",
+			"422 sold_out",
+			{ requestedFor: TOMORROW },
+			{ requestedFor: null },
+		],
 	])("for a storefront to %s is %s", async (_what, outcome, request, change) => {
 		const url = `/storefront${await anOrderThenSoldOut(request)}`;
 
-		expect(await outcomeOf(restaurant.storefront.post(url, { version: 1, ...change }))).toBe(outcome);
+		expect(await outcomeOf(restaurant.storefront.post(url, { version: 1, ...change }))).toBe(
+			outcome,
+		);
 	});
 
 	test("staff may add more", async () => {

@@ -1,6 +1,12 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
-import { BURGER, changeElsewhere, COLA, KITCHEN_AND_BAR, SALAD } from "../../dev/testing/changes.js";
+import {
+	BURGER,
+	changeElsewhere,
+	COLA,
+	KITCHEN_AND_BAR,
+	SALAD,
+} from "../../dev/testing/changes.js";
 import {
 	addBackup,
 	aKitchen,
@@ -87,7 +93,10 @@ describe("a change that meets its ticket", () => {
 		await rig.changeTo(BURGER, SALAD);
 		await rig.mendPrinter();
 
-		expect(readOff(rig.kitchen).slice(1)).toEqual([`POSSIBLE DUPLICATE ${TICKET} 1 x Salad`, ADDED]);
+		expect(readOff(rig.kitchen).slice(1)).toEqual([
+			`POSSIBLE DUPLICATE ${TICKET} 1 x Salad`,
+			ADDED,
+		]);
 	});
 });
 
@@ -141,7 +150,9 @@ describe("once the first of two slips has failed", () => {
 	test("both show as not printed", async () => {
 		const { workspace } = await twoFailedSlips();
 
-		expect(workspace.printing.troubles.getNotices()).toMatchObject([{ title: "2 tickets not printed" }]);
+		expect(workspace.printing.troubles.getNotices()).toMatchObject([
+			{ title: "2 tickets not printed" },
+		]);
 	});
 
 	test.each([
@@ -200,5 +211,8 @@ test("an old copy that an offline tablet reprints is corrected again", async () 
 	other.network.restore();
 	await rig.pass(5 * SECOND);
 
-	expect(readOff(rig.kitchen).slice(2)).toEqual([`REPRINT ${TICKET}`, `POSSIBLE DUPLICATE ${ADDED}`]);
+	expect(readOff(rig.kitchen).slice(2)).toEqual([
+		`REPRINT ${TICKET}`,
+		`POSSIBLE DUPLICATE ${ADDED}`,
+	]);
 });

@@ -1,6 +1,12 @@
 import { HOUR, MINUTE, SECOND, toIso } from "@passbell/domain/time.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
-import { BURGER, changeElsewhere, COLA, KITCHEN_AND_BAR, SALAD } from "../../dev/testing/changes.js";
+import {
+	BURGER,
+	changeElsewhere,
+	COLA,
+	KITCHEN_AND_BAR,
+	SALAD,
+} from "../../dev/testing/changes.js";
 import { addPrinter, aKitchen, anAcceptedOrder } from "../../dev/testing/testPrinting.js";
 
 const kindsOn = (printer) => ticketsOn(printer).map(({ kind }) => kind);

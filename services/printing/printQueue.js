@@ -70,7 +70,9 @@ export function createPrintQueue({
 			// Letting each job find a dead printer for itself would hold up a backlog for minutes.
 			const isShared = isPrinterFault && !document;
 			const failed = jobsAt(printerId).filter((job) =>
-				job.id === id || waitsFor(attempted, job) ? job.state === "queued" : isShared && isReady(job),
+				job.id === id || waitsFor(attempted, job)
+					? job.state === "queued"
+					: isShared && isReady(job),
 			);
 			countFailure(new Set(failed), printerId, isPrinterFault ? error.status : "tabletError");
 			const hasMoved = (job) => !job.isOnBackup && jobs.find(job.id)?.isOnBackup;

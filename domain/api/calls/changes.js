@@ -22,7 +22,8 @@ export const changeCalls = {
 		method: "POST",
 		path: "/storefront/orders/:id/change",
 		access: "storefront",
-		summary: "Change an order that has not been handed over; tablets sound until staff have seen it",
+		summary:
+			"Change an order that has not been handed over; tablets sound until staff have seen it",
 		description: `${HOW_IT_CHANGES} More of a dish that is sold out is refused.`,
 		body: changeSchema,
 		reply: storefrontOrderShape,

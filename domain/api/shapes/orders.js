@@ -149,7 +149,9 @@ export const orderShape = v.object({
 	timeline: v.array(timelineEntryShape),
 	tickets: v.array(ticketShape),
 	papers: v.optional(described(v.array(paperShape), "What has been printed, or may have been")),
-	unseenVersions: v.optional(described(v.array(integer), "A storefront's changes, until staff see them")),
+	unseenVersions: v.optional(
+		described(v.array(integer), "A storefront's changes, until staff see them"),
+	),
 	version: described(integer, "Sent with each write. Printing doesn't raise it."),
 	changeNumber: described(integer, "Of two copies of an order, keep the one where this is higher"),
 });

@@ -1,0 +1,38 @@
+import { TEXT_DETAILS } from "@passbell/domain/changes/record.js";
+import { formatDate, localDate, localTime } from "@passbell/domain/time.js";
+
+export const DETAIL_LABELS = {
+	allergyNote: "Allergy",
+	note: "Note",
+	tableLabel: "Table",
+	address: "Address",
+	customerPhone: "Phone",
+};
+
+/** A short phrase for each thing that a change altered, an allergy first. */
+export function changeWords({ lines, before, after }, { timezone, money }) {
+	const details = TEXT_DETAILS.filter((field) => field in after);
+	return [
+		...details.map((field) => detailWords(DETAIL_LABELS[field], before[field], after[field])),
+		"requestedFor" in after && timeWords(after.requestedFor, timezone),
+		...lines.map(lineWords),
+		"total" in after && `Total ${money(after.total)} (was ${money(before.total)})`,
+	].filter(Boolean);
+}
+
+function detailWords(label, was, now) {
+	if (now === null) return `${label} removed (was ${was})`;
+	return was === null ? `${label}: ${now}` : `${label}: ${now} (was ${was})`;
+}
+
+function timeWords(requestedFor, timezone) {
+	if (requestedFor === null) return "Wanted as soon as possible";
+	const date = formatDate(localDate(requestedFor, timezone), "ddd D MMM");
+	return `Wanted ${date} ${localTime(requestedFor, timezone)}`;
+}
+
+function lineWords({ name, modifiers, note, was, qty }) {
+	const extras = [...modifiers, note].filter(Boolean).join(", ");
+	const words = `${qty > was ? "Added" : "Removed"} ${Math.abs(qty - was)} × ${name}`;
+	return extras ? `${words} (${extras})` : words;
+}
