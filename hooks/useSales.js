@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useList } from "./useList.js";
-import { useWorkspace } from "./useWorkspace.js";
+import { useIsOffline } from "./useWorkspace.js";
 
-/** One range's sales, kept up to date for as long as the screen is in view. */
-export function useSales(range) {
-	const list = useWorkspace().salesByRange[range];
+/** A list of stores/salesLists.js, kept up to date for as long as the screen is in view. */
+export function useSales(list) {
 	const { data, error, refetch } = useList(list, { subscribed: useIsFocused() });
-	return { ...data, error, refresh: () => refetch() };
+	const isStale = useIsOffline() || error !== null;
+	return { ...data, error, isStale, refresh: () => refetch() };
 }

@@ -3,8 +3,9 @@ import { useEffect, useRef } from "react";
 /**
  * `callback`, made to do nothing once this component has gone. A write can end long after its
  * dialog was closed, and must not then close the one that has taken its place.
+ * @param [otherwise] is then called in its place
  */
-export function useWhileMounted(callback) {
+export function useWhileMounted(callback, otherwise) {
 	const isMounted = useRef(false);
 
 	useEffect(() => {
@@ -16,5 +17,6 @@ export function useWhileMounted(callback) {
 
 	return (...args) => {
 		if (isMounted.current) callback(...args);
+		else otherwise?.(...args);
 	};
 }

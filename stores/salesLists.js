@@ -1,29 +1,36 @@
-import { salesShape } from "@passbell/domain/api/shapes.js";
+import { dayReportShape, salesShape } from "@passbell/domain/api/shapes.js";
 import * as v from "valibot";
 import { SALES_RANGES } from "../constants/salesRanges.js";
 
-const savedShape = v.object({ summary: v.nullable(salesShape), updatedAt: v.nullable(v.number()) });
-
-/** By range, a list of `{summary, updatedAt}`. The server sums them on request, so only if shown. */
+/** Lists of `{summary, updatedAt}`. The server sums them on request, so only while they are shown. */
 export function createSalesLists({ request, lists, serverClock, appState }) {
-	function salesIn(range) {
-		const key = ["sales", range];
-		const list = lists.define({
-			key,
-			// Midnight changes the figures without changing any order.
+	function summed(name, call, query) {
+		return lists.define({
+			key: ["sales", name],
+			// The end of the day changes the figures without changing any order.
 			follows: ["orders", "minute"],
 			fetch: async () => ({
 				updatedAt: serverClock.now(),
-				summary: await request("getSales", { query: { range } }),
+				summary: await request(call, { query }),
 			}),
 			enabled: () => appState.currentState !== "background",
 			staleTime: 0,
 		});
-		// Held only so that the last figures are there to show offline.
+	}
+
+	function shownOffline(list, summaryShape) {
+		const shape = v.object({ summary: v.nullable(summaryShape), updatedAt: v.nullable(v.number()) });
 		lists.hold(() => [{ ...list.query, enabled: false }]);
-		lists.keepCopy(key, { shape: savedShape, toSaved: list.read, restore: list.restore });
+		lists.keepCopy(list.query.queryKey, { shape, toSaved: list.read, restore: list.restore });
 		return list;
 	}
 
-	return Object.fromEntries(SALES_RANGES.map(({ value }) => [value, salesIn(value)]));
+	const salesIn = (range) => shownOffline(summed(range, "getSales", { range }), salesShape);
+	const todaysReport = shownOffline(summed("dayReport", "getDayReport"), dayReportShape);
+
+	return {
+		salesByRange: Object.fromEntries(SALES_RANGES.map(({ value }) => [value, salesIn(value)])),
+		/** @param {?string} date null for today */
+		dayReportOn: (date) => (date ? summed(date, "getDayReport", { date }) : todaysReport),
+	};
 }

@@ -12,6 +12,6 @@ export function wireAdmin({ request, write, lists, serverClock, tenant, appState
 			shape: zonesShape,
 		}),
 		workflow: createWorkflowStore({ write, tenant }),
-		salesByRange: createSalesLists({ request, lists, serverClock, appState }),
+		...createSalesLists({ request, lists, serverClock, appState }),
 	};
 }

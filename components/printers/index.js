@@ -1,4 +1,5 @@
 export { PRINT_DELAY_KINDS, PRINT_FAILURE_KINDS } from "./noticeKinds.js";
+export { default as PrinterChoice } from "./PrinterChoice.jsx";
 export { default as PrintersSection } from "./PrintersSection.jsx";
 export { default as PrintWarnings } from "./PrintWarnings.jsx";
 export { default as ReprintButton } from "./ReprintButton.jsx";

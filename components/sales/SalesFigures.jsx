@@ -1,8 +1,7 @@
 import { averageOrderValue } from "@passbell/domain/sales.js";
-import { StyleSheet, View } from "react-native";
-import { useHasRoom } from "../../hooks/useTheme.js";
 import { useMoney, useTenant } from "../../hooks/useWorkspace.js";
-import { Caption, Card, IconTile, Row, Text } from "../ui/index.js";
+import { Row } from "../ui/index.js";
+import FigureCard from "./FigureCard.jsx";
 
 export default function SalesFigures({ gross, count }) {
 	const money = useMoney();
@@ -18,30 +17,3 @@ export default function SalesFigures({ gross, count }) {
 	);
 }
 
-function FigureCard({ icon, label, value }) {
-	const isRoomy = useHasRoom(900);
-
-	return (
-		<Card
-			accessible
-			aria-label={`${label}: ${value}`}
-			style={[styles.card, isRoomy && styles.third]}
-		>
-			<Row gap="lg">
-				{isRoomy && <IconTile name={icon} />}
-				<View>
-					<Caption>{label}</Caption>
-					<Text size="xxl" weight="bold">
-						{value}
-					</Text>
-				</View>
-			</Row>
-		</Card>
-	);
-}
-
-const styles = StyleSheet.create({
-	// A long sum widens its card and sends the next one down, so no figure is ever cut.
-	card: { flexGrow: 1 },
-	third: { minWidth: "32%" },
-});

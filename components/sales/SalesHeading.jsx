@@ -1,19 +1,14 @@
 import { formatDate } from "@passbell/domain/time.js";
-import { useWhen } from "../../hooks/useWorkspace.js";
-import { Chip, Heading } from "../ui/index.js";
+import { Heading } from "../ui/index.js";
+import UpdatedChip from "./UpdatedChip.jsx";
 
 /** The dates are the summary's own, so they stay true when it is an earlier day's copy. */
-export default function SalesHeading({ summary, updatedAt, error }) {
-	const when = useWhen();
+export default function SalesHeading({ summary, updatedAt, isStale }) {
 	if (!summary) return <Heading title="Sales" />;
 
 	return (
 		<Heading title="Sales" detail={periodLabel(summary)}>
-			{error ? (
-				<Chip tone="brand" icon="warning" label={`Not updated since ${when(updatedAt)}`} />
-			) : (
-				<Chip label={`Updated ${when(updatedAt)}`} />
-			)}
+			<UpdatedChip updatedAt={updatedAt} isStale={isStale} />
 		</Heading>
 	);
 }

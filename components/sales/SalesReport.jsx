@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useHasRoom } from "../../hooks/useTheme.js";
 import { Card, Column, EmptyState } from "../ui/index.js";
-import DailyGross from "./DailyGross.jsx";
+import GrossChart from "./GrossChart.jsx";
 import SalesFigures from "./SalesFigures.jsx";
 import TypeSplit from "./TypeSplit.jsx";
 
@@ -15,7 +15,7 @@ export default function SalesReport({ summary }) {
 				<NoSales dayCount={summary.daily.length} />
 			) : (
 				<Column gap="md" style={[styles.fill, isSideBySide && styles.sideBySide]}>
-					<DailyGross days={summary.daily} style={isSideBySide ? styles.wide : styles.fill} />
+					<GrossChart summary={summary} style={isSideBySide ? styles.wide : styles.fill} />
 					<TypeSplit summary={summary} style={isSideBySide && styles.narrow} />
 				</Column>
 			)}

@@ -1,4 +1,5 @@
 import { ORDER_TYPES } from "@passbell/domain/orders/status.js";
+import { sharesOf } from "@passbell/domain/sales.js";
 import { StyleSheet, View } from "react-native";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
@@ -9,21 +10,22 @@ import { Card, Column, Row, Text } from "../ui/index.js";
 const BAR_COLORS = { delivery: "brandFill", pickup: "info", dinein: "progress" };
 
 export default function TypeSplit({ summary, style }) {
+	const shares = sharesOf(ORDER_TYPES.map((type) => summary.byType[type].gross));
+
 	return (
 		<Card caption="By order type" gap="xl" style={style}>
-			{ORDER_TYPES.map((type) => (
-				<TypeShare key={type} type={type} {...summary.byType[type]} allGross={summary.gross} />
+			{ORDER_TYPES.map((type, position) => (
+				<TypeShare key={type} type={type} {...summary.byType[type]} share={`${shares[position]}%`} />
 			))}
 		</Card>
 	);
 }
 
-function TypeShare({ type, gross, count, allGross }) {
+function TypeShare({ type, gross, count, share }) {
 	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
 	const money = useMoney();
 	const { label } = TYPE_LOOKS[type];
-	const share = `${allGross === 0 ? 0 : Math.round((100 * gross) / allGross)}%`;
 	const orders = counted(count, "order");
 
 	return (

@@ -1,52 +1,54 @@
-import { formatDate } from "@passbell/domain/time.js";
-
 const MAX_BAR_WIDTH = 120;
 const BAR_SHARE_OF_SLOT = 0.76;
-// A day without sales keeps a sliver, so that it reads as zero and not as missing.
+// A bar without sales keeps a sliver, so that it reads as zero and not as missing.
 const MIN_BAR_HEIGHT = 2;
 const MAX_GRID_STEPS = 5;
-// SVG text can't be measured before it is drawn. This is a wide character, in font sizes.
+// Text can't be measured before it is drawn. This is a wide character, in font sizes.
 const CHARACTER_WIDTH = 0.66;
+// These steer a right-to-left amount, and take no room.
+const DIRECTION_MARKS = /[\u061C\u200E\u200F\u2066-\u2069]/g;
 
 /**
- * Where each part of the daily chart goes. A bar carries its amount if all of them have room for
+ * Where each part of the chart goes. A bar carries its amount if all of them have room for
  * one; if not, grid lines give the scale.
  *
+ * @param {{key, axisLabel, gross}[]} bars
  * @param options.formatAmount shows minor units as whole units of money
  * @param options.wholeUnit the minor units in one of those, which is the finest grid
  */
-export function layOutChart(days, { width, height, fontSize, formatAmount, wholeUnit }) {
+export function layOutChart(bars, { width, height, fontSize, formatAmount, wholeUnit }) {
 	const roomFor = (texts) =>
-		(Math.max(...texts.map((text) => text.length)) + 1) * CHARACTER_WIDTH * fontSize;
+		(Math.max(...texts.map((text) => text.replace(DIRECTION_MARKS, "").length)) + 1) * CHARACTER_WIDTH * fontSize;
 	const labelHeight = 2 * fontSize;
 	const baseline = height - labelHeight;
-	const highest = Math.max(wholeUnit, ...days.map(({ gross }) => gross));
+	const highest = Math.max(wholeUnit, ...bars.map(({ gross }) => gross));
 	const heightOf = (gross) => (gross / highest) * (baseline - labelHeight);
 
-	const amounts = days.map(({ gross }) => formatAmount(gross));
-	const amountsFit = roomFor(amounts) <= width / days.length;
+	const amounts = bars.map(({ gross }) => formatAmount(gross));
+	const amountsFit = roomFor(amounts) <= width / bars.length;
 	const gridLines = (amountsFit ? [] : roundAmountsUpTo(highest, wholeUnit)).map((amount) => ({
 		y: baseline - heightOf(amount),
 		label: formatAmount(amount),
 	}));
 	const left = amountsFit ? 0 : roomFor(gridLines.map(({ label }) => label));
-	const slotWidth = (width - left) / days.length;
+	const slotWidth = (width - left) / bars.length;
 
-	const dayLabels = days.map(({ date }) => formatDate(date, days.length > 7 ? "D MMM" : "ddd D"));
-	const slotsPerLabel = Math.ceil(roomFor(dayLabels) / slotWidth);
+	const slotsPerLabel = Math.ceil(roomFor(bars.map(({ axisLabel }) => axisLabel)) / slotWidth);
 
 	return {
 		baseline,
 		left,
 		slotWidth,
+		labelHeight,
+		axisLabelWidth: slotsPerLabel * slotWidth,
 		barWidth: Math.min(MAX_BAR_WIDTH, slotWidth * BAR_SHARE_OF_SLOT),
 		gridLines,
-		bars: days.map(({ date, gross }, index) => ({
-			date,
+		bars: bars.map(({ key, axisLabel, gross }, index) => ({
+			key,
 			centre: left + (index + 0.5) * slotWidth,
 			top: baseline - Math.max(MIN_BAR_HEIGHT, heightOf(gross)),
 			amount: amountsFit ? amounts[index] : null,
-			dayLabel: isLabelled(index, days.length, slotsPerLabel) ? dayLabels[index] : null,
+			axisLabel: isLabelled(index, bars.length, slotsPerLabel) ? axisLabel : null,
 		})),
 	};
 }

@@ -1,6 +1,7 @@
 import { moneyFormatter } from "@passbell/domain/money.js";
 import { addDays } from "@passbell/domain/time.js";
 import { barAt, layOutChart } from "./chartLayout.js";
+import { dailySeries } from "./series.js";
 
 const FRAME = {
 	width: 700,
@@ -10,9 +11,9 @@ const FRAME = {
 	formatAmount: moneyFormatter({ currency: "GBP", locale: "en-GB" }, { wholeUnits: true }),
 };
 
-function chartOf(grosses) {
+function chartOf(grosses, frame) {
 	const days = grosses.map((gross, index) => ({ date: addDays("2026-06-01", index), gross }));
-	return layOutChart(days, FRAME);
+	return layOutChart(dailySeries(days).bars, { ...FRAME, ...frame });
 }
 
 const daysOf = (count, gross) => Array(count).fill(gross);
@@ -38,6 +39,14 @@ test("each of seven bars carries its amount", () => {
 	expect(drawn(chartOf(daysOf(7, 2480_00)), "amount")).toEqual(daysOf(7, "£2,480"));
 });
 
+test("the unseen marks around a right-to-left amount don't crowd it off its bar", () => {
+	const formatAmount = moneyFormatter({ currency: "KWD", locale: "ar-KW" }, { wholeUnits: true });
+
+	const chart = chartOf(daysOf(7, 480_000), { formatAmount, wholeUnit: 1000 });
+
+	expect(drawn(chart, "amount")).toEqual(daysOf(7, formatAmount(480_000)));
+});
+
 test.each([
 	["thirty bars", daysOf(30, 2480_00)],
 	["very large sums", daysOf(7, 987_654_321_00)],
@@ -54,7 +63,7 @@ test.each([
 });
 
 test("thirty bars are dated only as often as there is room", () => {
-	const dates = drawn(chartOf(daysOf(30, 2480_00)), "dayLabel");
+	const dates = drawn(chartOf(daysOf(30, 2480_00)), "axisLabel");
 
 	expect(dates.slice(0, 3)).toEqual(["2 Jun", "5 Jun", "8 Jun"]);
 });

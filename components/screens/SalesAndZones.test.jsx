@@ -79,6 +79,14 @@ describe("Sales", () => {
 		expect(await screen.findByText("Thu 4 Jun · £30.00 · 1 order")).toBeVisible();
 	});
 
+	test("today's chart is by the hour", async () => {
+		await openSales();
+
+		await openTab("Today");
+
+		expect(await screen.findByText("19:00 to 19:59 · £20.00 · 2 orders")).toBeVisible();
+	});
+
 	test("yen have no decimals", async () => {
 		const { restaurant } = await openApp({
 			venue: await aVenue({ currency: "JPY", locale: "en-US" }),

@@ -5,10 +5,11 @@ import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { useTenant } from "../../hooks/useWorkspace.js";
 import { Tappable } from "../ui/index.js";
 import ChartDrawing from "./ChartDrawing.jsx";
+import ChartLabels from "./ChartLabels.jsx";
 import { barAt, layOutChart } from "./chartLayout.js";
 
 /** Fills the room it is given. A tap anywhere on it chooses the nearest bar. */
-export default function DailyChart({ days, chosen, onChoose }) {
+export default function BarChart({ label, bars, chosen, onChoose }) {
 	const { fontSize } = useTheme();
 	const styles = useStyles(createStyles);
 	const { currency, locale } = useTenant((tenant) => tenant);
@@ -20,7 +21,7 @@ export default function DailyChart({ days, chosen, onChoose }) {
 	);
 	const wholeUnit = 10 ** currencyDecimals(currency);
 	const chart =
-		size && layOutChart(days, { ...size, fontSize: fontSize.xs, formatAmount, wholeUnit });
+		size && layOutChart(bars, { ...size, fontSize: fontSize.xs, formatAmount, wholeUnit });
 
 	function measure({ nativeEvent }) {
 		const { width, height } = nativeEvent.layout;
@@ -31,7 +32,7 @@ export default function DailyChart({ days, chosen, onChoose }) {
 	return (
 		<Tappable
 			role="img"
-			aria-label="Daily gross chart"
+			aria-label={label}
 			onLayout={measure}
 			onPressIn={({ nativeEvent }) => (touchedX.current = nativeEvent.locationX)}
 			onPress={() => onChoose(barAt(chart, touchedX.current))}
@@ -39,6 +40,7 @@ export default function DailyChart({ days, chosen, onChoose }) {
 		>
 			<View aria-hidden style={[StyleSheet.absoluteFill, styles.untouchable]}>
 				{chart && <ChartDrawing {...size} chart={chart} chosen={chosen} />}
+				{chart && <ChartLabels chart={chart} />}
 			</View>
 		</Tappable>
 	);
