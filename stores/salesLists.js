@@ -19,7 +19,10 @@ export function createSalesLists({ request, lists, serverClock, appState }) {
 	}
 
 	function shownOffline(list, summaryShape) {
-		const shape = v.object({ summary: v.nullable(summaryShape), updatedAt: v.nullable(v.number()) });
+		const shape = v.object({
+			summary: v.nullable(summaryShape),
+			updatedAt: v.nullable(v.number()),
+		});
 		lists.hold(() => [{ ...list.query, enabled: false }]);
 		lists.keepCopy(list.query.queryKey, { shape, toSaved: list.read, restore: list.restore });
 		return list;

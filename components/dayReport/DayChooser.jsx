@@ -20,7 +20,12 @@ export default function DayChooser({ date: shownDate, onChange }) {
 
 	return (
 		<Row>
-			<Button iconOnly icon="chevron-back" label="Previous day" onPress={() => choose(addDays(date, -1))} />
+			<Button
+				iconOnly
+				icon="chevron-back"
+				label="Previous day"
+				onPress={() => choose(addDays(date, -1))}
+			/>
 			<DayButton isShort date={date} today={today} onChange={choose} style={styles.day} />
 			<Button
 				iconOnly

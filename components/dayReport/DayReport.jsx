@@ -30,7 +30,11 @@ export default function DayReport({ report, updatedAt, isStale }) {
 			<Row gap="md" wrap>
 				<FigureCard icon="cash-outline" label="Gross" value={money(report.gross)} />
 				<FigureCard icon="wallet-outline" label="Cash taken" value={money(report.byMethod.cash)} />
-				<FigureCard icon="receipt-outline" label="Orders" value={report.count.toLocaleString(locale)} />
+				<FigureCard
+					icon="receipt-outline"
+					label="Orders"
+					value={report.count.toLocaleString(locale)}
+				/>
 			</Row>
 			{rows.map((names) => (
 				<Row key={names[0]} gap="md" style={styles.row}>

@@ -37,10 +37,20 @@ function ReportLine({ lead, qty, label, amount, tone, size, weight }) {
 
 	return (
 		<Row accessible aria-label={`${words}, ${figure}`} gap="xs" style={styles.line}>
-			{lead && <Text {...look} style={styles.whole}>{lead}</Text>}
-			{qty && <Text weight="bold" style={[styles.whole, styles.qty]}>{qty}</Text>}
+			{lead && (
+				<Text {...look} style={styles.whole}>
+					{lead}
+				</Text>
+			)}
+			{qty && (
+				<Text weight="bold" style={[styles.whole, styles.qty]}>
+					{qty}
+				</Text>
+			)}
 			<Text {...look}>{label}</Text>
-			<Text {...look} style={[styles.whole, styles.figure]}>{figure}</Text>
+			<Text {...look} style={[styles.whole, styles.figure]}>
+				{figure}
+			</Text>
 		</Row>
 	);
 }

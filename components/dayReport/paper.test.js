@@ -6,7 +6,14 @@ import { aTenant, NOW } from "../../dev/testing/ruleFixtures.js";
 import { dayReportDocument } from "./paper.js";
 import { sectionsOf } from "./sections.js";
 
-const orders = (status, gross, sums) => ({ status, gross, count: 1, tips: 0, amountDue: 0, ...sums });
+const orders = (status, gross, sums) => ({
+	status,
+	gross,
+	count: 1,
+	tips: 0,
+	amountDue: 0,
+	...sums,
+});
 const line = (kind, amount, label = null, qty = 1) => ({ kind, amount, label, qty });
 
 /** A day with one of everything. */
@@ -51,49 +58,49 @@ test("the lines of each section come to its total", () => {
 
 test("the whole report fits narrow paper", async () => {
 	expect(await linesOn(documentFor())).toEqual([
-"The Copper Pot",
-"DAY REPORT",
-"Friday 5 June 2026",
-"As of 19:00, 5 Jun 2026",
-"--------------------------------",
-"Orders                         3",
-"--------------------------------",
-"SALES",
-"Items                     £39.00",
-"Discounts                 -£5.00",
-"Delivery fees              £2.50",
-"Fees                       £1.00",
-"Tax added                  £2.50",
-"Gross                     £40.00",
-"includes VAT               £2.50",
-"--------------------------------",
-"CASHING UP",
-"Gross                     £40.00",
-"Tips                       £2.00",
-"Still unpaid (1)          -£7.00",
-"Still to refund (1)       £10.00",
-"Paid, not yet accepted     £4.50",
-"Settled on other days    -£15.00",
-"For other days’ orders    -£3.00",
-"Money taken               £31.50",
-"--------------------------------",
-"BY METHOD",
-"Cash                      £17.00",
-"Card terminal              £0.00",
-"Other                      £0.00",
-"Online                    £14.50",
-"Money taken               £31.50",
-"after refunds of           £3.00",
-"--------------------------------",
-"NOT SOLD",
-"Rejected (0)               £0.00",
-"Missed (0)                 £0.00",
-"Cancelled (1)             £10.00",
-"Not yet accepted (1)       £4.50",
-"--------------------------------",
-"BEST SELLERS",
-"3 x Margherita            £39.00",
-]);
+		"The Copper Pot",
+		"DAY REPORT",
+		"Friday 5 June 2026",
+		"As of 19:00, 5 Jun 2026",
+		"--------------------------------",
+		"Orders                         3",
+		"--------------------------------",
+		"SALES",
+		"Items                     £39.00",
+		"Discounts                 -£5.00",
+		"Delivery fees              £2.50",
+		"Fees                       £1.00",
+		"Tax added                  £2.50",
+		"Gross                     £40.00",
+		"includes VAT               £2.50",
+		"--------------------------------",
+		"CASHING UP",
+		"Gross                     £40.00",
+		"Tips                       £2.00",
+		"Still unpaid (1)          -£7.00",
+		"Still to refund (1)       £10.00",
+		"Paid, not yet accepted     £4.50",
+		"Settled on other days    -£15.00",
+		"For other days’ orders    -£3.00",
+		"Money taken               £31.50",
+		"--------------------------------",
+		"BY METHOD",
+		"Cash                      £17.00",
+		"Card terminal              £0.00",
+		"Other                      £0.00",
+		"Online                    £14.50",
+		"Money taken               £31.50",
+		"after refunds of           £3.00",
+		"--------------------------------",
+		"NOT SOLD",
+		"Rejected (0)               £0.00",
+		"Missed (0)                 £0.00",
+		"Cancelled (1)             £10.00",
+		"Not yet accepted (1)       £4.50",
+		"--------------------------------",
+		"BEST SELLERS",
+		"3 x Margherita            £39.00",
+	]);
 });
 
 test("a day that ends late gives its hours", async () => {
@@ -102,6 +109,9 @@ test("a day that ends late gives its hours", async () => {
 	expect(await linesOn(document)).toContain("Fri 04:00 to Sat 04:00");
 });
 
-test.each(Object.keys(MODEL_BY_LANGUAGE))("it is one paper on a printer that speaks %s", async (language) => {
-	expect(await papersOf(documentFor(), { language })).toHaveLength(1);
-});
+test.each(Object.keys(MODEL_BY_LANGUAGE))(
+	"it is one paper on a printer that speaks %s",
+	async (language) => {
+		expect(await papersOf(documentFor(), { language })).toHaveLength(1);
+	},
+);

@@ -64,7 +64,11 @@ function cashingUpLines({ gross, tips, unpaid, toRefund, ...report }) {
 	return [
 		{ label: "Gross", amount: gross },
 		{ label: "Tips", amount: tips },
-		{ label: `Still unpaid (${unpaid.count})`, amount: less(unpaid.amount), needsAction: unpaid.count > 0 },
+		{
+			label: `Still unpaid (${unpaid.count})`,
+			amount: less(unpaid.amount),
+			needsAction: unpaid.count > 0,
+		},
 		...unlessZero(
 			{ label: `Still to refund (${toRefund.count})`, amount: toRefund.amount, needsAction: true },
 			{ label: "Paid, not yet accepted", amount: report.paidUnanswered },

@@ -10,7 +10,12 @@ import { Text } from "../ui/index.js";
 export default function ChartLabels({ chart }) {
 	const { space } = useTheme();
 	const { bars, baseline, gridLines, left, slotWidth, labelHeight, axisLabelWidth } = chart;
-	const box = (centre, top, width) => ({ left: centre - width / 2, top, width, height: labelHeight });
+	const box = (centre, top, width) => ({
+		left: centre - width / 2,
+		top,
+		width,
+		height: labelHeight,
+	});
 
 	return (
 		<>
@@ -24,7 +29,12 @@ export default function ChartLabels({ chart }) {
 			{bars
 				.filter(({ amount }) => amount)
 				.map(({ key, centre, top, amount }) => (
-					<Label key={key} text={amount} style={box(centre, top - labelHeight, slotWidth)} isStrong />
+					<Label
+						key={key}
+						text={amount}
+						style={box(centre, top - labelHeight, slotWidth)}
+						isStrong
+					/>
 				))}
 			{bars
 				.filter(({ axisLabel }) => axisLabel)

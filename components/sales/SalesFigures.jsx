@@ -16,4 +16,3 @@ export default function SalesFigures({ gross, count }) {
 		</Row>
 	);
 }
-

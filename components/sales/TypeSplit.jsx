@@ -15,7 +15,12 @@ export default function TypeSplit({ summary, style }) {
 	return (
 		<Card caption="By order type" gap="xl" style={style}>
 			{ORDER_TYPES.map((type, position) => (
-				<TypeShare key={type} type={type} {...summary.byType[type]} share={`${shares[position]}%`} />
+				<TypeShare
+					key={type}
+					type={type}
+					{...summary.byType[type]}
+					share={`${shares[position]}%`}
+				/>
 			))}
 		</Card>
 	);

@@ -18,7 +18,9 @@ const DIRECTION_MARKS = /[\u061C\u200E\u200F\u2066-\u2069]/g;
  */
 export function layOutChart(bars, { width, height, fontSize, formatAmount, wholeUnit }) {
 	const roomFor = (texts) =>
-		(Math.max(...texts.map((text) => text.replace(DIRECTION_MARKS, "").length)) + 1) * CHARACTER_WIDTH * fontSize;
+		(Math.max(...texts.map((text) => text.replace(DIRECTION_MARKS, "").length)) + 1) *
+		CHARACTER_WIDTH *
+		fontSize;
 	const labelHeight = 2 * fontSize;
 	const baseline = height - labelHeight;
 	const highest = Math.max(wholeUnit, ...bars.map(({ gross }) => gross));

@@ -7,9 +7,12 @@ export function createChance(random) {
 		oneIn: (count) => between(1, count) === 1,
 		oneOf: (choices) => choices[between(0, choices.length - 1)],
 
-		/** Up to `count` different choices. */
-		some(choices, count) {
-			const drawn = choices.map((choice) => ({ choice, place: random() }));
+		/** Up to `count` different choices. A `bias` above 0 favours the earlier ones. */
+		some(choices, count, bias = 0) {
+			const drawn = choices.map((choice, index) => ({
+				choice,
+				place: random() * (1 + bias * index),
+			}));
 			drawn.sort((first, second) => first.place - second.place);
 			return drawn.slice(0, count).map(({ choice }) => choice);
 		},

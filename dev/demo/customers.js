@@ -10,6 +10,8 @@ const ORDER_TYPE_MIX = ["delivery", "delivery", "delivery", "pickup", "pickup", 
 const ORDER_NOTES = ["No cutlery, thanks", "Extra napkins, please", "It's a birthday"];
 const ITEM_NOTES = ["For a child, so mild please", "Pack this one separately"];
 const ALLERGIES = ["Severe nut allergy", "Coeliac: no gluten", "Allergic to sesame"];
+// A menu lists its best sellers first.
+const FAVOURITES_BIAS = 0.5;
 
 export function someName(chance) {
 	return `${chance.oneOf(FIRST_NAMES)} ${chance.oneOf(LAST_NAMES)}`;
@@ -79,8 +81,8 @@ function someAdjustments({ tax, tipsOneIn }, chance, { type, items }) {
 
 function someItems({ mains, extras }, chance) {
 	const dishes = [
-		...chance.some(mains, chance.between(1, 2)),
-		...chance.some(extras, chance.between(0, 2)),
+		...chance.some(mains, chance.between(1, 2), FAVOURITES_BIAS),
+		...chance.some(extras, chance.between(0, 2), FAVOURITES_BIAS),
 	];
 	return dishes.map((dish) => ({
 		...dish,
