@@ -72,13 +72,12 @@ export function matcherFor({ clue, patterns }) {
 
 function digitTerms(digits, typed) {
 	const number = digits.replace(/^0+(?=\d)/, "");
-	const ways = [`${NUMBER}${number} `, `${CODE}[a-z]*0*${number} `];
-	if (!typed.trim().startsWith("#")) {
-		ways.push(
-			...fragments(CODE, [digits]),
-			...fragments(PHONE, [number, ...phoneSpellings(typed)]),
-		);
+	const whole = [`${NUMBER}${number} `, `${CODE}[a-z]*0*${number} `];
+	if (digits.length < MIN_FRAGMENT_LENGTH || typed.trim().startsWith("#")) {
+		return { clue: `${number} `, patterns: [whole.join("|")] };
 	}
+	const phones = fragments(PHONE, [number, ...phoneSpellings(typed)]);
+	const ways = [...whole, anywhereIn(CODE, digits), ...phones];
 	// However a phone number is spelt, it ends in the same way.
 	return { clue: number.slice(-MIN_FRAGMENT_LENGTH), patterns: [ways.join("|")] };
 }
@@ -92,8 +91,8 @@ function wordTerms(words) {
 		...fragments(PHONE, [word]),
 		...asCode,
 	];
-	const longestFirst = [...new Set(words)].sort((a, b) => b.length - a.length);
-	return { clue: longestFirst[0], patterns: longestFirst.map((word) => waysFor(word).join("|")) };
+	const byLength = [...new Set(words)].sort((a, b) => a.length - b.length);
+	return { clue: byLength.at(-1), patterns: byLength.map((word) => waysFor(word).join("|")) };
 }
 
 function fragments(mark, texts) {

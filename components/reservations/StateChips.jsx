@@ -5,7 +5,6 @@ import { useServerTime } from "../../hooks/useWorkspace.js";
 import { Chip } from "../ui/index.js";
 
 export default function StateChips({ reservation }) {
-	const look = STATE_LOOKS[reservation.state];
 	const lateBy = useServerTime((now) => {
 		const overdue = lateness(reservation, now);
 		return overdue > 0 && formatElapsed(overdue);
@@ -13,9 +12,14 @@ export default function StateChips({ reservation }) {
 
 	return (
 		<>
-			<Chip {...look} label={reservation.isCancelledOnline ? "Cancelled by guest" : look.label} />
-			{reservation.isUnseen && <Chip label="New" icon="notifications" tone="brand" />}
+			<Chip {...lookOf(reservation)} />
 			{lateBy && <Chip label={`${lateBy} late`} icon="alarm" tone="danger" />}
 		</>
 	);
+}
+
+function lookOf({ state, isUnseen, isCancelledOnline }) {
+	const look = { ...STATE_LOOKS[state], icon: isUnseen ? "notifications" : undefined };
+	if (isCancelledOnline) return { ...look, label: "Cancelled by guest" };
+	return isUnseen ? { ...look, label: "New" } : look;
 }

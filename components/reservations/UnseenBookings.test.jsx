@@ -17,7 +17,7 @@ test("the count on the tab leads to a list across days", async () => {
 	const [dev, cleo] = (await openListOfTwo()).getAllByRole("button");
 
 	expect(dev).toHaveTextContent(/20:00.*Today.*Dev.*Cancelled by guest/);
-	expect(cleo).toHaveTextContent(/19:30.*Fri 12 Jun.*Cleo.*Booked/);
+	expect(cleo).toHaveTextContent(/19:30.*Fri 12 Jun.*Cleo.*New/);
 });
 
 test("Got it clears the count", async () => {

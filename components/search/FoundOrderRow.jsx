@@ -24,7 +24,7 @@ function FoundOrderRow({ found, onOpen }) {
 						#{number} · {nameToCall(order)}
 					</Text>
 					<Text tone="muted" numberOfLines={1}>
-						{dotted(reference, customerPhone, address ?? tableLabel)}
+						{dotted(address ?? tableLabel, customerPhone, reference)}
 					</Text>
 				</Row>
 				<Row gap="xs" wrap>
@@ -49,7 +49,7 @@ export default memo(FoundOrderRow);
 function timing(order, when) {
 	if (!isOpen(order)) return when(order.createdAt);
 	if (isHandedOver(order)) {
-		return `Left ${when(order.timeline.findLast(({ what }) => what === order.status).when)}`;
+		return `Since ${when(order.timeline.findLast(({ what }) => what === order.status).when)}`;
 	}
 	const dueAt = order.promisedAt ?? order.requestedFor;
 	return dueAt ? `Due ${when(dueAt)}` : `Placed ${when(order.createdAt)}`;
