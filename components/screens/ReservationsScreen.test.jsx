@@ -19,6 +19,12 @@ async function statesOnServer(restaurant) {
 	return (await reservationsOnServer(restaurant)).map(({ state }) => state);
 }
 
+async function searchFor({ clock }, text) {
+	await tap("Search reservations");
+	await fill("Name, table or phone", text);
+	await clock.advance(SECOND);
+}
+
 describe("the day", () => {
 	test("a booking made on the storefront arrives live", async () => {
 		const { restaurant } = await openReservations();
@@ -94,15 +100,24 @@ describe("the day", () => {
 
 	test("a search lists today's walk-in together with a booking weeks away", async () => {
 		const inJuly = { ...CLEO, time: londonTime("20:00", "2026-07-10") };
-		const { clock } = await openReservations(BEN, inJuly, { kind: "walkin", name: "Clem" });
+		const rig = await openReservations(BEN, inJuly, { kind: "walkin", name: "Clem" });
 
-		await tap("Search reservations");
-		await fill("Name, table or phone", "cle");
-		await clock.advance(SECOND);
+		await searchFor(rig, "cle");
 
 		await screen.findByText("Cleo");
 		expect(screen.getByLabelText("Reservations found")).toHaveTextContent(/Clem.*Fri 10 Jul.*Cleo/);
 		expect(screen.queryByText("Ben")).toBeNull();
+	});
+
+	test("offline, a search still finds tomorrow's booking, and says what it leaves out", async () => {
+		const rig = await openReservations({ ...CLEO, time: londonTime("20:00", SATURDAY) });
+		rig.network.cut();
+		await rig.workspace.watch.check();
+
+		await searchFor(rig, "cle");
+
+		expect(await screen.findByText("Cleo")).toBeVisible();
+		expect(screen.getByText(/The days after tomorrow will show/)).toBeVisible();
 	});
 
 	test("after a restart offline, the day shows with its actions disabled", async () => {
