@@ -1,6 +1,8 @@
 // Random spells of trade, for property tests. Each starts on the eve of a clock change.
 import { randomUUID } from "node:crypto";
 import { LATEST_DAY_END } from "@passbell/domain/businessDay.js";
+import { changeOrder } from "@passbell/domain/changes/changing.js";
+import { changeSchema } from "@passbell/domain/changes/schemas.js";
 import { applyOrderDeadline } from "@passbell/domain/deadlines.js";
 import { REFUND_METHODS } from "@passbell/domain/money.js";
 import { ADJUSTMENT_KINDS } from "@passbell/domain/orders/basket.js";
@@ -13,6 +15,7 @@ import {
 import { nextStatus, ORDER_TYPES, PAYMENT_STATUSES } from "@passbell/domain/orders/status.js";
 import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
 import { HOUR, MINUTE, toIso } from "@passbell/domain/time.js";
+import { parse } from "@passbell/domain/validation.js";
 import fc from "fast-check";
 import { aContext, aPlacedOrder, aTenant, changed, refusalOf } from "./ruleFixtures.js";
 
@@ -38,6 +41,11 @@ const adjustments = fc.array(
 
 const requestedFor = ({ hoursAhead }, { now }) => hoursAhead && toIso(now + hoursAhead * HOUR);
 
+const changing = (requestFor) => (order, step, context) => {
+	const request = { version: order.version, ...requestFor(order, step, context) };
+	return changeOrder(order, parse(changeSchema, request), context);
+};
+
 /** Each takes `(order, step, context)`, and gives the order as it then is or throws a Refusal. */
 const ACTIONS = {
 	place(_order, step, context) {
@@ -51,11 +59,14 @@ const ACTIONS = {
 	cancel: (order, _step, context) => cancelFromStorefront(order, { reason: "Ill" }, context),
 	settle: (order, { method }, context) =>
 		changed(order, order.refundDue ? markOrderRefunded : markOrderPaid, { method }, context),
+	changeItems: changing((_order, { basket }) => ({ items: basket.items })),
+	changeAdjustments: changing((_order, { basket }) => ({ adjustments: basket.adjustments })),
+	changeTime: changing((_order, step, context) => ({ requestedFor: requestedFor(step, context) })),
 	runOutOfTime: (order, _step, context) => applyOrderDeadline(order, context),
 };
 
 const step = fc.record({
-	action: fc.constantFrom(...Object.keys(ACTIONS), "moveOn", "settle"),
+	action: fc.constantFrom(...Object.keys(ACTIONS), "place", "moveOn", "settle"),
 	minutesLater: fc.constantFrom(0, 15, 60, 240),
 	ordersBack: fc.nat(2),
 	method: fc.constantFrom(...REFUND_METHODS),
@@ -77,7 +88,7 @@ export const anyHistory = fc.record({
 		{ timezone: "Australia/Lord_Howe", start: "2026-10-03T07:30Z" },
 	),
 	workflow: fc.record({ dayEndsAt: fc.nat(LATEST_DAY_END), autoAccept: fc.boolean() }),
-	steps: fc.array(step, { maxLength: 60, size: "max" }),
+	steps: fc.array(step, { maxLength: 80, size: "max" }),
 });
 
 /**

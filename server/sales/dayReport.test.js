@@ -162,6 +162,22 @@ describe("sales", () => {
 		]);
 	});
 
+	test("follow a change of dish that leaves the total as it was", async () => {
+		const items = [{ name: "Calzone", qty: 1, unitPrice: 1000 }];
+
+		await post(await sell(restaurant, 1000), "change", { items });
+
+		expect((await reportOf(FRIDAY)).bestSellers).toMatchObject([{ name: "Calzone" }]);
+	});
+
+	test("follow a change of included tax", async () => {
+		const adjustments = [{ kind: "included_tax", label: "VAT", amount: 167 }];
+
+		await post(await sell(restaurant, 1000), "change", { adjustments });
+
+		expect((await reportOf(FRIDAY)).taxes).toEqual([{ label: "VAT", amount: 167 }]);
+	});
+
 	test("that were lost are told apart: rejected, missed and cancelled", async () => {
 		const costing = (unitPrice) => ({ items: [{ name: "Set menu", qty: 1, unitPrice }] });
 		await changeWorkflow(restaurant, { answerMinutes: 15 });
