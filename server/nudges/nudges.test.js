@@ -4,6 +4,7 @@ import { startServerProcess } from "../../dev/testing/serverProcess.js";
 import { tokenFor } from "../../dev/testing/testRestaurant.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { nextEvent, setUpSockets } from "../../dev/testing/testSockets.js";
+import { withConnection } from "../database/connection.js";
 
 // Calls go to one process and sockets to another, so all that they share is the database.
 const server = setUpTestServer();
@@ -85,6 +86,23 @@ test.each([
 	await revoke();
 
 	expect((await dropped)[0]).toBe("io server disconnect");
+});
+
+test("a revoked member's socket doesn't hear of even the very next change", async () => {
+	const socket = await connect();
+	const onNudge = jest.fn();
+	socket.on("changed", onNudge);
+	const dropped = nextEvent(socket, "disconnect");
+
+	await withConnection(server.databaseUrl, async (client) => {
+		await client.query("BEGIN");
+		await client.query("DELETE FROM memberships WHERE tenant_id = $1", [restaurant.id]);
+		await client.query("UPDATE tenants SET paused = true WHERE id = $1", [restaurant.id]);
+		await client.query("COMMIT");
+	});
+	await dropped;
+
+	expect(onNudge).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -18,12 +18,16 @@ export function openSockets({ httpServer, api, db, clock, cameOverTls, log }) {
 		allowRequest: (request, decide) =>
 			cameOverTls(request) ? decide(null, true) : decide("HTTPS required", false),
 	});
+	let latestRecheck = Promise.resolve();
 
 	async function admit(socket) {
 		const { token, tenantId } = socket.handshake.auth;
 		socket.data = { tokenHash: sha256(typeof token === "string" ? token : ""), tenantId };
+		const recheckBefore = latestRecheck;
 		const { restaurant } = await api.admitStaff(socket.data);
 		socket.data.tenantId = restaurant.tenant.id;
+		// A recheck that began meanwhile has passed over this socket.
+		if (latestRecheck !== recheckBefore) await admit(socket);
 	}
 
 	io.use((socket, next) => {
@@ -38,17 +42,24 @@ export function openSockets({ httpServer, api, db, clock, cameOverTls, log }) {
 	});
 	io.on("connection", (socket) => socket.join(socket.data.tenantId));
 
-	return {
-		nudge: (tenantId) => io.to(tenantId).emit("changed"),
-		nudgeAll: () => io.emit("changed"),
+	async function recheck() {
+		const sockets = [...io.sockets.sockets.values()];
+		if (sockets.length === 0) return;
+		const credentials = sockets.map(({ data }) => data);
+		for (const position of await findRevoked(db, credentials, clock.now())) {
+			sockets[position].disconnect(true);
+		}
+	}
 
-		async dropRevoked() {
-			const sockets = [...io.sockets.sockets.values()];
-			if (sockets.length === 0) return;
-			const credentials = sockets.map(({ data }) => data);
-			for (const position of await findRevoked(db, credentials, clock.now())) {
-				sockets[position].disconnect(true);
-			}
+	return {
+		// Notifications come in commit order, so whoever has lost access hears of no later change.
+		nudge: (tenantId) => latestRecheck.then(() => io.to(tenantId).emit("changed")),
+		nudgeAll: () => latestRecheck.then(() => io.emit("changed")),
+
+		dropRevoked() {
+			latestRecheck = recheck().catch((error) =>
+				logFailure(log, error, "Sockets could not be rechecked"),
+			);
 		},
 
 		/** `io.close()` would also close the HTTP server, under the calls that it is still answering. */

@@ -18,27 +18,23 @@ export async function startNudges({
 	log,
 }) {
 	const sockets = openSockets({ httpServer, api, db, clock, cameOverTls, log });
-	const dropRevoked = () =>
-		sockets
-			.dropRevoked()
-			.catch((error) => logFailure(log, error, "Sockets could not be rechecked"));
 
 	const stopListening = await listen({
 		databaseUrl,
 		channels: {
 			tenant_changed: sockets.nudge,
-			access_ended: dropRevoked,
+			access_ended: sockets.dropRevoked,
 			event_recorded: wakeWebhooks,
 		},
 		onListening() {
+			sockets.dropRevoked();
 			sockets.nudgeAll();
-			dropRevoked();
 			wakeWebhooks();
 		},
 		onError: (error) => logFailure(log, error, "Not listening for changes"),
 	});
 	// A login that simply runs out sends no notification.
-	const recheck = setInterval(dropRevoked, MINUTE);
+	const recheck = setInterval(sockets.dropRevoked, MINUTE);
 
 	return async () => {
 		clearInterval(recheck);
