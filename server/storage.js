@@ -10,6 +10,7 @@ import { reservationQueries } from "./reservations/queries.js";
 import { salesQueries } from "./sales/queries.js";
 import { searchQueries } from "./search/queries.js";
 import { settingQueries } from "./settings/queries.js";
+import { healthFactsFor } from "./tenantHealth/queries.js";
 import { lockRestaurant, tenantQueries } from "./tenants/queries.js";
 import { createWriteQueues } from "./tenants/writeQueues.js";
 import { createChangeSaver } from "./webhooks/recording.js";
@@ -26,6 +27,7 @@ export function createStorage(db) {
 		checkHealth: () => db.query("SELECT FROM tenants WHERE false FOR UPDATE"),
 
 		tenantsWithDue: (now) => tenantsWithDue(db, now),
+		healthFactsFor: (question) => healthFactsFor(db, question),
 
 		/** A tenant's data, for reading. */
 		ofTenant: (tenantId) => storedFor(db, tenantId),

@@ -7,6 +7,7 @@ import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
 import union from "lodash/union.js";
 import pLimit from "p-limit";
 import { newSecret, sha256 } from "../../server/secrets.js";
+import { healthFactsIn } from "./healthFacts.js";
 import { deadlinesIn, recordWrite, storedIn } from "./tenantData.js";
 
 const hex = (hash) => hash.toString("hex");
@@ -51,7 +52,13 @@ export function createStorageInMemory({ onTenantChanged }) {
 			const user = users.get(login?.userId);
 			if (!user) return null;
 			const restaurant = user.tenantIds.includes(tenantId) ? restaurantOf(tenantId, now) : null;
-			return { user, restaurant, hasAdminLogin: true, expiresAt: login.expiresAt };
+			const hasOtherTenants = user.tenantIds.some((id) => id !== tenantId);
+			return {
+				user: { ...user, hasOtherTenants },
+				restaurant,
+				hasAdminLogin: true,
+				expiresAt: login.expiresAt,
+			};
 		},
 		async extendLogin(tokenHash, expiresAt) {
 			logins.get(hex(tokenHash)).expiresAt = expiresAt;
@@ -90,6 +97,13 @@ export function createStorageInMemory({ onTenantChanged }) {
 		accounts,
 		async checkHealth() {},
 		tenantsWithDue: async (now) => deadlines().filter(({ at }) => hasPassed(at, now)),
+		async healthFactsFor({ userId, now }) {
+			const theirs = await accounts.tenantsOf(userId, now);
+			return theirs.map(({ id }) => ({
+				...restaurantOf(id, now),
+				...healthFactsIn(tenants.get(id)),
+			}));
+		},
 		ofTenant: (tenantId) => storedIn(tenants.get(tenantId)),
 		withTenantLocked: (change, work) => inTurn(() => transaction(change, work)),
 	};

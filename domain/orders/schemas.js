@@ -150,7 +150,10 @@ export const orderSearchSchema = record({
 });
 export const historyQuerySchema = record({ q: optionalText("Search"), before });
 export const outstandingQuerySchema = record({ before });
-export const feedQuerySchema = record({ since: cursor(/^\d{1,15}(-\d{1,15})?(\.\d{1,18})?$/) });
+export const feedQuerySchema = record({
+	since: cursor(/^\d{1,15}(-\d{1,15})?(\.\d{1,18})?$/),
+	watching: nullIfBlank(choice("Watching", ["true", "false"])),
+});
 
 /** The body of a change that staff make to an order. */
 function orderWrite(fields) {

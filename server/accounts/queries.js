@@ -4,7 +4,12 @@ import { RESTAURANT_COLUMNS, restaurantOf } from "../tenants/queries.js";
 
 // One statement checks the login and reads the tenant, which is all that an idle poll needs.
 const LOGIN = `
-	SELECT logins.user_id, email, role, expires_at, admin_login, ${RESTAURANT_COLUMNS}
+	SELECT logins.user_id, email, role, expires_at, admin_login, ${RESTAURANT_COLUMNS},
+		EXISTS (
+			SELECT FROM memberships AS other
+			WHERE other.user_id = users.id AND other.tenant_id <> $2
+				AND (SELECT admin_login FROM tenants WHERE id = other.tenant_id)
+		) AS has_other_tenants
 	FROM logins
 	JOIN users ON users.id = logins.user_id
 	LEFT JOIN memberships ON memberships.user_id = users.id AND tenant_id = $2
@@ -53,7 +58,12 @@ export function accountQueries(db) {
 			const [row] = await db.query(LOGIN, [tokenHash, uuidOrNull(tenantId)]);
 			if (!row) return null;
 			return {
-				user: { id: row.user_id, email: row.email, role: row.role },
+				user: {
+					id: row.user_id,
+					email: row.email,
+					role: row.role,
+					hasOtherTenants: row.has_other_tenants,
+				},
 				restaurant: row.id && restaurantOf(row, now),
 				hasAdminLogin: row.admin_login,
 				expiresAt: row.expires_at.getTime(),

@@ -12,6 +12,7 @@ import { serviceHandlers } from "../service/handlers.js";
 import { settingsHandlers } from "../settings/handlers.js";
 import { storefrontBookingHandlers } from "../storefront/bookingHandlers.js";
 import { storefrontHandlers } from "../storefront/handlers.js";
+import { tenantHealthHandlers } from "../tenantHealth/handlers.js";
 import { tenantHandlers } from "../tenants/handlers.js";
 import { writeIdHandlers } from "../writeIds/handlers.js";
 
@@ -37,6 +38,7 @@ export const HANDLERS = {
 	...reservationHandlers,
 	...searchHandlers,
 	...tenantHandlers,
+	...tenantHealthHandlers,
 	...salesHandlers,
 	...settingsHandlers,
 	...writeIdHandlers,

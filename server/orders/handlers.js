@@ -8,16 +8,26 @@ import {
 	startOrder,
 	undoMove,
 } from "@passbell/domain/orders/lifecycle.js";
+import { isWatched } from "@passbell/domain/tenantHealth.js";
 import { toIso } from "@passbell/domain/time.js";
 import { saveIfChanged } from "../api/saveIfChanged.js";
 import { readFeed } from "./feed.js";
 
 export const orderHandlers = {
-	async getFeed({ query }, context) {
-		const { stored, tenant, revisions, now } = context;
+	async getFeed({ query, caller }, context) {
+		const { stored, tenant, revisions, watchedAt, now } = context;
+		const { role, hasOtherTenants } = caller.user;
 		const page = await readFeed(query.since, context);
-		if (shouldRecordPoll(context, now)) await stored.tenant.recordWatched(now);
-		return { ...page, serverTime: toIso(now), tenant, revisions };
+		const isWatching = query.watching !== "false";
+		if (isWatching && shouldRecordPoll(context, now)) await stored.tenant.recordWatched(now);
+		return {
+			...page,
+			serverTime: toIso(now),
+			tenant,
+			revisions,
+			isWatched: isWatching || isWatched({ lastSeenAt: watchedAt }, now),
+			user: { role, hasOtherTenants },
+		};
 	},
 
 	getOrder: ({ id }, { stored }) => stored.orders.find(id),

@@ -4,6 +4,7 @@ import { adjustedBy } from "@passbell/domain/orders/basket.js";
 import { slipDueAt, slipsWantedSince } from "@passbell/domain/orders/slips.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { orderKeys } from "@passbell/domain/search.js";
+import { failedTicketCount } from "@passbell/domain/tenantHealth.js";
 import { documentsOf, findDocument } from "../database/documents.js";
 import { FEED_PAGE_SIZE } from "./feed.js";
 
@@ -108,6 +109,7 @@ function columnsOf(order) {
 		search_keys: orderKeys(order),
 		deadline_at: orderDeadline(order),
 		missed_at: missedAt(order),
+		failed_tickets: failedTicketCount(order),
 		document: order,
 	};
 }

@@ -41,13 +41,17 @@ export function restaurantOf(row, now) {
 	};
 }
 
+export function hoursOf(row) {
+	return { days: row.opening_hours, specialDays: row.special_days };
+}
+
 export async function lockRestaurant(tx, tenantId, now, write) {
 	const [row] = write
 		? await tx.query(LOCK_AND_RECORD, [tenantId, write.keyHash, write.subject, new Date(now)])
 		: await tx.query(LOCK, [tenantId]);
 	const restaurant = {
 		...restaurantOf(row, now),
-		hours: { days: row.opening_hours, specialDays: row.special_days },
+		hours: hoursOf(row),
 		rules: row.print_rules,
 		soldOut: row.sold_out,
 		isRepeat: row.is_repeat,

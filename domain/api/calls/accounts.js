@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { ROLES } from "../../roles.js";
 import { signInSchema } from "../../signIn.js";
-import { tenantShape } from "../shapes.js";
+import { described, instant, tenantHealthShape, tenantShape } from "../shapes.js";
 
 const tenants = v.array(tenantShape);
 
@@ -28,5 +28,18 @@ export const accountCalls = {
 		access: "signedIn",
 		summary: "List the user's tenants whose admin login is on",
 		reply: v.object({ tenants }),
+	},
+	getTenantHealth: {
+		method: "GET",
+		path: "/tenant-health",
+		access: "signedIn",
+		summary: "See how each of the user's tenants is doing",
+		description:
+			"It has the tenants of `GET /tenants`, in the same order, and never counts as watching.",
+		reply: v.object({
+			tenants: v.array(tenantHealthShape),
+			serverTime: instant,
+			role: described(v.picklist(ROLES), "The caller's"),
+		}),
 	},
 };

@@ -7,6 +7,7 @@ import {
 	moveSchema,
 	versionSchema,
 } from "../../orders/schemas.js";
+import { ROLES } from "../../roles.js";
 import {
 	described,
 	instant,
@@ -29,7 +30,7 @@ export const orderCalls = {
 		access: "staff",
 		summary: "Follow the orders",
 		description:
-			"Without `since`, today's orders and all open ones. With a cursor, those changed after it. While `hasMore`, ask again with the new cursor.",
+			"Without `since`, today's orders and all open ones. With a cursor, those changed after it. While `hasMore`, ask again with the new cursor. It counts as a tablet watching, unless `watching` is false.",
 		query: feedQuerySchema,
 		reply: v.object({
 			orders,
@@ -38,6 +39,11 @@ export const orderCalls = {
 			serverTime: instant,
 			tenant: tenantShape,
 			revisions,
+			isWatched: described(v.boolean(), "Whether any tablet is watching, the caller included"),
+			user: described(
+				v.object({ role: v.picklist(ROLES), hasOtherTenants: v.boolean() }),
+				"The caller, who may have changed since signing in",
+			),
 		}),
 	},
 	getOrder: {

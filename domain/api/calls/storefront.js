@@ -6,7 +6,7 @@ import {
 	versionSchema,
 } from "../../orders/schemas.js";
 import { storefrontBookingSchema } from "../../reservations/schemas.js";
-import { instant, integer, soldOutShape, wordSuchAs } from "../shapes.js";
+import { instant, integer, soldOutShape, refusingReasonShape } from "../shapes.js";
 import {
 	storefrontBookingShape,
 	storefrontDraftShape,
@@ -21,7 +21,7 @@ export const storefrontCalls = {
 		summary: "Ask whether the restaurant is taking orders",
 		reply: v.object({
 			accepting: v.boolean(),
-			reason: v.nullable(wordSuchAs(["paused", "closed", "unwatched"])),
+			reason: refusingReasonShape,
 			pausedUntil: v.nullable(instant),
 			prepMinutes: integer,
 			...soldOutShape.entries,
