@@ -51,6 +51,25 @@ describe("setting up", () => {
 
 		expect(await screen.findByText("No orders yet today")).toBeVisible();
 	});
+
+	test("a fresh install has nothing to go back to", async () => {
+		await openFreshInstall();
+		await screen.findByLabelText("API URL");
+
+		expect(screen.queryByRole("button", { name: "Go back" })).toBeNull();
+	});
+
+	test("Change API URL has a way back to Sign in, which keeps the address", async () => {
+		const { server } = await openFreshInstall();
+		await fill("API URL", server.apiUrl);
+		await tap("Continue");
+		await tap("Change API URL");
+		await fill("API URL", "https://other.example.test");
+
+		await tap("Go back");
+
+		expect(await screen.findByText(server.apiUrl)).toBeVisible();
+	});
 });
 
 describe("leaving", () => {

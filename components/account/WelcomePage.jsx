@@ -1,10 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet } from "react-native";
 import { useHasRoom, useStyles, useTheme } from "../../hooks/useTheme.js";
-import { Card, Column, IconTile, KeyboardSafeArea, Page, Text } from "../ui/index.js";
+import { Card, Column, IconTile, KeyboardSafeArea, Page, Row, Text } from "../ui/index.js";
 
-/** The frame of the screens before sign-in: Passbell's mark beside a card with a form. */
-export default function WelcomePage({ title, message, children }) {
+/**
+ * The frame of the screens before sign-in: Passbell's mark beside a card with a form.
+ * @param [props.exit] a button beside the title
+ */
+export default function WelcomePage({ title, message, exit, children }) {
 	const { colors, tints } = useTheme();
 	const styles = useStyles(createStyles);
 	const isSideBySide = useHasRoom(880);
@@ -31,9 +34,12 @@ export default function WelcomePage({ title, message, children }) {
 					</Column>
 					<Card gap="lg" style={styles.card}>
 						<Column gap="xs">
-							<Text role="heading" size="xl" weight="bold">
-								{title}
-							</Text>
+							<Row spread>
+								<Text role="heading" size="xl" weight="bold">
+									{title}
+								</Text>
+								{exit}
+							</Row>
 							<Text tone="muted">{message}</Text>
 						</Column>
 						{children}
