@@ -69,9 +69,9 @@ function Screens() {
 	const workspace = useStore(useTablet().current, (current) => current.workspace);
 	const userId = useSession((session) => session.userId);
 
-	// The key drops every screen and dialog of the last login or tenant in a single render.
+	// The key drops every screen and dialog of the last login or workspace in a single render.
 	return (
-		<WorkspaceContext key={`${userId} ${workspace?.tenantId}`} value={workspace}>
+		<WorkspaceContext key={`${userId} ${workspace?.key}`} value={workspace}>
 			<DialogLayer>
 				<RootNavigator />
 			</DialogLayer>

@@ -1,9 +1,11 @@
-import { tenantSearch } from "./tenantSearch.js";
+import { directoryOf, matchesFor } from "./tenantSearch.js";
 
 const NAMES = ["Zia’s Kitchen", "Crêperie Hélène", "fig & Ember", "Épicerie Straße"];
 
-const search = tenantSearch(NAMES.map((name) => ({ name })));
-const namesFor = (query) => search(query).map(({ name }) => name);
+const directoryWith = (names) =>
+	directoryOf(names.map((name, place) => ({ name, id: `${place}f2a9c1e-77b0` })));
+const namesFor = (query, names = NAMES) =>
+	matchesFor(query, directoryWith(names)).map(({ tenant }) => tenant.name);
 
 test.each([
 	["CREPERIE", "Crêperie Hélène"],
@@ -12,6 +14,8 @@ test.each([
 	["mber", "fig & Ember"],
 	["zia's", "Zia’s Kitchen"],
 	["strasse", "Épicerie Straße"],
+	["2F2A", "fig & Ember"],
+	[" 2f2a9c1e-77b0 ", "fig & Ember"],
 ])("%j finds %s", (query, name) => {
 	expect(namesFor(query)).toEqual([name]);
 });
@@ -30,7 +34,15 @@ test("no query lists all from A to Z, whatever their case or accents", () => {
 });
 
 test("numbered branches are listed by their numbers", () => {
-	const [second, tenth] = [{ name: "Branch 2" }, { name: "Branch 10" }];
+	expect(namesFor("branch", ["Branch 10", "Branch 2"])).toEqual(["Branch 2", "Branch 10"]);
+});
 
-	expect(tenantSearch([tenth, second])("branch")).toEqual([second, tenth]);
+test("a branch's number is not taken for the start of an id", () => {
+	expect(namesFor("1", ["Branch 1", "Branch 2"])).toEqual(["Branch 1"]);
+});
+
+test("names that differ only in case, accents or spacing are namesakes", () => {
+	const directory = directoryWith(["Café Roma", "Pasta Bar", "cafe  roma"]);
+
+	expect(directory.map(({ hasNamesake }) => hasNamesake)).toEqual([true, true, false]);
 });

@@ -36,8 +36,9 @@ export function useClosure() {
 /** This tablet has been offline for so long that, if it is the only one, ordering has stopped. */
 export function useMayBeUnwatched() {
 	const tenant = useTenant((current) => current);
-	const watchedAt = useStore(useWorkspace().connectivity, ({ isOffline, lastUpdateAt }) =>
-		isOffline && lastUpdateAt ? toIso(lastUpdateAt) : null,
+	const { connectivity, isWatching } = useWorkspace();
+	const watchedAt = useStore(connectivity, ({ isOffline, lastUpdateAt }) =>
+		isWatching && isOffline && lastUpdateAt ? toIso(lastUpdateAt) : null,
 	);
 	return useServerTime((now) => isUnwatched({ tenant, watchedAt }, now));
 }

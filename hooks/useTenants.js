@@ -1,20 +1,42 @@
+import { concernsOf, neediestFirst } from "@passbell/domain/tenantHealth.js";
+import { directoryOf } from "@passbell/domain/tenantSearch.js";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
+import { useStore } from "zustand";
+import { useLock } from "./useLock.js";
 import { useTablet } from "./useTablet.js";
 
-/** The login's tenants. They are fetched afresh at first, and whenever `isOffline` changes. */
+/**
+ * The picker's `rows`, each `{tenant, hasNamesake, health, concerns}`, the neediest first. They are
+ * kept current for as long as someone can see them. `health` is as of `now`, and may be missing.
+ */
 export function useTenants({ isOffline }) {
-	const { tenantsQuery, queryClient } = useTablet().session;
-	const { data = [], error, isFetching, refetch } = useQuery(tenantsQuery, queryClient);
+	const { session, alerts } = useTablet();
+	const { client, query, keepCurrent } = session.tenantList;
+	const isAppOpen = useStore(alerts.appState, (state) => state !== "background");
+	const isInSight = !useLock((lock) => lock.isLocked) && isAppOpen;
+	const { data, error, refetch } = useQuery(query, client);
+	const { tenants, report } = data;
+	const now = report && Date.parse(report.serverTime);
 
-	useEffect(() => {
-		refetch();
-	}, [refetch, isOffline]);
+	// Losing or regaining the connection starts it afresh.
+	useEffect(() => (isInSight ? keepCurrent() : undefined), [isInSight, isOffline, keepCurrent]);
 
-	return {
-		tenants: data,
-		isLoading: isFetching,
-		error: isFetching ? null : error,
-		retry: () => refetch(),
-	};
+	const directory = useMemo(() => directoryOf(tenants), [tenants]);
+	const rows = useMemo(
+		() => rowsOf(directory, report?.tenants ?? [], now),
+		[directory, report, now],
+	);
+
+	return { rows, now, isLoading: !report && !error, error, retry: () => refetch() };
+}
+
+function rowsOf(directory, healths, now) {
+	const healthById = new Map(healths.map((health) => [health.id, health]));
+	return neediestFirst(
+		directory.map((entry) => {
+			const health = healthById.get(entry.tenant.id);
+			return { ...entry, health, concerns: health ? concernsOf(health, now) : [] };
+		}),
+	);
 }

@@ -7,15 +7,18 @@ export const CONNECTIVITY_CACHE = {
 	toSaved: ({ lastUpdateAt }) => ({ lastUpdateAt }),
 };
 
-/** Whether the server is in reach, and the minute (on its clock) when it last answered. */
+/**
+ * Whether the server is in reach, the minute (on its clock) when it last answered, and whether any
+ * tablet was watching the restaurant then.
+ */
 export function createConnectivityStore({ watch }) {
-	const store = createStore(() => ({ isOffline: false, lastUpdateAt: null }));
+	const store = createStore(() => ({ isOffline: false, lastUpdateAt: null, isWatched: true }));
 
 	watch.on("failure", () => store.setState({ isOffline: true }));
-	watch.on("update", ({ serverTime }) => {
+	watch.on("update", ({ serverTime, isWatched }) => {
 		// Only the minute is shown, and anything finer would rewrite the cache on every poll.
 		const lastUpdateAt = startOfMinute(Date.parse(serverTime));
-		store.setState({ isOffline: false, lastUpdateAt });
+		store.setState({ isOffline: false, lastUpdateAt, isWatched });
 	});
 
 	return store;

@@ -1,22 +1,23 @@
 import { tenantShape, textOrNull } from "@passbell/domain/api/shapes.js";
-import { ROLES } from "@passbell/domain/roles.js";
+import { alwaysWatches, ROLES } from "@passbell/domain/roles.js";
+import isEqual from "fast-deep-equal";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { createApiClient } from "../services/api/client.js";
-import { createQueryClient } from "../services/queryClient.js";
 import { createSavedValue } from "../services/storage/savedValue.js";
 import { createSignOutsStore } from "./signOutsStore.js";
+import { createTenantList } from "./tenantList.js";
 
 const TOKEN_KEY = "token";
-const TENANTS_KEY = ["tenants"];
+const TENANT_LOST = ["forbidden", "admin_login_disabled"];
 
+const NO_TENANT = { tenantId: null, tenant: null, isWatching: false, lostTenantName: null };
 const SIGNED_OUT = {
+	...NO_TENANT,
 	token: null,
 	userId: null,
 	email: null,
 	role: null,
-	tenantId: null,
-	tenant: null,
 	canSwitchTenant: false,
 };
 
@@ -28,11 +29,17 @@ const connectionShape = v.object({
 	tenantId: textOrNull,
 	// Only the chosen one. An operator's whole list can be long, and the picker fetches it anyway.
 	tenants: v.array(tenantShape),
+	isWatching: v.optional(v.boolean()),
+	lostTenantName: v.optional(textOrNull),
 	canSwitchTenant: v.boolean(),
 	biometricEnabled: v.boolean(),
 });
 
-/** Which server this tablet talks to, who is signed in, and for which tenant. */
+/**
+ * Which server this tablet talks to, who is signed in, and for which tenant.
+ * - `isWatching`: it takes that tenant's orders: it rings, prints and keeps the storefront open.
+ * - `hasExpired`, `lostTenantName`: the server has taken away the login, or only the tenant.
+ */
 export function createSessionStore(device) {
 	const { secrets, clock, log } = device;
 	const savedConnection = createSavedValue(device, "connection", connectionShape);
@@ -43,22 +50,20 @@ export function createSessionStore(device) {
 		hasExpired: false,
 	}));
 
-	// For lists that belong to the login. Each workspace has its own, for those of its tenant.
-	const queryClient = createQueryClient();
-
 	function clientOf({ apiUrl, token }, tenantId) {
 		return createApiClient({ device, apiUrl, token, tenantId, onLoginEnded: () => expire(token) });
 	}
 
+	/** The API client of the present login, for any of its tenants. */
+	const requestFor = (tenantId) => clientOf(store.getState(), tenantId);
+
+	const tenantList = createTenantList({ request: (name) => requestFor()(name), clock });
 	const signOuts = createSignOutsStore({
 		signOut: (login) => clientOf(login)("signOut"),
 		secrets,
 		clock,
 		log,
 	});
-	const fetchTenants = async () => (await clientOf(store.getState())("listTenants")).tenants;
-	const findTenant = (tenantId) =>
-		queryClient.getQueryData(TENANTS_KEY).find(({ id }) => id === tenantId);
 
 	async function update(change) {
 		store.setState(change);
@@ -67,7 +72,7 @@ export function createSessionStore(device) {
 	}
 
 	async function forgetLogin({ hasExpired }) {
-		queryClient.clear();
+		tenantList.reset([]);
 		await Promise.all([update({ ...SIGNED_OUT, hasExpired }), secrets.removeItem(TOKEN_KEY)]);
 	}
 
@@ -83,28 +88,43 @@ export function createSessionStore(device) {
 		await Promise.all([signOuts.add({ apiUrl, token }), forgetLogin({ hasExpired: false })]);
 	}
 
+	/** Most polls bring no news, and must write nothing. */
+	function takeNews(news) {
+		if (isEqual({ ...store.getState(), ...news }, store.getState())) return;
+		update(news).catch((error) => log.warn("Connection not saved", error));
+	}
+
 	return {
 		...store,
 		expire,
 		signOut,
 		signOuts,
-		fetchTenants,
-		queryClient,
-		tenantsQuery: { queryKey: TENANTS_KEY, queryFn: fetchTenants },
+		requestFor,
+		tenantList,
 
 		async restore() {
-			const { tenants, ...connection } = (await savedConnection.load()) ?? {};
+			const { tenants = [], ...connection } = (await savedConnection.load()) ?? {};
 			// The keychain outlives a reinstall, so a token counts only beside the record of its login.
 			const token = connection.userId ? await secrets.getItem(TOKEN_KEY) : null;
-			if (token) queryClient.setQueryData(TENANTS_KEY, tenants);
-			const login = token ? { token, tenant: tenants[0] ?? null } : SIGNED_OUT;
-			store.setState({ ...connection, ...login });
+			const [tenant = null] = tenants;
+			// Release 1.0.0 saved no such choice, and watched in every role.
+			const { isWatching = tenant !== null } = connection;
+			if (token) tenantList.reset(tenants);
+			store.setState({ ...connection, ...(token ? { token, tenant, isWatching } : SIGNED_OUT) });
 			await signOuts.restore();
 		},
 
-		/** The API client of the present login, for any of its tenants. */
-		requestFor: (tenantId) => clientOf(store.getState(), tenantId),
-		findTenant,
+		/** Every poll says what the login may do now, or is refused for a tenant that it has lost. */
+		followWatch(watch) {
+			watch.on("update", ({ user, tenant }) => {
+				const isWatching = store.getState().isWatching || alwaysWatches(user.role);
+				takeNews({ ...rightsOf(user), tenant, isWatching });
+			});
+			watch.on("failure", ({ code }) => {
+				if (!TENANT_LOST.includes(code)) return;
+				takeNews({ ...NO_TENANT, lostTenantName: store.getState().tenant.name });
+			});
+		},
 
 		testApiUrl: (apiUrl) => clientOf({ apiUrl })("checkHealth"),
 
@@ -122,22 +142,35 @@ export function createSessionStore(device) {
 			// The address was changed while signing in, and this token must not go to the new one.
 			if (apiUrl !== store.getState().apiUrl) return secrets.removeItem(TOKEN_KEY);
 
-			const tenant = tenants.length === 1 ? tenants[0] : null;
-			queryClient.setQueryData(TENANTS_KEY, tenants);
+			const hasOtherTenants = tenants.length > 1;
+			tenantList.reset(tenants);
 			await update({
 				token,
 				userId,
 				email,
-				role,
-				tenant,
-				tenantId: tenant?.id ?? null,
-				canSwitchTenant: role === "operator" || tenants.length > 1,
+				...rightsOf({ role, hasOtherTenants }),
+				...(hasOtherTenants ? NO_TENANT : opening(tenants[0], role)),
 				hasExpired: false,
 			});
 		},
 
-		chooseTenant: (tenantId) => update({ tenantId, tenant: findTenant(tenantId) }),
+		chooseTenant(tenantId) {
+			// With no tenant open, only the picker's report can have heard of a new role.
+			const { role } = tenantList.read().report ?? store.getState();
+			return update({ role, ...opening(tenantList.find(tenantId), role) });
+		},
+
+		/** An operator's choice. It lasts through restarts, until the tablet leaves the tenant. */
+		setWatching: (isWatching) => update({ isWatching }),
 
 		setBiometricEnabled: (biometricEnabled) => update({ biometricEnabled }),
 	};
+}
+
+function rightsOf({ role, hasOtherTenants }) {
+	return { role, canSwitchTenant: role === "operator" || hasOtherTenants };
+}
+
+function opening(tenant, role) {
+	return { tenantId: tenant.id, tenant, isWatching: alwaysWatches(role), lostTenantName: null };
 }

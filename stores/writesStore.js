@@ -124,8 +124,12 @@ export function createWritesStore({ device, api, session }) {
 
 	function followLogin({ token }, before) {
 		if (token === before.token) return;
-		if (token) keepOnly(({ tenantId }) => session.findTenant(tenantId));
+		if (token) keepOnly(({ tenantId }) => session.tenantList.find(tenantId));
 		else save();
+	}
+
+	function forgetLostTenant({ lostTenantName }, before) {
+		if (lostTenantName) keepOnly(({ tenantId }) => tenantId !== before.tenantId);
 	}
 
 	return {
@@ -135,8 +139,10 @@ export function createWritesStore({ device, api, session }) {
 		dismiss,
 
 		/** Gives a workspace its `write({name, call, subjectId, body})`. */
-		writerFor: (tenant) => (intent) =>
-			send({ ...intent, tenantId: tenant.id, tenantName: tenant.name }),
+		writerFor: (tenantStore) => (intent) => {
+			const { id, name } = tenantStore.getState().tenant;
+			return send({ ...intent, tenantId: id, tenantName: name });
+		},
 
 		onDone(listener) {
 			events.on("done", listener);
@@ -154,6 +160,7 @@ export function createWritesStore({ device, api, session }) {
 			}
 			store.subscribe(save);
 			session.subscribe(followLogin);
+			session.subscribe(forgetLostTenant);
 			all().filter(isUnsettled).forEach(findOut);
 		},
 	};

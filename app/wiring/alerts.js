@@ -25,12 +25,13 @@ export function wireAlerts({ device, session, preferences, current }) {
 	function followWorkspace({ workspace }, before) {
 		if (workspace === before.workspace) return;
 		stopWorkspaceAlerts?.();
-		stopWorkspaceAlerts =
-			workspace &&
-			startWorkspaceAlerts({ device, workspace, notifier, sounds, appState, preferences });
+		stopWorkspaceAlerts = workspace?.isWatching
+			? startWorkspaceAlerts({ device, workspace, notifier, sounds, appState, preferences })
+			: null;
 	}
 
 	return {
+		appState,
 		setup,
 		lock,
 		signedOut,

@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
+import { operatorsTablet, takeOrdersFor } from "../../dev/testing/operators.js";
 import { aVenue, settle, signedInTablet } from "../../dev/testing/testTablet.js";
 import { wait } from "../../services/wait.js";
 
@@ -132,12 +133,10 @@ describe("after a tenant switch", () => {
 	async function switchedWhileRinging() {
 		const venue = await aVenue();
 		const second = await venue.server.addRestaurant();
-		const login = await venue.server.addOperator([venue.restaurant, second]);
-		const operator = await signedInTablet(venue, { login });
-		await operator.tablet.session.chooseTenant(venue.restaurant.id);
+		const operator = await operatorsTablet(venue, second);
+		await takeOrdersFor(operator, venue.restaurant);
 		await operator.placeOrder();
-		await operator.tablet.session.chooseTenant(second.id);
-		await settle();
+		await takeOrdersFor(operator, second);
 		return { ...operator, second };
 	}
 

@@ -1,3 +1,4 @@
+import { hasAdminRights } from "@passbell/domain/roles.js";
 import { createStore } from "zustand/vanilla";
 import { createWritesApi } from "../../services/api/writesApi.js";
 import { createPreferencesStore } from "../../stores/preferencesStore.js";
@@ -19,25 +20,27 @@ export function createTablet(device) {
 	let starting = null;
 
 	function followSession() {
-		const { apiUrl, token, role, tenant } = session.getState();
+		const state = session.getState();
 		const { workspace } = current.getState();
-		if (tenant?.id === workspace?.tenantId) return;
+		const key = workspaceKey(state);
+		if (key === workspace?.key) return;
 
 		workspace?.close();
-		workspace?.eraseCache().catch((error) => device.log.warn("Cache not erased", error));
-		const onLoginEnded = () => session.expire(token);
-		current.setState({
-			workspace: tenant
-				? openWorkspace({
-						device,
-						apiUrl,
-						token,
-						role,
-						initialTenant: tenant,
-						writes,
-						onLoginEnded,
-					})
-				: null,
+		if (workspace && workspace.tenantId !== state.tenantId) workspace.eraseCache();
+		current.setState({ workspace: key ? { ...openFor(state), key } : null });
+	}
+
+	function openFor({ apiUrl, token, role, tenant, isWatching }) {
+		return openWorkspace({
+			device,
+			apiUrl,
+			token,
+			role,
+			initialTenant: tenant,
+			isWatching,
+			writes,
+			onLoginEnded: () => session.expire(token),
+			followWatch: session.followWatch,
 		});
 	}
 
@@ -67,4 +70,9 @@ export function createTablet(device) {
 			return starting;
 		},
 	};
+}
+
+/** What a workspace is built for. When that changes, another takes its place. */
+function workspaceKey({ tenant, role, isWatching }) {
+	return tenant ? [tenant.id, hasAdminRights(role), isWatching].join() : undefined;
 }

@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
+import { reloadWhenDayMoves } from "../../services/dayCheck.js";
 import { createOrderWatch } from "../../services/orderWatch.js";
 import { checkRepliesAgainstFeed } from "../../services/replyCheck.js";
 import { CANCELLATIONS_CACHE, createCancellationsStore } from "../../stores/cancellationsStore.js";
@@ -15,6 +16,7 @@ const PRUNE_INTERVAL = 10 * MINUTE;
 export function wireFeed({
 	ordersApi,
 	listen,
+	followWatch,
 	initialTenant,
 	clock,
 	storage,
@@ -36,7 +38,9 @@ export function wireFeed({
 	];
 	const watch = createOrderWatch({ api: ordersApi, listen, unfinishedIds, clock });
 
-	// These three listen first, so whoever hears of an order finds the time and the tenant current.
+	// The session listens first: a workspace that a poll closes must not claim that poll's tickets.
+	followWatch(watch);
+	// These three come next, so whoever hears of an order finds the time and the tenant current.
 	const serverClock = createServerClockStore({ watch, clock });
 	const tenant = createTenantStore({ watch, initialTenant });
 	const connectivity = createConnectivityStore({ watch });
@@ -44,6 +48,7 @@ export function wireFeed({
 	watch.on("update", rewind.keepLostOrders);
 	watch.on("update", orders.takeUpdate);
 	checkRepliesAgainstFeed({ watch, orders });
+	reloadWhenDayMoves(watch);
 
 	cache.keep("orders", orders, ORDERS_CACHE);
 	cache.keep("rewind", rewind, REWIND_CACHE);

@@ -19,8 +19,8 @@ import { wireOrders } from "./orders.js";
 import { wirePrinting } from "./printing.js";
 
 /**
- * Builds the services and stores of one tenant under one login. Switching tenant or signing out
- * throws all of it away, so a late reply lands in stores that nothing shows any more.
+ * Builds the services and stores of one tenant under one login. A change of tenant, rights or
+ * watching throws all of it away, so a late reply lands in stores that nothing shows any more.
  */
 export function openWorkspace({
 	device,
@@ -28,8 +28,10 @@ export function openWorkspace({
 	token,
 	role,
 	initialTenant,
+	isWatching,
 	writes,
 	onLoginEnded,
+	followWatch,
 }) {
 	const { appState, clock, log, storage } = device;
 	const tenantId = initialTenant.id;
@@ -38,12 +40,12 @@ export function openWorkspace({
 	const request = createApiClient({ device, apiUrl, token, tenantId, onLoginEnded });
 	const listen = ({ onNudge, onReconnect }) =>
 		listenForNudges({ device, apiUrl, token, tenantId, onNudge, onReconnect });
-	const write = writes.writerFor(initialTenant);
-	const ordersApi = createOrdersApi(request);
+	const ordersApi = createOrdersApi(request, { isWatching });
 
 	const { watch, serverClock, tenant, connectivity, orders, rewind, cancellations } = wireFeed({
 		ordersApi,
 		listen,
+		followWatch,
 		initialTenant,
 		clock,
 		storage,
@@ -52,10 +54,12 @@ export function openWorkspace({
 		beforeStart,
 		onClose,
 	});
+	const write = writes.writerFor(tenant);
 	const lists = createServerLists({ watch, cache });
 	const missedOrders = createMissedOrdersStore({ request, lists, orders, storage, log, tenantId });
 	const workspace = {
 		tenantId,
+		isWatching,
 		watch,
 		serverClock,
 		tenant,
@@ -74,6 +78,7 @@ export function openWorkspace({
 		printing: wirePrinting({
 			device,
 			tenantId,
+			isWatching,
 			request,
 			write,
 			ordersApi,
@@ -104,6 +109,7 @@ export function openWorkspace({
 
 	beforeStart(missedOrders.restored);
 	beforeStart(cache.restored());
+	beforeStart(cache.eraseUnkept());
 	onClose(cache.close);
 	onClose(lists.close);
 	return {

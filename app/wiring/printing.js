@@ -19,6 +19,7 @@ import { createReceiptWordsStore } from "../../stores/receiptWordsStore.js";
 export function wirePrinting({
 	device: tabletDevice,
 	tenantId,
+	isWatching,
 	request,
 	write,
 	ordersApi,
@@ -51,7 +52,16 @@ export function wirePrinting({
 	const receiptWords = createReceiptWordsStore({ request, lists, write });
 	const orders = createPrintableOrders({ board, jobs, api: ordersApi });
 	const driver = createPrinterDriver({ device, setup });
-	const intake = createTicketIntake({ device, records, setup, memory, jobs, orders, serverClock });
+	const intake = createTicketIntake({
+		device,
+		isWatching,
+		records,
+		setup,
+		memory,
+		jobs,
+		orders,
+		serverClock,
+	});
 	const claims = createTicketClaims({
 		device,
 		api,
@@ -77,14 +87,17 @@ export function wirePrinting({
 	const troubles = createPrintTroublesStore({ facts, jobs, orders });
 
 	orders.onReceived(intake.takeIn);
-	orders.onReceived(troubles.lookAgain);
-	facts.subscribe(troubles.lookAgain);
-	jobs.subscribe(claims.tellServer);
-	jobs.subscribe(queue.advance);
 	watch.on("update", records.restore);
 	watch.on("update", intake.lookAgain);
-	watch.on("update", claims.tellServer);
-	watch.on("update", queue.advance);
+	// A tablet that only looks leaves every ticket to those in the restaurant.
+	if (isWatching) {
+		orders.onReceived(troubles.lookAgain);
+		facts.subscribe(troubles.lookAgain);
+		jobs.subscribe(claims.tellServer);
+		jobs.subscribe(queue.advance);
+		watch.on("update", claims.tellServer);
+		watch.on("update", queue.advance);
+	}
 	beforeStart(records.restore());
 	onClose(storage.close);
 	onClose(intake.stop);

@@ -1,6 +1,7 @@
 import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
+import { takeOrdersFor } from "../../dev/testing/operators.js";
 import {
 	addPrinter,
 	aKitchen,
@@ -164,8 +165,7 @@ describe("logins and tenants", () => {
 		const other = await server.addRestaurant();
 		await setRules(other);
 		await signInAgain(rig, await server.addOperator([restaurant, other]));
-		await rig.tablet.session.chooseTenant(other.id);
-		await settle();
+		await takeOrdersFor(rig, other);
 		return other;
 	}
 
@@ -183,8 +183,7 @@ describe("logins and tenants", () => {
 		const rig = await aWaitingJob();
 		await switchToAnotherTenant(rig);
 
-		await rig.tablet.session.chooseTenant(rig.restaurant.id);
-		await settle();
+		await takeOrdersFor(rig, rig.restaurant);
 
 		expect(ticketsOn(rig.kitchen)).toMatchObject([UNMARKED]);
 	});

@@ -1,8 +1,10 @@
+import { shortId } from "@passbell/domain/tenantSearch.js";
 import { useState } from "react";
 import { timezoneLabel } from "../../constants/wording.js";
 import { useSession, useTablet } from "../../hooks/useTablet.js";
 import { useTenant } from "../../hooks/useWorkspace.js";
 import { Button, Chip, ConfirmDialog, Heading, ListRow, Page, Text } from "../ui/index.js";
+import TakingOrdersRow from "./TakingOrdersRow.jsx";
 
 const ROLE_LABELS = { staff: "Staff", admin: "Admin", operator: "Operator" };
 
@@ -11,6 +13,7 @@ export default function AccountSection() {
 	const email = useSession((state) => state.email);
 	const role = useSession((state) => state.role);
 	const { name, timezone, currency } = useTenant((tenant) => tenant);
+	const id = useTenant(shortId);
 	const [isConfirming, setIsConfirming] = useState(false);
 
 	return (
@@ -32,8 +35,9 @@ export default function AccountSection() {
 			<ListRow
 				icon="storefront-outline"
 				title={name}
-				detail={`Times in ${timezoneLabel(timezone)} · Amounts in ${currency}`}
+				detail={`Times in ${timezoneLabel(timezone)} · Amounts in ${currency} · ID ${id}`}
 			/>
+			<TakingOrdersRow />
 			<Text size="xs" tone="muted">
 				Passbell {device.appVersion}
 			</Text>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { showMessage } from "react-native-flash-message";
 import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { Button, Choices, Column, Dialog } from "../ui/index.js";
 import NoPrinters from "./NoPrinters.jsx";
 import PrinterRow from "./PrinterRow.jsx";
@@ -13,6 +14,8 @@ const LAYOUT_OPTIONS = [
 /** Works offline too, as the printers are in the restaurant. */
 export default function ReprintButton({ order }) {
 	const [isChoosing, setIsChoosing] = useState(false);
+	// A copy printed far from the kitchen would pass for the ticket that the kitchen is owed.
+	if (!useWorkspace().isWatching) return null;
 
 	return (
 		<>

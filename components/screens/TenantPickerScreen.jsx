@@ -1,6 +1,6 @@
 import { useAction } from "../../hooks/useAction.js";
 import { useSession, useTablet } from "../../hooks/useTablet.js";
-import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
+import { useIsOffline, useTenant, useWorkspace } from "../../hooks/useWorkspace.js";
 import { TenantPicker } from "../tenants/index.js";
 import { Button, RingingOrder } from "../ui/index.js";
 
@@ -11,12 +11,17 @@ export default function TenantPickerScreen({ navigation }) {
 
 function FromHeader({ onBack }) {
 	const isOffline = useIsOffline();
-	const { board } = useWorkspace();
+	const { board, isWatching } = useWorkspace();
+	const name = useTenant((tenant) => tenant.name);
 
 	return (
 		<TenantPicker
 			title="Switch restaurant"
-			message="This tablet rings and prints only for the restaurant that it shows."
+			message={
+				isWatching
+					? `This tablet takes orders for ${name}, and stops if you switch.`
+					: "Opening a restaurant only looks at it. Its own tablets go on ringing and printing."
+			}
 			exit={
 				<>
 					<RingingOrder onPress={board.highlight} />

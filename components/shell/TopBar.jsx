@@ -8,6 +8,7 @@ import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { NoticeStrip } from "../notices/index.js";
 import { OrderingControls, PausedBanner } from "../pause/index.js";
 import { TroubleDialog } from "../printers/index.js";
+import { OnlyLookingBanner } from "../tenants/index.js";
 import { Column, PillTabs, RingingOrder, Row } from "../ui/index.js";
 import OfflineBanner from "./OfflineBanner.jsx";
 import RestaurantName from "./RestaurantName.jsx";
@@ -54,6 +55,7 @@ export default function TopBar({ tabs, currentTab, onChangeTab }) {
 			</SafeAreaView>
 			<PausedBanner />
 			<OfflineBanner />
+			<OnlyLookingBanner />
 			<NoticeStrip />
 			<TroubleDialog />
 		</View>

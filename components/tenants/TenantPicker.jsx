@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useIsKeyboardUp } from "../../hooks/useIsKeyboardUp.js";
 import { useStyles } from "../../hooks/useTheme.js";
+import { SignedOutBanner } from "../alerts/index.js";
 import { Column, IconTile, KeyboardSafeArea, Row, SearchField, Text } from "../ui/index.js";
 import TenantList from "./TenantList.jsx";
 
@@ -25,6 +26,7 @@ export default function TenantPicker({ title, message, exit, isOffline = false }
 					{exit}
 				</Row>
 				{!isKeyboardUp && <Text tone="muted">{message}</Text>}
+				<SignedOutBanner />
 				<SearchField label="Search restaurants" onChangeText={setTyped} />
 				<TenantList query={query} isOffline={isOffline} />
 			</Column>
@@ -40,6 +42,6 @@ const createStyles = ({ scaled, space }) =>
 			width: "100%",
 			maxWidth: scaled(760),
 			padding: space.xl,
-			paddingBottom: 0,
+			paddingBottom: space.md,
 		},
 	});

@@ -137,3 +137,19 @@ describe("an order that rings out of sight", () => {
 		await expectAcceptInView(tablet, order);
 	});
 });
+
+test("at 600×960 with the largest text, the top bar has the restaurant's whole name", async () => {
+	const look = { width: 600, height: 960, textSize: "largest" };
+	const tablet = await demo.openTablet({ role: "operator", ...look });
+	await tap(tablet, demo.restaurant.name);
+
+	const name = tablet
+		.getByRole("button", { name: "Switch restaurant" })
+		.getByText(demo.restaurant.name);
+
+	const hiddenPart = (text) => [
+		text.scrollWidth - text.clientWidth,
+		text.scrollHeight - text.clientHeight,
+	];
+	expect(await name.evaluate(hiddenPart)).toEqual([0, 0]);
+});

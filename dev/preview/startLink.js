@@ -26,6 +26,6 @@ async function signInAs(role, session) {
 }
 
 async function isLoginAlive(session) {
-	const [check] = await Promise.allSettled([session.fetchTenants()]);
+	const [check] = await Promise.allSettled([session.requestFor()("listTenants")]);
 	return check.status === "fulfilled";
 }

@@ -13,7 +13,6 @@ const HOURS = ["Settings", "Opening hours"];
 
 export const EVERYDAY_SCENES = {
 	setup: ({ openAs }) => openAs(),
-	"tenant-picker": ({ openAs }) => openAs("operator"),
 
 	board: visit([]),
 	"board-as-staff": ({ openAs }) => openAs("staff"),

@@ -10,6 +10,7 @@ import { FEED_SCENES } from "./feedScenes.js";
 import { MONEY_SCENES } from "./moneyScenes.js";
 import { RESERVATION_SCENES } from "./reservationScenes.js";
 import { SEARCH_SCENES } from "./searchScenes.js";
+import { OPERATOR_SCENES } from "./operatorScenes.js";
 import { createStage } from "./stage.js";
 import { TROUBLE_SCENES } from "./troubleScenes.js";
 import { WRITE_SCENES } from "./writeScenes.js";
@@ -38,6 +39,7 @@ const scenes = Object.entries({
 	...RESERVATION_SCENES,
 	...FEED_SCENES,
 	...MONEY_SCENES,
+	...OPERATOR_SCENES,
 	...WRITE_SCENES,
 	...TROUBLE_SCENES,
 }).filter(([name]) => name.includes(filter));

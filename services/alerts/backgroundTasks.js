@@ -11,8 +11,8 @@ export function createBackgroundTasks({ clock, current, startTablet }) {
 
 	function untilOffDuty() {
 		return new Promise((resolve) => {
-			if (!current.getState().workspace) resolve();
-			else current.subscribe(({ workspace }) => workspace || resolve());
+			if (!current.getState().workspace?.isWatching) resolve();
+			else current.subscribe(({ workspace }) => workspace?.isWatching || resolve());
 		});
 	}
 

@@ -3,7 +3,7 @@ import { subscribeToAll } from "../subscribeToAll.js";
 import { createInTurn } from "./inTurn.js";
 
 /**
- * Keeps the background work going and the screen on while a workspace is open. The screen also
+ * Keeps the background work going and the screen on while a workspace watches. The screen also
  * stays on until someone has seen that the server signed the tablet out.
  */
 export function keepRunning({
@@ -32,11 +32,12 @@ export function keepRunning({
 	function follow() {
 		const { isStarted, workspace } = current.getState();
 		if (!isStarted) return;
-		if (!workspace) inTurn(backgroundWork.stop);
+		const isWatching = Boolean(workspace?.isWatching);
+		if (!isWatching) inTurn(backgroundWork.stop);
 		// Android lets only the app in front start a service or hold the screen.
 		if (appState.getState() !== "active") return;
-		inTurn(() => keepScreenAwake(Boolean(workspace) || signedOut.getState().isUnseen));
-		if (workspace) inTurn(startBackgroundWork);
+		inTurn(() => keepScreenAwake(isWatching || signedOut.getState().isUnseen));
+		if (isWatching) inTurn(startBackgroundWork);
 	}
 
 	subscribeToAll([current, appState, signedOut], follow);

@@ -98,6 +98,12 @@ export const SIGNED_OUT = {
 	body: "Open Passbell and sign in to get orders.",
 };
 
+export const TENANT_LOST = {
+	...SIGNED_OUT,
+	title: "This tablet has lost its restaurant",
+	body: "Open Passbell and choose a restaurant to get orders.",
+};
+
 export const TEST_ALERT = {
 	id: "test",
 	sound: "newOrder",

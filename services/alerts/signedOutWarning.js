@@ -1,8 +1,8 @@
 import { subscribeToAll } from "../subscribeToAll.js";
 import { createRepeatingAlarm } from "./alarm.js";
-import { SIGNED_OUT } from "./messages.js";
+import { SIGNED_OUT, TENANT_LOST } from "./messages.js";
 
-/** Warns from when the server ends the login until someone has seen that. */
+/** Warns from when the server takes away the login or its tenant until someone has seen that. */
 export function startSignedOutWarning({
 	clock,
 	notifier,
@@ -20,13 +20,14 @@ export function startSignedOutWarning({
 		appState,
 	});
 
-	// A run that died while signing out has left its repeating notifications behind.
-	if (!session.getState().token) notifier.clear();
+	// A run that died as it stopped watching has left its repeating notifications behind.
+	if (!session.getState().isWatching) notifier.clear();
 
 	subscribeToAll([current, appState, signedOut], () => {
 		// A closing workspace clears every notification, so the warning waits until it has gone.
 		const isDue = signedOut.getState().isUnseen && !current.getState().workspace;
-		alarm.ringFor(isDue ? SIGNED_OUT : null);
+		const message = session.getState().token ? TENANT_LOST : SIGNED_OUT;
+		alarm.ringFor(isDue ? message : null);
 		if (!isDue) notifier.dismiss(SIGNED_OUT.id);
 	});
 }

@@ -6,7 +6,6 @@ import axios from "axios";
 import { is, unknown } from "valibot";
 
 const TIMEOUT = 10 * SECOND;
-const LOGIN_ENDED = ["unauthenticated", "admin_login_disabled"];
 
 /** Passbell's server did not answer, so a write may or may not have happened. */
 export class NoReply extends Error {
@@ -60,7 +59,7 @@ export function createApiClient({ device, apiUrl, token, tenantId, onLoginEnded 
 		if (!is(errorShape, data)) throw new NoReply("This address didn’t answer as a Passbell server");
 
 		const { code, message, fields } = data.error;
-		if (LOGIN_ENDED.includes(code)) onLoginEnded?.();
+		if (code === "unauthenticated") onLoginEnded?.();
 		throw new Refusal(code, message, fields);
 	};
 }

@@ -8,7 +8,16 @@ import { printersFor } from "@passbell/domain/printing/mappings.js";
 const MAX_JOBS_PER_PRINTER = 50;
 
 /** Queues a job for each due ticket that this tablet serves, and drops those no longer wanted. */
-export function createTicketIntake({ device, records, setup, memory, jobs, orders, serverClock }) {
+export function createTicketIntake({
+	device,
+	isWatching,
+	records,
+	setup,
+	memory,
+	jobs,
+	orders,
+	serverClock,
+}) {
 	let isStopped = false;
 
 	/** Jobs are queued before the claim is sent, so that a lost reply can't lose the ticket. */
@@ -17,7 +26,7 @@ export function createTicketIntake({ device, records, setup, memory, jobs, order
 		if (!isRestored || !orders.areCurrent() || isStopped) return;
 		const now = serverClock.now();
 		jobs.revise((job) => reviewed(job, orders.find(job.orderId), now));
-		jobs.add(jobsFor(received, deviceId, now));
+		if (isWatching) jobs.add(jobsFor(received, deviceId, now));
 		memory.learnFrom(received, deviceId);
 	}
 

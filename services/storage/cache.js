@@ -8,6 +8,7 @@ export function createCache({ device, tenantId }) {
 	const { clock, log, storage } = device;
 	const prefix = `cache/${tenantId}/`;
 	const restoring = [];
+	const keptKeys = new Set();
 	let isClosed = false;
 
 	async function load(savedValue, restore) {
@@ -48,7 +49,17 @@ export function createCache({ device, tenantId }) {
 			saveOnChange(savedValue, subscribe, toSaved),
 		);
 		restoring.push(restored);
+		keptKeys.add(prefix + name);
 		return restored;
+	}
+
+	async function eraseWhere(shouldErase) {
+		try {
+			const ownKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+			await Promise.all(ownKeys.filter(shouldErase).map((key) => storage.removeItem(key)));
+		} catch (error) {
+			log.warn("Cache not erased", error);
+		}
 	}
 
 	return {
@@ -74,10 +85,9 @@ export function createCache({ device, tenantId }) {
 			isClosed = true;
 		},
 
-		async erase() {
-			const keys = await storage.getAllKeys();
-			const ownKeys = keys.filter((key) => key.startsWith(prefix));
-			await Promise.all(ownKeys.map((key) => storage.removeItem(key)));
-		},
+		erase: () => eraseWhere(() => true),
+
+		/** Erases the copies that nothing keeps any more, such as the sales of a former admin. */
+		eraseUnkept: () => eraseWhere((key) => !keptKeys.has(key)),
 	};
 }
