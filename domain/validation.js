@@ -8,6 +8,8 @@ export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 1000;
 
 const MAX_AMOUNT = 1_000_000_000;
+// At least this many of each object, and never all of a flood.
+const UNKNOWN_FIELDS_NAMED = 20;
 const NOT_AN_OBJECT = "Expected a JSON object";
 
 // PostgreSQL can store neither a NUL nor half of an emoji. With the u flag, whole pairs don't match.
@@ -143,8 +145,16 @@ export function record(fields) {
 
 /** An object with these fields. Any other is refused, as it may be an allergy under another name. */
 export function strictRecord(fields) {
-	const message = ({ path }) => (path ? `There is no field named "${path[0].key}"` : NOT_AN_OBJECT);
-	return tidied(withEvery(fields), v.strictObject(fields, message));
+	const noSuchField = (key) => `There is no field named "${key}"`;
+	const message = ({ path }) => (path ? noSuchField(path[0].key) : NOT_AN_OBJECT);
+
+	// valibot stops at the first. Any issue's path starts at the object as it was sent.
+	const nameEveryUnknownField = v.rawCheck(({ dataset, addIssue }) => {
+		const step = dataset.issues?.[0].path?.[0];
+		const unknown = Object.keys(step?.input ?? {}).filter((key) => !Object.hasOwn(fields, key));
+		for (const key of unknown) addIssue({ message: noSuchField(key), path: [{ ...step, key }] });
+	});
+	return v.pipe(tidied(withEvery(fields), v.strictObject(fields, message)), nameEveryUnknownField);
 }
 
 /** `first` for input that `isFirst` picks, and `second` for any other. */
@@ -166,8 +176,7 @@ function withEvery(fields) {
 	return (value) => {
 		// valibot would take a list for an object.
 		if (typeof value !== "object" || value === null || Array.isArray(value)) return null;
-		// One name too many is enough to find an unknown one, however many were sent.
-		const sent = Object.keys(value).slice(0, names.length + 1);
+		const sent = Object.keys(value).slice(0, names.length + UNKNOWN_FIELDS_NAMED);
 		return Object.fromEntries([...names, ...sent].map((name) => [name, value[name]]));
 	};
 }

@@ -39,10 +39,16 @@ test.each([
 	]);
 });
 
-test("an unknown field is found after every known one", () => {
+test("every unknown field is named, even after all the known ones", () => {
 	const order = anOrderRequest(withItem({ ...parsed().items[0], allergens: "Nuts", spice: 3 }));
 
-	expect(Object.keys(faultsIn(newOrderSchema, order))).toEqual(["items[0].allergens"]);
+	expect(Object.keys(faultsIn(newOrderSchema, order))).toEqual(["items[0].allergens", "items[0].spice"]);
+});
+
+test("a flood of unknown fields is not named one by one", () => {
+	const flood = Object.fromEntries(Array.from({ length: 5000 }, (_, n) => [`field${n}`, n]));
+
+	expect(Object.keys(faultsIn(newOrderSchema, anOrderRequest(flood))).length).toBeLessThan(50);
 });
 
 test("a blank modifier is dropped, and the order kept", () => {
