@@ -42,7 +42,10 @@ test.each([
 test("every unknown field is named, even after all the known ones", () => {
 	const order = anOrderRequest(withItem({ ...parsed().items[0], allergens: "Nuts", spice: 3 }));
 
-	expect(Object.keys(faultsIn(newOrderSchema, order))).toEqual(["items[0].allergens", "items[0].spice"]);
+	expect(Object.keys(faultsIn(newOrderSchema, order))).toEqual([
+		"items[0].allergens",
+		"items[0].spice",
+	]);
 });
 
 test("a flood of unknown fields is not named one by one", () => {

@@ -1,6 +1,7 @@
 import { CALLS, isRead } from "@passbell/domain/api/calls.js";
 import { parse } from "@passbell/domain/validation.js";
 import { writeIdSchema } from "@passbell/domain/writes.js";
+import { replyFromBeforeUpgrade } from "../idempotency/earlierKeys.js";
 import { onlyOnce } from "../idempotency/onlyOnce.js";
 import { answerRepeat, recordOf } from "../writeIds/repeats.js";
 import { createGuards, credentialsIn } from "./access.js";
@@ -34,7 +35,22 @@ export function createApi({ storage, limits, clock }) {
 	}
 
 	/** Resolves to the call's reply, or rejects with a Refusal. */
-	async function answer(name, { caller, id, query, body, headers, address }) {
+	async function answer(name, input) {
+		try {
+			return await checkAndHandle(name, input);
+		} catch (error) {
+			const call = CALLS[name];
+			if (!call.creates || !["invalid", "key_reused"].includes(error.code)) throw error;
+			const { caller, headers, body } = input;
+			const stored = storage.ofTenant(caller.restaurant.tenant.id);
+			const key = headers["idempotency-key"];
+			const firstReply = await replyFromBeforeUpgrade({ key, call, body }, stored);
+			if (!firstReply) throw error;
+			return firstReply;
+		}
+	}
+
+	async function checkAndHandle(name, { caller, id, query, body, headers, address }) {
 		const call = CALLS[name];
 		const request = {
 			caller,

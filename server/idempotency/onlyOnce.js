@@ -10,14 +10,10 @@ export function onlyOnce({ key, path, body }, handle) {
 	const keyHash = sha256(key);
 	const hashOf = (fields) => sha256(JSON.stringify([path, body], fields));
 
-	// Keys stored by 1.0.0 have their fields in one direction or the other.
-	const isRepeatOf = ({ fields, requestHash }) =>
-		[fields, fields.toReversed()].some((names) => hashOf(names).equals(requestHash));
-
 	return async (context) => {
 		const { idempotencyKeys } = context.stored;
 		const first = await idempotencyKeys.find(keyHash);
-		if (first && isRepeatOf(first)) return first.reply;
+		if (first?.requestHash.equals(hashOf(first.fields))) return first.reply;
 		if (first) throw new Refusal("key_reused", "This Idempotency-Key was used for another request");
 
 		const reply = await handle(context);
