@@ -2,7 +2,6 @@ import { namesOn } from "@passbell/domain/dishes/soldOut.js";
 import { lineTotal } from "@passbell/domain/money.js";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { dotted } from "../../constants/wording.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useMoney } from "../../hooks/useWorkspace.js";
 import { SoldOutChip, SoldOutDialog } from "../dishes/index.js";
@@ -50,11 +49,17 @@ function Item({ item, requestedFor, onPress }) {
 					</Text>
 					<SoldOutChip item={item} requestedFor={requestedFor} />
 				</Row>
-				{item.modifiers.length > 0 && <Text tone="muted">{dotted(...item.modifiers)}</Text>}
+				{item.modifiers.map((modifier, position) => (
+					<Text key={position} size="lg">
+						{modifier}
+					</Text>
+				))}
 				{item.note && (
 					<Row gap="xs">
-						<Icon name="chatbubble" size="sm" tone="brand" />
-						<Text tone="brand">{item.note}</Text>
+						<Icon name="chatbubble" size="md" tone="brand" />
+						<Text size="lg" tone="brand">
+							{item.note}
+						</Text>
 					</Row>
 				)}
 			</Column>

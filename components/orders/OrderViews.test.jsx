@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import { fill, killApp, openApp, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
 import { aVenue, reconnect } from "../../dev/testing/testTablet.js";
 import { cancelElsewhere, moveElsewhere, TO_READY } from "../../dev/testing/webAdmin.js";
@@ -21,9 +22,19 @@ describe("Order detail", () => {
 			items: [{ ...item, modifiers: ["Pickles", "Mild"], note: "Cut in half" }],
 		});
 
-		for (const fact of ["2×", "Lamb flatbread", "Pickles · Mild", "Cut in half"]) {
+		for (const fact of ["2×", "Lamb flatbread", "Pickles", "Mild", "Cut in half"]) {
 			expect(await screen.findByText(fact)).toBeVisible();
 		}
+	});
+
+	test("sets a modifier in the size and colour of its dish", async () => {
+		await openDetailOf({
+			items: [{ name: "Burger", qty: 1, unitPrice: 900, modifiers: ["NO onion"] }],
+		});
+
+		const { fontSize, color } = StyleSheet.flatten((await screen.findByText("Burger")).props.style);
+
+		expect(screen.getByText("NO onion")).toHaveStyle({ fontSize, color });
 	});
 
 	test("spells out an allergy", async () => {
@@ -56,9 +67,9 @@ describe("Order detail", () => {
 
 	test("keeps an undone move in the timeline", async () => {
 		await placeAndMove(await openApp(), {}, TO_READY);
-		await tap(/^Undo/);
-
 		await tap("#1");
+
+		await tap(/^Undo/);
 
 		expect(await screen.findByText("Ready undone")).toBeVisible();
 	});
