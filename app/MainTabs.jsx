@@ -19,7 +19,12 @@ const Tabs = createBottomTabNavigator();
 
 const TABS = [
 	{ name: "Orders", icon: "receipt-outline", screen: OrdersScreen },
-	{ name: "Awaiting Payment", icon: "wallet-outline", screen: AwaitingPaymentScreen },
+	{
+		name: "Awaiting Payment",
+		shortName: "Payment",
+		icon: "wallet-outline",
+		screen: AwaitingPaymentScreen,
+	},
 	{ name: "Reservations", icon: "calendar-outline", screen: ReservationsScreen },
 	{ name: "Sales", icon: "stats-chart-outline", screen: SalesScreen, adminOnly: true },
 	{ name: "Zones", icon: "bicycle-outline", screen: ZonesScreen, adminOnly: true },

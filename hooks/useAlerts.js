@@ -19,6 +19,12 @@ export function useSound() {
 	return [isSoundOn, setSoundOn];
 }
 
+export function useOpenSystemSettings() {
+	const { notifications } = useTablet().device;
+	const [openSettings] = useAction(() => notifications.openSettings());
+	return openSettings;
+}
+
 /** Do Not Disturb can change with the app in front, and the system sends no event for it. */
 export function useFreshAlertSetup() {
 	const { alerts, device } = useTablet();

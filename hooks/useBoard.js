@@ -3,8 +3,8 @@ import {
 	averagePrepMinutes,
 	beganSince,
 	LANES,
-	oldestFirst,
 	passesFilters,
+	turnIn,
 } from "@passbell/domain/orders/board.js";
 import { isLeftOver, unpaidFirst } from "@passbell/domain/orders/finishing.js";
 import { punctuality } from "@passbell/domain/orders/promise.js";
@@ -43,7 +43,7 @@ export function useLaneOrderIds(lane) {
 		useShallow((state) =>
 			ordersInLanes(state)
 				.filter((order) => LANES[lane].includes(shownStatus(state, order)) && passes(order))
-				.sort(oldestFirst)
+				.sort(turnIn(lane))
 				.map((order) => order.id),
 		),
 	);
@@ -54,6 +54,21 @@ export function useShownOrder(id) {
 	const order = useOrders(({ byId }) => byId.get(id));
 	const status = useOrders((state) => order && shownStatus(state, order));
 	return useMemo(() => order && { ...order, status }, [order, status]);
+}
+
+/** The order that this tablet moved last, or null once that is no longer its last move. */
+export function useLastMovedOrder() {
+	const lastMove = useStore(useWorkspace().board, (board) => board.lastMove);
+	const order = useShownOrder(lastMove?.orderId);
+	return order && order.status === lastMove.status ? order : null;
+}
+
+/** The prep time that staff have set for a new order, if any. */
+export function useChosenPrepMinutes({ id, status }) {
+	const { board } = useWorkspace();
+	return useStore(board, ({ prepMinutesById }) =>
+		status === "new" ? prepMinutesById[id] : undefined,
+	);
 }
 
 /** "2:59" in a new order's last three minutes, and otherwise null. */

@@ -24,6 +24,12 @@ export function useHasRoom(width) {
 	return useWindowDimensions().width >= theme.scaled(width);
 }
 
+/** A small tablet in landscape, where every line of height counts. */
+export function useIsShort() {
+	const theme = useTheme();
+	return useWindowDimensions().height < theme.scaled(700);
+}
+
 export function useIsLandscape() {
 	const { width, height } = useWindowDimensions();
 	return width > height;

@@ -7,6 +7,8 @@ import { createStore } from "zustand/vanilla";
  * - `openedIds`: the orders whose detail is open, the topmost last.
  * - `paymentQuestion`: `{orderId, status}` of the move that waits on "Has it been paid?".
  * - `scrolledAwayIds`: the cards of the New lane that are off screen.
+ * - `prepMinutesById`: the prep times that staff have set, for Accept to promise.
+ * - `lastMove`: `{orderId, status}` of this tablet's last move, for Undo.
  */
 export function createBoardStore() {
 	const store = createStore(() => ({
@@ -15,6 +17,8 @@ export function createBoardStore() {
 		openedIds: [],
 		paymentQuestion: null,
 		scrolledAwayIds: [],
+		prepMinutesById: {},
+		lastMove: null,
 	}));
 	const openedBesides = (orderId) => store.getState().openedIds.filter((id) => id !== orderId);
 
@@ -32,6 +36,12 @@ export function createBoardStore() {
 
 		askAboutPayment: (orderId, status) => store.setState({ paymentQuestion: { orderId, status } }),
 		stopAskingAboutPayment: () => store.setState({ paymentQuestion: null }),
+
+		choosePrepMinutes: (orderId, minutes) =>
+			store.setState(({ prepMinutesById }) => ({
+				prepMinutesById: { ...prepMinutesById, [orderId]: minutes },
+			})),
+		noteMove: (orderId, status) => store.setState({ lastMove: { orderId, status } }),
 
 		noteScrolledAway(ids) {
 			if (!isEqual(ids, store.getState().scrolledAwayIds)) store.setState({ scrolledAwayIds: ids });

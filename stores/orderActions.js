@@ -8,7 +8,7 @@ import { reviewOrderWrite } from "./orderReviews.js";
 export const LEFT_OVER = "leftOver";
 
 /** What staff can do to an order. Each action rejects with a message to show when it is not done. */
-export function createOrderActions({ api, write, orders, tenant, serverClock }) {
+export function createOrderActions({ api, write, orders, tenant, serverClock, onMove }) {
 	const latest = (id) => orders.getState().byId.get(id);
 
 	function willHold({ requestedFor }, { status, prepMinutes }) {
@@ -40,6 +40,7 @@ export function createOrderActions({ api, write, orders, tenant, serverClock }) 
 
 	/** @param {{status: string, prepMinutes?: number}} body */
 	function move(order, body) {
+		onMove(order.id, body.status);
 		return send(order, { name: moveName(order, body.status), call: "moveOrder", body });
 	}
 

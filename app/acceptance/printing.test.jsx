@@ -36,8 +36,8 @@ test("with an on-accept rule, Accept prints one ticket and Reprint prints it aga
 	const { printer } = await openKitchen();
 
 	await tap("Accept order 1");
-	await lane("Accepted").findByText("Printed");
 	await tap(/#1/);
+	await screen.findByText("Printed");
 	await tap("Reprint");
 	await tap("Print on Kitchen");
 	await until(printer, ({ papers }) => papers.length === 2);

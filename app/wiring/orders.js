@@ -4,9 +4,17 @@ import { createOrderSearch } from "../../stores/orderSearch.js";
 
 /** What staff see of the orders and do to them. */
 export function wireOrders({ ordersApi, write, orders, tenant, serverClock }) {
+	const board = createBoardStore();
 	return {
-		orderActions: createOrderActions({ api: ordersApi, write, orders, tenant, serverClock }),
-		board: createBoardStore(),
+		orderActions: createOrderActions({
+			api: ordersApi,
+			write,
+			orders,
+			tenant,
+			serverClock,
+			onMove: board.noteMove,
+		}),
+		board,
 		orderSearch: createOrderSearch({ api: ordersApi }),
 	};
 }

@@ -1,7 +1,7 @@
 import { useAction } from "../../hooks/useAction.js";
 import { useSound } from "../../hooks/useAlerts.js";
 import { useHasAdminRights, useTablet } from "../../hooks/useTablet.js";
-import { Banner, Button, Heading, ListRow, Page, SwitchRow } from "../ui/index.js";
+import { Banner, Button, Heading, ListRow, Page, StatusLine, SwitchRow } from "../ui/index.js";
 import ReadyForService from "./ReadyForService.jsx";
 import SoundOffBanner from "./SoundOffBanner.jsx";
 
@@ -36,7 +36,13 @@ export default function AlertsSection() {
 function SoundSetting() {
 	const hasAdminRights = useHasAdminRights();
 	const [isSoundOn, setSoundOn] = useSound();
-	if (!hasAdminRights) return <SoundOffBanner inset />;
+	if (!hasAdminRights) {
+		return (
+			<StatusLine inset>
+				<SoundOffBanner />
+			</StatusLine>
+		);
+	}
 
 	return (
 		<SwitchRow

@@ -1,9 +1,6 @@
-import { useAction } from "../../hooks/useAction.js";
-import { useTablet } from "../../hooks/useTablet.js";
+import { useOpenSystemSettings } from "../../hooks/useAlerts.js";
 import { Button } from "../ui/index.js";
 
 export default function OpenSettingsButton() {
-	const { notifications } = useTablet().device;
-	const [openSettings] = useAction(() => notifications.openSettings());
-	return <Button label="Open system settings" onPress={openSettings} />;
+	return <Button label="Open system settings" onPress={useOpenSystemSettings()} />;
 }

@@ -1,50 +1,48 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { useHasRoom, useIsLandscape, useStyles } from "../../hooks/useTheme.js";
+import { StyleSheet, View } from "react-native";
+import { useHasRoom, useIsShort, useStyles } from "../../hooks/useTheme.js";
 import { DishesButton } from "../dishes/index.js";
 import { LaterButton } from "../later/index.js";
 import { OrderingBadges } from "../pause/index.js";
 import { SearchDialog } from "../search/index.js";
-import { Button, Column, Row } from "../ui/index.js";
-import BoardFilters from "./BoardFilters.jsx";
+import { Button, Row } from "../ui/index.js";
+import FilterButton from "./FilterButton.jsx";
+import FilterTabs from "./FilterTabs.jsx";
 import GlanceStrip from "./GlanceStrip.jsx";
+import UndoLastMove from "./UndoLastMove.jsx";
 
-/** One row in landscape and two in portrait, with room kept for the badges so that nothing moves. */
+/** It never wraps, so a button or a badge that comes or goes moves no card under a finger. */
 export default function BoardToolbar() {
 	const styles = useStyles(createStyles);
-	const isLandscape = useIsLandscape();
-	const hasRoomForBadgeLabels = useHasRoom(920) || !isLandscape;
-	const hasRoomForButtonLabels = useHasRoom(isLandscape ? 1180 : 620);
-	const [dialog, setDialog] = useState(null);
-	const close = () => setDialog(null);
+	const isShort = useIsShort();
+	const isOneRow = useHasRoom(700);
+	const hasRoomForTabs = useHasRoom(1260);
+	const buttonLook = { bare: true, stacked: !useHasRoom(940) };
+	const [isSearching, setIsSearching] = useState(false);
 
 	return (
-		<Column style={styles.toolbar}>
-			<Row wrap>
-				<Row gap="md" style={styles.glance}>
-					<GlanceStrip gap={hasRoomForBadgeLabels ? "xl" : "md"} />
-					<OrderingBadges iconOnly={!hasRoomForBadgeLabels} />
-				</Row>
-				<LaterButton />
-				{isLandscape && <BoardFilters />}
-				<Row>
-					<DishesButton isShort={!hasRoomForButtonLabels} />
-					<Button
-						label="Search"
-						icon="search"
-						iconOnly={!hasRoomForButtonLabels}
-						onPress={() => setDialog("search")}
-					/>
-				</Row>
+		<View style={[styles.toolbar, isOneRow && styles.oneRow, !isShort && styles.roomy]}>
+			<Row gap="md" style={styles.glance}>
+				<GlanceStrip />
+				<OrderingBadges />
+				<UndoLastMove {...buttonLook} />
 			</Row>
-			{!isLandscape && <BoardFilters />}
-			{dialog === "search" && <SearchDialog onClose={close} />}
-		</Column>
+			<Row gap="xs" style={styles.buttons}>
+				<LaterButton {...buttonLook} />
+				{hasRoomForTabs ? <FilterTabs /> : <FilterButton {...buttonLook} />}
+				<DishesButton {...buttonLook} />
+				<Button label="Search" icon="search" onPress={() => setIsSearching(true)} {...buttonLook} />
+			</Row>
+			{isSearching && <SearchDialog onClose={() => setIsSearching(false)} />}
+		</View>
 	);
 }
 
-const createStyles = ({ space }) =>
+const createStyles = ({ space, touch }) =>
 	StyleSheet.create({
-		toolbar: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-		glance: { flexGrow: 1 },
+		toolbar: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: 2 },
+		oneRow: { flexDirection: "row", justifyContent: "space-between" },
+		roomy: { paddingTop: space.md, paddingBottom: space.md },
+		buttons: { justifyContent: "flex-end" },
+		glance: { flexShrink: 1, minHeight: touch },
 	});

@@ -6,13 +6,13 @@ import { useScrolledAway } from "../../hooks/useOutOfSight.js";
 import { useScrollToHighlight } from "../../hooks/useScrollToHighlight.js";
 import { useSlideGuard } from "../../hooks/useSlideGuard.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
-import { Caption, Chip, Row, TapGuard } from "../ui/index.js";
+import { Caption, Row, TapGuard } from "../ui/index.js";
 import OrderCard from "./OrderCard.jsx";
 import UnreadableCards from "./UnreadableCards.jsx";
 
 const keyOf = (id) => id;
 
-export default function Lane({ lane, onReveal }) {
+export default function Lane({ lane, cardWidth, onReveal }) {
 	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
 	const { label, tone } = LANE_LOOKS[lane];
@@ -24,22 +24,22 @@ export default function Lane({ lane, onReveal }) {
 	const renderCard = useCallback(
 		({ item }) => (
 			<TapGuard among={guard} showing={item}>
-				<View ref={cardRef(item)}>
-					<OrderCard orderId={item} />
+				<View ref={cardRef(item)} role="article">
+					<OrderCard orderId={item} width={cardWidth} />
 				</View>
 			</TapGuard>
 		),
-		[guard, cardRef],
+		[guard, cardRef, cardWidth],
 	);
 
 	return (
 		<View role="region" aria-label={`${label} lane`} style={styles.lane}>
 			<Row style={styles.header}>
 				<View style={[styles.dot, { backgroundColor: colors[tone] }]} />
-				<Caption role="heading" tone="text" numberOfLines={1} style={styles.name}>
+				<Caption role="heading" tone="text" numberOfLines={1}>
 					{label}
 				</Caption>
-				<Chip label={ids.length} tone={tone} />
+				<Caption tone={tone}>{ids.length}</Caption>
 			</Row>
 			<View ref={viewportRef} style={styles.viewport}>
 				<FlatList
@@ -61,9 +61,8 @@ export default function Lane({ lane, onReveal }) {
 const createStyles = ({ space }) =>
 	StyleSheet.create({
 		lane: { flex: 1 },
-		header: { padding: space.xs },
+		header: { paddingHorizontal: space.xs, paddingTop: space.xs, paddingBottom: 2 },
 		dot: { width: 8, height: 8, borderRadius: 4 },
-		name: { flex: 1 },
 		viewport: { flex: 1 },
 		cards: { padding: space.xs, paddingBottom: space.lg, gap: space.sm },
 	});

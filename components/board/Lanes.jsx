@@ -1,5 +1,5 @@
 import { memo, useRef } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useHasRoom, useStyles, useTheme } from "../../hooks/useTheme.js";
 import { useLaneNames } from "../../hooks/useBoard.js";
 import Lane from "./Lane.jsx";
@@ -9,11 +9,12 @@ const SCROLLING_LANE = 228;
 
 /** The lanes share the width where all fit, and scroll sideways where they do not. */
 function Lanes() {
-	const { scaled } = useTheme();
+	const { scaled, space } = useTheme();
 	const styles = useStyles(createStyles);
 	const lanes = useLaneNames();
 	const allFit = useHasRoom(lanes.length * NARROWEST_LANE);
-	const laneWidth = scaled(SCROLLING_LANE);
+	const sharedWidth = useWindowDimensions().width - 2 * space.md;
+	const laneWidth = allFit ? sharedWidth / lanes.length : scaled(SCROLLING_LANE);
 	const scrollView = useRef(null);
 
 	return (
@@ -22,13 +23,16 @@ function Lanes() {
 			horizontal
 			scrollEnabled={!allFit}
 			style={styles.board}
-			contentContainerStyle={[styles.lanes, { width: allFit ? "100%" : lanes.length * laneWidth }]}
+			contentContainerStyle={[
+				styles.lanes,
+				{ width: allFit ? "100%" : lanes.length * laneWidth + 2 * space.md },
+			]}
 		>
 			{lanes.map((lane, position) => (
 				<Lane
 					key={lane}
 					lane={lane}
-
+					cardWidth={laneWidth - 2 * space.xs}
 					onReveal={() => scrollView.current?.scrollTo({ x: allFit ? 0 : position * laneWidth })}
 				/>
 			))}

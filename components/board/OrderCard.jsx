@@ -8,16 +8,19 @@ import { useShownOrder } from "../../hooks/useBoard.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
 import { useServerTime, useWorkspace } from "../../hooks/useWorkspace.js";
 import { Tappable } from "../ui/index.js";
-import CardActions from "./CardActions.jsx";
+import CardChips from "./CardChips.jsx";
+import CardFoot from "./CardFoot.jsx";
+import { useDensity } from "./density.js";
 import OrderSummary from "./OrderSummary.jsx";
 import Pulse from "./Pulse.jsx";
 
-function OrderCard({ orderId }) {
+function OrderCard({ orderId, width }) {
 	const { colors } = useTheme();
+	const density = useDensity(width);
 	const styles = useStyles(createStyles);
 	const { board } = useWorkspace();
 	const order = useShownOrder(orderId);
-	const timing = useServerTime((now) => order && punctuality(order, now));
+	const isLate = useServerTime((now) => order && punctuality(order, now) === "late");
 	const isRunningOut = useServerTime((now) => order && answerCountdown(order, now) !== null);
 	const isHighlighted = useStore(board, ({ highlight }) => highlight?.orderId === orderId);
 	if (!order) return null;
@@ -28,10 +31,12 @@ function OrderCard({ orderId }) {
 		return false;
 	}
 
+	const open = () => board.openOrder(orderId);
+	const { padding, gap } = density;
 	const isNew = order.status === "new";
 	const outline = [
-		(isNew || timing === "dueSoon") && styles.amber,
-		(isRunningOut || timing === "late") && styles.late,
+		isNew && styles.amber,
+		(isRunningOut || isLate) && styles.late,
 		isHighlighted && styles.highlighted,
 	];
 
@@ -43,12 +48,13 @@ function OrderCard({ orderId }) {
 				<Tappable
 					accessibilityHint="Opens the order"
 					aria-selected={isHighlighted}
-					onPress={() => board.openOrder(orderId)}
-					style={styles.summary}
+					onPress={open}
+					style={{ paddingHorizontal: padding, paddingVertical: 2 * gap, gap: gap + 2 }}
 				>
-					<OrderSummary order={order} timing={timing} />
+					<OrderSummary order={order} density={density} />
+					<CardChips order={order} width={width - 2 * padding} />
 				</Tappable>
-				<CardActions order={order} />
+				<CardFoot order={order} density={density} onOpen={open} />
 			</View>
 		</View>
 	);
@@ -56,10 +62,10 @@ function OrderCard({ orderId }) {
 
 export default memo(OrderCard);
 
-const createStyles = ({ colors, radius, space }) =>
+const createStyles = ({ colors, radius }) =>
 	StyleSheet.create({
 		card: {
-			borderRadius: radius.lg,
+			borderRadius: radius.md,
 			borderWidth: 1,
 			borderColor: colors.line,
 			backgroundColor: colors.card,
@@ -75,5 +81,4 @@ const createStyles = ({ colors, radius, space }) =>
 			backgroundColor: colors.raised,
 		},
 		bar: { height: 3 },
-		summary: { paddingHorizontal: space.md, paddingVertical: space.sm },
 	});

@@ -1,79 +1,63 @@
-import { itemCount } from "@passbell/domain/orders/board.js";
-import { nameToCall } from "@passbell/domain/orders/customer.js";
-import { agesFrom } from "@passbell/domain/orders/later.js";
-import { isInKitchen } from "@passbell/domain/orders/status.js";
+import { destinationOf } from "@passbell/domain/orders/customer.js";
+import { agesFrom, isWaitingForItsTime } from "@passbell/domain/orders/later.js";
 import { formatElapsed, formatStopwatch, HOUR } from "@passbell/domain/time.js";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
-import { counted, dotted } from "../../constants/wording.js";
 import { useAnswerCountdown } from "../../hooks/useBoard.js";
-import { useStyles } from "../../hooks/useTheme.js";
-import { useMoney, useServerTime } from "../../hooks/useWorkspace.js";
-import { useIsUnconfirmed } from "../../hooks/useWrites.js";
-import { ChangedChip } from "../changes/index.js";
-import { DueChip, PromiseChip, RequestedTime, SetbackChips } from "../orders/index.js";
-import { TicketChip } from "../printers/index.js";
-import { Chip, Column, Icon, Row, Text } from "../ui/index.js";
+import { useServerTime } from "../../hooks/useWorkspace.js";
+import { RequestedTime } from "../orders/index.js";
+import { Icon, Row, Text } from "../ui/index.js";
+import DueTime from "./DueTime.jsx";
 
-const AGE_TONES = { onTime: "muted", dueSoon: "brand", late: "danger" };
-
-/** What a card says about its order. */
-export default function OrderSummary({ order, timing }) {
-	const styles = useStyles(createStyles);
-	const money = useMoney();
-	const isUnconfirmed = useIsUnconfirmed(order.id);
+/** The head of a card: which order it is, where it goes and when. */
+export default function OrderSummary({ order, density }) {
 	const type = TYPE_LOOKS[order.type];
-	// Until the food is ready, chips come and go by themselves, and must not move the buttons.
-	const keepsRoomForChips = order.status === "new" || isInKitchen(order);
 
 	return (
-		<Column gap="xs">
-			<Row spread wrap style={styles.line}>
-				<Text size="xl" weight="bold">
+		<View style={{ gap: density.gap }}>
+			<Row spread wrap gap="xs">
+				<Text tight size={density.number} weight="bold">
 					#{order.number}
 				</Text>
-				<Age order={order} tone={order.status === "new" ? "brand" : AGE_TONES[timing]} />
+				<Age order={order} size={density.fact} />
 			</Row>
-			{order.requestedFor && <RequestedTime order={order} />}
-			<Row gap="xs">
-				<Icon name={type.icon} size="sm" tone="muted" />
-				<Text numberOfLines={1}>{dotted(type.label, order.tableLabel ?? nameToCall(order))}</Text>
+			{isWaitingForItsTime(order) && <RequestedTime order={order} size={density.requested} />}
+			{/* A table's number comes last, so its name is never cut short. */}
+			<Text tight size={density.name} numberOfLines={order.tableLabel ? 0 : 1}>
+				{destinationOf(order)}
+			</Text>
+			<Row spread wrap gap="xs">
+				<Row gap="xs">
+					<Icon name={type.icon} size={density.fact} tone="muted" />
+					<Text tight size={density.fact} tone="muted">
+						{type.label}
+					</Text>
+				</Row>
+				<DueTime tight order={order} size={density.fact} />
 			</Row>
-			<Row spread wrap style={styles.line}>
-				<Text tone="muted">{counted(itemCount(order), "item")}</Text>
-				<Text weight="bold">{money(order.total)}</Text>
-			</Row>
-			<Row gap="xs" wrap style={keepsRoomForChips && styles.chipLine}>
-				{order.allergyNote && <Chip label="Allergy" icon="warning" tone="danger" />}
-				<ChangedChip order={order} />
-				<DueChip order={order} />
-				{isUnconfirmed && <Chip label="Not confirmed" icon="cloud-offline" tone="brand" />}
-				<SetbackChips order={order} />
-				<PromiseChip order={order} />
-				<TicketChip order={order} />
-			</Row>
-		</Column>
+		</View>
 	);
 }
 
 /** Seconds matter only while an order waits to be accepted. At the end they count down instead. */
-function Age({ order, tone }) {
+function Age({ order, size }) {
+	const isNew = order.status === "new";
 	const timeLeft = useAnswerCountdown(order);
 	const age = useServerTime((now) => {
 		const elapsed = now - Date.parse(agesFrom(order));
-		const showsSeconds = order.status === "new" && elapsed < HOUR;
-		return showsSeconds ? formatStopwatch(elapsed) : formatElapsed(elapsed);
+		return isNew && elapsed < HOUR ? formatStopwatch(elapsed) : formatElapsed(elapsed);
 	});
 
+	if (!isNew) {
+		return (
+			<Text tight size={size} tone="muted">
+				{age}
+			</Text>
+		);
+	}
 	return (
-		<Text weight="semibold" tone={timeLeft ? "danger" : tone}>
+		<Text tight weight="semibold" tone={timeLeft ? "danger" : "brand"}>
 			{timeLeft ? `${timeLeft} left` : age}
 		</Text>
 	);
 }
-
-const createStyles = ({ chipHeight, space }) =>
-	StyleSheet.create({
-		line: { rowGap: 0, columnGap: space.xs },
-		chipLine: { minHeight: chipHeight },
-	});

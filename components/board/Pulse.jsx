@@ -25,7 +25,7 @@ const createStyles = ({ colors, radius }) =>
 			right: -3,
 			bottom: -3,
 			left: -3,
-			borderRadius: radius.lg + 3,
+			borderRadius: radius.md + 3,
 			backgroundColor: colors.brandGlow,
 		},
 	});

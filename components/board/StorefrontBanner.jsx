@@ -2,7 +2,7 @@ import { addDays, formatDate } from "@passbell/domain/time.js";
 import { dotted } from "../../constants/wording.js";
 import { useClosure, useMayBeUnwatched } from "../../hooks/useOrdering.js";
 import { useToday } from "../../hooks/useWorkspace.js";
-import { Banner } from "../ui/index.js";
+import { Status } from "../ui/index.js";
 
 const UNWATCHED = "Ordering has stopped, unless another tablet is connected";
 
@@ -17,9 +17,9 @@ export default function StorefrontBanner() {
 			closedUntil(closure.opening, today),
 			"The storefront takes no orders for now",
 		);
-		return <Banner tone="info" icon="moon" message={message} />;
+		return <Status tone="info" icon="moon" message={message} />;
 	}
-	return mayBeUnwatched && <Banner tone="danger" icon="eye-off" message={UNWATCHED} />;
+	return mayBeUnwatched && <Status tone="danger" icon="eye-off" message={UNWATCHED} />;
 }
 
 function closedUntil(opening, today) {

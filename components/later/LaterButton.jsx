@@ -4,7 +4,7 @@ import { Button } from "../ui/index.js";
 import LaterDialog from "./LaterDialog.jsx";
 
 /** Shows only while some orders wait in Later. */
-export default function LaterButton() {
+export default function LaterButton(buttonProps) {
 	const orders = useLaterOrders();
 	const [isListOpen, setIsListOpen] = useState(false);
 
@@ -13,8 +13,10 @@ export default function LaterButton() {
 			{orders.length > 0 && (
 				<Button
 					label={`Later · ${orders.length}`}
+					icon="time-outline"
 					tone="info"
 					onPress={() => setIsListOpen(true)}
+					{...buttonProps}
 				/>
 			)}
 			{isListOpen && <LaterDialog orders={orders} onClose={() => setIsListOpen(false)} />}

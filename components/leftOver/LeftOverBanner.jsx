@@ -2,7 +2,7 @@ import { MAX_FINISHED_TOGETHER } from "@passbell/domain/orders/finishing.js";
 import { useState } from "react";
 import { counted } from "../../constants/wording.js";
 import { useLeftOverIds } from "../../hooks/useBoard.js";
-import { Banner, Button } from "../ui/index.js";
+import { Status } from "../ui/index.js";
 import FinishDialog from "./FinishDialog.jsx";
 
 /** Appears while orders from an earlier day are still open. */
@@ -14,15 +14,12 @@ export default function LeftOverBanner() {
 	return (
 		<>
 			{ids.length > 0 && (
-				<Banner
+				<Status
 					icon="moon"
 					message={`${counted(ids.length, "order")} still open from an earlier day`}
-				>
-					<Button
-						label="Finish…"
-						onPress={() => setListedIds(ids.slice(0, MAX_FINISHED_TOGETHER))}
-					/>
-				</Banner>
+					action="Finish…"
+					onPress={() => setListedIds(ids.slice(0, MAX_FINISHED_TOGETHER))}
+				/>
 			)}
 			{listedIds && <FinishDialog orderIds={listedIds} onClose={() => setListedIds(null)} />}
 		</>

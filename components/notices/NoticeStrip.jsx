@@ -28,7 +28,6 @@ export default function NoticeStrip() {
 					>
 						<Button
 							icon="list"
-							iconOnly={others.length === 0}
 							label={others.length === 0 ? "Show in full" : `${others.length} more`}
 							onPress={() => open(NoticeList)}
 						/>

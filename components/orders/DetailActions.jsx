@@ -22,7 +22,7 @@ const CANCEL_REASONS = [
 	"Duplicate order",
 ];
 
-export default function DetailActions({ order, prepMinutes }) {
+export default function DetailActions({ order }) {
 	const { orderActions } = useWorkspace();
 	const disabled = !useCanWrite(order.id);
 	const [dialog, setDialog] = useState(null);
@@ -55,7 +55,7 @@ export default function DetailActions({ order, prepMinutes }) {
 				</TapGuard>
 			</Row>
 			<TapGuard showing={order.heldUntil ?? order.status}>
-				<NextStepButton primary order={order} prepMinutes={prepMinutes} style={styles.main} />
+				<NextStepButton primary order={order} style={styles.main} />
 				{!isOpen(order) && <SettleButton primary {...settleProps} style={styles.main} />}
 			</TapGuard>
 

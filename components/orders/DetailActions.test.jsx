@@ -73,6 +73,27 @@ describe("in Order detail", () => {
 		expect((await saved()).prepMinutes).toBe(25);
 	});
 
+	test("accepting at 45 minutes takes three taps", async () => {
+		const { saved } = await openBoardWith();
+
+		await tap("#1");
+		await tap("45", "radio");
+		await tap("Accept order 1");
+
+		expect((await saved()).prepMinutes).toBe(45);
+	});
+
+	test("a chosen prep time outlasts the detail, for the card's Accept", async () => {
+		const { saved } = await openDetailOf();
+		await tap("45", "radio");
+		await tap("Close");
+		await screen.findByText("Prep 45 min");
+
+		await tap("Accept order 1");
+
+		expect((await saved()).prepMinutes).toBe(45);
+	});
+
 	test("a delay puts the promised time back", async () => {
 		await openDetailOf({}, ["accepted"]);
 

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { STATUS_LOOKS } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
 import { useShownOrder } from "../../hooks/useBoard.js";
@@ -16,7 +15,6 @@ import SetbackChips from "./SetbackChips.jsx";
 /** @param props.pastOrder the copy to show when the order is too old for the tablet to hold */
 export default function OrderDetail({ orderId, pastOrder, onClose }) {
 	const order = useShownOrder(orderId) ?? pastOrder;
-	const [prepMinutes, setPrepMinutes] = useState(undefined);
 	if (!order) return null;
 
 	return (
@@ -33,13 +31,13 @@ export default function OrderDetail({ orderId, pastOrder, onClose }) {
 			}
 			tone={STATUS_LOOKS[order.status].tone}
 			width={900}
-			actions={<DetailActions order={order} prepMinutes={prepMinutes} />}
+			actions={<DetailActions order={order} />}
 			error={order.status === "cancelled" && dotted("This order is cancelled", order.cancelReason)}
 			onClose={onClose}
 		>
 			<ChangedBanner order={order} />
 			<OrderContents order={order}>
-				<PromisePanel order={order} prepMinutes={prepMinutes} onChange={setPrepMinutes} />
+				<PromisePanel order={order} />
 			</OrderContents>
 		</Dialog>
 	);

@@ -8,25 +8,29 @@ import { isHeld, isInKitchen } from "@passbell/domain/orders/status.js";
 import { localTime } from "@passbell/domain/time.js";
 import { StyleSheet } from "react-native";
 import { useAction } from "../../hooks/useAction.js";
+import { useChosenPrepMinutes } from "../../hooks/useBoard.js";
 import { useDayAndTime } from "../../hooks/useLater.js";
 import { useServerTime, useTenant, useTimezone, useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
-import { Button, Card, Row, Stepper, TapGuard, Text } from "../ui/index.js";
+import { Button, Card, Choices, Row, Stepper, TapGuard, Text } from "../ui/index.js";
 import PromiseChip from "./PromiseChip.jsx";
 
+const USUAL_PREP_TIMES = [10, 20, 30, 45, 60].map((value) => ({ value, label: String(value) }));
+
 /** Sets the prep time before Accept, and puts the promised time back while the order is cooking. */
-export default function PromisePanel({ order, prepMinutes, onChange }) {
-	if (order.status === "new") {
-		return <PrepTime order={order} chosenMinutes={prepMinutes} onChange={onChange} />;
-	}
+export default function PromisePanel({ order }) {
+	if (order.status === "new") return <PrepTime order={order} />;
 	if (isHeld(order)) return <StartTime order={order} />;
 	if (isInKitchen(order) && order.promisedAt) return <PromisedTime order={order} />;
 	return null;
 }
 
-function PrepTime({ order, chosenMinutes, onChange }) {
+function PrepTime({ order }) {
+	const { board } = useWorkspace();
 	const tenant = useTenant((current) => current);
 	const defaultMinutes = useServerTime((now) => prepMinutesFor(order, tenant, now));
+	const minutes = useChosenPrepMinutes(order) ?? defaultMinutes;
+	const choose = (chosen) => board.choosePrepMinutes(order.id, chosen);
 
 	return (
 		<Card raised caption="Prep time">
@@ -36,8 +40,15 @@ function PrepTime({ order, chosenMinutes, onChange }) {
 				step={5}
 				min={MIN_PREP_MINUTES}
 				max={MAX_PREP_MINUTES}
-				value={chosenMinutes ?? defaultMinutes}
-				onChange={onChange}
+				value={minutes}
+				onChange={choose}
+			/>
+			<Choices
+				even
+				label="Prep time in minutes"
+				options={USUAL_PREP_TIMES}
+				value={minutes}
+				onChange={choose}
 			/>
 		</Card>
 	);

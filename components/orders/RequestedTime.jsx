@@ -2,11 +2,11 @@ import { useDayAndTime } from "../../hooks/useLater.js";
 import { Text } from "../ui/index.js";
 
 /** The day and time of an order for later, in large type. */
-export default function RequestedTime({ order }) {
+export default function RequestedTime({ order, size = "lg" }) {
 	const dayAndTime = useDayAndTime();
 
 	return (
-		<Text size="lg" weight="bold" tone="info">
+		<Text size={size} weight="bold" tone="info">
 			{dayAndTime(order.requestedFor)}
 		</Text>
 	);

@@ -5,7 +5,7 @@ import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button } from "../ui/index.js";
 
 /** Shows for as long as the order's last move can be taken back. */
-export default function UndoButton({ order, iconOnly }) {
+export default function UndoButton({ order, ...buttonProps }) {
 	const { orderActions } = useWorkspace();
 	const isOffered = useServerTime((now) => canUndo(order, now));
 	const canWrite = useCanWrite(order.id);
@@ -17,10 +17,9 @@ export default function UndoButton({ order, iconOnly }) {
 			label="Undo"
 			aria-label={`Undo the last move of order ${order.number}`}
 			icon="arrow-undo"
-			iconOnly={iconOnly}
-			tone={iconOnly ? "muted" : "text"}
 			disabled={!canWrite}
 			onPress={() => undo()}
+			{...buttonProps}
 		/>
 	);
 }

@@ -1,4 +1,5 @@
 export { default as Basket } from "./Basket.jsx";
+export { useDueLook, usePromiseLook, useSetbackLooks } from "./chipLooks.js";
 export { default as CustomerPanel } from "./CustomerPanel.jsx";
 export { default as DueChip } from "./DueChip.jsx";
 export { default as MarkPaidDialog } from "./MarkPaidDialog.jsx";

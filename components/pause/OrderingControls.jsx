@@ -3,21 +3,19 @@ import { StyleSheet } from "react-native";
 import { useAction } from "../../hooks/useAction.js";
 import { useBusySpell, useIsPaused } from "../../hooks/useOrdering.js";
 import { useSlideGuard } from "../../hooks/useSlideGuard.js";
-import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
+import { useStyles } from "../../hooks/useTheme.js";
 import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
 import { Button, TapGuard } from "../ui/index.js";
 import BusyDialog from "./BusyDialog.jsx";
 import PauseDialog from "./PauseDialog.jsx";
 
-export default function OrderingControls() {
-	const hasRoomForOneLabel = useHasRoom(900);
-	const hasRoomForBothLabels = useHasRoom(1000);
+export default function OrderingControls({ stacked }) {
 	const isOffline = useIsOffline();
 
 	return (
 		<>
-			<BusyButton iconOnly={!hasRoomForBothLabels} disabled={isOffline} />
-			<PauseToggle iconOnly={!hasRoomForOneLabel} disabled={isOffline} />
+			<BusyButton stacked={stacked} disabled={isOffline} />
+			<PauseToggle stacked={stacked} disabled={isOffline} />
 		</>
 	);
 }

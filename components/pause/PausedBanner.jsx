@@ -101,7 +101,13 @@ function Countdown() {
 
 const createStyles = ({ colors, space, tints, touch }) =>
 	StyleSheet.create({
-		banner: { minHeight: touch + 2 * space.xs, paddingHorizontal: space.lg },
+		banner: {
+			flexGrow: 1,
+			flexShrink: 1,
+			flexBasis: 540,
+			minHeight: touch + 2 * space.xs,
+			paddingHorizontal: space.lg,
+		},
 		paused: { backgroundColor: colors.alarmFill },
 		resumed: { backgroundColor: tints.success },
 		message: { flex: 1 },

@@ -34,9 +34,10 @@ test("all failed tickets can be sent to another printer at once", async () => {
 	await tap(REPRINT);
 	await tap("bar", "radio");
 	await tap("Reprint all");
-	await waitFor(() => expect(lane("Accepted").getAllByText("Printed")).toHaveLength(2));
+	await waitFor(() => expect(ticketsOn(printerAt("bar"))).toHaveLength(2));
 
 	expect(ticketsOn(printerAt("bar"))).toMatchObject([{ number: "1" }, { number: "2" }]);
+	expect(lane("Accepted").queryByText("Print failed")).toBeNull();
 });
 
 test("dismissed failures leave the strip but stay on their cards", async () => {

@@ -8,8 +8,14 @@ import { PROGRESS_LOOKS } from "./wording.js";
 const AWAITING_KITCHEN = ["new", "accepted"];
 
 export default function TicketChip({ order }) {
+	const look = useTicketLook(order);
+	return look && <Chip {...look} />;
+}
+
+/** What there is to say of an order's tickets, as a Chip's props, or null. */
+export function useTicketLook(order) {
 	const look = usePrintFacts(useShallow((facts) => lookOf(order, facts)));
-	return look && <Chip icon="print" {...look} />;
+	return look && { ...look, icon: "print" };
 }
 
 function lookOf(order, facts) {

@@ -3,5 +3,5 @@ export { default as PrinterChoice } from "./PrinterChoice.jsx";
 export { default as PrintersSection } from "./PrintersSection.jsx";
 export { default as PrintWarnings } from "./PrintWarnings.jsx";
 export { default as ReprintButton } from "./ReprintButton.jsx";
-export { default as TicketChip } from "./TicketChip.jsx";
+export { default as TicketChip, useTicketLook } from "./TicketChip.jsx";
 export { default as TroubleDialog } from "./TroubleDialog.jsx";

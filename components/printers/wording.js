@@ -9,8 +9,8 @@ export const TRIGGER_LOOKS = {
 };
 
 export const PROGRESS_LOOKS = {
-	printed: { label: "Printed", tone: "muted" },
-	printing: { label: "Printing", tone: "muted" },
+	printed: { label: "Printed", tone: "muted", isGoodNews: true },
+	printing: { label: "Printing", tone: "muted", isGoodNews: true },
 	retrying: { label: "Retrying", tone: "brand" },
 	overdue: { label: "Not printed", tone: "danger" },
 	failed: { label: "Print failed", tone: "danger" },

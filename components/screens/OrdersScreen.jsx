@@ -12,7 +12,7 @@ import {
 } from "../board/index.js";
 import { LeftOverBanner } from "../leftOver/index.js";
 import { OrderDetail } from "../orders/index.js";
-import { SteadyArea } from "../ui/index.js";
+import { StatusLine, SteadyArea } from "../ui/index.js";
 
 export default function OrdersScreen() {
 	const hasCards = useOrders(
@@ -23,10 +23,12 @@ export default function OrdersScreen() {
 
 	return (
 		<>
-			<StorefrontBanner />
-			<AlertsOffBanner />
-			<SoundOffBanner />
-			<LeftOverBanner />
+			<StatusLine>
+				<StorefrontBanner />
+				<AlertsOffBanner />
+				<SoundOffBanner />
+				<LeftOverBanner />
+			</StatusLine>
 			<SteadyArea>
 				<BoardToolbar />
 				{hasCards ? <Lanes /> : <EmptyBoard />}

@@ -1,7 +1,7 @@
 import { localTime } from "@passbell/domain/time.js";
 import { useStore } from "zustand";
 import { useIsOffline, useTimezone, useWorkspace } from "../../hooks/useWorkspace.js";
-import { Banner } from "../ui/index.js";
+import { Status } from "../ui/index.js";
 
 export default function OfflineBanner() {
 	const isOffline = useIsOffline();
@@ -12,5 +12,5 @@ export default function OfflineBanner() {
 	const message = lastUpdateAt
 		? `Offline — showing last update ${localTime(lastUpdateAt, timezone)}`
 		: "Offline — trying to connect";
-	return <Banner icon="cloud-offline" message={message} />;
+	return <Status icon="cloud-offline" message={message} />;
 }

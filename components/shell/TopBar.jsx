@@ -3,13 +3,13 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { useNewOrderCount } from "../../hooks/useBoard.js";
 import { useAwaitingCount } from "../../hooks/useOutstanding.js";
 import { useUnseenBookings } from "../../hooks/useReservationLists.js";
-import { useHasRoom, useIsLandscape, useStyles } from "../../hooks/useTheme.js";
+import { useHasRoom, useIsLandscape, useIsShort, useStyles } from "../../hooks/useTheme.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { NoticeStrip } from "../notices/index.js";
 import { OrderingControls, PausedBanner } from "../pause/index.js";
 import { TroubleDialog } from "../printers/index.js";
 import { OnlyLookingBanner } from "../tenants/index.js";
-import { Column, PillTabs, RingingOrder, Row } from "../ui/index.js";
+import { Column, PillTabs, RingingOrder, Row, StatusLine } from "../ui/index.js";
 import OfflineBanner from "./OfflineBanner.jsx";
 import RestaurantName from "./RestaurantName.jsx";
 
@@ -17,45 +17,55 @@ import RestaurantName from "./RestaurantName.jsx";
 export default function TopBar({ tabs, currentTab, onChangeTab }) {
 	const styles = useStyles(createStyles);
 	const { board } = useWorkspace();
-	// In portrait the tabs have a row of their own, which leaves room to name a ringing order.
-	const isLandscape = useIsLandscape();
-	const hasRoomForAllLabels = useHasRoom(1260);
-	const hasRoomForOneLabel = useHasRoom(isLandscape ? 800 : 500);
+	// Otherwise the tabs have a row of their own, which leaves room to name a ringing order.
+	const hasRoomForOneRow = useHasRoom(700);
+	const isOneRow = useIsLandscape() && hasRoomForOneRow;
+	const stacked = !useHasRoom(1260);
+	const hasRoomForFullNames = useHasRoom(isOneRow ? 900 : 560);
+	const isShort = useIsShort();
 	const counts = {
 		Orders: useNewOrderCount(),
 		"Awaiting Payment": useAwaitingCount(),
 		Reservations: useUnseenBookings().length,
 	};
 
-	const options = tabs.map(({ name, icon }) => ({
+	const options = tabs.map(({ name, shortName, icon }) => ({
 		value: name,
 		label: name,
+		shortLabel: hasRoomForFullNames ? undefined : shortName,
 		icon,
 		count: counts[name],
-		iconOnly: !(name === currentTab ? hasRoomForOneLabel : hasRoomForAllLabels),
 	}));
 	const screens = (
-		<PillTabs label="Screens" options={options} value={currentTab} onChange={onChangeTab} />
+		<PillTabs
+			label="Screens"
+			options={options}
+			value={currentTab}
+			stacked={stacked}
+			onChange={onChangeTab}
+		/>
 	);
 
 	return (
 		<View>
 			<SafeAreaView edges={["top"]} style={styles.bar}>
-				<Column style={styles.content}>
+				<Column style={[styles.content, isShort && styles.slim]}>
 					<Row>
 						<Row grow style={styles.name}>
 							<RestaurantName />
 						</Row>
 						<RingingOrder isBoardShown={currentTab === "Orders"} onPress={board.highlight} />
-						{isLandscape && screens}
-						<OrderingControls />
+						{isOneRow && screens}
+						<OrderingControls stacked={isOneRow ? stacked : !hasRoomForFullNames} />
 					</Row>
-					{!isLandscape && <Row>{screens}</Row>}
+					{!isOneRow && screens}
 				</Column>
 			</SafeAreaView>
-			<PausedBanner />
-			<OfflineBanner />
-			<OnlyLookingBanner />
+			<StatusLine>
+				<PausedBanner />
+				<OfflineBanner />
+				<OnlyLookingBanner />
+			</StatusLine>
 			<NoticeStrip />
 			<TroubleDialog />
 		</View>
@@ -67,4 +77,5 @@ const createStyles = ({ colors, space, touch }) =>
 		bar: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.line },
 		name: { minWidth: touch },
 		content: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+		slim: { paddingVertical: space.xs },
 	});

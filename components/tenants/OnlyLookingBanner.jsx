@@ -1,3 +1,4 @@
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAction } from "../../hooks/useAction.js";
 import { useTablet } from "../../hooks/useTablet.js";
@@ -24,8 +25,14 @@ export default function OnlyLookingBanner() {
 	if (isWatching) return null;
 
 	return (
-		<Banner {...(isWatched ? ONLY_LOOKING : NOBODY_WATCHING)}>
-			<Button label="Take orders on this tablet" disabled={isOffline} onPress={takeOrders} />
-		</Banner>
+		<View style={styles.share}>
+			<Banner {...(isWatched ? ONLY_LOOKING : NOBODY_WATCHING)}>
+				<Button label="Take orders on this tablet" disabled={isOffline} onPress={takeOrders} />
+			</Banner>
+		</View>
 	);
 }
+
+const styles = StyleSheet.create({
+	share: { flexGrow: 1, flexBasis: 540 },
+});

@@ -7,12 +7,15 @@ import Text from "./Text.jsx";
 
 /**
  * `primary` is a screen's main action; the others show their label in `tone`.
- * With `iconOnly` the label is read out but not drawn.
+ * With `iconOnly` the label is read out but not drawn. `stacked` saves width by drawing it small,
+ * under the icon. `bare` has no box, for a toolbar.
  */
 export default function Button({
 	label,
 	icon,
 	iconOnly = false,
+	stacked = false,
+	bare = false,
 	primary = false,
 	tone = "text",
 	busy = false,
@@ -29,7 +32,14 @@ export default function Button({
 			aria-label={label}
 			aria-busy={busy}
 			disabled={disabled || busy}
-			style={[styles.button, !primary && styles.plain, iconOnly && styles.square, style]}
+			style={[
+				styles.button,
+				!primary && styles.plain,
+				bare && styles.bare,
+				iconOnly && styles.square,
+				stacked && styles.narrow,
+				style,
+			]}
 			{...props}
 		>
 			{primary && (
@@ -40,11 +50,11 @@ export default function Button({
 					style={StyleSheet.absoluteFill}
 				/>
 			)}
-			<View style={styles.content}>
+			<View style={stacked ? styles.stack : styles.content}>
 				{busy && <ActivityIndicator color={colors[labelTone]} />}
 				{icon && !busy && <Icon name={icon} tone={labelTone} />}
 				{!iconOnly && (
-					<Text weight="bold" tone={labelTone} style={styles.label}>
+					<Text size={stacked ? "xs" : "sm"} weight="bold" tone={labelTone} style={styles.label}>
 						{label}
 					</Text>
 				)}
@@ -64,7 +74,10 @@ const createStyles = ({ colors, radius, space, touch }) =>
 			overflow: "hidden",
 		},
 		plain: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.outline },
+		bare: { paddingHorizontal: space.sm, borderWidth: 0, backgroundColor: "transparent" },
 		square: { paddingHorizontal: 0 },
+		narrow: { minWidth: touch + space.md, paddingHorizontal: space.sm },
+		stack: { alignItems: "center" },
 		content: {
 			flexDirection: "row",
 			alignItems: "center",

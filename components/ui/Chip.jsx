@@ -4,17 +4,29 @@ import Icon from "./Icon.jsx";
 import Row from "./Row.jsx";
 import Text from "./Text.jsx";
 
-/** A status in words, on a tint of its colour. With `iconOnly` they are read out but not drawn. */
-export default function Chip({ label, icon, iconOnly = false, tone = "muted" }) {
-	const { tints } = useTheme();
+/**
+ * A status in words, on a tint of its colour. With `iconOnly` they are read out but not drawn.
+ * A `loud` one is white on red and larger, to be read at arm's length.
+ */
+export default function Chip({
+	label,
+	icon,
+	iconOnly = false,
+	loud = false,
+	tone = "muted",
+	numberOfLines,
+}) {
+	const { colors, tints } = useTheme();
 	const styles = useStyles(createStyles);
 	const spoken = iconOnly && { accessible: true, "aria-label": label };
+	const backgroundColor = loud ? colors.alarmFill : tints[tone];
+	const look = loud ? { size: "sm", tone: "onAlarm" } : { size: "xs", tone };
 
 	return (
-		<Row gap="xs" {...spoken} style={[styles.chip, { backgroundColor: tints[tone] }]}>
-			{icon && <Icon name={icon} size="xs" tone={tone} />}
+		<Row gap="xs" {...spoken} style={[styles.chip, iconOnly && styles.round, { backgroundColor }]}>
+			{icon && <Icon name={icon} {...look} />}
 			{!iconOnly && (
-				<Text size="xs" weight="semibold" tone={tone}>
+				<Text tight weight={loud ? "bold" : "semibold"} numberOfLines={numberOfLines} {...look}>
 					{label}
 				</Text>
 			)}
@@ -22,13 +34,14 @@ export default function Chip({ label, icon, iconOnly = false, tone = "muted" }) 
 	);
 }
 
-const createStyles = ({ chipHeight, radius, space }) =>
+const createStyles = ({ radius, scaled, space }) =>
 	StyleSheet.create({
 		chip: {
 			maxWidth: "100%",
-			minHeight: chipHeight,
+			minHeight: scaled(17) + 4,
 			paddingHorizontal: space.sm,
-			paddingVertical: 3,
+			paddingVertical: 2,
 			borderRadius: radius.md,
 		},
+		round: { paddingHorizontal: space.xs },
 	});

@@ -6,8 +6,9 @@ import Row from "./Row.jsx";
 /**
  * A handful of one-tap answers, of which one can be chosen.
  * @param {{value: unknown, label: string, icon?: string}[]} props.options
+ * @param props.even shares the width equally, for short labels such as numbers
  */
-export default function Choices({ label, options, value, onChange }) {
+export default function Choices({ label, options, value, onChange, even = false }) {
 	const styles = useStyles(createStyles);
 
 	return (
@@ -23,7 +24,7 @@ export default function Choices({ label, options, value, onChange }) {
 						icon={option.icon}
 						tone={isChosen ? "brand" : "text"}
 						onPress={() => onChange(option.value)}
-						style={[styles.choice, isChosen && styles.chosen]}
+						style={[styles.choice, even && styles.even, isChosen && styles.chosen]}
 					/>
 				);
 			})}
@@ -34,5 +35,6 @@ export default function Choices({ label, options, value, onChange }) {
 const createStyles = ({ colors, tints }) =>
 	StyleSheet.create({
 		choice: { maxWidth: "100%" },
+		even: { flex: 1, paddingHorizontal: 0 },
 		chosen: { borderColor: colors.brand, backgroundColor: tints.brand },
 	});

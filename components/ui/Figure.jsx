@@ -2,10 +2,10 @@ import { View } from "react-native";
 import Text from "./Text.jsx";
 
 /** A number to take in at a glance, over its name. */
-export default function Figure({ value, label, tone = "text" }) {
+export default function Figure({ value, label, tone = "text", small = false }) {
 	return (
 		<View accessible aria-label={`${label}: ${value}`}>
-			<Text size="xl" weight="bold" tone={tone}>
+			<Text tight={small} size={small ? "lg" : "xl"} weight="bold" tone={tone}>
 				{value}
 			</Text>
 			<Text size="xs" tone="muted">

@@ -10,11 +10,21 @@ const SLIDE = { duration: 180 };
 
 /**
  * Tabs in a pill, with an amber highlight that slides to the chosen one.
- * @param {{value, label, icon?, count?, iconOnly?}[]} props.options
+ * @param {{value, label, shortLabel?, icon?, count?}[]} props.options
+ * @param props.stacked saves width by drawing each label small, under its icon
+ * @param props.quiet greys the highlight, for a choice that needs no attention
  */
-export default function PillTabs({ label, options, value, onChange }) {
+export default function PillTabs({
+	label,
+	options,
+	value,
+	onChange,
+	stacked = false,
+	quiet = false,
+}) {
 	const styles = useStyles(createStyles);
 	const [widths, setWidths] = useState({});
+	const chosenTone = quiet ? "text" : "brand";
 	const chosenPosition = options.findIndex((option) => option.value === value);
 	const left = options
 		.slice(0, chosenPosition)
@@ -23,11 +33,13 @@ export default function PillTabs({ label, options, value, onChange }) {
 	return (
 		<View role="tablist" aria-label={label} style={styles.pill}>
 			<View style={styles.track}>
-				{widths[value] > 0 && <Highlight left={left} width={widths[value]} />}
+				{widths[value] > 0 && <Highlight left={left} width={widths[value]} quiet={quiet} />}
 				{options.map((option) => (
 					<Tab
 						key={option.value}
 						{...option}
+						stacked={stacked}
+						tone={option.value === value ? chosenTone : "muted"}
 						isChosen={option.value === value}
 						onPress={() => onChange(option.value)}
 						onLayout={({ nativeEvent: { layout } }) =>
@@ -40,18 +52,22 @@ export default function PillTabs({ label, options, value, onChange }) {
 	);
 }
 
-function Highlight({ left, width }) {
+function Highlight({ left, width, quiet }) {
 	const styles = useStyles(createStyles);
 	const place = useAnimatedStyle(
 		() => ({ left: withTiming(left, SLIDE), width: withTiming(width, SLIDE) }),
 		[left, width],
 	);
-	return <Animated.View style={[styles.highlight, place]} />;
+	return <Animated.View style={[styles.highlight, quiet && styles.quiet, place]} />;
 }
 
-function Tab({ label, icon, count = 0, iconOnly, isChosen, onPress, onLayout }) {
+function Tab({ label, shortLabel, icon, count = 0, stacked, tone, isChosen, onPress, onLayout }) {
 	const styles = useStyles(createStyles);
-	const tone = isChosen ? "brand" : "muted";
+	const words = (
+		<Text size={stacked ? "xs" : "sm"} weight="semibold" tone={tone} numberOfLines={1}>
+			{shortLabel ?? label}
+		</Text>
+	);
 
 	return (
 		<Tappable
@@ -60,28 +76,28 @@ function Tab({ label, icon, count = 0, iconOnly, isChosen, onPress, onLayout }) 
 			aria-selected={isChosen}
 			onPress={onPress}
 			onLayout={onLayout}
-			style={styles.tab}
+			style={[styles.tab, stacked && styles.narrow]}
 		>
-			{icon && <Icon name={icon} tone={tone} />}
-			{!iconOnly && (
-				<Text weight="semibold" tone={tone}>
-					{label}
-				</Text>
-			)}
-			{count > 0 && (
-				<View style={styles.count}>
-					<Text size="xs" weight="bold" tone="onBrand">
-						{count}
-					</Text>
-				</View>
-			)}
+			<View style={styles.line}>
+				{icon && <Icon name={icon} tone={tone} />}
+				{!stacked && words}
+				{count > 0 && (
+					<View style={styles.count}>
+						<Text size="xs" weight="bold" tone="onBrand">
+							{count}
+						</Text>
+					</View>
+				)}
+			</View>
+			{stacked && words}
 		</Tappable>
 	);
 }
 
-const createStyles = ({ colors, tints, radius, space, touch }) =>
+const createStyles = ({ colors, tints, radius, scaled, space, touch }) =>
 	StyleSheet.create({
 		pill: {
+			maxWidth: "100%",
 			padding: 1,
 			borderRadius: radius.lg,
 			borderWidth: 1,
@@ -98,15 +114,17 @@ const createStyles = ({ colors, tints, radius, space, touch }) =>
 			borderColor: colors.brandGlow,
 			backgroundColor: tints.brand,
 		},
+		quiet: { borderColor: colors.outline, backgroundColor: tints.text },
 		tab: {
-			flexDirection: "row",
+			flexShrink: 1,
 			alignItems: "center",
 			justifyContent: "center",
-			gap: 6,
 			minHeight: touch,
 			minWidth: touch,
 			paddingHorizontal: space.md,
 		},
+		narrow: { flexGrow: 1, minWidth: touch + space.sm, paddingHorizontal: space.sm },
+		line: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: scaled(21) },
 		count: {
 			minWidth: 21,
 			alignItems: "center",

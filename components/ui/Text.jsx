@@ -5,13 +5,21 @@ import { useTheme } from "../../hooks/useTheme.js";
 // The system's text size adds to the app's own, and past this the lanes no longer hold a card.
 export const MAX_SYSTEM_SCALE = 1.15;
 
-export default function Text({ size = "sm", weight = "regular", tone = "text", style, ...props }) {
+/** `tight` is for a single line, which needs less room above and below than a paragraph. */
+export default function Text({
+	size = "sm",
+	weight = "regular",
+	tone = "text",
+	tight = false,
+	style,
+	...props
+}) {
 	const theme = useTheme();
 	const look = {
 		color: theme.colors[tone],
 		fontFamily: FONT_FAMILIES[weight],
 		fontSize: theme.fontSize[size],
-		lineHeight: Math.round(theme.fontSize[size] * 1.3),
+		lineHeight: Math.round(theme.fontSize[size] * (tight ? 1.15 : 1.3)),
 	};
 
 	return (

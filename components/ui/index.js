@@ -30,6 +30,8 @@ export { default as Row } from "./Row.jsx";
 export { default as SearchField } from "./SearchField.jsx";
 export { default as Select } from "./Select.jsx";
 export { default as Sidebar } from "./Sidebar.jsx";
+export { default as Status } from "./Status.jsx";
+export { default as StatusLine } from "./StatusLine.jsx";
 export { default as SteadyArea } from "./SteadyArea.jsx";
 export { default as Stepper } from "./Stepper.jsx";
 export { default as SwitchRow } from "./SwitchRow.jsx";

@@ -1,6 +1,9 @@
 import { MINUTE } from "@passbell/domain/time.js";
 import { DEMO_LOGINS } from "../demo/restaurants.js";
+import { findFaultyControls } from "../screenshots/controls.js";
+import { createStage } from "../screenshots/stage.js";
 import { eventually } from "../testing/apiChecks.js";
+import { fillEveryLane } from "../testing/fullBoard.js";
 import { startDemo } from "./demo.js";
 
 // With a cold cache, building the preview takes a while.
@@ -152,4 +155,71 @@ test("at 600×960 with the largest text, the top bar has the restaurant's whole 
 		text.scrollHeight - text.clientHeight,
 	];
 	expect(await name.evaluate(hiddenPart)).toEqual([0, 0]);
+});
+
+describe("a full board at 960×600", () => {
+	async function openFullBoard() {
+		const restaurant = await demo.server.addRestaurant();
+		await fillEveryLane(restaurant);
+		const stage = createStage(demo, { width: 960, height: 600 });
+		await stage.signIn(restaurant.logins.admin);
+		await stage.see("Out/Collected");
+		return { ...stage, tablet: stage.page(), restaurant };
+	}
+
+	test("shows three whole cards in each lane, each with its chips", async () => {
+		const { tablet } = await openFullBoard();
+
+		const cards = await tablet.getByRole("article").all();
+		const boxes = await Promise.all(cards.map((card) => card.boundingBox()));
+
+		const whole = boxes.filter(({ x, y, width, height }) => x + width <= 960 && y + height <= 600);
+		expect(whole).toHaveLength(15);
+	});
+
+	test("has no target under 48 dp", async () => {
+		const { tablet } = await openFullBoard();
+
+		expect(await tablet.evaluate(findFaultyControls)).toEqual([]);
+	});
+
+	test("draws a word on every button and tab", async () => {
+		const { tablet } = await openFullBoard();
+
+		const labels = await tablet.getByRole("button").or(tablet.getByRole("tab")).allInnerTexts();
+
+		expect(labels.filter((label) => !/[a-z]/.test(label))).toEqual([]);
+	});
+
+	test("shows the whole of a table's name", async () => {
+		const { tablet } = await openFullBoard();
+
+		const table = tablet.getByText("Terrace 12").first();
+
+		expect(await table.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+	});
+
+	test("moves no lane when Undo appears", async () => {
+		const { tablet, ...stage } = await openFullBoard();
+		const place = await region(tablet, "New lane").boundingBox();
+
+		await stage.tap("Mark ready order");
+		await stage.see("Undo #");
+
+		expect(await region(tablet, "New lane").boundingBox()).toEqual(place);
+	});
+
+	test("gives a second banner no height of its own", async () => {
+		const { tablet, restaurant, ...stage } = await openFullBoard();
+		await restaurant.webAdmin.put("/opening-hours", { days: [] });
+		await stage.see("Closed on every day");
+		const place = await region(tablet, "New lane").boundingBox();
+
+		await stage.openTabs("Settings", "Alerts");
+		await stage.tap("Sound", "switch");
+		await stage.openTabs("Orders");
+		await stage.see("Sound is off");
+
+		expect(await region(tablet, "New lane").boundingBox()).toEqual(place);
+	});
 });

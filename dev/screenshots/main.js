@@ -4,6 +4,7 @@ import { rm } from "node:fs/promises";
 import path from "node:path";
 import { startDemo } from "../browser/demo.js";
 import { exportPreview } from "../preview/expo.js";
+import { BOARD_SCENES } from "./boardScenes.js";
 import { findFaultyControls } from "./controls.js";
 import { EVERYDAY_SCENES } from "./everydayScenes.js";
 import { FEED_SCENES } from "./feedScenes.js";
@@ -35,6 +36,7 @@ const LOOKS = {
 const filter = process.argv[2] ?? "";
 const scenes = Object.entries({
 	...EVERYDAY_SCENES,
+	...BOARD_SCENES,
 	...SEARCH_SCENES,
 	...RESERVATION_SCENES,
 	...FEED_SCENES,

@@ -26,6 +26,17 @@ export function oldestFirst(a, b) {
 	return Number(a.number) - Number(b.number);
 }
 
+/** How a lane is sorted: the kitchen's two by due time, and the others oldest first. */
+export function turnIn(lane) {
+	return lane === "accepted" || lane === "preparing" ? soonestDueFirst : oldestFirst;
+}
+
+/** An order whose Accept is still on its way has no promise yet, and goes last. */
+function soonestDueFirst(a, b) {
+	const dueAt = ({ promisedAt }) => (promisedAt ? Date.parse(promisedAt) : Number.MAX_SAFE_INTEGER);
+	return dueAt(a) - dueAt(b) || oldestFirst(a, b);
+}
+
 export function isWantedSince(order, instant) {
 	return Date.parse(wantedAt(order)) >= instant;
 }
@@ -52,6 +63,10 @@ export function averagePrepMinutes(orders, todayStart) {
 		.map((order) => Date.parse(order.readyAt) - Date.parse(releasedAt(order) ?? order.acceptedAt));
 	if (prepTimes.length === 0) return null;
 	return Math.round(prepTimes.reduce((sum, time) => sum + time) / prepTimes.length / MINUTE);
+}
+
+export function hasNote({ note, items }) {
+	return Boolean(note) || items.some((item) => item.note);
 }
 
 export function itemCount({ items }) {

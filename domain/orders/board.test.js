@@ -2,12 +2,14 @@ import { aPlacedOrder, movedThrough, NOW } from "../../dev/testing/ruleFixtures.
 import { HOUR, MINUTE, toIso } from "../time.js";
 import {
 	averagePrepMinutes,
+	hasNote,
 	isWorthKeeping,
 	itemCount,
 	itemsToCook,
 	NO_FILTERS,
 	oldestFirst,
 	passesFilters,
+	turnIn,
 } from "./board.js";
 
 const dish = (name, qty) => ({ name, qty, unitPrice: 100 });
@@ -24,6 +26,32 @@ test("order 9 comes before order 10", () => {
 	const orders = [{ number: "10" }, { number: "9" }];
 
 	expect(orders.sort(oldestFirst)).toEqual([{ number: "9" }, { number: "10" }]);
+});
+
+describe("a lane's turn", () => {
+	const dueIn = (minutes, number) => ({ number, promisedAt: toIso(NOW + minutes * MINUTE) });
+	const numbersIn = (lane, orders) => orders.sort(turnIn(lane)).map(({ number }) => number);
+
+	test.each(["accepted", "preparing"])("in %s is by due time, then by age", (lane) => {
+		const orders = [dueIn(45, "1"), dueIn(20, "3"), dueIn(20, "2")];
+
+		expect(numbersIn(lane, orders)).toEqual(["2", "3", "1"]);
+	});
+
+	test("in ready is by age", () => {
+		expect(numbersIn("ready", [dueIn(20, "2"), dueIn(45, "1")])).toEqual(["1", "2"]);
+	});
+
+	test("puts last an order whose Accept is still on its way", () => {
+		const orders = [{ number: "1", promisedAt: null }, dueIn(20, "2")];
+
+		expect(numbersIn("accepted", orders)).toEqual(["2", "1"]);
+	});
+});
+
+test("a note on one item counts as the order's note", () => {
+	expect(hasNote({ note: null, items: [{ note: null }, { note: "Cut in half" }] })).toBe(true);
+	expect(hasNote({ note: null, items: [{ note: null }] })).toBe(false);
 });
 
 test("the last two hours include an order of exactly that age, and none older", () => {

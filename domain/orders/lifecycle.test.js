@@ -17,7 +17,7 @@ import {
 	moveOrder,
 	undoMove,
 } from "./lifecycle.js";
-import { punctuality } from "./promise.js";
+import { longWaitInReady, punctuality } from "./promise.js";
 
 const TO_READY = ["accepted", "preparing", "ready"];
 const TO_COMPLETED = [...TO_READY, "collected", "completed"];
@@ -128,6 +128,11 @@ describe("the promised time", () => {
 		[21, "late"],
 	])("%i minutes into a promise of 20, an order is %s", (minutes, expected) => {
 		expect(punctuality(orderAfter(["accepted"]), NOW + minutes * MINUTE)).toBe(expected);
+	});
+
+	test("a wait in Ready is long from ten minutes", () => {
+		expect(longWaitInReady(orderAfter(TO_READY), NOW + 10 * MINUTE - 1)).toBeNull();
+		expect(longWaitInReady(orderAfter(TO_READY), NOW + 10 * MINUTE)).toBe(10 * MINUTE);
 	});
 });
 
