@@ -13,7 +13,7 @@ import {
 } from "@passbell/domain/changes/forms.js";
 import { repriced } from "@passbell/domain/changes/repricing.js";
 import { useWatch } from "react-hook-form";
-import { useList } from "./useList.js";
+import { useHours } from "./useTables.js";
 import { useWhileMounted } from "./useWhileMounted.js";
 import { useTimezone, useToday, useWorkspace } from "./useWorkspace.js";
 import { useYupForm } from "./useYupForm.js";
@@ -23,8 +23,8 @@ import { useYupForm } from "./useYupForm.js";
  * @param options.lineEdits those that it opens with
  */
 export function useChangeForm({ order, lineEdits = [], onSaved }) {
-	const { orderActions, serverClock, hours: hoursList } = useWorkspace();
-	const { data: hours } = useList(hoursList);
+	const { orderActions, serverClock } = useWorkspace();
+	const hours = useHours();
 	const timezone = useTimezone();
 	const today = useToday();
 	const showSaved = useWhileMounted(onSaved);

@@ -50,7 +50,8 @@ export default function AddDishDialog({ order, onAdd, onClose }) {
 					keyExtractor={({ name }) => name}
 					renderItem={renderDish}
 					ListEmptyComponent={data ? null : <NotLoaded list={catalogue} what="dishes" />}
-					ListFooterComponent={newDish}
+					ListHeaderComponent={typed ? null : newDish}
+					ListFooterComponent={typed ? newDish : null}
 					keyboardShouldPersistTaps="handled"
 				/>
 			</Dialog>

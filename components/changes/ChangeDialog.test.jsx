@@ -84,6 +84,20 @@ test("after another tablet's change, what was typed stays and both are kept", as
 	});
 });
 
+test("the tablet that loses a race sees Updated elsewhere, and what it would replace", async () => {
+	const { restaurant, order, network } = await openEditor();
+	await fill("Allergy", "Nuts");
+	network.dropNudges();
+	await changeElsewhere(restaurant, order, { allergyNote: "Sesame" });
+
+	await tap("Save changes");
+
+	expect(await screen.findByText("Not saved: Updated elsewhere: #1")).toBeVisible();
+	expect(screen.getByLabelText("Allergy")).toHaveDisplayValue("Nuts");
+	expect(screen.getByText("Replaces: Sesame")).toBeVisible();
+	expect(screen.queryByRole("button", { name: /^Try again/ })).toBeNull();
+});
+
 test("a card says Changed until someone has seen the storefront's change", async () => {
 	const { restaurant, order, clock } = await openBoardWith({}, ["accepted"]);
 

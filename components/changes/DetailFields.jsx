@@ -11,8 +11,8 @@ export default function DetailFields({ order, form }) {
 
 	return (
 		<>
-			<Entry form={form} name="allergyNote" />
-			<Entry form={form} name="note" />
+			<Entry form={form} name="allergyNote" multiline />
+			<Entry form={form} name="note" multiline />
 			{hasAddress && <Entry form={form} name="address" multiline />}
 			{hasTable && <Entry form={form} name="tableLabel" />}
 			<Entry form={form} name="customerPhone" inputMode="tel" />
@@ -34,6 +34,7 @@ export default function DetailFields({ order, form }) {
 
 function Entry({ form, name, label = DETAIL_LABELS[name], ...inputProps }) {
 	const [value, setValue] = useEntry(form, name);
+	const own = form.ownFields[name];
 	return (
 		<TextField
 			control={form.control}
@@ -41,6 +42,8 @@ function Entry({ form, name, label = DETAIL_LABELS[name], ...inputProps }) {
 			label={label}
 			value={value}
 			onChangeText={setValue}
+			// Another tablet may have put an allergy here that this entry would replace.
+			hint={own && value !== own ? `Replaces: ${own}` : undefined}
 			{...inputProps}
 		/>
 	);

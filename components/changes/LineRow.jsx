@@ -31,7 +31,8 @@ export default function LineRow({ row: { item, was }, onChange }) {
 				>
 					{name}
 				</Text>
-				<Text tone="muted">{dotted(stateOf(was, qty), money(unitPrice), ...modifiers)}</Text>
+				<Text tone="muted">{dotted(money(unitPrice), stateOf(was, qty))}</Text>
+				{modifiers.length > 0 && <Text>{dotted(...modifiers)}</Text>}
 				{note && <Text tone="brand">{note}</Text>}
 			</View>
 			<View style={styles.stepper}>

@@ -1,6 +1,7 @@
 import { eachNameOnce, searchAmong } from "@passbell/domain/dishes/catalogue.js";
 import { isSameName } from "@passbell/domain/names.js";
 import { useMemo } from "react";
+import { useSoldOut } from "../../hooks/useDishes.js";
 import { useList } from "../../hooks/useList.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { NotLoaded } from "../lists/index.js";
@@ -10,7 +11,8 @@ import StockList from "./StockList.jsx";
 export default function FoundDishes({ typed }) {
 	const { catalogue } = useWorkspace().dishes;
 	const { data } = useList(catalogue);
-	const search = useMemo(() => searchAmong(data ? entriesIn(data) : []), [data]);
+	const soldOut = useSoldOut();
+	const search = useMemo(() => searchAmong(data ? entriesIn(data, soldOut) : []), [data, soldOut]);
 	if (!data) return <NotLoaded list={catalogue} what="dishes" />;
 
 	const found = search(typed);
@@ -19,9 +21,10 @@ export default function FoundDishes({ typed }) {
 	return <StockList entries={isKnown ? found : [...found, asTyped]} />;
 }
 
-function entriesIn({ dishes, modifiers }) {
+function entriesIn({ dishes, modifiers }, soldOut) {
 	return eachNameOnce([
 		...dishes.map(({ name, category }) => ({ name, detail: category })),
 		...modifiers.map(({ name }) => ({ name, detail: "Modifier" })),
+		...soldOut,
 	]);
 }

@@ -4,11 +4,16 @@ import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
 import { Button, Row, Text } from "../ui/index.js";
 
 /** The open orders that have a sold-out dish. A tap opens one. */
-export default function OrdersNeeding({ entry }) {
+export default function OrdersNeeding({ entry, onOpen }) {
 	const { board, serverClock } = useWorkspace();
 	const open = useOrders((state) => state.open);
 	const orders = ordersNeeding(entry, open, serverClock.now());
 	if (orders.length === 0) return null;
+
+	function openOrder(id) {
+		onOpen?.();
+		board.openOrder(id);
+	}
 
 	return (
 		<Row wrap>
@@ -18,7 +23,7 @@ export default function OrdersNeeding({ entry }) {
 					key={id}
 					label={`#${number}`}
 					aria-label={`Open order ${number}`}
-					onPress={() => board.openOrder(id)}
+					onPress={() => openOrder(id)}
 				/>
 			))}
 		</Row>

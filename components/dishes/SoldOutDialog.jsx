@@ -14,7 +14,12 @@ export default function SoldOutDialog({ names, onClose }) {
 			<Text tone="muted">Customers can’t order what is sold out.</Text>
 			<View>
 				{[...new Set(names)].map((name, position) => (
-					<StockRow key={name} name={name} detail={position > 0 ? "Modifier" : null} />
+					<StockRow
+						key={name}
+						name={name}
+						detail={position > 0 ? "Modifier" : null}
+						onOpenOrder={onClose}
+					/>
 				))}
 			</View>
 		</Dialog>

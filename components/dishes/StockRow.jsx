@@ -11,7 +11,7 @@ import { Button, Column, Row, TapGuard, Text } from "../ui/index.js";
 import OrdersNeeding from "./OrdersNeeding.jsx";
 
 /** A dish or a modifier, with the buttons that mark it sold out or bring it back. */
-export default function StockRow({ name, detail }) {
+export default function StockRow({ name, detail, onOpenOrder }) {
 	const styles = useStyles(createStyles);
 	const entry = useSoldOut().find((soldOut) => isSameName(soldOut.name, name));
 	const state = entry && `Sold out ${entry.until ? "today" : "until further notice"}`;
@@ -29,7 +29,7 @@ export default function StockRow({ name, detail }) {
 					<StockButtons name={name} isSoldOut={Boolean(entry)} />
 				</TapGuard>
 			</Row>
-			{entry && <OrdersNeeding entry={entry} />}
+			{entry && <OrdersNeeding entry={entry} onOpen={onOpenOrder} />}
 		</Column>
 	);
 }

@@ -55,7 +55,6 @@ export default function ReasonDialog({
 				value={reason}
 				onChange={(words) => form.setValue("reason", words, { shouldValidate: true })}
 			/>
-			{SOLD_OUT.test(reason) && <SoldOutOffer order={order} onRemove={onRemove} />}
 			<TextField
 				control={form.control}
 				name="reason"
@@ -63,6 +62,7 @@ export default function ReasonDialog({
 				placeholder="Choose one above, or type your own"
 				hint="The customer can see this."
 			/>
+			{SOLD_OUT.test(reason) && <SoldOutOffer order={order} onRemove={onRemove} />}
 		</FormDialog>
 	);
 }

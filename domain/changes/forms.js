@@ -53,7 +53,8 @@ export function changeFrom(entered, order, restaurant) {
 function requestedTime(entered, own, restaurant) {
 	const [date, typed] = [entered.date ?? own.date, entered.time ?? own.time];
 	if (isBlank(typed) && (entered.date === null || date === restaurant.today)) return null;
-	const { time, problem } = settleTypedTime(typed, date, restaurant);
+	const { time, problem } =
+		typed && typed === own.time ? own : settleTypedTime(typed, date, restaurant);
 	if (problem) throw invalidField("time", problem);
-	return toIso(instantAt(date, entered.time === null ? own.time : time, restaurant.timezone));
+	return toIso(instantAt(date, time, restaurant.timezone));
 }

@@ -36,18 +36,24 @@ export function slipsAhead(ticket, { tickets }) {
 		.filter((slip) => reaches(slip, ticket) || reaches(ticket, slip));
 }
 
-/** Whether another slip that says the same is meant for this paper's printer, or came out of it. */
+/** Whether this paper is a CHANGED slip whose printer has its news by another way too. */
 export function isSaidTwice({ ticketId, printer }, order) {
-	const slip = order.tickets.find(({ id }) => id === ticketId);
+	const slip = ticketOf({ ticketId }, order);
 	if (slip?.kind !== "change") return false;
-	const printersOf = ({ id, printer: named }) => [
-		named,
-		...papersOf(order).flatMap((paper) => (paper.ticketId === id ? [paper.printer] : [])),
-	];
-	return order.tickets
-		.filter((other) => other !== slip && saysTheSame(other, slip))
-		.flatMap(printersOf)
-		.some((other) => other?.address === printer.address);
+	const isHere = (other) => other.printer?.address === printer.address;
+	const papersHere = papersOf(order).filter(isHere);
+
+	const twins = order.tickets.filter((other) => other !== slip && saysTheSame(other, slip));
+	if (twins.some(isHere) || papersHere.some((paper) => twins.includes(ticketOf(paper, order))))
+		return true;
+	// A slip that has been diverted may meet a later copy of its ticket.
+	const isDiverted = slip.printer !== null && !isHere(slip);
+	return (
+		isDiverted &&
+		papersHere.some(
+			(paper) => paper.kind === "order" && isForOneStation(placeOf(paper, order), slip),
+		)
+	);
 }
 
 function changeSlipsFor(paper, order) {
@@ -113,12 +119,15 @@ function oldestVersionOn(paper, order) {
 }
 
 function saysTheSame(other, slip) {
-	const stations = [other, slip].map(stationOf).filter((station) => station !== NO_STATION);
 	return (
 		other.change?.version === slip.change.version &&
 		String(other.change.lineIndexes) === String(slip.change.lineIndexes) &&
-		new Set(stations).size <= 1
+		isForOneStation(other, slip)
 	);
+}
+
+function isForOneStation(...places) {
+	return new Set(places.map(stationOf).filter((station) => station !== NO_STATION)).size <= 1;
 }
 
 function isToCome({ state }) {

@@ -200,6 +200,16 @@ test("a slip that is diverted to a printer which has had it says so", async () =
 	expect(readOff(rig.printerAt("bar")).slice(1)).toEqual([ADDED, `POSSIBLE DUPLICATE ${ADDED}`]);
 });
 
+test("a slip that is diverted to a printer with a newer ticket says so", async () => {
+	const rig = await anOrder({ printerState: { isAboutToRunOut: true } });
+	await addBackup(rig, "bar");
+
+	await rig.changeTo(BURGER, SALAD);
+	await rig.pass(ALL_RETRIES);
+
+	expect(readOff(rig.printerAt("bar")).at(-1)).toBe(`POSSIBLE DUPLICATE ${ADDED}`);
+});
+
 test("an old copy that an offline tablet reprints is corrected again", async () => {
 	const rig = await anOrder();
 	const other = await aKitchenTablet(rig);
