@@ -27,6 +27,11 @@ export function businessDayAt(milliseconds, tenant) {
 	return milliseconds < day.start ? businessDayOn(addDays(day.date, -1), tenant) : day;
 }
 
+/** The same for any two tenants whose days are the same. */
+export function dayRuleOf({ timezone, workflow }) {
+	return `${timezone} ${dayEndTime(workflow.dayEndsAt)}`;
+}
+
 /** "04:00" for a `dayEndsAt` of 4. A workflow that 1.0.0 saved has none, and ends at midnight. */
 export function dayEndTime(dayEndsAt = 0) {
 	return `0${dayEndsAt}:00`;

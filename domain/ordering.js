@@ -3,8 +3,8 @@
 import { DEFAULT_ANSWER_MINUTES } from "./orders/answering.js";
 import { currentPrepMinutes, isBusy } from "./orders/promise.js";
 import { Refusal } from "./refusal.js";
-import { isOpenAt } from "./settings/hours.js";
-import { gapBetween, MINUTE, SECOND, toIso } from "./time.js";
+import { isOpenWhen } from "./settings/hours.js";
+import { gapBetween, MINUTE, SECOND, toIso, wallClockAt } from "./time.js";
 import { invalidField } from "./validation.js";
 
 export const PAUSE_MINUTES = [15, 30, 60];
@@ -100,8 +100,12 @@ function orderingPaused() {
 	return new Refusal("paused", "The restaurant has paused ordering");
 }
 
-function reasonToRefuse({ tenant, hours, watchedAt }, now) {
+export function reasonToRefuse(
+	{ tenant, hours, watchedAt },
+	now,
+	wallClock = wallClockAt(now, tenant.timezone),
+) {
 	if (isPaused(tenant, now)) return "paused";
-	if (!isOpenAt(hours, now, tenant.timezone)) return "closed";
+	if (!isOpenWhen(hours, wallClock)) return "closed";
 	return isUnwatched({ tenant, watchedAt }, now) ? "unwatched" : null;
 }

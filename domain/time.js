@@ -31,6 +31,10 @@ export function localTime(instant, timezone) {
 	return moment.tz(instant, timezone).format("HH:mm");
 }
 
+export function wallClockAt(instant, timezone) {
+	return { date: localDate(instant, timezone), time: localTime(instant, timezone) };
+}
+
 /** Milliseconds of the moment that the restaurant's wall clock shows `time` on `date`. */
 export function instantAt(date, time, timezone) {
 	return moment.tz(`${date}T${time}`, timezone).valueOf();
@@ -58,7 +62,7 @@ export function isWithin({ start, end }, isoTime) {
 
 /** 0 is Sunday. */
 export function weekday(date) {
-	return moment.utc(date).day();
+	return new Date(date).getUTCDay();
 }
 
 /** Years stop at 2999, well short of where adding a day would need a fifth digit. */

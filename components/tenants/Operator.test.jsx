@@ -5,6 +5,12 @@ import { openSettings, showApp, tap } from "../../dev/testing/testApp.jsx";
 import { aVenue, signedInTablet } from "../../dev/testing/testTablet.js";
 import { HEALTH_INTERVAL } from "../../stores/tenantList.js";
 
+const SCROLLED_DOWN = {
+	contentOffset: { x: 0, y: 50 },
+	contentSize: { width: 700, height: 200 },
+	layoutMeasurement: { width: 700, height: 150 },
+};
+
 const row = (name) => screen.getByRole("button", { name });
 const namesInOrder = () =>
 	screen.getAllByRole("button", { name: /^Café/ }).map(({ props }) => props.accessibilityLabel);
@@ -58,16 +64,19 @@ describe("the picker", () => {
 		expect(namesInOrder()).toEqual(["Café B", "Café A"]);
 	});
 
-	test("tells of new trouble without moving a row from under a finger", async () => {
-		const { rig, second } = await twoClosedCafes();
-		fireEvent(screen.getByLabelText("Restaurants"), "touchStart", { nativeEvent: {} });
+	test.each(["touchStart", "scroll"])(
+		"tells of new trouble without moving a row after a %s",
+		async (event) => {
+			const { rig, second } = await twoClosedCafes();
+			fireEvent(screen.getByLabelText("Restaurants"), event, { nativeEvent: SCROLLED_DOWN });
 
-		await pause(second);
-		await pass(rig, HEALTH_INTERVAL);
+			await pause(second);
+			await pass(rig, HEALTH_INTERVAL);
 
-		expect(row("Café B")).toHaveTextContent(/Paused/);
-		expect(namesInOrder()).toEqual(["Café A", "Café B"]);
-	});
+			expect(row("Café B")).toHaveTextContent(/Paused/);
+			expect(namesInOrder()).toEqual(["Café A", "Café B"]);
+		},
+	);
 
 	test("asks for nothing while the app is in the background", async () => {
 		const { rig } = await twoClosedCafes();

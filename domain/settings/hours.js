@@ -1,5 +1,5 @@
 // An interval is `{open, close}`. Times are "HH:MM", which sort as text, and "24:00" closes a day.
-import { addDays, localDate, localTime, weekday } from "../time.js";
+import { addDays, wallClockAt, weekday } from "../time.js";
 
 /**
  * @typedef {object} Hours
@@ -22,15 +22,16 @@ const DAYS_LOOKED_AHEAD = 366;
 
 /** @param {Hours} hours */
 export function isOpenAt(hours, instant, timezone) {
-	const time = localTime(instant, timezone);
-	const intervals = intervalsOn(localDate(instant, timezone), hours);
-	return intervals.some(({ open, close }) => open <= time && time < close);
+	return isOpenWhen(hours, wallClockAt(instant, timezone));
+}
+
+export function isOpenWhen(hours, { date, time }) {
+	return intervalsOn(date, hours).some(({ open, close }) => open <= time && time < close);
 }
 
 /** The `{date, time}` at which the next interval opens, or null if none does within a year. */
 export function nextOpening(hours, instant, timezone) {
-	const today = localDate(instant, timezone);
-	const time = localTime(instant, timezone);
+	const { date: today, time } = wallClockAt(instant, timezone);
 	for (let ahead = 0; ahead <= DAYS_LOOKED_AHEAD; ahead += 1) {
 		const date = addDays(today, ahead);
 		const next = intervalsOn(date, hours).find(({ open }) => ahead > 0 || open > time);

@@ -1,7 +1,7 @@
-import { businessDayAt } from "@passbell/domain/businessDay.js";
-import { storefrontStatus } from "@passbell/domain/ordering.js";
+import { businessDayAt, dayRuleOf } from "@passbell/domain/businessDay.js";
+import { reasonToRefuse } from "@passbell/domain/ordering.js";
 import { quietOrders } from "@passbell/domain/orders/later.js";
-import { HOUR, toIso } from "@passbell/domain/time.js";
+import { HOUR, toIso, wallClockAt } from "@passbell/domain/time.js";
 
 // On the night when the clocks go back.
 const LONGEST_DAY = 25 * HOUR;
@@ -10,31 +10,43 @@ export const tenantHealthHandlers = {
 	async getTenantHealth({ caller: { user } }, { storage, now }) {
 		const missedSince = now - LONGEST_DAY;
 		const restaurants = await storage.healthFactsFor({ userId: user.id, missedSince, now });
-		const tenants = restaurants.map((restaurant) => healthOf(restaurant, now));
+		const timesOf = localTimesAt(now);
+		const tenants = restaurants.map((restaurant) =>
+			healthOf(restaurant, timesOf(restaurant.tenant)),
+		);
 		return { tenants, serverTime: toIso(now), role: user.role };
 	},
 };
 
-function healthOf(restaurant, now) {
-	const { tenant, watchedAt, unanswered, failedTickets } = restaurant;
+/** Tenants share these, as working them out for each would be most of the call's time. */
+function localTimesAt(now) {
+	const known = new Map();
+	return (tenant) => {
+		const key = dayRuleOf(tenant);
+		if (!known.has(key)) {
+			known.set(key, {
+				now,
+				wallClock: wallClockAt(now, tenant.timezone),
+				today: businessDayAt(now, tenant),
+			});
+		}
+		return known.get(key);
+	};
+}
+
+function healthOf(restaurant, { now, wallClock, today }) {
+	const { tenant, watchedAt, unanswered, missedTimes, failedTickets } = restaurant;
 	const quiet = new Set(quietOrders(unanswered, restaurant, now));
 	const waiting = unanswered.filter((order) => !quiet.has(order));
 	return {
 		id: tenant.id,
 		name: tenant.name,
 		timezone: tenant.timezone,
-		reason: storefrontStatus(restaurant, now).reason,
+		reason: reasonToRefuse(restaurant, now, wallClock),
 		lastSeenAt: watchedAt,
 		waiting: waiting.length,
 		oldestWaitingAt: waiting.length > 0 ? toIso(waiting[0].createdAt) : null,
-		missedToday: countMissedToday(restaurant, now),
+		missedToday: missedTimes.filter((time) => time >= today.start).length,
 		failedTickets,
 	};
-}
-
-function countMissedToday({ tenant, missedTimes }, now) {
-	// Few have missed any, and working out the day of each would be most of this call's time.
-	if (missedTimes.length === 0) return 0;
-	const { start } = businessDayAt(now, tenant);
-	return missedTimes.filter((time) => time >= start).length;
 }

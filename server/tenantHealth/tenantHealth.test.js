@@ -21,8 +21,8 @@ beforeEach(async () => {
 });
 
 const health = async () => (await dataOf(webAdmin.get("/tenant-health"))).tenants[0];
-const openEveningsOnly = () =>
-	changeHours(restaurant, ...WEEKDAYS.map((day) => on(day, "17:00–22:00")));
+const openEveningsOnly = (place = restaurant) =>
+	changeHours(place, ...WEEKDAYS.map((day) => on(day, "17:00–22:00")));
 
 async function healthsForOperatorOf(...restaurants) {
 	const token = await tokenFor(server, await server.addOperator(restaurants));
@@ -68,6 +68,16 @@ test.each([
 	await bringAbout();
 
 	expect(await health()).toMatchObject({ reason });
+});
+
+test("each restaurant is open or closed by its own clock", async () => {
+	const inTokyo = await server.addRestaurant({ name: "Kumo Ramen", timezone: "Asia/Tokyo" });
+	await Promise.all([openEveningsOnly(), openEveningsOnly(inTokyo)]);
+
+	expect(await healthsForOperatorOf(restaurant, inTokyo)).toMatchObject([
+		{ id: inTokyo.id, reason: null },
+		{ id: restaurant.id, reason: "closed" },
+	]);
 });
 
 describe("a tablet is seen", () => {
