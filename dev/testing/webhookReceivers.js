@@ -21,6 +21,7 @@ export async function openReceivers() {
 	const started = [];
 
 	return {
+		certificate,
 		env: { NODE_EXTRA_CA_CERTS: certificateFile },
 
 		/** Starts a receiver, and makes it the restaurant's webhook. */

@@ -32,3 +32,7 @@ export function jsonSchemaOf(schema) {
 	});
 	return jsonSchema;
 }
+
+export function asJson(schema) {
+	return { "application/json": { schema } };
+}

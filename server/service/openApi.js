@@ -1,8 +1,9 @@
 import { STATUS_CODES } from "node:http";
 import { CALLS, successStatus } from "@passbell/domain/api/calls.js";
-import { HTTP_STATUS } from "@passbell/domain/refusal.js";
 import { writeIdSchema } from "@passbell/domain/writes.js";
-import { componentSchemas, jsonSchemaOf } from "./jsonSchemas.js";
+import { asJson, componentSchemas, jsonSchemaOf } from "./jsonSchemas.js";
+import { refusalResponses } from "./refusalResponses.js";
+import { webhookOperations } from "./webhookOperations.js";
 
 const INFO = {
 	title: "Passbell",
@@ -53,12 +54,8 @@ const IDEMPOTENCY_KEY = {
 	in: "header",
 	required: true,
 	description:
-		"Unique within the restaurant. A repeat of the call with this key gets the first reply.",
+		"Unique within the restaurant. For 30 days a repeat of the call gets the first reply, even if ordering has been paused or the server upgraded since. A refusal doesn't use up the key.",
 	schema: { type: "string", minLength: 1 },
-};
-
-const RETRY_AFTER = {
-	"Retry-After": { description: "Seconds to wait", schema: { type: "integer" } },
 };
 
 export function openApiDocument() {
@@ -73,6 +70,7 @@ export function openApiDocument() {
 		servers: [{ url: "." }],
 		tags: Object.values(ACCESS).map(({ tag }) => ({ name: tag })),
 		paths,
+		webhooks: webhookOperations(),
 		components: { schemas: componentSchemas(), securitySchemes: SECURITY_SCHEMES },
 	};
 }
@@ -132,24 +130,6 @@ function refusalsOf(call) {
 	];
 }
 
-function refusalResponses(codes) {
-	const responses = codes.map((code) => {
-		const status = HTTP_STATUS[code];
-		const sharingStatus = codes.filter((other) => HTTP_STATUS[other] === status);
-		const response = {
-			description: sharingStatus.map((each) => `\`${each}\``).join(" or "),
-			headers: code === "rate_limited" ? RETRY_AFTER : undefined,
-			content: asJson({ $ref: "#/components/schemas/Error" }),
-		};
-		return [status, response];
-	});
-	return Object.fromEntries(responses);
-}
-
 function hasId({ path }) {
 	return path.includes(":id");
-}
-
-function asJson(schema) {
-	return { "application/json": { schema } };
 }

@@ -1,8 +1,10 @@
 import { execFileSync } from "node:child_process";
 import { CALLS } from "@passbell/domain/api/calls.js";
+import { HTTP_STATUS } from "@passbell/domain/refusal.js";
 import { dataOf } from "../../dev/testing/apiChecks.js";
 import { apiClient } from "../../dev/testing/serverNetwork.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
+import { CAUSES } from "./refusalResponses.js";
 
 const server = setUpTestServer();
 
@@ -87,9 +89,22 @@ test("a reply refers to its named shape", () => {
 
 test("a call's refusals are listed under their status", () => {
 	expect(document.paths["/orders/{id}"].patch.responses).toMatchObject({
-		403: { description: "`forbidden` or `admin_login_disabled`" },
-		409: { description: "`stale_version`" },
+		403: { description: expect.stringMatching(/^- `forbidden`: .+\n- `admin_login_disabled`: .+$/) },
+		409: { description: "- `stale_version`: The order has changed since it was read" },
 	});
+});
+
+test("every refusal has its cause", () => {
+	expect(Object.keys(CAUSES).sort()).toEqual(Object.keys(HTTP_STATUS).sort());
+});
+
+test.each([
+	["order.changed", "/storefront/orders/{id}"],
+	["booking.changed", "/storefront/bookings/{id}"],
+])("the webhook %s has the data of GET %s", (type, path) => {
+	const { data } = schemaOf(document.webhooks[type].post.requestBody).properties;
+
+	expect(data).toEqual(schemaOf(document.paths[path].get.responses[200]));
 });
 
 test.each([

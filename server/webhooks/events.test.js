@@ -6,7 +6,7 @@ import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { setUpReceivers, untilCalled, untilDelivered } from "../../dev/testing/testWebhooks.js";
 
 const receivers = setUpReceivers();
-const server = setUpTestServer(() => receivers.env);
+const server = setUpTestServer(receivers);
 
 let restaurant;
 let storefront;

@@ -15,7 +15,7 @@ import { openDatabase } from "../database/pool.js";
 import { startPruning } from "../pruning.js";
 
 const receivers = setUpReceivers();
-const server = setUpTestServer(() => receivers.env);
+const server = setUpTestServer(receivers);
 
 let restaurant;
 
