@@ -20,7 +20,7 @@ export const CANCELLATIONS_CACHE = {
 };
 
 /** `notices` holds each order cancelled away from this tablet, until staff acknowledge it. */
-export function createCancellationsStore({ orders, storage, log, tenantId }) {
+export function createCancellationsStore({ orders, todayStart, storage, log, tenantId }) {
 	// `seenIds` is null until the first list after signing in.
 	const store = createStore(() => ({ seenIds: null, notices: [] }));
 	// The open orders and those with a notice. Only these ids outlast a sign-out.
@@ -46,27 +46,34 @@ export function createCancellationsStore({ orders, storage, log, tenantId }) {
 		if (seenIds && unseen.length === 0) return;
 
 		// The first list's other cancellations are old news, and later ones may be this tablet's own.
-		const isNews = ({ id }) =>
-			seenIds === null ? followedIds.includes(id) : pending.get(id)?.call !== "cancelOrder";
+		const isNews = (order) =>
+			seenIds === null
+				? followedIds.includes(order.id)
+				: pending.get(order.id)?.call !== "cancelOrder" && !isFromEarlierDay(order);
 		store.setState({
 			seenIds: [...(seenIds ?? []).filter((id) => byId.has(id)), ...unseen.map(({ id }) => id)],
 			notices: [...notices, ...unseen.filter(isNews).map(toNotice)],
 		});
 	}
 
-	/** A notice must stop asking for a refund that has been made. */
-	function noteRefunds(received) {
+	/** A refund or an erased customer brings such an order back into the feed. */
+	function isFromEarlierDay({ id, cancelledAt }) {
+		return !followedIds.includes(id) && Date.parse(cancelledAt) < todayStart();
+	}
+
+	/** A notice must not ask for a refund that has been made, nor keep a reason that was erased. */
+	function updateNotices(received) {
 		const { notices } = store.getState();
 		const current = notices.map((notice) => {
 			const order = received.find(({ id }) => id === notice.orderId);
-			return order ? { ...notice, refundDue: order.refundDue } : notice;
+			return order ? toNotice(order) : notice;
 		});
 		if (!isEqual(current, notices)) store.setState({ notices: current });
 	}
 
 	orders.onReceived((received) => {
 		noteCancellations(received);
-		noteRefunds(received);
+		updateNotices(received);
 		const openIds = orders.getState().open.map(({ id }) => id);
 		follow([...openIds, ...store.getState().notices.map(({ orderId }) => orderId)]);
 	});

@@ -1,3 +1,4 @@
+import { businessDayAt } from "@passbell/domain/businessDay.js";
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { reloadWhenDayMoves } from "../../services/dayCheck.js";
 import { createOrderWatch } from "../../services/orderWatch.js";
@@ -29,6 +30,7 @@ export function wireFeed({
 	const rewind = createRewindStore({ orders });
 	const cancellations = createCancellationsStore({
 		orders,
+		todayStart: () => businessDayAt(serverClock.now(), tenant.getState().tenant).start,
 		storage,
 		log,
 		tenantId: initialTenant.id,

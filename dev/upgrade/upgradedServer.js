@@ -29,6 +29,7 @@ export async function startUpgradedServer({ sqlBefore } = {}) {
 
 	return {
 		...server,
+		databaseUrl: database.url,
 		clock,
 		query: async (sql, values) => (await run(sql, values)).rows,
 
