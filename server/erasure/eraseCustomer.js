@@ -19,6 +19,7 @@ import {
 	copiesMatching,
 	COPY_TABLES,
 	documentsMatching,
+	forgetDishesMatching,
 	replaceCopy,
 } from "./queries.js";
 
@@ -65,6 +66,7 @@ export async function eraseCustomer(db, id, details) {
 		reservations: await eraseIn("reservations"),
 	};
 	await eraseCopies(db, { ...search, ids: [...ownIds] }, erased);
+	await forgetDishesMatching(db, search);
 	await clearStoredWarnings(db, tenantId);
 	return counts;
 }

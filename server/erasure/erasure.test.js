@@ -84,6 +84,30 @@ describe("no table holds the customer's details", () => {
 		expect(await traces()).toEqual([]);
 	});
 
+	test.each(["07700 900123", "07700 900999"])(
+		"when an order's phone, address and notes were changed, and %s is erased",
+		async (phone) => {
+			const { id, version } = await restaurant.placeOrder(CUSTOMER);
+			const items = [{ ...ITEMS[0], note: null }];
+			const change = { customerPhone: "07700 900999", address: "1 Mill Lane", note: null, items };
+			await finish(
+				await dataOf(storefront.post(`/storefront/orders/${id}/change`, { version, ...change })),
+			);
+
+			await erase(phone);
+
+			expect(await traces()).toEqual([]);
+		},
+	);
+
+	test("when they typed the phone as a modifier, which the list of dishes keeps", async () => {
+		await aFinishedOrder({ items: [{ ...ITEMS[0], modifiers: ["Ring 07700 900123"] }] });
+
+		await erase();
+
+		expect(await traces()).toEqual([]);
+	});
+
 	test("when the reason for a cancellation named them", async () => {
 		const { id } = await restaurant.placeOrder(CUSTOMER);
 		await storefront.post(`/storefront/orders/${id}/cancel`, { reason: "Ottoline is ill" });

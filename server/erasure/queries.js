@@ -28,6 +28,11 @@ export async function replaceCopy(db, { table, key, column }, { tenantId, ...row
 	await db.query(sql, [tenantId, row.key, row.copy]);
 }
 
+/** Some storefronts let customers type their own modifiers. */
+export async function forgetDishesMatching(db, { tenantId, pattern }) {
+	await db.query("DELETE FROM dishes WHERE tenant_id = $1 AND name ~ $2", [tenantId, pattern]);
+}
+
 /** The reply to a double booking names the other party. */
 export async function clearStoredWarnings(db, tenantId) {
 	await db.slowQuery(
