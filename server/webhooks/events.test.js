@@ -90,6 +90,15 @@ test("a draft that is paid at the till is heard of as an order", async () => {
 	expect(await allEvents()).toMatchObject([{ data: { status: "accepted", draftId: draft.id } }]);
 });
 
+test("a change to an order is an event, and staff seeing it is not", async () => {
+	const { id } = await restaurant.placeOrder();
+
+	await storefront.post(`/storefront/orders/${id}/change`, { version: 1, note: "No bell" });
+	await tablet.post(`/orders/${id}/seen`, { version: 2 });
+
+	expect((await allEvents()).map(({ data }) => data.note)).toEqual([null, "No bell"]);
+});
+
 test("printing makes no event", async () => {
 	await tablet.put("/auto-print-rules", { rules: [aPrintRule()] });
 	const { id, tickets } = await walk(tablet, await restaurant.placeOrder(), "accepted");
@@ -133,12 +142,21 @@ test("a restaurant with no webhook records nothing", async () => {
 describe("bookings", () => {
 	const statesHeard = async () => (await allEvents()).map(({ data }) => data.reservation.state);
 
-	test("an event holds the booking as the storefront sees it", async () => {
-		const reservation = await restaurant.placeBooking();
+	test("an event holds what the storefront's GET gives", async () => {
+		const { id } = await restaurant.placeBooking();
 
 		const [{ type, data }] = await allEvents();
 
-		expect({ type, data }).toEqual({ type: "booking.changed", data: { reservation } });
+		expect(type).toBe("booking.changed");
+		expect(data).toEqual(await dataOf(storefront.get(`/storefront/bookings/${id}`)));
+	});
+
+	test("marking one as seen makes no event", async () => {
+		const { id, state } = await restaurant.placeBooking();
+
+		await tablet.post("/unseen-bookings/mark-seen", { reservations: [{ id, state }] });
+
+		expect(await statesHeard()).toEqual(["booked"]);
 	});
 
 	test("a change by staff is an event", async () => {
