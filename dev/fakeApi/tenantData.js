@@ -8,6 +8,7 @@ import { notFound } from "@passbell/domain/refusal.js";
 import { MAX_LISTED } from "@passbell/domain/reservations/schemas.js";
 import { matcherFor, orderKeys } from "@passbell/domain/search.js";
 import { isWithin, toIso } from "@passbell/domain/time.js";
+import pick from "lodash/pick.js";
 import sortBy from "lodash/sortBy.js";
 import sumBy from "lodash/sumBy.js";
 import uniqueId from "lodash/uniqueId.js";
@@ -134,6 +135,7 @@ export function storedIn(data) {
 		sales: salesAmong(() => all("orders")),
 
 		settings: {
+			readSeveral: async (names) => pick(data.settings, names),
 			read: async (name) => data.settings[name],
 			async save(name, value) {
 				data.settings = { ...data.settings, [name]: value };

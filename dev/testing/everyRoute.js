@@ -97,6 +97,7 @@ const INPUTS = {
 	settleWrite: { writeId: "a lost write" },
 	saveReceipt: { header: "4 High Street", footer: "Thank you" },
 	placeOrder: anOrderRequest({ ...extras, draftId: null, requestedFor: null }),
+	getStorefrontFeed: { since: "0" },
 	cancelStorefrontOrder: { reason: "Changed my mind" },
 	reportPayment: { version },
 	reportRefund: { version },

@@ -150,8 +150,11 @@ export const orderSearchSchema = record({
 });
 export const historyQuerySchema = record({ q: optionalText("Search"), before });
 export const outstandingQuerySchema = record({ before });
+
+const since = cursor(/^\d{1,15}(-\d{1,15})?(\.\d{1,18})?$/);
+export const storefrontFeedQuerySchema = record({ since });
 export const feedQuerySchema = record({
-	since: cursor(/^\d{1,15}(-\d{1,15})?(\.\d{1,18})?$/),
+	since,
 	watching: nullIfBlank(choice("Watching", ["true", "false"])),
 });
 

@@ -10,12 +10,16 @@ const COLUMNS = {
 };
 
 export function settingQueries(db, tenantId) {
+	/** An object with a field for each name. */
+	async function readSeveral(names) {
+		const columns = names.map((name) => `${COLUMNS[name]} AS "${name}"`).join(", ");
+		const [row] = await db.query(`SELECT ${columns} FROM tenants WHERE id = $1`, [tenantId]);
+		return row;
+	}
+
 	return {
-		async read(name) {
-			const sql = `SELECT ${COLUMNS[name]} AS value FROM tenants WHERE id = $1`;
-			const [row] = await db.query(sql, [tenantId]);
-			return row.value;
-		},
+		readSeveral,
+		read: async (name) => (await readSeveral([name]))[name],
 
 		async save(name, value) {
 			await db.query(

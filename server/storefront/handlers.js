@@ -15,15 +15,20 @@ import {
 } from "@passbell/domain/orders/lifecycle.js";
 import { placeOrder } from "@passbell/domain/orders/placing.js";
 import { settledRequestedFor } from "@passbell/domain/orders/scheduling.js";
+import { readFeed } from "../orders/feed.js";
 import { changingOrder } from "../orders/handlers.js";
+
+const SHOWN_SETTINGS = ["days", "specialDays", "zones", "soldOut"];
 
 export const storefrontHandlers = {
 	async getStorefrontStatus(_request, { stored, tenant, watchedAt, now }) {
-		const days = await stored.settings.read("days");
-		const specialDays = await stored.settings.read("specialDays");
+		const { zones, soldOut, ...hours } = await stored.settings.readSeveral(SHOWN_SETTINGS);
 		return {
-			...storefrontStatus({ tenant, watchedAt, hours: { days, specialDays } }, now),
-			soldOut: soldOutAt(await stored.settings.read("soldOut"), now),
+			...storefrontStatus({ tenant, watchedAt, hours }, now),
+			soldOut: soldOutAt(soldOut, now),
+			openingHours: hours.days,
+			specialDays: hours.specialDays,
+			zones,
 		};
 	},
 
@@ -40,6 +45,11 @@ export const storefrontHandlers = {
 		return orderView(await orders.save(order));
 	},
 
+	async getStorefrontFeed({ query }, context) {
+		const page = await readFeed(query.since, context);
+		return { ...page, orders: page.orders.map(orderView) };
+	},
+
 	getStorefrontOrder: async ({ id }, { stored }) => orderView(await stored.orders.find(id)),
 
 	cancelStorefrontOrder: changingOwnOrder(cancelFromStorefront),
@@ -52,6 +62,8 @@ export const storefrontHandlers = {
 		const draft = openDraft({ ...body, id: randomUUID() }, context);
 		return draftView(await context.stored.drafts.save(draft));
 	},
+
+	getStorefrontDraft: async ({ id }, { stored }) => draftView(await stored.drafts.find(id)),
 };
 
 function changingOwnOrder(change) {

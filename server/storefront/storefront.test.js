@@ -1,4 +1,5 @@
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
+import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
 import { MINUTE } from "@passbell/domain/time.js";
 import { dataOf, outcomeOf, responseTo, times, walk } from "../../dev/testing/apiChecks.js";
 import {
@@ -126,6 +127,9 @@ describe("a 15-minute pause", () => {
 			reason: "paused",
 			pausedUntil: tenant.pausedUntil,
 			soldOut: [],
+			openingHours: ALWAYS_OPEN,
+			specialDays: [],
+			zones: [],
 			prepMinutes: 20,
 		});
 	});

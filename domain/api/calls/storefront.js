@@ -3,10 +3,11 @@ import {
 	newDraftSchema,
 	newOrderSchema,
 	reasonSchema,
+	storefrontFeedQuerySchema,
 	versionSchema,
 } from "../../orders/schemas.js";
 import { storefrontBookingSchema } from "../../reservations/schemas.js";
-import { instant, integer, soldOutShape, refusingReasonShape } from "../shapes.js";
+import { hoursShape, instant, integer, refusingReasonShape, soldOutShape, specialDaysShape, zonesShape } from "../shapes.js";
 import {
 	storefrontBookingShape,
 	storefrontDraftShape,
@@ -18,13 +19,16 @@ export const storefrontCalls = {
 		method: "GET",
 		path: "/storefront/status",
 		access: "storefront",
-		summary: "Ask whether the restaurant is taking orders",
+		summary: "Ask whether the restaurant is taking orders, when and where, and what is sold out",
 		reply: v.object({
 			accepting: v.boolean(),
 			reason: refusingReasonShape,
 			pausedUntil: v.nullable(instant),
 			prepMinutes: integer,
 			...soldOutShape.entries,
+			openingHours: hoursShape.entries.days,
+			specialDays: specialDaysShape.entries.days,
+			...zonesShape.entries,
 		}),
 	},
 	placeOrder: {
@@ -38,6 +42,17 @@ export const storefrontCalls = {
 		body: newOrderSchema,
 		reply: storefrontOrderShape,
 		refusals: ["paused", "closed", "sold_out", "not_found", "not_allowed"],
+	},
+	getStorefrontFeed: {
+		method: "GET",
+		path: "/storefront/orders",
+		access: "storefront",
+		summary: "Follow the orders",
+		description:
+			"As `GET /orders`, but it never counts as a tablet watching. An order may come again " +
+			"with the same `version`, as after printing.",
+		query: storefrontFeedQuerySchema,
+		reply: v.object({ orders: v.array(storefrontOrderShape), cursor: v.string(), hasMore: v.boolean() }),
 	},
 	getStorefrontOrder: {
 		method: "GET",
@@ -83,6 +98,16 @@ export const storefrontCalls = {
 		body: newDraftSchema,
 		reply: storefrontDraftShape,
 		refusals: ["paused", "closed", "sold_out"],
+	},
+	getStorefrontDraft: {
+		method: "GET",
+		path: "/storefront/drafts/:id",
+		access: "storefront",
+		summary: "Get a draft",
+		description:
+			"A paid order leaves its draft `paid`, and an unpaid one leaves it `replaced`. After 24 " +
+			"hours it is `expired`: staff can't take payment, but an order that names it is still taken.",
+		reply: storefrontDraftShape,
 	},
 	placeBooking: {
 		method: "POST",
