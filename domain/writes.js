@@ -5,7 +5,7 @@ import { optionalText, record, requiredText } from "./validation.js";
 export const writeIdSchema = record({
 	writeId: described(
 		optionalText("Write ID"),
-		"Unique within the restaurant. A repeat changes nothing, and gets the present state.",
+		"Unique within the restaurant. For 30 days a repeat changes nothing, whatever its `version`, and gets the present state.",
 	),
 });
 export const settleSchema = record({ writeId: requiredText("Write ID") });

@@ -14,7 +14,10 @@ export function setUpTestServer(receivers = {}) {
 	beforeAll(async () => {
 		const { env, certificate } = receivers;
 		database = await createThrowAwayDatabase();
-		Object.assign(server, await startServerProcess({ databaseUrl: database.url, env, certificate }));
+		Object.assign(
+			server,
+			await startServerProcess({ databaseUrl: database.url, env, certificate }),
+		);
 	});
 
 	afterEach(() => server.clock.reset());

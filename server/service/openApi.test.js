@@ -89,7 +89,9 @@ test("a reply refers to its named shape", () => {
 
 test("a call's refusals are listed under their status", () => {
 	expect(document.paths["/orders/{id}"].patch.responses).toMatchObject({
-		403: { description: expect.stringMatching(/^- `forbidden`: .+\n- `admin_login_disabled`: .+$/) },
+		403: {
+			description: expect.stringMatching(/^- `forbidden`: .+\n- `admin_login_disabled`: .+$/),
+		},
 		409: { description: "- `stale_version`: The order has changed since it was read" },
 	});
 });

@@ -41,7 +41,10 @@ describe("the feed", () => {
 		const firstPage = await feed(cursor);
 
 		expect(firstPage).toMatchObject({ orders: { length: FEED_PAGE_SIZE }, hasMore: true });
-		expect(await feed(firstPage.cursor)).toMatchObject({ orders: [{ id: last.id }], hasMore: false });
+		expect(await feed(firstPage.cursor)).toMatchObject({
+			orders: [{ id: last.id }],
+			hasMore: false,
+		});
 	});
 
 	test("refuses a cursor that it never gave out", async () => {

@@ -16,7 +16,9 @@ export const draftCalls = {
 		access: "staff",
 		changes: "draft",
 		summary: "Mark a draft paid, which makes it an accepted order",
-		description: "A repeat with the same `method` and `tillId` changes nothing.",
+		description:
+			"A repeat changes nothing. One with another `method`, `tillId` or `writeId` is not a " +
+			"repeat, and is refused. It works while ordering is paused.",
 		body: payDraftSchema,
 		reply: draftShape,
 		refusals: ["not_allowed"],
@@ -27,6 +29,7 @@ export const draftCalls = {
 		access: "admins",
 		changes: "draft",
 		summary: "Void a draft",
+		description: "A repeat changes nothing. It works while ordering is paused.",
 		reply: draftShape,
 		refusals: ["not_allowed"],
 	},

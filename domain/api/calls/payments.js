@@ -12,6 +12,7 @@ export const paymentCalls = {
 		access: "staff",
 		changes: "order",
 		summary: "Record that what an order has due was paid at the till",
+		description: "Not for an order that was rejected or cancelled.",
 		body: markPaidSchema,
 		reply: orderShape,
 		refusals: ["stale_version", "not_allowed"],
@@ -32,7 +33,8 @@ export const paymentCalls = {
 		access: "staff",
 		summary: "List the unpaid orders that were handed over, and the refunds due",
 		description:
-			"The highest number comes first, 50 a page. Pass `next` as `before` until it is null. Refunds that 1.0.0 flagged more than a week before the upgrade are left out.",
+			"The highest number comes first, 50 a page. Pass `next` as `before` until it is null. " +
+			"Refunds that 1.0.0 flagged more than a week before the upgrade are left out.",
 		query: outstandingQuerySchema,
 		reply: outstandingShape,
 	},

@@ -37,7 +37,10 @@ export const reservationCalls = {
 		access: "staff",
 		changes: "reservation",
 		summary: "Add a booking, or seat a walk-in",
-		description: "It is saved whatever its `warnings` say.",
+		description:
+			"It is saved whatever its `warnings` say. A booking can't be in the past. It holds its " +
+			"table and seats for 90 minutes, and a seated party for as long as it stays. Table labels " +
+			"ignore case and spaces.",
 		creates: true,
 		body: newReservationSchema,
 		reply: savedShape,
@@ -49,7 +52,9 @@ export const reservationCalls = {
 		changes: "reservation",
 		summary: "Change a reservation or its state",
 		description:
-			"A field that is left out stays as it is, and null clears it. A seated party can't move to a later day.",
+			"A field that is left out stays as it is, and null clears it. A seated party can't move " +
+			"to a later day. `booked` moves to `seated`, `cancelled` or `no_show`, and `seated` to " +
+			"`completed`.",
 		body: reservationChangeSchema,
 		reply: savedShape,
 		refusals: ["not_allowed"],

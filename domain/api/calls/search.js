@@ -14,8 +14,12 @@ export const searchCalls = {
 		onlyReads: true,
 		summary: "Find orders by number, reference, name, phone or street",
 		description:
-			"Open orders come first, then finished ones, each from the highest number down. " +
-			"Pass `next` as `before` until it is null.",
+			"Open orders come first, then finished ones, each from the highest number down. Pass " +
+			"`next` as `before` until it is null. A page has 50, and a blank `q` matches all. Case, " +
+			"accents and punctuation don't matter. `41` or `#41` finds that number, or a reference " +
+			"such as `A-041`. Four or more characters are also found inside a reference or a phone, " +
+			"in its national or international form. Words must each be somewhere in the name, or " +
+			"start a word of the address or reference.",
 		body: orderSearchSchema,
 		reply: pageShape,
 	},
@@ -24,7 +28,9 @@ export const searchCalls = {
 		path: "/order-history",
 		access: "staff",
 		summary: "Find finished orders",
-		description: "As `POST /order-search` with `finishedOnly`, but the search text is in the URL.",
+		description:
+			"As `POST /order-search` with `finishedOnly`, but the search text is in the URL. Proxies " +
+			"log URLs, so prefer the `POST`.",
 		query: historyQuerySchema,
 		reply: pageShape,
 	},

@@ -7,7 +7,15 @@ import {
 	versionSchema,
 } from "../../orders/schemas.js";
 import { storefrontBookingSchema } from "../../reservations/schemas.js";
-import { hoursShape, instant, integer, refusingReasonShape, soldOutShape, specialDaysShape, zonesShape } from "../shapes.js";
+import {
+	hoursShape,
+	instant,
+	integer,
+	refusingReasonShape,
+	soldOutShape,
+	specialDaysShape,
+	zonesShape,
+} from "../shapes.js";
 import {
 	storefrontBookingShape,
 	storefrontDraftShape,
@@ -52,7 +60,11 @@ export const storefrontCalls = {
 			"As `GET /orders`, but it never counts as a tablet watching. An order may come again " +
 			"with the same `version`, as after printing.",
 		query: storefrontFeedQuerySchema,
-		reply: v.object({ orders: v.array(storefrontOrderShape), cursor: v.string(), hasMore: v.boolean() }),
+		reply: v.object({
+			orders: v.array(storefrontOrderShape),
+			cursor: v.string(),
+			hasMore: v.boolean(),
+		}),
 	},
 	getStorefrontOrder: {
 		method: "GET",
