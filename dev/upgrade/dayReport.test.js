@@ -20,13 +20,3 @@ test("what 1.0.0 sold is in the day report, line by line", async () => {
 	expect(subtotal).toBeGreaterThan(0);
 	expect(subtotal + deliveryFees).toBe(gross);
 });
-
-test("what a 1.0.0 process accepts before it is restarted is in the report too", async () => {
-	const before = await get("/day-report");
-
-	await server.query("UPDATE orders SET status = 'accepted' WHERE status = 'new'");
-
-	const { subtotal, deliveryFees } = await get("/day-report");
-	expect(before.unanswered.gross).toBeGreaterThan(0);
-	expect(subtotal + deliveryFees).toBe(before.gross + before.unanswered.gross);
-});

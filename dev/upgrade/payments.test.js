@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { upgradedOrder } from "@passbell/domain/orders/earlierCopies.js";
 import { HOUR } from "@passbell/domain/time.js";
 import pick from "lodash/pick.js";
@@ -82,42 +81,5 @@ describe("after the upgrade", () => {
 
 		await eventually(async () => expect((await stored("9")).status).toBe("completed"));
 		expect((await stored("10")).status).toBe("collected");
-	});
-});
-
-describe("when a 1.0.0 process, not yet restarted,", () => {
-	const rewrite = async (number, change) => {
-		const order = { ...(await stored(number)), ...change };
-		const sql = "UPDATE orders SET status = $2, document = $3 WHERE number = $1";
-		await server.query(sql, [number, order.status, order]);
-	};
-
-	beforeAll(async () => {
-		server = await startUpgradedServer();
-	});
-
-	afterAll(() => server.stop());
-
-	test("stores a paid order, it gets its payment", async () => {
-		await server.query(
-			`INSERT INTO orders SELECT $1, tenant_id, 99, 999, created_at, total, type, status, is_open,
-				search_name, search_phone, $2 FROM orders WHERE number = 4`,
-			[randomUUID(), cachedOrders.find(({ number }) => number === "4")],
-		);
-
-		expect(await stored("99")).toMatchObject({ payments: [{ amount: 2800 }], amountDue: 0 });
-	});
-
-	test("marks an order paid, the cash is counted", async () => {
-		await rewrite("6", { paymentStatus: "paid", paidMethod: "cash" });
-
-		expect((await stored("6")).amountDue).toBe(0);
-		expect(await sumsByMethod()).toContainEqual({ method: "cash", sum: 650 + 1900 });
-	});
-
-	test("cancels a paid order, its refund falls due", async () => {
-		await rewrite("7", { status: "cancelled", refundDue: true });
-
-		expect((await stored("7")).amountDue).toBe(-1900);
 	});
 });

@@ -32,8 +32,6 @@ test("an order from before the upgrade is found by the start of its national num
 	);
 });
 
-test("no order is left without keys, or with its phone in the old column", async () => {
-	const left = "SELECT number FROM orders WHERE search_keys = '' OR search_phone <> ''";
-
-	expect(await server.query(left)).toEqual([]);
+test("no order is left without keys", async () => {
+	expect(await server.query("SELECT number FROM orders WHERE search_keys = ''")).toEqual([]);
 });

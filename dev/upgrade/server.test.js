@@ -32,6 +32,12 @@ test("a cursor from before the upgrade is refused in the way that makes a tablet
 	});
 });
 
+test("a 1.0.0 process that is left running can't read a tenant, which each of its calls begins with", async () => {
+	const itsColumns = "id, name, timezone, currency, locale, paused, paused_until, workflow";
+
+	await expect(server.query(`SELECT ${itsColumns} FROM tenants`)).rejects.toThrow("does not exist");
+});
+
 describe("after the upgrade, a reply holds all that 1.0.0 gave", () => {
 	const answers = new Map();
 

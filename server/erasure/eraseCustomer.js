@@ -14,7 +14,6 @@ import * as v from "valibot";
 import { createStorage } from "../storage.js";
 import { knownTenantId } from "../tenants/manage.js";
 import {
-	clearOldSearchColumns,
 	clearStoredWarnings,
 	copiesMatching,
 	COPY_TABLES,
@@ -59,7 +58,6 @@ export async function eraseCustomer(db, id, details) {
 		return documents.length;
 	}
 
-	await clearOldSearchColumns(db, [...ownIds]);
 	const counts = {
 		drafts: await eraseIn("drafts", (draft) => (isOwn(draft) ? closed(draft) : draft)),
 		orders: await eraseIn("orders", (order) => ({ ...order, version: order.version + 1 })),

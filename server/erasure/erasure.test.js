@@ -127,18 +127,6 @@ describe("no table holds the customer's details", () => {
 
 		expect(await traces()).toEqual([]);
 	});
-
-	test("when a process of 1.0.0 filled the old search columns", async () => {
-		await aFinishedOrder();
-		await server.ask(
-			"query",
-			"UPDATE orders SET search_name = 'ottoline', search_phone = '07700900123'",
-		);
-
-		await erase();
-
-		expect(await traces()).toEqual([]);
-	});
 });
 
 test("a phone in Arabic digits is found", async () => {

@@ -41,9 +41,3 @@ export async function clearStoredWarnings(db, tenantId) {
 		[tenantId],
 	);
 }
-
-/** A process of 1.0.0 fills these two columns during an upgrade, and no save clears them. */
-export async function clearOldSearchColumns(db, orderIds) {
-	const sql = "UPDATE orders SET search_name = '', search_phone = '' WHERE id = ANY ($1)";
-	await db.query(`${sql} AND search_name || search_phone <> ''`, [orderIds]);
-}

@@ -10,7 +10,7 @@ CREATE FUNCTION transaction_stamp() RETURNS bigint LANGUAGE sql STABLE
 ALTER TABLE tenants ADD COLUMN change_stamp bigint NOT NULL DEFAULT transaction_stamp();
 ALTER TABLE orders ADD COLUMN change_stamps bigint[] NOT NULL DEFAULT ARRAY[transaction_stamp()];
 
--- As triggers, these also stamp what a 1.0.0 process writes during an upgrade.
+-- Triggers do the stamping so that no write can forget to.
 CREATE FUNCTION stamp_tenant() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
 	NEW.change_stamp := transaction_stamp();

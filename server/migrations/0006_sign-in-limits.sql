@@ -1,6 +1,7 @@
 -- Up Migration
 
--- These replace sign_in_attempts, which stays for as long as a process of 1.0.0 may be running.
+DROP TABLE sign_in_attempts;
+
 CREATE TABLE failed_sign_ins (
 	address_hash bytea NOT NULL,
 	email_hash bytea NOT NULL,

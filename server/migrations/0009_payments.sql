@@ -36,15 +36,12 @@ DECLARE
 	);
 BEGIN
 	RETURN with_fields(document, json_build_object(
-		'reference', kept -> 'reference',
-		'adjustments', coalesce(kept -> 'adjustments', '[]'),
+		'reference', null,
+		'adjustments', json_build_array(),
 		'payments', CASE WHEN paid > 0 THEN json_build_array(payment) ELSE json_build_array() END,
 		'amountDue', price - paid
 	));
 END $$;
-
-CREATE FUNCTION with_plain_basket(draft json) RETURNS json LANGUAGE sql STABLE
-	AS $$ SELECT with_fields(draft, '{"reference":null,"adjustments":[]}') $$;
 
 -- 1.0.0 had no way to record a refund, so each one that it ever flagged is still due. Those from
 -- before the last week of trading were made long ago or never will be. They stay due in their
@@ -60,8 +57,11 @@ ALTER TABLE orders
 	ALTER COLUMN document TYPE json USING with_payment(document),
 	ALTER COLUMN amount_due TYPE bigint USING
 		CASE WHEN status IN ('rejected', 'cancelled') THEN 0 ELSE total END
-		- CASE WHEN document ->> 'paymentStatus' = 'paid' THEN total ELSE 0 END;
-ALTER TABLE drafts ALTER COLUMN document TYPE json USING with_plain_basket(document);
+		- CASE WHEN document ->> 'paymentStatus' = 'paid' THEN total ELSE 0 END,
+	ALTER COLUMN amount_due SET NOT NULL;
+ALTER TABLE drafts
+	ALTER COLUMN document TYPE json USING with_fields(document, '{"reference":null,"adjustments":[]}');
+DROP FUNCTION with_payment, with_fields;
 
 UPDATE orders SET is_old_refund = true
 WHERE amount_due < 0
@@ -97,30 +97,3 @@ END $$;
 CREATE TRIGGER outstanding_changed AFTER UPDATE ON orders FOR EACH ROW
 	WHEN (is_outstanding(OLD.amount_due, OLD.status) OR is_outstanding(NEW.amount_due, NEW.status))
 	EXECUTE FUNCTION revise_outstanding();
-
--- A 1.0.0 process can write until it is restarted in its turn, and that money must not be lost. It
--- inserts no `amount_due`, and leaves it as it was when an order is paid or called off.
-CREATE FUNCTION add_payment() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-	NEW.document := with_payment(NEW.document);
-	NEW.amount_due := NEW.document ->> 'amountDue';
-	INSERT INTO payments SELECT * FROM payments_of(NEW.id, NEW.tenant_id, NEW.document)
-		ON CONFLICT DO NOTHING;
-	RETURN NEW;
-END $$;
-
-CREATE FUNCTION add_plain_basket() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-	NEW.document := with_plain_basket(NEW.document);
-	RETURN NEW;
-END $$;
-
-CREATE TRIGGER placed_without_payments BEFORE INSERT ON orders
-	FOR EACH ROW WHEN (NEW.amount_due IS NULL) EXECUTE FUNCTION add_payment();
-CREATE TRIGGER changed_without_payments BEFORE UPDATE ON orders
-	FOR EACH ROW WHEN (NEW.amount_due = OLD.amount_due AND NEW.total > 0 AND (
-		NEW.amount_due > 0 AND NEW.document ->> 'paymentStatus' = 'paid'
-		OR OLD.is_open AND NEW.status IN ('rejected', 'cancelled')
-	)) EXECUTE FUNCTION add_payment();
-CREATE TRIGGER left_without_adjustments BEFORE INSERT ON drafts
-	FOR EACH ROW WHEN (NEW.document -> 'adjustments' IS NULL) EXECUTE FUNCTION add_plain_basket();

@@ -1,7 +1,6 @@
 -- Up Migration
 
--- An order belongs to the day that it is for, on the board and in sales. As a generated column,
--- `wanted_at` is also right in what a 1.0.0 process writes during an upgrade.
+-- An order belongs to the day that it is for, on the board and in sales.
 DROP INDEX orders_by_day;
 ALTER TABLE orders
 	ADD COLUMN requested_for timestamptz,

@@ -4,18 +4,17 @@ import { orderKeys } from "@passbell/domain/search.js";
 const ORDERS_A_BATCH = 5000;
 
 export async function up({ db }) {
-	// The old columns stay, empty, for as long as a process of 1.0.0 may be running.
 	await db.query(`
 		DROP INDEX orders_history;
 		ALTER TABLE orders ADD COLUMN search_keys text NOT NULL DEFAULT '',
-			ALTER search_name SET DEFAULT '', ALTER search_phone SET DEFAULT '';
+			DROP COLUMN search_name, DROP COLUMN search_phone;
 		DECLARE stored CURSOR FOR SELECT id, document FROM orders`);
 
 	for (;;) {
 		const { rows } = await db.query(`FETCH ${ORDERS_A_BATCH} FROM stored`);
 		if (rows.length === 0) break;
 		await db.query(
-			`UPDATE orders SET search_keys = batch.keys, search_name = '', search_phone = ''
+			`UPDATE orders SET search_keys = batch.keys
 			FROM unnest($1::uuid[], $2::text[]) AS batch (id, keys) WHERE orders.id = batch.id`,
 			[rows.map(({ id }) => id), rows.map(({ document }) => orderKeys(document))],
 		);

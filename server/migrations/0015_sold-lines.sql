@@ -38,7 +38,7 @@ CREATE INDEX sold_lines_by_day ON sold_lines (tenant_id, wanted_at);
 ALTER TABLE sold_lines REPLICA IDENTITY FULL;
 ANALYZE sold_lines;
 
--- By trigger, so that what a 1.0.0 process sells during an upgrade is copied too.
+-- As a trigger this costs a save no round trip.
 CREATE FUNCTION copy_sold_lines() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
 	DELETE FROM sold_lines

@@ -33,7 +33,7 @@ BEGIN
 	WHERE excluded.ordered_at >= dishes.ordered_at;
 END $$;
 
--- As a trigger this costs an order no round trip, and notes what a 1.0.0 process places too.
+-- As a trigger this costs an order no round trip.
 CREATE FUNCTION note_placed_dishes() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
 	PERFORM note_dishes(array_agg(dish))

@@ -3,7 +3,7 @@ import { recordingWrite } from "../writeIds/queries.js";
 
 /** The columns that `restaurantOf` reads. */
 export const RESTAURANT_COLUMNS = `
-	tenants.id, name, timezone, currency, locale, paused, paused_until, busy_extra_minutes,
+	tenants.id, name, timezone, currency, locale, is_paused, paused_until, busy_extra_minutes,
 	busy_until, workflow, watched_at, change_number, change_stamp, drafts_revision,
 	outstanding_revision, reservations_revision, settings_revision`;
 
@@ -21,7 +21,7 @@ export function restaurantOf(row, now) {
 		timezone: row.timezone,
 		currency: row.currency,
 		locale: row.locale,
-		paused: row.paused,
+		paused: row.is_paused,
 		pausedUntil: isoOrNull(row.paused_until),
 		busyExtraMinutes: row.busy_extra_minutes,
 		busyUntil: isoOrNull(row.busy_until),
@@ -67,7 +67,7 @@ export function tenantQueries(db, tenantId) {
 	return {
 		async savePauseAndBusy(tenant) {
 			await db.query(
-				`UPDATE tenants SET paused = $2, paused_until = $3, busy_extra_minutes = $4, busy_until = $5
+				`UPDATE tenants SET is_paused = $2, paused_until = $3, busy_extra_minutes = $4, busy_until = $5
 				WHERE id = $1`,
 				[tenantId, tenant.paused, tenant.pausedUntil, tenant.busyExtraMinutes, tenant.busyUntil],
 			);
