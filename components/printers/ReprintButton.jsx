@@ -2,9 +2,8 @@ import { useState } from "react";
 import { showMessage } from "react-native-flash-message";
 import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
-import { Button, Choices, Column, Dialog } from "../ui/index.js";
-import NoPrinters from "./NoPrinters.jsx";
-import PrinterRow from "./PrinterRow.jsx";
+import { Button, Choices, Dialog } from "../ui/index.js";
+import PrinterChoice from "./PrinterChoice.jsx";
 
 const LAYOUT_OPTIONS = [
 	{ value: "kitchen", label: "Kitchen ticket" },
@@ -38,24 +37,10 @@ function ReprintDialog({ order, onClose }) {
 
 	return (
 		<Dialog title={`Reprint #${order.number}`} onClose={onClose}>
-			{printers.length === 0 ? (
-				<NoPrinters />
-			) : (
+			{printers.length > 0 && (
 				<Choices label="Layout" options={LAYOUT_OPTIONS} value={layout} onChange={setLayout} />
 			)}
-			<Column>
-				{printers.map((printer) => (
-					<PrinterRow key={printer.id} printer={printer}>
-						<Button
-							label="Print"
-							icon="print-outline"
-							tone="brand"
-							aria-label={`Print on ${printer.name}`}
-							onPress={() => reprintOn(printer)}
-						/>
-					</PrinterRow>
-				))}
-			</Column>
+			<PrinterChoice onPrint={reprintOn} />
 		</Dialog>
 	);
 }
