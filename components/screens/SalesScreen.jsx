@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { SALES_RANGES } from "../../constants/salesRanges.js";
 import { useSales } from "../../hooks/useSales.js";
+import { useStyles } from "../../hooks/useTheme.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { DayChooser, DayReport, PrintReportButton } from "../dayReport/index.js";
 import { SalesHeading, SalesReport } from "../sales/index.js";
@@ -10,6 +11,7 @@ import { Column, Loading, Page, PillTabs, Row } from "../ui/index.js";
 const VIEWS = [...SALES_RANGES, { value: "dayReport", label: "Day report" }];
 
 export default function SalesScreen() {
+	const styles = useStyles(createStyles);
 	const { salesByRange, dayReportOn } = useWorkspace();
 	const [view, setView] = useState("7d");
 	const [earlierDate, setEarlierDate] = useState(null);
@@ -29,12 +31,12 @@ export default function SalesScreen() {
 		<Page>
 			<Row style={styles.top}>
 				{isReport ? (
-					<Row grow wrap>
+					<Row wrap style={styles.beside}>
 						<DayChooser date={reportDate} onChange={setEarlierDate} />
 						<PrintReportButton key={reportDate} report={summary} {...age} />
 					</Row>
 				) : (
-					<Column grow>
+					<Column style={styles.beside}>
 						<SalesHeading summary={summary} {...age} />
 					</Column>
 				)}
@@ -49,7 +51,9 @@ export default function SalesScreen() {
 	);
 }
 
-const styles = StyleSheet.create({
-	// The periods stay under the finger when longer dates take a second line.
-	top: { alignItems: "flex-start" },
-});
+const createStyles = ({ scaled }) =>
+	StyleSheet.create({
+		// Reversed, so that the periods stay at the top and under the finger, whatever else wraps.
+		top: { flexWrap: "wrap-reverse", alignItems: "flex-end" },
+		beside: { flexGrow: 1, flexBasis: scaled(370) },
+	});
