@@ -14,8 +14,9 @@ const WEEKDAY_TRADE = [1.1, 0.6, 0.7, 0.85, 1, 1.45, 1.55];
 /** An hour is listed once for each share of the day's orders that it brings. */
 const ORDERING_HOURS = [11, 12, 12, 12, 13, 13, 14, 16, 17, 18, 18, 18, 19, 19, 19, 19, 20, 20, 21];
 
-const TILL_METHODS = ["cash", "card_terminal", "card_terminal"];
+const TILL_METHODS = ["cash", "card_terminal"];
 const MOVES_TO_REJECTED = [["rejected", 2]];
+const MOVES_TO_CANCELLED = [["accepted", 1], ["cancelled", 6]];
 
 const LIVE_BOARD = [
 	{ minutesAgo: 47, type: "pickup", status: "rejected" },
@@ -66,10 +67,12 @@ function storiesOfDay(restaurant, date) {
 		const request = someOrder(restaurant, chance);
 		const minutesAfterNoon = (chance.oneOf(ORDERING_HOURS) - 12) * 60 + chance.between(0, 59);
 		const placedAt = noon + minutesAfterNoon * MINUTE;
-		if (chance.oneIn(40))
-			return { request, placedAt, moves: MOVES_TO_REJECTED, settledBy: "online" };
+		if (chance.oneIn(25)) {
+			const moves = chance.oneOf([MOVES_TO_REJECTED, MOVES_TO_CANCELLED]);
+			return { request, placedAt, moves, settledBy: "online" };
+		}
 		return {
-			request: { ...request, paymentStatus: chance.oneIn(4) ? "unpaid" : "paid" },
+			request: { ...request, paymentStatus: chance.oneIn(3) ? "unpaid" : "paid" },
 			placedAt,
 			moves: movesToCompleted(request.type, chance.between(11, 23)),
 			settledBy: chance.oneOf(TILL_METHODS),

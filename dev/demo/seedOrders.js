@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { openDraft } from "@passbell/domain/drafts.js";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
-import { markOrderPaid, markOrderRefunded, moveOrder } from "@passbell/domain/orders/lifecycle.js";
+import { cancelOrder, markOrderPaid, markOrderRefunded, moveOrder } from "@passbell/domain/orders/lifecycle.js";
 import { placeOrder } from "@passbell/domain/orders/placing.js";
 import { newDraftSchema, newOrderSchema } from "@passbell/domain/orders/schemas.js";
 import { recordOutcome } from "@passbell/domain/orders/tickets.js";
@@ -47,13 +47,19 @@ function orderFrom({ request, placedAt, moves, settledBy }, number, { tenant, ru
 	const parsed = { ...parse(newOrderSchema, request), id: randomUUID(), number };
 	let order = withTicketsPrinted(placeOrder(parsed, contextAt(0)));
 	for (const [status, minutes] of moves) {
-		const move = { version: order.version, status, rejectReason: "Item out of stock" };
-		order = withTicketsPrinted(moveOrder(order, move, contextAt(minutes)));
+		order = withTicketsPrinted(movedTo(status, order, contextAt(minutes)));
 	}
 	if (!settledBy || order.amountDue === 0) return order;
 	const settle = order.refundDue ? markOrderRefunded : markOrderPaid;
 	const [, lastMinutes] = moves.at(-1);
 	return settle(order, { version: order.version, method: settledBy }, contextAt(lastMinutes));
+}
+
+function movedTo(status, order, context) {
+	const { version } = order;
+	return status === "cancelled"
+		? cancelOrder(order, { version, reason: "Customer asked to cancel" }, context)
+		: moveOrder(order, { version, status, rejectReason: "Item out of stock" }, context);
 }
 
 function withTicketsPrinted(order) {
