@@ -10,6 +10,7 @@ import { EVERYDAY_SCENES } from "./everydayScenes.js";
 import { FEED_SCENES } from "./feedScenes.js";
 import { MONEY_SCENES } from "./moneyScenes.js";
 import { RESERVATION_SCENES } from "./reservationScenes.js";
+import { SALES_SCENES } from "./salesScenes.js";
 import { SEARCH_SCENES } from "./searchScenes.js";
 import { OPERATOR_SCENES } from "./operatorScenes.js";
 import { createStage } from "./stage.js";
@@ -38,6 +39,7 @@ const scenes = Object.entries({
 	...EVERYDAY_SCENES,
 	...BOARD_SCENES,
 	...SEARCH_SCENES,
+	...SALES_SCENES,
 	...RESERVATION_SCENES,
 	...FEED_SCENES,
 	...MONEY_SCENES,

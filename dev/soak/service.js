@@ -1,7 +1,9 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
-import { MINUTE, SECOND, todayBounds } from "@passbell/domain/time.js";
+import { businessDayAt } from "@passbell/domain/businessDay.js";
+import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
+import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { seededChance } from "../demo/seededChance.js";
 import { readPaper } from "../printer/paper.js";
 import { SHOW_WITHIN } from "./checks/arrivals.js";
@@ -36,7 +38,7 @@ export async function runService(venue, { orderCount, seed }) {
 	const orders = await ordersAtRest(readOrders);
 	const tablets = await Promise.all(parts.tablets.map((tablet) => tablet.readRecord()));
 	const endedAt = Date.now();
-	const todayStart = todayBounds(endedAt, timezone).start;
+	const todayStart = businessDayAt(endedAt, { timezone, workflow: DEFAULT_WORKFLOW }).start;
 	const [{ rewinds }] = parts.databases;
 	return { receipts, orders, tablets, papers, outages, rewinds, endedAt, todayStart };
 }
