@@ -16,7 +16,10 @@ const ORDERING_HOURS = [11, 12, 12, 12, 13, 13, 14, 16, 17, 18, 18, 18, 19, 19, 
 
 const TILL_METHODS = ["cash", "card_terminal"];
 const MOVES_TO_REJECTED = [["rejected", 2]];
-const MOVES_TO_CANCELLED = [["accepted", 1], ["cancelled", 6]];
+const MOVES_TO_CANCELLED = [
+	["accepted", 1],
+	["cancelled", 6],
+];
 
 const LIVE_BOARD = [
 	{ minutesAgo: 47, type: "pickup", status: "rejected" },

@@ -1,7 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { openDraft } from "@passbell/domain/drafts.js";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
-import { cancelOrder, markOrderPaid, markOrderRefunded, moveOrder } from "@passbell/domain/orders/lifecycle.js";
+import {
+	cancelOrder,
+	markOrderPaid,
+	markOrderRefunded,
+	moveOrder,
+} from "@passbell/domain/orders/lifecycle.js";
 import { placeOrder } from "@passbell/domain/orders/placing.js";
 import { newDraftSchema, newOrderSchema } from "@passbell/domain/orders/schemas.js";
 import { recordOutcome } from "@passbell/domain/orders/tickets.js";
