@@ -10,7 +10,7 @@ import { subscribeToAll } from "../services/subscribeToAll.js";
  * A notice for each order that the storefront has changed, until someone at any tablet has seen it.
  * Got it works offline too, so `seen` holds versions by order id until the server has heard.
  */
-export function createUnseenChangesStore({ request, watch, orders, tenant, log }) {
+export function createUnseenChangesStore({ request, isWatching, watch, orders, tenant, log }) {
 	const store = createStore(() => ({ seen: new Map() }));
 
 	function changesTo(order) {
@@ -19,6 +19,8 @@ export function createUnseenChangesStore({ request, watch, orders, tenant, log }
 	}
 
 	async function tellServer(version, id) {
+		// That an operator far away has seen it must not silence the kitchen.
+		if (!isWatching) return;
 		try {
 			orders.merge([await requestOrder(request, "markChangesSeen", { id, body: { version } })]);
 		} catch (error) {

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
 import { dataOf } from "../../dev/testing/apiChecks.js";
+import { changeOnline } from "../../dev/testing/changes.js";
 import { chooseRestaurant, operatorsTablet, takeOrdersFor } from "../../dev/testing/operators.js";
 import {
 	addPrinter,
@@ -92,6 +93,19 @@ describe("an operator's tablet that only looks", () => {
 
 		expect(ticketsOn(rig.kitchen)).toHaveLength(1);
 		expect(ticketsOn(rig.office)).toEqual([]);
+	});
+
+	test("doesn't silence the kitchen by acknowledging a changed order", async () => {
+		const kitchen = await signedInTablet();
+		const { workspace, restaurant, pass } = await operatorsTablet(kitchen);
+		await changeOnline(restaurant, await anAcceptedOrder(restaurant), { allergyNote: "Nuts" });
+		await pass(3 * SECOND);
+
+		workspace.unseenChanges.acknowledge(workspace.notices.getState().notices[0]);
+		await pass(3 * SECOND);
+
+		expect(workspace.notices.getState().notices).toEqual([]);
+		expect(kitchen.workspace.notices.getState().notices).toMatchObject([{ kind: "changed" }]);
 	});
 
 	test("still only looks after a restart", async () => {

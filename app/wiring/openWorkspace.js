@@ -70,7 +70,7 @@ export function openWorkspace({
 		missedOrders,
 		lists,
 		dishes: createDishesStore({ request, lists, write }),
-		unseenChanges: createUnseenChangesStore({ request, watch, orders, tenant, log }),
+		unseenChanges: createUnseenChangesStore({ request, isWatching, watch, orders, tenant, log }),
 		...wireOrders({ ordersApi, write, orders, tenant, serverClock }),
 		...wireFrontOfHouse({ request, write, lists, clock, serverClock, tenant }),
 		...(hasAdminRights(role) &&

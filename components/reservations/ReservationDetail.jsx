@@ -13,11 +13,12 @@ export default function ReservationDetail({ opened, onEdit, onClose }) {
 	const when = useWhen();
 	const isOffline = useIsOffline();
 	const reservation = useLatestCopy(opened);
-	const [markSeen] = useAction(useWorkspace().unseenBookings.markSeen);
+	const { unseenBookings, isWatching } = useWorkspace();
+	const [markSeen] = useAction(unseenBookings.markSeen);
 
 	const handleOpening = useEffectEvent(() => {
 		Keyboard.dismiss();
-		if (opened.isUnseen && !isOffline) markSeen([opened]);
+		if (opened.isUnseen && isWatching && !isOffline) markSeen([opened]);
 	});
 	useEffect(() => handleOpening(), []);
 

@@ -1,7 +1,7 @@
 import { MINUTE } from "@passbell/domain/time.js";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { operatorsTablet, takeOrdersFor } from "../../dev/testing/operators.js";
-import { openSettings, showApp, tap } from "../../dev/testing/testApp.jsx";
+import { openSettings, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
 import { aVenue, signedInTablet } from "../../dev/testing/testTablet.js";
 import { HEALTH_INTERVAL } from "../../stores/tenantList.js";
 
@@ -118,6 +118,18 @@ describe("an operator's board", () => {
 
 		expect(await screen.findByRole("button", { name: "Reject" })).toBeVisible();
 		expect(screen.queryByRole("button", { name: "Reprint" })).toBeNull();
+	});
+
+	test("leaves a booking unseen for the restaurant when it only looks at it", async () => {
+		const rig = await operatorsTablet(await aVenue());
+		await rig.restaurant.placeBooking({ name: "Cleo" });
+		showApp(rig);
+		await openTab("Reservations");
+
+		fireEvent.press(await screen.findByText("Cleo"));
+		await tap("Close");
+
+		expect(await screen.findByRole("tab", { name: "Reservations, 1" })).toBeVisible();
 	});
 
 	test("goes back to only looking from Settings", async () => {
