@@ -17,7 +17,7 @@ export default function BoardToolbar() {
 	const isShort = useIsShort();
 	const isOneRow = useHasRoom(700);
 	const hasRoomForTabs = useHasRoom(1260);
-	const buttonLook = { bare: true, stacked: !useHasRoom(940) };
+	const buttonLook = { bare: true, stacked: !useHasRoom(isOneRow ? 940 : 590) };
 	const [isSearching, setIsSearching] = useState(false);
 
 	return (
@@ -27,7 +27,7 @@ export default function BoardToolbar() {
 				<OrderingBadges />
 				<UndoLastMove {...buttonLook} />
 			</Row>
-			<Row gap="xs" style={styles.buttons}>
+			<Row style={styles.buttons}>
 				<LaterButton {...buttonLook} />
 				{hasRoomForTabs ? <FilterTabs /> : <FilterButton {...buttonLook} />}
 				<DishesButton {...buttonLook} />
@@ -43,6 +43,6 @@ const createStyles = ({ space, touch }) =>
 		toolbar: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: 2 },
 		oneRow: { flexDirection: "row", justifyContent: "space-between" },
 		roomy: { paddingTop: space.md, paddingBottom: space.md },
-		buttons: { justifyContent: "flex-end" },
+		buttons: { marginLeft: -space.sm },
 		glance: { flexShrink: 1, minHeight: touch },
 	});

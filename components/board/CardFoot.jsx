@@ -16,10 +16,7 @@ export default function CardFoot({ order, density, onOpen }) {
 			<Tappable
 				accessibilityHint="Opens the order"
 				onPress={onOpen}
-				style={[
-					styles.size,
-					{ paddingHorizontal: density.padding, paddingVertical: 2 * density.gap },
-				]}
+				style={[styles.size, { paddingHorizontal: density.padding, paddingVertical: density.gap }]}
 			>
 				<Text size={density.fact} tone="muted">
 					{counted(itemCount(order), "item")}

@@ -35,6 +35,14 @@ describe("chips", () => {
 		expect(lane("New").getByText("Note")).toBeVisible();
 	});
 
+	test("a note has none once the food has left", async () => {
+		await openBoardWith({ note: "Ring twice" }, [...TO_READY, "collected"]);
+
+		await lane("Out/Collected").findByText("#1");
+
+		expect(screen.queryByText("Note")).toBeNull();
+	});
+
 	test("a printed ticket is mentioned in the detail, and not on the card", async () => {
 		const rig = await aKitchen();
 		await anAcceptedOrder(rig.restaurant);

@@ -49,7 +49,7 @@ function OrderCard({ orderId, width }) {
 					accessibilityHint="Opens the order"
 					aria-selected={isHighlighted}
 					onPress={open}
-					style={{ paddingHorizontal: padding, paddingVertical: 2 * gap, gap: gap + 2 }}
+					style={{ paddingHorizontal: padding, paddingVertical: gap, gap }}
 				>
 					<OrderSummary order={order} density={density} />
 					<CardChips order={order} width={width - 2 * padding} />

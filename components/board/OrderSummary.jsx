@@ -14,7 +14,7 @@ export default function OrderSummary({ order, density }) {
 	const type = TYPE_LOOKS[order.type];
 
 	return (
-		<View style={{ gap: density.gap }}>
+		<View style={{ gap: density.lineGap }}>
 			<Row spread wrap gap="xs">
 				<Text tight size={density.number} weight="bold">
 					#{order.number}
@@ -23,7 +23,7 @@ export default function OrderSummary({ order, density }) {
 			</Row>
 			{isWaitingForItsTime(order) && <RequestedTime order={order} size={density.requested} />}
 			{/* A table's number comes last, so its name is never cut short. */}
-			<Text tight size={density.name} numberOfLines={order.tableLabel ? 0 : 1}>
+			<Text size={density.name} numberOfLines={order.tableLabel ? 0 : 1}>
 				{destinationOf(order)}
 			</Text>
 			<Row spread wrap gap="xs">

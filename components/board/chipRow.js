@@ -8,14 +8,15 @@ const GAP = 4;
 /**
  * Fits chips, the most pressing first, into one row. Words matter more than icons, so those go
  * first. Then chips shrink, from the last one back. The first always keeps its words.
+ * If no row can hold them, they wrap in their shortest words, as none may be hidden.
  */
 export function fittedInRow(chips, room) {
-	if (widthOf(chips) <= room) return chips;
-	const fitted = chips.map((chip) => ({ ...chip, icon: undefined }));
-	for (let last = chips.length - 1; last > 0 && widthOf(fitted) > room; last--) {
-		fitted[last] = shrunk(chips[last]);
+	const inWords = chips.map((chip) => ({ ...chip, icon: undefined }));
+	const rows = [chips];
+	for (let count = chips.length; count > 0; count--) {
+		rows.push([...inWords.slice(0, count), ...chips.slice(count).map(shrunk)]);
 	}
-	return fitted;
+	return rows.find((row) => widthOf(row) <= room) ?? inWords.map(shrunk);
 }
 
 function shrunk(chip) {

@@ -1,13 +1,22 @@
 import { useIsShort, useTheme } from "../../hooks/useTheme.js";
 
-const ROOMY = { number: "xl", requested: "lg", name: "md", fact: "sm", padding: 12, gap: 5 };
+const ROOMY = {
+	number: "xl",
+	requested: "lg",
+	name: "md",
+	fact: "sm",
+	padding: 12,
+	gap: 8,
+	lineGap: 4,
+};
 const COMPACT = {
 	number: "lg",
 	requested: "md",
 	name: "sm",
 	fact: "xs",
 	padding: 8,
-	gap: 2,
+	gap: 4,
+	lineGap: 0,
 	isCompact: true,
 };
 

@@ -21,5 +21,5 @@ const createStyles = ({ space }) =>
 	StyleSheet.create({
 		parts: { gap: space.xxl },
 		sideBySide: { flexDirection: "row" },
-		aside: { width: "36%" },
+		aside: { width: "36%", minWidth: 300 },
 	});

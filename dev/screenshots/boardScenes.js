@@ -1,4 +1,4 @@
-// The board at its fullest. Each scene has a restaurant of its own.
+// The board at its fullest. None of these changes the demo restaurant.
 import { DAY, toIso } from "@passbell/domain/time.js";
 import { sellOut } from "../testing/changes.js";
 import { fillEveryLane } from "../testing/fullBoard.js";
@@ -34,6 +34,12 @@ export const BOARD_SCENES = {
 		await stage.openTabs("Orders");
 		await stage.see("Closed on every day");
 		await stage.goOffline();
+	},
+
+	async "board-filter-dialog"({ open, page, tap }) {
+		await open();
+		await page().setViewportSize({ width: 960, height: 600 });
+		await tap("Filter");
 	},
 
 	async "busy-change"(stage) {
