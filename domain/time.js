@@ -52,10 +52,6 @@ export function dayBounds(date, timezone) {
 	};
 }
 
-export function todayBounds(now, timezone) {
-	return dayBounds(localDate(now, timezone), timezone);
-}
-
 export function isWithin({ start, end }, isoTime) {
 	return start <= Date.parse(isoTime) && Date.parse(isoTime) < end;
 }
