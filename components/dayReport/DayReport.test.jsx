@@ -1,5 +1,6 @@
 import { DAY, HOUR, SECOND } from "@passbell/domain/time.js";
 import { screen } from "@testing-library/react-native";
+import DatePicker from "../../dev/standIns/DatePicker.jsx";
 import { NOW } from "../../dev/testing/ruleFixtures.js";
 import { killApp, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
 import { aKitchenTablet, aPrintingVenue } from "../../dev/testing/testPrinting.js";
@@ -16,7 +17,7 @@ async function openReport(now = NOW) {
 	await sell(venue.restaurant, 5_00, { paymentStatus: "unpaid" });
 	venue.clock.set(now);
 
-	const rig = await aKitchenTablet(venue);
+	const rig = await aKitchenTablet({ ...venue, fakes: { ...venue.fakes, DatePicker } });
 	await showReport(rig);
 	return rig;
 }
@@ -58,6 +59,17 @@ test("an arrow leads to the day before, and none to tomorrow", async () => {
 	expect(await screen.findByLabelText("Gross: £30.00")).toBeVisible();
 });
 
+test("a day that has not begun, picked in the calendar, gives today's report", async () => {
+	await openReport();
+
+	await tap(/^Choose a day/);
+	await tap("20 June 2026");
+	await tap("Done");
+
+	expect(await screen.findByText(/^That day hasn’t begun/)).toBeOnTheScreen();
+	expect(screen.getByLabelText("Gross: £20.00")).toBeVisible();
+});
+
 test("Print puts the day that is shown on paper", async () => {
 	const { kitchen } = await openReport();
 	await tap("Previous day");
@@ -68,6 +80,18 @@ test("Print puts the day that is shown on paper", async () => {
 	expect(await screen.findByText("Day report printed on kitchen")).toBeOnTheScreen();
 	const [paper] = kitchen.getState().papers;
 	expect(paper.lines.map(({ text }) => text)).toContain("Thursday 4 June 2026");
+});
+
+test("a printer that confirms nothing is not said to have printed", async () => {
+	const { kitchen, kitchenId, workspace, pass } = await openReport();
+	kitchen.setState({ isMute: true });
+	const abilities = { answersStatus: false, confirmsTickets: false };
+	await workspace.printing.setup.amendPrinter(kitchenId, abilities);
+
+	await print();
+	await pass(3 * SECOND);
+
+	expect(await screen.findByText("Day report sent to kitchen")).toBeOnTheScreen();
 });
 
 test("a printer that can't print says why", async () => {
