@@ -94,6 +94,18 @@ test("a reload keeps the login", async () => {
 	await expectText(region(tablet, "New lane"), `#${number}`);
 });
 
+test("the stand-in page follows an order without counting as a tablet", async () => {
+	await demo.server.ask("query", "UPDATE tenants SET watched_at = NULL");
+	const shop = await demo.openPlatformPage();
+
+	const number = await orderFrom(shop);
+	await expectText(region(shop, "Your last order"), `#${number}`);
+	await expectText(region(shop, "Orders"), `#${number}`);
+
+	const watched = "SELECT name FROM tenants WHERE watched_at IS NOT NULL";
+	expect(await demo.server.ask("query", watched)).toEqual([]);
+});
+
 test("markup in a customer's name stays text on the stand-in page", async () => {
 	const shop = await demo.openPlatformPage();
 

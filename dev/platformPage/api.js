@@ -1,6 +1,6 @@
 import { relayPath } from "../preview/relayPath.js";
 
-/** The two clients that a platform runs for a restaurant. A refusal rejects with its message. */
+/** The two clients that a platform runs for a restaurant. A refusal rejects as an error. */
 export async function connect({ apiUrl, logins }, restaurant) {
 	const { token } = await createClient(apiUrl).post("/sign-in", logins.operator);
 	return {
@@ -25,7 +25,7 @@ function createClient(apiUrl, credentials) {
 		});
 		if (response.status >= 500) throw new Error("The server is unavailable");
 		const reply = await response.json();
-		if (!response.ok) throw new Error(reply.error.message);
+		if (!response.ok) throw Object.assign(new Error(), reply.error);
 		return reply;
 	};
 	return {

@@ -1,12 +1,12 @@
 import { orderRow } from "./display.js";
 import { button, byId, element, showOutcome } from "./dom.js";
+import { createOrderFeed } from "./orderFeed.js";
 
 const CANCELLABLE_STATUSES = ["new", "accepted", "preparing", "ready"];
 
-/** Today's orders and all open ones, newest first, kept up from the feed that tablets read. */
+/** Today's orders and all open ones, newest first. This page rings for none, so it isn't watching. */
 export function createOrderList({ restaurant, storefront, webAdmin }) {
-	const orders = new Map();
-	let cursor = null;
+	const feed = createOrderFeed(webAdmin, "/orders", { watching: false });
 
 	async function move({ id, number, version }, change) {
 		await webAdmin.patch(`/orders/${id}`, { ...change, version });
@@ -41,21 +41,16 @@ export function createOrderList({ restaurant, storefront, webAdmin }) {
 	}
 
 	function draw() {
-		const rows = [...orders.values()]
+		const rows = [...feed.orders.values()]
 			.sort((first, second) => second.number - first.number)
 			.map(rowFor);
 		const empty = element("li", { className: "muted" }, "No orders yet today.");
 		byId("orders").replaceChildren(...(rows.length > 0 ? rows : [empty]));
 	}
 
-	async function refresh() {
-		const feed = await webAdmin.get(cursor === null ? "/orders" : `/orders?since=${cursor}`);
-		if (feed.cursor === cursor) return;
-		cursor = feed.cursor;
-		for (const order of feed.orders) orders.set(order.id, order);
-		draw();
-		if (feed.hasMore) await refresh();
-	}
-
-	return { refresh };
+	return {
+		async refresh() {
+			if (await feed.catchUp()) draw();
+		},
+	};
 }
