@@ -11,7 +11,10 @@ export const accountCalls = {
 		path: "/sign-in",
 		access: "anyone",
 		summary: "Sign in",
-		description: "The token lasts 30 days from its last use. From one IP address in 15 minutes, 10 " + "failures are allowed for an email and 30 in all. The 30 don't hold back an email that " + "has signed in from there in the past year.",
+		description:
+			"The token lasts 30 days from its last use. From one IP address in 15 minutes, 10 " +
+			"failures are allowed for an email and 30 in all. The 30 don't hold back an email that " +
+			"has signed in from there in the past year.",
 		body: signInSchema,
 		reply: v.object({ token: v.string(), userId: v.string(), role: v.picklist(ROLES), tenants }),
 		refusals: ["invalid_credentials", "admin_login_disabled", "rate_limited"],

@@ -29,7 +29,12 @@ export const orderCalls = {
 		path: "/orders",
 		access: "staff",
 		summary: "Follow the orders",
-		description: "Without `since`, today's orders and all open ones. With a cursor, those changed after " + "it. While `hasMore`, ask again with the new cursor. It counts as a tablet watching, " + "unless `watching` is false. A page has up to 200. Treat a cursor as opaque. Load afresh " + "at start-up, after being offline, and when a cursor is refused as `invalid`, as it is " + "after a backup is restored.",
+		description:
+			"Without `since`, today's orders and all open ones. With a cursor, those changed after " +
+			"it. While `hasMore`, ask again with the new cursor. It counts as a tablet watching, " +
+			"unless `watching` is false. A page has up to 200. Treat a cursor as opaque. Load afresh " +
+			"at start-up, after being offline, and when a cursor is refused as `invalid`, as it is " +
+			"after a backup is restored.",
 		query: feedQuerySchema,
 		reply: v.object({
 			orders,
@@ -66,7 +71,12 @@ export const orderCalls = {
 		access: "staff",
 		changes: "order",
 		summary: "Move an order one step along its path, or reject a new one",
-		description: "Rejecting needs `rejectReason`. Accepting may set `prepMinutes`. The path is `new`, " + "`accepted`, `preparing` (if used), `ready`, `out_for_delivery` (a delivery) or " + "`collected`, and `completed`. A paid order completes by itself 10 minutes after " + "`collected` and 2 hours after `out_for_delivery`, or 15 seconds after a payment that " + "comes later.",
+		description:
+			"Rejecting needs `rejectReason`. Accepting may set `prepMinutes`. The path is `new`, " +
+			"`accepted`, `preparing` (if used), `ready`, `out_for_delivery` (a delivery) or " +
+			"`collected`, and `completed`. A paid order completes by itself 10 minutes after " +
+			"`collected` and 2 hours after `out_for_delivery`, or 15 seconds after a payment that " +
+			"comes later.",
 		body: moveSchema,
 		reply: orderShape,
 		refusals: ["stale_version", "not_allowed"],
@@ -118,7 +128,9 @@ export const orderCalls = {
 		access: "staff",
 		changes: "orders",
 		summary: "Finish orders that are still open from an earlier day: all of them, or none",
-		description: "One that was never accepted is rejected, and any other is completed. Each must be an " + "hour overdue.",
+		description:
+			"One that was never accepted is rejected, and any other is completed. Each must be an " +
+			"hour overdue.",
 		body: finishSchema,
 		reply: v.object({ orders }),
 		refusals: ["not_found", "stale_version", "not_allowed"],

@@ -84,7 +84,10 @@ export const settingsCalls = {
 		access: "admins",
 		changes: "workflow",
 		summary: "Change the workflow; a field left out keeps its value",
-		description: "With `pauseWhenUnwatched`, ordering stops 4½ to 5 minutes after a tablet last watched, " + "and starts when one does again; before the first ever, it does not stop. A null " + "`answerMinutes` means no limit.",
+		description:
+			"With `pauseWhenUnwatched`, ordering stops 4½ to 5 minutes after a tablet last watched, " +
+			"and starts when one does again; before the first ever, it does not stop. A null " +
+			"`answerMinutes` means no limit.",
 		body: workflowSchema,
 		reply: workflowShape,
 	},
@@ -134,7 +137,9 @@ export const settingsCalls = {
 		access: "admins",
 		changes: "printRules",
 		summary: "Replace the auto-print rules; a new one has no id",
-		description: "The layout `receipt` makes tickets of kind `receipt`. A printer ID keeps the case that " + "it was first given.",
+		description:
+			"The layout `receipt` makes tickets of kind `receipt`. A printer ID keeps the case that " +
+			"it was first given.",
 		body: printRulesSchema,
 		reply: printRulesShape,
 	},

@@ -28,7 +28,9 @@ export const storefrontCalls = {
 		path: "/storefront/status",
 		access: "storefront",
 		summary: "Ask whether the restaurant is taking orders, when and where, and what is sold out",
-		description: "While `reason` is set, drafts and orders for now are refused, `unwatched` with the code " + "`paused`.",
+		description:
+			"While `reason` is set, drafts and orders for now are refused, `unwatched` with the code " +
+			"`paused`.",
 		reply: v.object({
 			accepting: v.boolean(),
 			reason: refusingReasonShape,
@@ -45,7 +47,13 @@ export const storefrontCalls = {
 		path: "/storefront/orders",
 		access: "storefront",
 		summary: "Place an order",
-		description: "A delivery needs an `address`. `draftId` names a draft that the order replaces. " + "`requestedFor` may be up to 30 days ahead, and must fall in the opening hours. An item's " + "`unitPrice` includes its modifiers. The total is items + `deliveryFee` + fees + tips + " + "taxes − discounts; an `included_tax` is shown, and not added. A `total` that differs, or " + "one below zero, is `invalid`, and an order that comes to zero is paid. Notes, phone, " + "table and reference that the order leaves out come from its draft.",
+		description:
+			"A delivery needs an `address`. `draftId` names a draft that the order replaces. " +
+			"`requestedFor` may be up to 30 days ahead, and must fall in the opening hours. An item's " +
+			"`unitPrice` includes its modifiers. The total is items + `deliveryFee` + fees + tips + " +
+			"taxes − discounts; an `included_tax` is shown, and not added. A `total` that differs, or " +
+			"one below zero, is `invalid`, and an order that comes to zero is paid. Notes, phone, " +
+			"table and reference that the order leaves out come from its draft.",
 		creates: true,
 		body: newOrderSchema,
 		reply: storefrontOrderShape,
@@ -71,7 +79,9 @@ export const storefrontCalls = {
 		path: "/storefront/orders/:id",
 		access: "storefront",
 		summary: "Get an order",
-		description: "One that is still new at its `answerBy` is rejected within seconds. Go by the status and " + "not by the time: an Accept that reaches the server first still stands.",
+		description:
+			"One that is still new at its `answerBy` is rejected within seconds. Go by the status and " +
+			"not by the time: an Accept that reaches the server first still stands.",
 		reply: storefrontOrderShape,
 	},
 	cancelStorefrontOrder: {
@@ -88,7 +98,9 @@ export const storefrontCalls = {
 		path: "/storefront/orders/:id/mark-paid",
 		access: "storefront",
 		summary: "Report that what an order has due was paid online",
-		description: "After `stale_version`, read the order again: the till, or your own lost call, may have " + "settled it.",
+		description:
+			"After `stale_version`, read the order again: the till, or your own lost call, may have " +
+			"settled it.",
 		body: versionSchema,
 		reply: storefrontOrderShape,
 		refusals: ["stale_version", "not_allowed"],

@@ -119,8 +119,14 @@ export const orderShape = v.object({
 		),
 	),
 	payments: v.array(paymentShape),
-	amountDue: described(integer, "In minor units: the total, or 0 if it was called off, less the payments. Negative if a refund is due."),
-	paymentStatus: described(v.picklist(PAYMENT_STATUSES), "`paid` while the payments cover the total, so `unpaid` after a full refund"),
+	amountDue: described(
+		integer,
+		"In minor units: the total, or 0 if it was called off, less the payments. Negative if a refund is due.",
+	),
+	paymentStatus: described(
+		v.picklist(PAYMENT_STATUSES),
+		"`paid` while the payments cover the total, so `unpaid` after a full refund",
+	),
 	paidMethod: described(v.nullable(paymentMethod), "How it was last paid at the till"),
 	refundDue: v.boolean(),
 	draftId: textOrNull,
