@@ -7,6 +7,7 @@ import { idempotencyQueries } from "./idempotency/queries.js";
 import { orderQueries } from "./orders/queries.js";
 import { paymentQueries } from "./payments/queries.js";
 import { reservationQueries } from "./reservations/queries.js";
+import { recoverFromRewind } from "./rewinds/recovery.js";
 import { salesQueries } from "./sales/queries.js";
 import { searchQueries } from "./search/queries.js";
 import { settingQueries } from "./settings/queries.js";
@@ -42,9 +43,12 @@ export function createStorage(db) {
 
 /** Takes the tenant's lock. Gives the restaurant's fields, and its data as `stored`. */
 export async function lockTenant(tx, tenantId, now, write) {
-	const { restaurant, counters, hasWebhook } = await lockRestaurant(tx, tenantId, now, write);
+	const locked = await lockRestaurant(tx, tenantId, now, write);
+	const { restaurant, counters, hasWebhook, mayBeRewound } = locked;
 	const saveChange = createChangeSaver(tx, { tenantId, hasWebhook });
-	return { ...restaurant, stored: storedFor(tx, tenantId, { counters, saveChange }) };
+	const stored = storedFor(tx, tenantId, { counters, saveChange });
+	if (mayBeRewound) await recoverFromRewind(tx, tenantId, { counters, orders: stored.orders });
+	return { ...restaurant, stored };
 }
 
 function storedFor(db, tenantId, { counters, saveChange } = {}) {

@@ -21,7 +21,7 @@ export default function LostOrderDialog({ notice: { order }, onClose }) {
 				chips={<OrderChips order={order} />}
 				tone="danger"
 				width={900}
-				warning="The server no longer has this order, and may give its number to a new one."
+				warning="The server no longer has this order, so it is not in Sales or in search."
 				actions={
 					<>
 						<Button label="Remove" tone="danger" onPress={() => setIsConfirming(true)} />

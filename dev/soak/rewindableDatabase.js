@@ -12,14 +12,9 @@ export function rewindableDatabase(db) {
 	let rewind;
 
 	async function recording(restore, tx) {
-		const [before] = await tx.query("SELECT last_order_number FROM tenants");
 		const orders = await readOrders(tx);
 		await restore();
-		// As docs/server.md advises. The checks tell papers apart by their numbers.
-		const [after] = await tx.query(
-			"UPDATE tenants SET last_order_number = $1 RETURNING change_number",
-			[before.last_order_number],
-		);
+		const [after] = await tx.query("SELECT change_number FROM tenants");
 		const undone = orders.filter((order) => order.changeNumber > after.change_number);
 		rewinds.push({ at: Date.now(), undone });
 	}

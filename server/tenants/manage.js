@@ -27,9 +27,12 @@ export async function addTenant(db, details) {
 	const { name, timezone, currency, locale } = parse(tenantSchema, details);
 	const storefrontKey = newSecret();
 	const [{ id }] = await db.query(
-		`INSERT INTO tenants
-			(name, timezone, currency, locale, storefront_key_hash, workflow, opening_hours)
-		VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING id`,
+		`WITH added AS (
+			INSERT INTO tenants
+				(name, timezone, currency, locale, storefront_key_hash, workflow, opening_hours)
+			VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING id
+		)
+		INSERT INTO history_marks (tenant_id) SELECT id FROM added RETURNING tenant_id AS id`,
 		[
 			name,
 			knownTimezone(timezone),

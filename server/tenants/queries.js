@@ -9,7 +9,7 @@ export const RESTAURANT_COLUMNS = `
 
 const LOCK = `
 	SELECT ${RESTAURANT_COLUMNS}, opening_hours, special_days, print_rules, last_order_number,
-		sold_out, webhook_url IS NOT NULL AS has_webhook
+		sold_out, webhook_url IS NOT NULL AS has_webhook, may_be_rewound(id)
 	FROM tenants WHERE id = $1 FOR NO KEY UPDATE`;
 const LOCK_AND_RECORD = recordingWrite(LOCK);
 
@@ -60,7 +60,7 @@ export async function lockRestaurant(tx, tenantId, now, write) {
 		changeNumber: restaurant.changeNumber,
 		orderNumber: Number(row.last_order_number),
 	};
-	return { restaurant, counters, hasWebhook: row.has_webhook };
+	return { restaurant, counters, hasWebhook: row.has_webhook, mayBeRewound: row.may_be_rewound };
 }
 
 export function tenantQueries(db, tenantId) {

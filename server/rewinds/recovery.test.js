@@ -1,0 +1,80 @@
+import { HOUR } from "@passbell/domain/time.js";
+import { dataOf, eventually, outcomeOf, times, walk } from "../../dev/testing/apiChecks.js";
+import { takeBackup } from "../../dev/testing/databaseBackup.js";
+import { setUpTestServer } from "../../dev/testing/testServer.js";
+import { openDatabase } from "../database/pool.js";
+
+const server = setUpTestServer();
+
+let db;
+let restaurant;
+
+beforeEach(async () => {
+	db = openDatabase(server.databaseUrl);
+	restaurant = await server.addRestaurant({ workflow: {} });
+});
+
+afterEach(() => db.close());
+
+const read = ({ id }) => dataOf(restaurant.webAdmin.get(`/orders/${id}`));
+const accept = ({ id }, version) =>
+	outcomeOf(restaurant.webAdmin.patch(`/orders/${id}`, { status: "accepted", version }));
+
+async function aCookedOrderInNewAgain() {
+	const order = await restaurant.placeOrder({ paymentStatus: "paid" });
+	const rewind = await takeBackup(db);
+	await walk(restaurant.webAdmin, order, "accepted", "preparing", "ready");
+	await rewind();
+	return order;
+}
+
+describe("an order that a backup has in New", () => {
+	test("is not rejected as missed when its limit has passed", async () => {
+		const order = await aCookedOrderInNewAgain();
+
+		await server.clock.advance(HOUR);
+
+		await eventually(async () =>
+			expect(await read(order)).toMatchObject({ status: "new", answerBy: null, refundDue: false }),
+		);
+	});
+
+	test("can be accepted by the very first write", async () => {
+		const order = await aCookedOrderInNewAgain();
+
+		expect(await accept(order, order.version)).toBe("ok");
+	});
+});
+
+test("an order placed after a restore is missed as usual", async () => {
+	await aCookedOrderInNewAgain();
+	const order = await restaurant.placeOrder();
+
+	await server.clock.set(order.answerBy);
+
+	await eventually(async () => expect((await read(order)).missed).toBe(true));
+});
+
+describe("order numbers", () => {
+	test("skip those that may be lost, once, however many writes come together", async () => {
+		await aCookedOrderInNewAgain();
+
+		const orders = await Promise.all(times(3, () => restaurant.placeOrder()));
+
+		expect(orders.map(({ number }) => number).sort()).toEqual(["1002", "1003", "1004"]);
+	});
+
+	test("still skip when the first write is refused", async () => {
+		await accept(await aCookedOrderInNewAgain(), 4);
+
+		expect((await restaurant.placeOrder()).number).toBe("1002");
+	});
+
+	test("skip on a promoted standby, whose unlogged tables are empty", async () => {
+		await restaurant.placeOrder();
+
+		await db.query("TRUNCATE history_marks");
+
+		expect((await restaurant.placeOrder()).number).toBe("1002");
+	});
+});
