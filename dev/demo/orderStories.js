@@ -1,7 +1,7 @@
 // A story is an order's request, when it was placed, and its moves as [status, minutes after that].
 // With `settledBy`, what is due at its end is then paid, or refunded, by that method.
 import { nextStatus } from "@passbell/domain/orders/status.js";
-import { addDays, instantAt, localDate, MINUTE, weekday } from "@passbell/domain/time.js";
+import { addDays, HOUR, instantAt, localDate, MINUTE, toIso, weekday } from "@passbell/domain/time.js";
 import { someOrder } from "./customers.js";
 import { seededChance } from "./seededChance.js";
 
@@ -22,6 +22,8 @@ const MOVES_TO_CANCELLED = [
 ];
 
 const LIVE_BOARD = [
+	{ minutesAgo: 55, type: "delivery", status: "accepted", hoursAhead: 24 },
+	{ minutesAgo: 51, type: "pickup", status: "accepted", hoursAhead: 2 },
 	{ minutesAgo: 47, type: "pickup", status: "rejected" },
 	{ minutesAgo: 38, type: "delivery", status: "out_for_delivery", paymentStatus: "unpaid" },
 	{ minutesAgo: 27, type: "delivery", status: "ready" },
@@ -48,13 +50,14 @@ export function* finishedStories(restaurant, { start, end }) {
 	}
 }
 
-/** A service in full swing: something in every lane, a late order, an allergy and a refund. */
+/** A service in full swing: something in every lane and in Later, a late order, an allergy and a refund. */
 export function liveStories(restaurant, now) {
 	const chance = seededChance(`${restaurant.name} board`);
-	return LIVE_BOARD.map(({ minutesAgo, type, status, ...details }) => {
+	return LIVE_BOARD.map(({ minutesAgo, type, status, hoursAhead, ...details }) => {
+		const requestedFor = hoursAhead && toIso(now - (now % HOUR) + hoursAhead * HOUR);
 		const moves = status === "rejected" ? MOVES_TO_REJECTED : movesToCompleted(type, 16);
 		return {
-			request: { ...someOrder(restaurant, chance, type), allergyNote: null, ...details },
+			request: { ...someOrder(restaurant, chance, type), allergyNote: null, requestedFor, ...details },
 			placedAt: now - minutesAgo * MINUTE,
 			moves: moves.slice(0, moves.findIndex(([reached]) => reached === status) + 1),
 		};

@@ -1,7 +1,7 @@
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { createChance } from "../demo/chance.js";
 import { anAwkwardOrder, someDraft, someOrder } from "../demo/customers.js";
-import { clockTime } from "./display.js";
+import { clockTime, withOffset } from "./display.js";
 import { byId, showOutcome } from "./dom.js";
 
 const RUSH_SIZE = 12;
@@ -10,7 +10,7 @@ const BOOKING_SLOT = 15 * 60 * 1000;
 /** The storefront's form. The basket, and a name that is left blank, are made up. */
 export function openCheckout({ restaurant, storefront }, { onOrder, onBooking }) {
 	const form = byId("checkout");
-	const { customerName, type, note, allergyNote, isPaid } = form.elements;
+	const { customerName, type, note, allergyNote, later, isPaid } = form.elements;
 	const chance = createChance(Math.random);
 
 	function withTypedText(makeUp) {
@@ -31,7 +31,7 @@ export function openCheckout({ restaurant, storefront }, { onOrder, onBooking })
 
 	const actions = {
 		order: () =>
-			place({ ...withTypedText(someOrder), paymentStatus: isPaid.checked ? "paid" : "unpaid" }),
+			place({ ...withTypedText(someOrder), paymentStatus: isPaid.checked ? "paid" : "unpaid", requestedFor: later.value && withOffset(later.value, restaurant) }),
 
 		awkward: () => place(anAwkwardOrder(restaurant, chance)),
 

@@ -17,12 +17,27 @@ export function clockTime(instant, { timezone }) {
 	return new Date(instant).toLocaleTimeString("en-GB", { timeZone: timezone, timeStyle: "short" });
 }
 
+export function dayAndTime(instant, restaurant) {
+	const day = { timeZone: restaurant.timezone, weekday: "short", day: "numeric", month: "short" };
+	return `${new Date(instant).toLocaleDateString("en-GB", day)} ${clockTime(instant, restaurant)}`;
+}
+
+/** Adds the restaurant's offset to a time on its wall clock, such as "2030-06-05T19:30". */
+export function withOffset(wallClock, { timezone }) {
+	const zone = { timeZone: timezone, timeZoneName: "longOffset" };
+	const offsetAt = (instant) => new Date(instant).toLocaleString("en", zone).split("GMT")[1] || "Z";
+	// The first guess can be on the wrong side of a clock change.
+	return wallClock + offsetAt(wallClock + offsetAt(`${wallClock}Z`));
+}
+
 export function orderRow(order, restaurant, ...controls) {
 	const details = [
 		order.reference,
 		TYPE_LOOKS[order.type].label,
 		money(order.total, restaurant),
 		order.amountDue > 0 && "Unpaid",
+		order.requestedFor && `For ${dayAndTime(order.requestedFor, restaurant)}`,
+		order.heldUntil && `Starts ${clockTime(order.heldUntil, restaurant)}`,
 		order.promisedAt && `Promised for ${clockTime(order.promisedAt, restaurant)}`,
 		order.rejectReason ?? order.cancelReason,
 		order.refundDue && "Refund due",

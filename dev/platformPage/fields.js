@@ -13,6 +13,16 @@ export const wordsField =
 			input.value.split(/[,、]/).filter((word) => word.trim()),
 		);
 
+export const dateField = (label) => (value) =>
+	labelled(label, element("input", { type: "date", value }), (input) => input.value);
+
+/** Typed as "11:00-15:00, 18:00-22:00". */
+export const intervalsField = (label) => (intervals) => {
+	const { node, read } = wordsField(label)(intervals.map(({ open, close }) => `${open}-${close}`));
+	const toInterval = ([open, close]) => ({ open, close });
+	return { node, read: () => read().map((span) => toInterval(span.split(/[-–]/))) };
+};
+
 export const numberField = (label) => (value) =>
 	labelled(label, element("input", { type: "number", value }), (input) => input.valueAsNumber);
 

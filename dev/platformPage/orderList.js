@@ -13,6 +13,11 @@ export function createOrderList({ restaurant, storefront, webAdmin }) {
 		return `Order #${number} is ${change.status}`;
 	}
 
+	async function start({ id, number, version }) {
+		await webAdmin.post(`/orders/${id}/start`, { version });
+		return `Order #${number} has gone to the kitchen`;
+	}
+
 	async function cancel({ id, number }) {
 		await storefront.post(`/storefront/orders/${id}/cancel`, { reason: "Ordered by mistake" });
 		return `The customer cancelled order #${number}`;
@@ -33,6 +38,7 @@ export function createOrderList({ restaurant, storefront, webAdmin }) {
 			restaurant,
 			isNew && offer("Accept", () => move(order, { status: "accepted" })),
 			isNew && offer("Reject", () => move(order, { status: "rejected", rejectReason: "Too busy" })),
+			order.heldUntil && offer("Start now", () => start(order)),
 			CANCELLABLE_STATUSES.includes(order.status) &&
 				offer("Cancel as customer", () => cancel(order)),
 			order.amountDue > 0 && offer("Pay online", () => report(order, "paid")),

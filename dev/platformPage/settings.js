@@ -1,6 +1,8 @@
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import {
 	choiceField,
+	dateField,
+	intervalsField,
 	moneyField,
 	numberField,
 	textField,
@@ -10,7 +12,7 @@ import {
 } from "./fields.js";
 import { createListEditor } from "./listEditor.js";
 
-/** The settings that a tablet only reads. */
+/** The lists that the web admin keeps. */
 export function createSettingsEditors({ restaurant, webAdmin }) {
 	const settings = [
 		{
@@ -31,6 +33,13 @@ export function createSettingsEditors({ restaurant, webAdmin }) {
 			name: "tables",
 			fields: { label: textField("Label"), seats: numberField("Seats") },
 			newEntry: { label: "", seats: 2 },
+		},
+		{
+			title: "Special days",
+			path: "/special-days",
+			name: "days",
+			fields: { date: dateField("Date"), intervals: intervalsField("Hours (none if closed)") },
+			newEntry: { date: "", intervals: [] },
 		},
 		{
 			title: "Auto-print rules",

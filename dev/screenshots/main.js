@@ -8,6 +8,7 @@ import { BOARD_SCENES } from "./boardScenes.js";
 import { findFaultyControls } from "./controls.js";
 import { EVERYDAY_SCENES } from "./everydayScenes.js";
 import { FEED_SCENES } from "./feedScenes.js";
+import { LATER_SCENES } from "./laterScenes.js";
 import { MONEY_SCENES } from "./moneyScenes.js";
 import { RESERVATION_SCENES } from "./reservationScenes.js";
 import { SALES_SCENES } from "./salesScenes.js";
@@ -42,6 +43,7 @@ const scenes = Object.entries({
 	...SALES_SCENES,
 	...RESERVATION_SCENES,
 	...FEED_SCENES,
+	...LATER_SCENES,
 	...MONEY_SCENES,
 	...OPERATOR_SCENES,
 	...WRITE_SCENES,

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
+import { isHeld } from "@passbell/domain/orders/status.js";
 import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
 import { businessDayAt } from "@passbell/domain/businessDay.js";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
@@ -68,6 +69,6 @@ async function ordersAtRest(readOrders) {
 	return orders;
 }
 
-function hasTicketOnItsWay({ tickets }) {
-	return tickets.some(({ state }) => state === "due" || state === "claimed");
+function hasTicketOnItsWay(order) {
+	return isHeld(order) || order.tickets.some(({ state }) => state === "due" || state === "claimed");
 }

@@ -1,4 +1,4 @@
-import { nextStatus } from "@passbell/domain/orders/status.js";
+import { isHeld, isInKitchen, nextStatus } from "@passbell/domain/orders/status.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { NoReply } from "../../services/api/client.js";
 
@@ -9,6 +9,9 @@ const MOST_TAPS_UNDER_WAY = 8;
 // By the order's number, so that the staff at every tablet agree.
 const isToBeRejected = (number) => number % 20 === 0;
 const isToBeCancelled = (number) => number % 20 === 10;
+const isStartedEarly = (number) => number % 7 === 1;
+// As a tablet does that knows nothing of Later.
+const isMovedWhileHeld = (number) => number % 7 === 2;
 const isLeftFailed = (number) => number % 5 === 1;
 
 /** What the board shows as failed, with its Reprint prompt. */
@@ -28,6 +31,7 @@ export function startStaff({ workspace, clock, chance, onTap }) {
 		const { status, number } = order;
 		if (status === "new" && isToBeRejected(number)) return orderActions.reject(order, "Too busy");
 		if (status !== "new" && isToBeCancelled(number)) return orderActions.cancel(order, "Sold out");
+		if (isHeld(order) && isStartedEarly(number)) return orderActions.start(order);
 		const { workflow } = tenant.getState().tenant;
 		return orderActions.move(order, { status: nextStatus(order, workflow) });
 	}
@@ -44,7 +48,7 @@ export function startStaff({ workspace, clock, chance, onTap }) {
 		// The app disables its buttons while offline.
 		if (connectivity.getState().isOffline) return;
 		const { open, pending } = orders.getState();
-		const waiting = open.filter((order) => !pending.has(order.id) && !awaitsPaper(order));
+		const waiting = open.filter((order) => !pending.has(order.id) && !awaitsPaper(order) && !awaitsTimer(order));
 		const tapped = noticed(waiting).slice(0, MOST_TAPS_UNDER_WAY - pending.size);
 		for (const order of tapped) outcomeOf(tap(order)).then(onTap);
 		if (chance.oneIn(NOTICED_ONE_IN)) reprintSomeFailures();
@@ -52,9 +56,14 @@ export function startStaff({ workspace, clock, chance, onTap }) {
 }
 
 /** Cooks work from paper. Completing the order would withdraw a lost ticket, and so hide it. */
-function awaitsPaper({ status, number, tickets }) {
-	const isToBeCooked = status === "accepted" && !isToBeCancelled(number);
-	return isToBeCooked && tickets.some((ticket) => ticket.state !== "printed");
+function awaitsPaper(order) {
+	const isToBeCooked = isInKitchen(order) && !isToBeCancelled(order.number);
+	return isToBeCooked && order.tickets.some((ticket) => ticket.state !== "printed");
+}
+
+function awaitsTimer(order) {
+	const reasonsToTap = [isToBeCancelled, isStartedEarly, isMovedWhileHeld];
+	return isHeld(order) && !reasonsToTap.some((applies) => applies(order.number));
 }
 
 async function outcomeOf(tap) {

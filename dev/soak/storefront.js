@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { SECOND } from "@passbell/domain/time.js";
+import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
+import { MINUTE, SECOND, toIso } from "@passbell/domain/time.js";
 import pLimit from "p-limit";
 import { someOrder } from "../demo/customers.js";
 import { DEMO_RESTAURANTS } from "../demo/restaurants.js";
@@ -10,6 +11,8 @@ const CHECKOUTS_AT_ONCE = 30;
 const REPLY_TIMEOUT = 3 * SECOND;
 const RETRY_DELAY = SECOND / 2;
 const MOST_TRIES = 100;
+const FOR_LATER_ONE_IN = 6;
+const PREP_TIME = DEFAULT_WORKFLOW.defaultPrepMinutes * MINUTE;
 
 /**
  * Places orders at a steady pace, and resolves to a receipt for each. An order carries its
@@ -37,10 +40,17 @@ export async function runStorefront({ lines, key, ca, orderCount, runLength, cha
 		throw new Error(`No server took "${reference}" in ${MOST_TRIES} tries`);
 	}
 
+	/** Now and then, a time that makes the order due to start within half a minute. */
+	function someRequestedTime() {
+		if (!chance.oneIn(FOR_LATER_ONE_IN)) return null;
+		return toIso(Date.now() + PREP_TIME + chance.between(0, 30) * SECOND);
+	}
+
 	const inTurn = pLimit(CHECKOUTS_AT_ONCE);
 	const receipts = [];
 	for (let position = 1; position <= orderCount; position++) {
-		receipts.push(inTurn(place, position, someOrder(DEMO_RESTAURANTS[0], chance)));
+		const basket = { ...someOrder(DEMO_RESTAURANTS[0], chance), requestedFor: someRequestedTime() };
+		receipts.push(inTurn(place, position, basket));
 		await sleep(runLength / orderCount);
 	}
 	return Promise.all(receipts);

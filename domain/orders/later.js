@@ -1,5 +1,6 @@
 // An order for later has a `requestedFor`. scheduling.js takes it from New to the kitchen.
 import { isOpenAt } from "../settings/hours.js";
+import { MINUTE } from "../time.js";
 import { timeToCook } from "./promise.js";
 import { isHeld } from "./status.js";
 
@@ -25,8 +26,9 @@ export function wantedAt(order) {
 export function releasedAt(order) {
 	const release = order.timeline.findLast(({ what }) => what === "released");
 	if (release) return release.when;
-	// It was accepted when it was already time to cook it.
-	return order.requestedFor && !isHeld(order) ? order.acceptedAt : null;
+	const { requestedFor, acceptedAt, promisedAt, prepMinutes } = order;
+	const wasNeverHeld = Date.parse(promisedAt) === Date.parse(acceptedAt) + prepMinutes * MINUTE;
+	return requestedFor && wasNeverHeld ? acceptedAt : null;
 }
 
 /** The instant from which an order's age runs. */

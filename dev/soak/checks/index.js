@@ -2,10 +2,11 @@ import { checkArrivals } from "./arrivals.js";
 import { checkBoards } from "./boards.js";
 import { checkCopies } from "./copies.js";
 import { checkOrders } from "./orders.js";
+import { checkReleases } from "./releases.js";
 import { checkRewinds } from "./rewinds.js";
 import { checkTickets } from "./tickets.js";
 
-const CHECKS = [checkOrders, checkBoards, checkArrivals, checkTickets, checkCopies, checkRewinds];
+const CHECKS = [checkOrders, checkBoards, checkArrivals, checkTickets, checkCopies, checkReleases, checkRewinds];
 
 /**
  * @param records.receipts what the storefront was told
