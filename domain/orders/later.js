@@ -1,6 +1,5 @@
 // An order for later has a `requestedFor`. scheduling.js takes it from New to the kitchen.
 import { isOpenAt } from "../settings/hours.js";
-import { MINUTE } from "../time.js";
 import { timeToCook } from "./promise.js";
 import { isHeld } from "./status.js";
 
@@ -24,11 +23,7 @@ export function wantedAt(order) {
 
 /** When an order for later went to the kitchen. Null until then, and for any other order. */
 export function releasedAt(order) {
-	const release = order.timeline.findLast(({ what }) => what === "released");
-	if (release) return release.when;
-	const { requestedFor, acceptedAt, promisedAt, prepMinutes } = order;
-	const wasNeverHeld = Date.parse(promisedAt) === Date.parse(acceptedAt) + prepMinutes * MINUTE;
-	return requestedFor && wasNeverHeld ? acceptedAt : null;
+	return order.timeline.findLast(({ what }) => what === "released")?.when ?? null;
 }
 
 /** The instant from which an order's age runs. */

@@ -58,7 +58,8 @@ export function accepted(order, chosenMinutes, context) {
 
 /** Gives an accepted order to the kitchen, with the on_new tickets too if it hasn't had them. */
 export function released(order, context) {
-	const freed = isHeld(order)
+	const hasWaited = isHeld(order) || order.requestedFor;
+	const freed = hasWaited
 		? withEntry({ ...order, heldUntil: null }, { what: "released" }, context)
 		: order;
 	return hasFiredRules(order)

@@ -30,6 +30,5 @@ function faultsOf(order) {
 function fateOf(order) {
 	const release = order.timeline.find(({ what }) => what === "released");
 	if (release) return release.who === TIMER ? "released by the timer" : "released by staff";
-	if (releasedAt(order)) return "accepted when it was time to cook";
 	return isCalledOff(order) ? "called off while it waited" : "still waiting";
 }
