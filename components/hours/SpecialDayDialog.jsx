@@ -19,7 +19,7 @@ export default function SpecialDayDialog({ initial, isNew, hours, onClose }) {
 	const special = useSpecialDayForm({ initial, hours, onSaved: onClose });
 	const { form, date, night, changes } = special;
 	const shutOut = useShutOut(changes, hours);
-	const isSettled = !special.isTyping && !form.formState.errors.night;
+	const hasSoundTimes = !form.formState.errors.night;
 	const error = obstacleTo(changes, today);
 	const canSplit = !special.isTyping && night && overnightInterval(night);
 	const split = () => special.changeNight(splitAtMidnight(night));
@@ -31,7 +31,7 @@ export default function SpecialDayDialog({ initial, isNew, hours, onClose }) {
 			width={720}
 			form={form}
 			error={error}
-			warning={isSettled && warningOf(shutOut)}
+			warning={hasSoundTimes && warningOf(shutOut)}
 			actions={canSplit && <Button label="Split at midnight" tone="brand" onPress={split} />}
 			submitLabel="Save day"
 			disabled={isOffline || Boolean(error)}
@@ -43,7 +43,7 @@ export default function SpecialDayDialog({ initial, isNew, hours, onClose }) {
 				</Field>
 			)}
 			<SpecialNightFields special={special} hours={hours} canBeUsual={!isNew} />
-			{isSettled && <ShutOutList {...shutOut} />}
+			{hasSoundTimes && <ShutOutList {...shutOut} />}
 		</FormDialog>
 	);
 }
