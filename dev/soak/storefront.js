@@ -40,10 +40,10 @@ export async function runStorefront({ lines, key, ca, orderCount, runLength, cha
 		throw new Error(`No server took "${reference}" in ${MOST_TRIES} tries`);
 	}
 
-	/** Now and then, a time that makes the order due to start within half a minute. */
+	/** Now and then, a time that makes the order due to start within 20 seconds. */
 	function someRequestedTime() {
 		if (!chance.oneIn(FOR_LATER_ONE_IN)) return null;
-		return toIso(Date.now() + PREP_TIME + chance.between(0, 30) * SECOND);
+		return toIso(Date.now() + PREP_TIME + chance.between(0, 20) * SECOND);
 	}
 
 	const inTurn = pLimit(CHECKOUTS_AT_ONCE);

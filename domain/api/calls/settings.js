@@ -58,6 +58,7 @@ export const settingsCalls = {
 		access: "admins",
 		changes: "specialDays",
 		summary: "Replace the special days; one with no intervals is closed",
+		description: "A date's intervals take the place of its weekday's, from midnight to midnight.",
 		body: specialDaysSchema,
 		reply: specialDaysShape,
 	},
