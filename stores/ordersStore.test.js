@@ -56,3 +56,14 @@ test("the cached board fits in one Android storage row, however many orders are 
 	expect(saved[0].number).toBe("2000");
 	expect(Buffer.byteLength(JSON.stringify(saved))).toBeLessThan(2_000_000);
 });
+
+test("a full cache keeps an older order that is on the board ahead of those in Later", () => {
+	const order = aPlacedOrder({ note: "辛".repeat(1000) });
+	const held = { ...order, status: "accepted", heldUntil: "2026-06-06T18:00:00.000Z" };
+	const inLater = Array.from({ length: 2000 }, (_, index) => ({
+		...held,
+		number: `${index + 100}`,
+	}));
+
+	expect(ORDERS_CACHE.toSaved({ open: [order, ...inLater], unreadable: [] })).toContain(order);
+});

@@ -1,7 +1,15 @@
 // A story is an order's request, when it was placed, and its moves as [status, minutes after that].
 // With `settledBy`, what is due at its end is then paid, or refunded, by that method.
 import { nextStatus } from "@passbell/domain/orders/status.js";
-import { addDays, HOUR, instantAt, localDate, MINUTE, toIso, weekday } from "@passbell/domain/time.js";
+import {
+	addDays,
+	HOUR,
+	instantAt,
+	localDate,
+	MINUTE,
+	toIso,
+	weekday,
+} from "@passbell/domain/time.js";
 import { someOrder } from "./customers.js";
 import { seededChance } from "./seededChance.js";
 
@@ -57,7 +65,12 @@ export function liveStories(restaurant, now) {
 		const requestedFor = hoursAhead && toIso(now - (now % HOUR) + hoursAhead * HOUR);
 		const moves = status === "rejected" ? MOVES_TO_REJECTED : movesToCompleted(type, 16);
 		return {
-			request: { ...someOrder(restaurant, chance, type), allergyNote: null, requestedFor, ...details },
+			request: {
+				...someOrder(restaurant, chance, type),
+				allergyNote: null,
+				requestedFor,
+				...details,
+			},
 			placedAt: now - minutesAgo * MINUTE,
 			moves: moves.slice(0, moves.findIndex(([reached]) => reached === status) + 1),
 		};

@@ -34,7 +34,8 @@ describe("a second start, days after the first", () => {
 	});
 
 	test("has new orders that wait for as long as it takes", async () => {
-		const sql = "SELECT document FROM orders WHERE document ->> 'answerBy' IS NOT NULL LIMIT 1";
+		const sql =
+			"SELECT document FROM orders WHERE status = 'new' AND document ->> 'answerBy' IS NOT NULL LIMIT 1";
 
 		expect(await server.ask("query", sql)).toEqual([]);
 	});

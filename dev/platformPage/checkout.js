@@ -31,7 +31,11 @@ export function openCheckout({ restaurant, storefront }, { onOrder, onBooking })
 
 	const actions = {
 		order: () =>
-			place({ ...withTypedText(someOrder), paymentStatus: isPaid.checked ? "paid" : "unpaid", requestedFor: later.value && withOffset(later.value, restaurant) }),
+			place({
+				...withTypedText(someOrder),
+				paymentStatus: isPaid.checked ? "paid" : "unpaid",
+				requestedFor: later.value && withOffset(later.value, restaurant),
+			}),
 
 		awkward: () => place(anAwkwardOrder(restaurant, chance)),
 

@@ -39,7 +39,9 @@
 						<label>Note <input name="note" /></label>
 						<label>Allergy <input name="allergyNote" /></label>
 					</div>
-					<label>For later, in the restaurant’s time <input type="datetime-local" name="later" /></label>
+					<label
+						>For later, in the restaurant’s time <input type="datetime-local" name="later"
+					/></label>
 					<label class="tick"><input type="checkbox" name="isPaid" checked /> Paid online</label>
 					<button class="primary" value="order">Place order</button>
 					<div class="pair">

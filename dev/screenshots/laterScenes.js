@@ -6,7 +6,11 @@ const TOMORROW_EVENING = "2027-01-09T19:00:00Z";
 
 async function openWithOrderForTomorrow({ demo: { server }, signIn, see }) {
 	const restaurant = await server.addRestaurant();
-	await changeHours(restaurant, on(FRIDAY, "18:00–24:00"), on(SATURDAY, "00:00–02:00", "12:00–23:00"));
+	await changeHours(
+		restaurant,
+		on(FRIDAY, "18:00–24:00"),
+		on(SATURDAY, "00:00–02:00", "12:00–23:00"),
+	);
 	await setSpecialDays(restaurant, onDate("2027-02-14", "17:00–23:00"), onDate("2027-03-29"));
 	await restaurant.placeOrder({ requestedFor: TOMORROW_EVENING, customerPhone: "07700 900123" });
 	await restaurant.placeBooking({ time: TOMORROW_EVENING, phone: "07700 900456" });

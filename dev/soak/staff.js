@@ -48,7 +48,9 @@ export function startStaff({ workspace, clock, chance, onTap }) {
 		// The app disables its buttons while offline.
 		if (connectivity.getState().isOffline) return;
 		const { open, pending } = orders.getState();
-		const waiting = open.filter((order) => !pending.has(order.id) && !awaitsPaper(order) && !awaitsTimer(order));
+		const waiting = open.filter(
+			(order) => !pending.has(order.id) && !awaitsPaper(order) && !awaitsTimer(order),
+		);
 		const tapped = noticed(waiting).slice(0, MOST_TAPS_UNDER_WAY - pending.size);
 		for (const order of tapped) outcomeOf(tap(order)).then(onTap);
 		if (chance.oneIn(NOTICED_ONE_IN)) reprintSomeFailures();

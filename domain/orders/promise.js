@@ -18,7 +18,7 @@ export function currentPrepMinutes(tenant, now) {
 	return tenant.workflow.defaultPrepMinutes + extraMinutes;
 }
 
-/** The same for any order. Busy mode counts only if it lasts until the order would be started. */
+/** For an order for later, busy mode counts only if it lasts until the order would be started. */
 export function prepMinutesFor({ requestedFor }, tenant, now) {
 	return currentPrepMinutes(
 		tenant,

@@ -18,6 +18,7 @@ export function specialDates(hours, today) {
 	return [...affected].filter((date) => date >= today && isSpecial(date, hours)).sort();
 }
 
+/** A date that is stored only to carry the late hours of the night before is not. */
 export function isSpecial(date, hours) {
 	const spans = spansOf(intervalsOn(date, hours));
 	// Such as Christmas on a weekday that is closed anyway, which must stay closed if that changes.

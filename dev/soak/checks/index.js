@@ -6,7 +6,15 @@ import { checkReleases } from "./releases.js";
 import { checkRewinds } from "./rewinds.js";
 import { checkTickets } from "./tickets.js";
 
-const CHECKS = [checkOrders, checkBoards, checkArrivals, checkTickets, checkCopies, checkReleases, checkRewinds];
+const CHECKS = [
+	checkOrders,
+	checkBoards,
+	checkArrivals,
+	checkTickets,
+	checkCopies,
+	checkReleases,
+	checkRewinds,
+];
 
 /**
  * @param records.receipts what the storefront was told

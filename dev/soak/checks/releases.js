@@ -9,7 +9,9 @@ export function checkReleases({ orders }) {
 	const forLater = orders.filter(({ requestedFor }) => requestedFor);
 	return {
 		promise: "An order for later goes to the kitchen once, and prints nothing before",
-		problems: forLater.flatMap((order) => faultsOf(order).map((fault) => `#${order.number} ${fault}`)),
+		problems: forLater.flatMap((order) =>
+			faultsOf(order).map((fault) => `#${order.number} ${fault}`),
+		),
 		counts: countBy(forLater, fateOf),
 	};
 }

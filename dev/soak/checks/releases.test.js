@@ -5,7 +5,10 @@ import { aContext, aPlacedOrder, changed, movedThrough, NOW } from "../../testin
 import { checkReleases } from "./releases.js";
 
 const held = movedThrough(aPlacedOrder({ requestedFor: toIso(NOW + HOUR) }), ["accepted"]);
-const released = applyOrderDeadline(held, aContext({ rules: [{}], now: NOW + 40 * MINUTE, who: TIMER }));
+const released = applyOrderDeadline(
+	held,
+	aContext({ rules: [{}], now: NOW + 40 * MINUTE, who: TIMER }),
+);
 const cancelled = changed(held, cancelOrder, { reason: "Plans changed" });
 const { tickets } = released;
 

@@ -77,7 +77,7 @@ export const orderCalls = {
 			"`collected`, and `completed`. A paid order completes by itself 10 minutes after " +
 			"`collected` and 2 hours after `out_for_delivery`, or 15 seconds after a payment that " +
 			"comes later. Accepting holds an order for later until its `requestedFor` less its prep " +
-"minutes, and moving a held order on releases it.",
+			"minutes, and moving a held order on releases it.",
 		body: moveSchema,
 		reply: orderShape,
 		refusals: ["stale_version", "not_allowed"],

@@ -50,8 +50,8 @@ export const storefrontCalls = {
 		description:
 			"A delivery needs an `address`. `draftId` names a draft that the order replaces. " +
 			"`requestedFor` may be up to 30 days ahead, and must fall in the opening hours. Such an " +
-"order is taken while the restaurant is closed or unwatched, but not while it is paused. A " +
-"time too soon to cook for, or up to 30 minutes past, makes an order for now. An item's " +
+			"order is taken while the restaurant is closed or unwatched, but not while it is paused. A " +
+			"time too soon to cook for, or up to 30 minutes past, makes an order for now. An item's " +
 			"`unitPrice` includes its modifiers. The total is items + `deliveryFee` + fees + tips + " +
 			"taxes − discounts; an `included_tax` is shown, and not added. A `total` that differs, or " +
 			"one below zero, is `invalid`, and an order that comes to zero is paid. Notes, phone, " +
