@@ -1,4 +1,5 @@
 import { nameToCall } from "@passbell/domain/orders/customer.js";
+import { wantedAt } from "@passbell/domain/orders/later.js";
 import { StyleSheet } from "react-native";
 import { statusLabel, TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
@@ -25,7 +26,7 @@ export default function LeftOverRow({ order, isChosen, onToggle, onPay }) {
 						{dotted(`#${number}`, order.tableLabel ?? nameToCall(order))}
 					</Text>
 					<Text tone="muted">
-						{dotted(statusLabel(type, status), TYPE_LOOKS[type].label, when(order.createdAt))}
+						{dotted(statusLabel(type, status), TYPE_LOOKS[type].label, when(wantedAt(order)))}
 					</Text>
 				</Column>
 			</Checkbox>
