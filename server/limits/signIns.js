@@ -1,5 +1,6 @@
 // Failures are kept in PostgreSQL, so that the limits hold across processes and restarts.
 import { DAY, MINUTE } from "@passbell/domain/time.js";
+import ipaddr from "ipaddr.js";
 import { createQueue } from "../queue.js";
 import { sha256 } from "../secrets.js";
 import { rateLimited } from "./rateLimited.js";
@@ -20,7 +21,7 @@ export function createSignInLimit({ db, clock }) {
 	const inTurn = createQueue(1);
 
 	return function attempt({ email, address }, checkPassword) {
-		const who = { addressHash: sha256(address), emailHash: sha256(email) };
+		const who = { addressHash: sha256(networkOf(address)), emailHash: sha256(email) };
 		return inTurn(async () => {
 			const now = clock.now();
 			const lockOutEnd = await findLockOutEnd(db, who, now);
@@ -42,6 +43,13 @@ export async function forgetFailedSignIns(db, email) {
 export async function pruneSignIns(db, now) {
 	await db.query("DELETE FROM failed_sign_ins WHERE expires_at <= $1", [new Date(now)]);
 	await db.query("DELETE FROM known_addresses WHERE expires_at <= $1", [new Date(now)]);
+}
+
+/** One connection to the internet has one IPv4 address, but a whole /64 of IPv6 ones. */
+function networkOf(address) {
+	if (!ipaddr.IPv6.isValid(address)) return address;
+	const ip = ipaddr.process(address);
+	return ip.kind() === "ipv4" ? ip.toString() : ip.parts.slice(0, 4).join(":");
 }
 
 /** When enough failures will have expired to allow another try, or 0 if one is allowed now. */

@@ -65,7 +65,7 @@ describe("the limit", () => {
 
 	const succeed = (who) => attempt(who, async () => USER);
 	const fail = (who) => attempt(who, async () => null);
-	const failTenTimes = () => Promise.all(times(10, () => fail(ANA)));
+	const failTenTimes = (who) => Promise.all(times(10, () => fail({ ...ANA, ...who })));
 	const failWithManyEmails = () =>
 		Promise.all(times(30, (number) => fail({ ...ANA, email: `${number}@example.test` })));
 
@@ -105,6 +105,24 @@ describe("the limit", () => {
 		await failOften();
 
 		expect(await succeed(ANA_ELSEWHERE)).toBe(USER);
+	});
+
+	test.each([
+		["2001:db8:1:2::a", "2001:db8:1:2:ffff::b"],
+		["127.0.0.2", "::ffff:127.0.0.2"],
+	])("counts %s and %s as one address", async (first, second) => {
+		await failTenTimes({ address: first });
+
+		await expect(succeed({ ...ANA, address: second })).rejects.toMatchObject(LOCKED_OUT);
+	});
+
+	test.each([
+		["2001:db8:1:2::a", "2001:db8:1:3::a"],
+		["::ffff:127.0.0.2", "::ffff:127.0.0.3"],
+	])("counts %s and %s apart", async (first, second) => {
+		await failTenTimes({ address: first });
+
+		expect(await succeed({ ...ANA, address: second })).toBe(USER);
 	});
 
 	test("holds on another process", async () => {

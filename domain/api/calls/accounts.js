@@ -14,7 +14,7 @@ export const accountCalls = {
 		description:
 			"The token lasts 30 days from its last use. From one IP address in 15 minutes, 10 " +
 			"failures are allowed for an email and 30 in all. The 30 don't hold back an email that " +
-			"has signed in from there in the past year.",
+			"has signed in from there in the past year. An IPv6 /64 counts as one address.",
 		body: signInSchema,
 		reply: v.object({ token: v.string(), userId: v.string(), role: v.picklist(ROLES), tenants }),
 		refusals: ["invalid_credentials", "admin_login_disabled", "rate_limited"],
