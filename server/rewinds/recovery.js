@@ -25,6 +25,8 @@ export async function recoverFromRewind(tx, tenantId, { counters, orders }) {
 	counters.orderNumber = Number(skipped.last_order_number);
 	for (const order of documentsOf(await tx.query(WITH_ANSWER_LIMIT, [tenantId]))) {
 		// The version stays, as the write that follows may be this order's Accept.
-		await orders.save({ ...order, answerBy: null }, order);
+		const lifted = { ...order, answerBy: null };
+		// As its own `before` it makes no webhook, which would tell a customer that it is new again.
+		await orders.save(lifted, lifted);
 	}
 }

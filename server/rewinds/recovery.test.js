@@ -2,9 +2,11 @@ import { HOUR } from "@passbell/domain/time.js";
 import { dataOf, eventually, outcomeOf, times, walk } from "../../dev/testing/apiChecks.js";
 import { takeBackup } from "../../dev/testing/databaseBackup.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
+import { setUpReceivers, untilDelivered } from "../../dev/testing/testWebhooks.js";
 import { openDatabase } from "../database/pool.js";
 
-const server = setUpTestServer();
+const receivers = setUpReceivers();
+const server = setUpTestServer(receivers);
 
 let db;
 let restaurant;
@@ -37,6 +39,16 @@ describe("an order that a backup has in New", () => {
 		await eventually(async () =>
 			expect(await read(order)).toMatchObject({ status: "new", answerBy: null, refundDue: false }),
 		);
+	});
+
+	test("is not announced to the platform as new", async () => {
+		await aCookedOrderInNewAgain();
+		const receiver = await receivers.addFor(server, restaurant);
+
+		const next = await restaurant.placeOrder();
+
+		await untilDelivered(server, restaurant);
+		expect(receiver.calls.map(({ event }) => event.data.id)).toEqual([next.id]);
 	});
 
 	test("can be accepted by the very first write", async () => {
