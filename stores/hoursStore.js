@@ -31,11 +31,13 @@ export function createHoursStore({ request, lists, write }) {
 
 		/** Only these days are sent, so another tablet's change to the rest stands. */
 		async saveDays(days) {
+			const dayNames = days.map(({ day }) => DAY_NAMES[day]);
 			const saved = await write({
-				name: `Save the hours for ${days.map(({ day }) => DAY_NAMES[day]).join(", ")}`,
+				name: `Save the hours for ${dayNames.join(", ")}`,
 				call: "changeHours",
 				subjectId: "hours",
 				body: { days },
+				parts: dayNames,
 			});
 			lists.show(KEY, (hours) => ({ ...hours, days: saved.days }));
 		},

@@ -8,7 +8,15 @@ import { reviewOrderWrite } from "./orderReviews.js";
 export const LEFT_OVER = "leftOver";
 
 /** What staff can do to an order. Each action rejects with a message to show when it is not done. */
-export function createOrderActions({ api, write, orders, tenant, serverClock, onMove }) {
+export function createOrderActions({
+	api,
+	write,
+	dismissWrite,
+	orders,
+	tenant,
+	serverClock,
+	onMove,
+}) {
 	const latest = (id) => orders.getState().byId.get(id);
 
 	function willHold({ requestedFor }, { status, prepMinutes }) {
@@ -32,6 +40,8 @@ export function createOrderActions({ api, write, orders, tenant, serverClock, on
 		} catch (error) {
 			if (error.code !== "stale_version") throw error;
 			orders.merge([await api.fetchOrder(id)]);
+			// Two people often make the same move at once, and that leaves nothing to put right.
+			if (body.status && body.status === latest(id)?.status) dismissWrite(error.write.id);
 			throw Object.assign(error, { message: `Updated elsewhere: #${number}` });
 		} finally {
 			orders.endWrite(id);
@@ -96,6 +106,9 @@ export function createOrderActions({ api, write, orders, tenant, serverClock, on
 		reviewer: {
 			review: (notDone) =>
 				reviewOrderWrite(notDone, latest(notDone.subjectId), tenant.getState().tenant),
+			isLookingInto: ({ subjectId, body, refusal }) =>
+				refusal?.code === "stale_version" &&
+				orders.getState().pending.get(subjectId)?.version === body.version,
 			async retry(notDone) {
 				const { subjectId: id, body } = notDone;
 				// An order that is too old to be held has had no review, so it must be as staff saw it.

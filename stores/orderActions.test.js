@@ -90,6 +90,35 @@ test("a lost move is not offered again once the order is past it", async () => {
 	});
 });
 
+describe("an Accept that comes second", () => {
+	async function acceptAfter(actElsewhere) {
+		const rig = await signedInTablet();
+		const order = await rig.placeOrder();
+		rig.network.dropNudges();
+		await actElsewhere(rig.restaurant, order);
+		const everShown = new Set();
+		rig.workspace.notices.subscribe(() =>
+			noticeTitles(rig).forEach((title) => everShown.add(title)),
+		);
+
+		await attempt(rig.move(order, "accepted"));
+		return [...everShown];
+	}
+
+	test("to another Accept never shows a notice", async () => {
+		const accept = (restaurant, order) => moveElsewhere(restaurant, order, "accepted");
+
+		expect(await acceptAfter(accept)).toEqual([]);
+	});
+
+	test("to a rejection is named as not done", async () => {
+		const reject = ({ webAdmin }, { id, version }) =>
+			webAdmin.patch(`/orders/${id}`, { version, status: "rejected", rejectReason: "Too busy" });
+
+		expect(await acceptAfter(reject)).toEqual(["Not done: Accept #1"]);
+	});
+});
+
 describe("a cancellation that is lost", () => {
 	const lostCancellation = () => cutOff((actions, order) => actions.cancel(order, "No driver"));
 

@@ -7,6 +7,7 @@ const PASSING_REFUSALS = ["withdrawn", "unauthenticated", "admin_login_disabled"
  * Knows what has become of the subject of a write that was not done.
  * @typedef {object} Reviewer
  * @property {(write: object) => {detail?: string, canRetry?: boolean}} review
+ * @property {(write: object) => boolean} [isLookingInto] holds the notice back meanwhile
  * @property {(write: object) => Promise} retry
  * @property {Function} subscribe tells when a review may have changed
  */
@@ -18,6 +19,8 @@ const PASSING_REFUSALS = ["withdrawn", "unauthenticated", "admin_login_disabled"
 export function createWriteNotices({ writes, tenantId, reviewers, onClose }) {
 	const isElsewhere = (write) => write.tenantId !== tenantId;
 	const reviewerOf = (write) => (isElsewhere(write) ? null : reviewers[CALLS[write.call].changes]);
+	const hasNotice = (write) =>
+		write.state !== "sending" && !reviewerOf(write)?.isLookingInto?.(write);
 
 	function noticeOf(write) {
 		const { id, state, refusal } = write;
@@ -40,6 +43,7 @@ export function createWriteNotices({ writes, tenantId, reviewers, onClose }) {
 			detail: refusal.message,
 			canRetry: PASSING_REFUSALS.includes(refusal.code),
 			...reviewerOf(write)?.review(write),
+			...(write.lacksDetails && { canRetry: false }),
 		};
 	}
 
@@ -49,11 +53,7 @@ export function createWriteNotices({ writes, tenantId, reviewers, onClose }) {
 				onClose(source.subscribe(listener));
 		},
 
-		getNotices: () =>
-			writes
-				.getState()
-				.writes.filter(({ state }) => state !== "sending")
-				.map(noticeOf),
+		getNotices: () => writes.getState().writes.filter(hasNotice).map(noticeOf),
 		dismiss: writes.dismiss,
 
 		async retry(id) {

@@ -1,12 +1,10 @@
-import { CALLS } from "@passbell/domain/api/calls.js";
-import { DAY, MINUTE } from "@passbell/domain/time.js";
+import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { withdrawn } from "@passbell/domain/writes.js";
 import { EventEmitter } from "eventemitter3";
-import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { NoReply } from "../services/api/client.js";
 import { keepAsking } from "../services/keepAsking.js";
-import { createSavedValue } from "../services/storage/savedValue.js";
+import { createSavedWrites } from "./savedWrites.js";
 
 /**
  * One thing that staff asked the server to do.
@@ -16,25 +14,17 @@ import { createSavedValue } from "../services/storage/savedValue.js";
  * @property {string} call its name in `CALLS`
  * @property {string} subjectId what it changes: the id in the call's path, or else a word for it
  * @property {object} body
+ * @property {string[]} parts what it sets of its subject; by default, the fields of its body
  * @property {string} tenantId
  * @property {string} tenantName
  * @property {number} sentAt
  * @property {"sending" | "unknown" | "done" | "notDone"} state
  * @property {{code: string, message: string} | null} refusal why it was not done
+ * @property {boolean} [lacksDetails] if a sign-out erased what it would take to try again
  */
 
+const OVERDUE_AFTER = 3 * SECOND;
 const DONE_SHOWN_FOR = MINUTE;
-// Well within the time for which the server remembers a write's id.
-const SAVED_FOR = 7 * DAY;
-
-const writeShape = v.object({
-	...v.entriesFromList(["id", "name", "subjectId", "tenantId", "tenantName"], v.string()),
-	call: v.picklist(Object.keys(CALLS)),
-	body: v.looseObject({}),
-	sentAt: v.number(),
-	state: v.picklist(["sending", "unknown", "notDone"]),
-	refusal: v.nullable(v.object({ code: v.string(), message: v.string() })),
-});
 
 export function isUnsettled({ state }) {
 	return state === "sending" || state === "unknown";
@@ -47,7 +37,6 @@ export function isUnsettled({ state }) {
 export function createWritesStore({ device, api, session }) {
 	const { clock, log, newId } = device;
 	const store = createStore(() => ({ writes: [] }));
-	const saved = createSavedValue(device, "writes", v.array(writeShape));
 	const events = new EventEmitter();
 
 	const all = () => store.getState().writes;
@@ -55,11 +44,23 @@ export function createWritesStore({ device, api, session }) {
 	const keepOnly = (shouldKeep) => store.setState({ writes: all().filter(shouldKeep) });
 	const dismiss = (id) => keepOnly((write) => write.id !== id);
 	const isSignedIn = () => session.getState().token !== null;
+	const saved = createSavedWrites({ device, getWrites: all, isSignedIn });
 
 	function update({ id }, change) {
 		store.setState({
 			writes: all().map((held) => (held.id === id ? { ...held, ...change } : held)),
 		});
+	}
+
+	/** Only a write that staff have been left in doubt about needs to say that it was done. */
+	function markDone(write) {
+		if (find(write.id)?.state === "unknown") {
+			update(write, { state: "done" });
+			clock.after(DONE_SHOWN_FOR, () => dismiss(write.id));
+		} else {
+			dismiss(write.id);
+		}
+		events.emit("done", write);
 	}
 
 	/** Returns the error to reject with. */
@@ -74,13 +75,8 @@ export function createWritesStore({ device, api, session }) {
 		update(write, { state: "unknown" });
 		const canAsk = () => isSignedIn() && find(write.id) !== undefined;
 		const wasMade = await keepAsking({ ask: () => api.settle(write), canAsk, clock, log });
-		if (wasMade) {
-			update(write, { state: "done" });
-			clock.after(DONE_SHOWN_FOR, () => dismiss(write.id));
-			events.emit("done", write);
-		} else {
-			markNotDone(write, withdrawn());
-		}
+		if (wasMade) markDone(write);
+		else markNotDone(write, withdrawn());
 		return wasMade;
 	}
 
@@ -91,11 +87,23 @@ export function createWritesStore({ device, api, session }) {
 		return keepAsking({ ask: () => api.send(write), canAsk, clock, log });
 	}
 
+	/** In this order, so that the server never makes a write that a restarted tablet has not heard of. */
+	async function saveAndSend(write) {
+		const cancelDoubt = clock.after(OVERDUE_AFTER, () => update(write, { state: "unknown" }));
+		try {
+			await saved.save();
+			return await api.send(write);
+		} finally {
+			cancelDoubt();
+		}
+	}
+
 	/** Resolves to the reply once the write is known to be done, or rejects with a Refusal. */
-	async function send({ body = {}, ...intent }) {
+	async function send({ body = {}, parts = Object.keys(body), ...intent }) {
 		const write = {
 			...intent,
 			body,
+			parts,
 			id: newId(),
 			sentAt: clock.now(),
 			state: "sending",
@@ -105,27 +113,20 @@ export function createWritesStore({ device, api, session }) {
 
 		let reply;
 		try {
-			reply = await api.send(write);
+			reply = await saveAndSend(write);
 		} catch (error) {
 			if (!(error instanceof NoReply)) throw markNotDone(write, error);
 			if (await findOut(write)) return fetchLostReply(write);
 			throw Object.assign(withdrawn(), { write });
 		}
-		dismiss(write.id);
-		events.emit("done", write);
+		markDone(write);
 		return reply;
-	}
-
-	/** A write may name a customer, so none is left in storage once the login has ended. */
-	function save() {
-		const kept = isSignedIn() ? all().filter(({ state }) => state !== "done") : [];
-		saved.save(kept).catch((error) => log.warn("Writes not saved", error));
 	}
 
 	function followLogin({ token }, before) {
 		if (token === before.token) return;
 		if (token) keepOnly(({ tenantId }) => session.tenantList.find(tenantId));
-		else save();
+		else saved.save();
 	}
 
 	function forgetLostTenant({ lostTenantName }, before) {
@@ -151,14 +152,8 @@ export function createWritesStore({ device, api, session }) {
 
 		/** Follows `session.restore`. */
 		async restore() {
-			try {
-				const writes = (await saved.load()) ?? [];
-				store.setState({ writes: writes.filter(({ sentAt }) => clock.now() - sentAt < SAVED_FOR) });
-			} catch (error) {
-				// Orders must arrive whatever else could not be read.
-				log.warn("Writes not read", error);
-			}
-			store.subscribe(save);
+			store.setState({ writes: await saved.load() });
+			store.subscribe(saved.save);
 			session.subscribe(followLogin);
 			session.subscribe(forgetLostTenant);
 			all().filter(isUnsettled).forEach(findOut);
@@ -171,6 +166,6 @@ function replaces(write, earlier) {
 	return (
 		earlier.state === "notDone" &&
 		["tenantId", "call", "subjectId"].every((key) => earlier[key] === write[key]) &&
-		Object.keys(earlier.body).every((field) => field in write.body)
+		earlier.parts.every((part) => write.parts.includes(part))
 	);
 }

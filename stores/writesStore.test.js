@@ -3,7 +3,13 @@ import { DAY, MINUTE, SECOND } from "@passbell/domain/time.js";
 import { londonTime, reservationsOnServer } from "../dev/testing/reservations.js";
 import { aVenue, settle, signedInTablet } from "../dev/testing/testTablet.js";
 import { savedWeek } from "../dev/testing/webAdmin.js";
-import { attempt, comeBackOnline, noticeTitles, tryAgain } from "../dev/testing/writes.js";
+import {
+	attempt,
+	comeBackOnline,
+	firstNotice,
+	noticeTitles,
+	tryAgain,
+} from "../dev/testing/writes.js";
 
 const BOOKING = { name: "Cleo", partySize: 2, time: londonTime("20:00") };
 
@@ -11,6 +17,15 @@ const book = ({ workspace }) => attempt(workspace.reservations.add(BOOKING, "a f
 const pause = ({ workspace }) => attempt(workspace.ordering.pause(15));
 const isPaused = async ({ restaurant }) =>
 	(await restaurant.webAdmin.get("/orders")).data.tenant.paused;
+
+async function signedOutRestartedAndIn(rig) {
+	await rig.signOut();
+	await settle();
+	const next = await rig.restart();
+	await next.tablet.session.signIn(next.restaurant.logins.staff);
+	await next.pass(3 * SECOND);
+	return next;
+}
 
 test("a write that is answered leaves no notice", async () => {
 	const rig = await signedInTablet();
@@ -34,6 +49,48 @@ test("three cards tapped while the link hangs are all named", async () => {
 		"Not done: Accept #2",
 		"Not done: Accept #3",
 	]);
+});
+
+describe("a write whose reply is slow", () => {
+	async function waitingFor3Seconds() {
+		const rig = await signedInTablet();
+		const reply = rig.network.holdNextWrite();
+		await pause(rig);
+		await rig.pass(3 * SECOND);
+		return Object.assign(rig, { reply });
+	}
+
+	test("is named long before it times out", async () => {
+		expect(noticeTitles(await waitingFor3Seconds())).toEqual(["Not confirmed: Pause ordering"]);
+	});
+
+	test("is called done when the reply comes", async () => {
+		const rig = await waitingFor3Seconds();
+
+		rig.reply.release();
+		await settle();
+
+		expect(noticeTitles(rig)).toEqual(["Done: Pause ordering"]);
+	});
+});
+
+test("a write is in the tablet's storage before it is sent", async () => {
+	const rig = await signedInTablet();
+	const { storage } = rig.device;
+	const setItem = storage.setItem;
+	storage.setItem = (...item) => settle().then(() => setItem(...item));
+	let savedBeforeSending;
+	rig.network.once(
+		({ method }) => method === "post",
+		(config, send) => {
+			savedBeforeSending = storage.items.get("writes");
+			return send(config);
+		},
+	);
+
+	await rig.workspace.ordering.pause(15);
+
+	expect(savedBeforeSending).toContain("Pause ordering");
 });
 
 describe("a write whose reply is lost as the link drops", () => {
@@ -96,6 +153,12 @@ describe("a write whose reply is lost as the link drops", () => {
 		expect(noticeTitles(rig)).toEqual(["Done: Add a booking for Cleo"]);
 	});
 
+	test("gets its outcome, without the customer's name, after a sign-out and a restart", async () => {
+		const next = await signedOutRestartedAndIn(await bookedWithNoReply());
+
+		expect(noticeTitles(next)).toEqual(["Done: Add a reservation"]);
+	});
+
 	test("is not shown to another restaurant's staff", async () => {
 		const rig = await bookedWithNoReply();
 		await rig.signOut();
@@ -144,6 +207,12 @@ describe("a write that is lost on its way", () => {
 		expect(noticeTitles(await rig.restart())).toEqual(["Not done: Pause ordering"]);
 	});
 
+	test("can't be tried again once a sign-out has erased its details", async () => {
+		const next = await signedOutRestartedAndIn(await notPaused());
+
+		expect(firstNotice(next)).toMatchObject({ title: "Not done: Pause ordering", canRetry: false });
+	});
+
 	test("is made by Try again", async () => {
 		const rig = await notPaused();
 
@@ -179,6 +248,17 @@ test("a write that the rules refuse gives their reason, and no Try again", async
 	expect(rig.workspace.notices.getState().notices).toMatchObject([
 		{ detail: "Only an admin can do this", canRetry: false },
 	]);
+});
+
+test("saving Tuesday's hours leaves the notice about Monday's", async () => {
+	const rig = await signedInTablet();
+	const close = (day) => attempt(rig.workspace.hours.saveDays([{ day, intervals: [] }]));
+	rig.network.dropNextWrite();
+	await close(1);
+
+	await close(2);
+
+	expect(noticeTitles(rig)).toEqual(["Not done: Save the hours for Monday"]);
 });
 
 describe("hours that fail to save after a switch of restaurant", () => {

@@ -71,7 +71,7 @@ export function openWorkspace({
 		lists,
 		dishes: createDishesStore({ request, lists, write }),
 		unseenChanges: createUnseenChangesStore({ request, isWatching, watch, orders, tenant, log }),
-		...wireOrders({ ordersApi, write, orders, tenant, serverClock }),
+		...wireOrders({ ordersApi, write, dismissWrite: writes.dismiss, orders, tenant, serverClock }),
 		...wireFrontOfHouse({ request, write, lists, clock, serverClock, tenant }),
 		...(hasAdminRights(role) &&
 			wireAdmin({ request, write, lists, serverClock, tenant, appState })),

@@ -3,12 +3,13 @@ import { createOrderActions } from "../../stores/orderActions.js";
 import { createOrderSearch } from "../../stores/orderSearch.js";
 
 /** What staff see of the orders and do to them. */
-export function wireOrders({ ordersApi, write, orders, tenant, serverClock }) {
+export function wireOrders({ ordersApi, write, dismissWrite, orders, tenant, serverClock }) {
 	const board = createBoardStore();
 	return {
 		orderActions: createOrderActions({
 			api: ordersApi,
 			write,
+			dismissWrite,
 			orders,
 			tenant,
 			serverClock,
