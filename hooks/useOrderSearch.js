@@ -1,14 +1,13 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { usePagedList } from "./useList.js";
 import { useIsOffline, useOrders, useWorkspace } from "./useWorkspace.js";
 
 /** The orders that match a search, with as many pages of finished ones as have been asked for. */
 export function useOrderSearch(q) {
-	const { orderSearch, lists } = useWorkspace();
+	const { orderSearch } = useWorkspace();
 	const isOffline = useIsOffline();
 	const byId = useOrders((state) => state.byId);
-	const query = { ...orderSearch.finishedQuery(q), enabled: !isOffline };
-	const finished = useInfiniteQuery(query, lists.client);
+	const finished = usePagedList(orderSearch.finished(q), { enabled: !isOffline });
 	const { data, error, isFetching, hasNextPage, fetchNextPage } = finished;
 	const orders = useMemo(
 		() => orderSearch.results({ q, held: [...byId.values()], pages: data?.pages ?? [] }),

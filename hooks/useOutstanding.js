@@ -1,6 +1,5 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { useList } from "./useList.js";
+import { useList, usePagedList } from "./useList.js";
 import { useWorkspace } from "./useWorkspace.js";
 
 /** How many drafts and orders Awaiting Payment holds. */
@@ -13,13 +12,10 @@ export function useAwaitingCount() {
 
 /** The orders of the first page, and as many older ones as have been asked for. */
 export function useOutstandingOrders(firstPage) {
-	const { outstanding, lists } = useWorkspace();
+	const { outstanding } = useWorkspace();
 	const before = firstPage?.next;
-	const query = { ...outstanding.olderQuery(before), enabled: Boolean(before) };
-	const { data, isError, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery(
-		query,
-		lists.client,
-	);
+	const older = usePagedList(outstanding.older(before), { enabled: Boolean(before) });
+	const { data, isError, isFetching, hasNextPage, fetchNextPage } = older;
 	const orders = useMemo(
 		() => [firstPage, ...(data?.pages ?? [])].flatMap((page) => page?.orders ?? []),
 		[firstPage, data],

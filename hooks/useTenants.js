@@ -1,8 +1,8 @@
 import { concernsOf, neediestFirst } from "@passbell/domain/tenantHealth.js";
 import { directoryOf } from "@passbell/domain/tenantSearch.js";
-import { useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
+import { useList } from "./useList.js";
 import { useLock } from "./useLock.js";
 import { useTablet } from "./useTablet.js";
 
@@ -12,10 +12,10 @@ import { useTablet } from "./useTablet.js";
  */
 export function useTenants({ isOffline }) {
 	const { session, alerts } = useTablet();
-	const { client, query, keepCurrent } = session.tenantList;
+	const { keepCurrent } = session.tenantList;
 	const isAppOpen = useStore(alerts.appState, (state) => state !== "background");
 	const isInSight = !useLock((lock) => lock.isLocked) && isAppOpen;
-	const { data, error, refetch } = useQuery(query, client);
+	const { data, error, refetch } = useList(session.tenantList);
 	const { tenants, report } = data;
 	const now = report && Date.parse(report.serverTime);
 

@@ -4,8 +4,8 @@ import { notifyManager, QueryClient } from "@tanstack/query-core";
 notifyManager.setScheduler(queueMicrotask);
 
 /**
- * A TanStack Query cache that sets no timer and listens for no browser event. The order watch says
- * when a list is out of date, when to try again and whether the tablet is online.
+ * The tablet's one query cache. It sets no timer and listens for no browser event: the order watch
+ * says when a list is out of date, when to try again and whether the tablet is online.
  */
 export function createQueryClient() {
 	const queries = { staleTime: Infinity, gcTime: Infinity, retry: false, networkMode: "always" };

@@ -1,21 +1,27 @@
 import { startOfMinute } from "@passbell/domain/time.js";
 import { matchQuery, QueriesObserver } from "@tanstack/query-core";
 import * as v from "valibot";
-import { createQueryClient } from "./queryClient.js";
 
 // By default a refetch cancels the one under way, and on a slow link none would ever finish.
 const JOINING = { cancelRefetch: false };
 
+const isInvalidated = (query) => query.state.isInvalidated;
+
 /**
  * @typedef {object} List Something on the server. A screen reads it with `useList`.
+ * @property {string[]} key
  * @property {object} query its TanStack Query options
  * @property {() => any} read its data; undefined until the first copy arrives
  * @property {(saved: any) => void} restore takes a saved copy, unless the server was quicker
  */
 
-/** One tenant's query cache, which the order watch keeps up to date. */
-export function createServerLists({ watch, cache }) {
-	const client = createQueryClient();
+/**
+ * One workspace's share of the query cache, which its order watch keeps up to date.
+ * @param {string} options.scope begins each of its keys, so that no other workspace's list matches
+ */
+export function createServerLists({ client, scope, watch, cache }) {
+	const under = (key) => ({ queryKey: [scope, ...key] });
+	const where = (predicate) => ({ ...under([]), predicate });
 	const holders = [];
 	const held = new QueriesObserver(client, []);
 	const letGo = held.subscribe(() => {});
@@ -39,12 +45,12 @@ export function createServerLists({ watch, cache }) {
 		const changes = changesIn(update);
 		const isOutdated = ({ meta }) =>
 			update.isWholeList || changes.some((name) => meta?.follows?.includes(name));
-		const outdated = client.getQueryCache().findAll({ predicate: isOutdated });
+		const outdated = client.getQueryCache().findAll(where(isOutdated));
 
 		held.setQueries(holders.flatMap((wanted) => wanted()));
-		client.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+		client.removeQueries(where((query) => query.getObserversCount() === 0));
 		// These failed last time, or were not enabled then.
-		client.refetchQueries({ predicate: (query) => query.state.isInvalidated }, JOINING);
+		client.refetchQueries(where(isInvalidated), JOINING);
 		outdated.forEach(refresh);
 	});
 
@@ -54,12 +60,15 @@ export function createServerLists({ watch, cache }) {
 	 * @returns {List}
 	 */
 	function define({ key, follows, fetch, ...options }) {
-		const read = () => client.getQueryData(key);
+		const { queryKey } = under(key);
+		const queryFn = ({ pageParam }) => fetch(pageParam);
+		const read = () => client.getQueryData(queryKey);
 		return {
-			query: { queryKey: key, queryFn: () => fetch(), meta: { follows }, ...options },
+			key,
+			query: { queryKey, queryFn, meta: { follows }, ...options },
 			read,
 			restore(saved) {
-				if (saved && read() === undefined) client.setQueryData(key, saved);
+				if (saved && read() === undefined) client.setQueryData(queryKey, saved);
 			},
 		};
 	}
@@ -72,7 +81,7 @@ export function createServerLists({ watch, cache }) {
 	/** Calls `listener` whenever a list under `key` gets new data. */
 	function onData(key, listener) {
 		return client.getQueryCache().subscribe(({ query, action }) => {
-			if (action?.type === "success" && matchQuery({ queryKey: key }, query)) listener();
+			if (action?.type === "success" && matchQuery(under(key), query)) listener();
 		});
 	}
 
@@ -83,12 +92,12 @@ export function createServerLists({ watch, cache }) {
 	}
 
 	return {
-		client,
 		define,
 		refresh,
 		hold,
 		keepCopy,
 		onData,
+		prefetch: (list) => client.prefetchQuery(list.query),
 
 		/**
 		 * The usual list: always up to date, and shown offline.
@@ -109,7 +118,7 @@ export function createServerLists({ watch, cache }) {
 
 		/** Shows this tablet's own write in the lists under `key`. It outdates any fetch under way. */
 		show(key, change) {
-			const filters = { queryKey: key };
+			const filters = under(key);
 			client.cancelQueries(filters);
 			client.setQueriesData(filters, (data) => data && change(data));
 			client.invalidateQueries(filters);
@@ -117,7 +126,7 @@ export function createServerLists({ watch, cache }) {
 
 		close() {
 			letGo();
-			client.clear();
+			client.removeQueries(under([]));
 		},
 	};
 }

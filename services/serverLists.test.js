@@ -132,9 +132,9 @@ describe("the offline copy", () => {
 	test("shows after a restart, and stays when the fetch fails", async () => {
 		const lastRun = await aTablet();
 		await placeDrafts(lastRun, "A");
-		const { workspace } = await restartedOffline(lastRun);
+		const { tablet, workspace } = await restartedOffline(lastRun);
 
-		const shown = showList(workspace, workspace.drafts);
+		const shown = showList(tablet, workspace.drafts);
 		await shown.refetch();
 
 		expect(shown.getCurrentResult()).toMatchObject({ data: [{ label: "A" }], isError: true });
@@ -164,4 +164,12 @@ describe("the offline copy", () => {
 
 		expect(savedKeys(rig)).toEqual([]);
 	});
+});
+
+test("signing out leaves none of a restaurant's lists in the cache", async () => {
+	const { tablet, signOut } = await aTablet();
+
+	await signOut();
+
+	expect(tablet.queryClient.getQueriesData({})).toEqual([[["tenants"], { tenants: [] }]]);
 });

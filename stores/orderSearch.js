@@ -5,7 +5,7 @@ import { matcherFor, orderKeys, searchTerms } from "@passbell/domain/search.js";
  * A search has two halves. The tablet holds every open order, so those are found at once, offline
  * too, and stay up to date. The server adds the finished ones, a page at a time.
  */
-export function createOrderSearch({ api }) {
+export function createOrderSearch({ api, lists }) {
 	const keys = new WeakMap();
 
 	function keysOf(order) {
@@ -20,13 +20,12 @@ export function createOrderSearch({ api }) {
 	}
 
 	return {
-		finishedQuery: (q) => ({
-			queryKey: ["orderSearch", q],
-			queryFn: ({ pageParam }) => api.searchOrders({ q, before: pageParam, finishedOnly: true }),
-			initialPageParam: undefined,
-			getNextPageParam: (page) => page.next,
-			staleTime: 0,
-		}),
+		finished: (q) =>
+			lists.define({
+				key: ["orderSearch", q],
+				fetch: (before) => api.searchOrders({ q, before, finishedOnly: true }),
+				staleTime: 0,
+			}),
 
 		/** Both halves as one list, open orders first. With no search text, it is the finished ones. */
 		results({ q, held, pages }) {

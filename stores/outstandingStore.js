@@ -21,13 +21,13 @@ export function createOutstandingStore({ request, lists }) {
 			trim: (page) => ({ ...page, orders: asManyAsFit(page.orders, MAX_CACHED_CHARACTERS) }),
 		}),
 
-		/** The query for the pages after that one, which are fetched only while they are shown. */
-		olderQuery: (before) => ({
-			queryKey: ["olderOutstanding", before],
-			queryFn: ({ pageParam }) => fetchPage(pageParam),
-			initialPageParam: before,
-			getNextPageParam: (page) => page.next,
-			meta: { follows: FOLLOWS },
-		}),
+		/** The pages after that one, which are fetched only while they are shown. */
+		older: (before) =>
+			lists.define({
+				key: ["olderOutstanding", before],
+				follows: FOLLOWS,
+				fetch: fetchPage,
+				initialPageParam: before,
+			}),
 	};
 }

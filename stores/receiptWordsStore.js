@@ -16,7 +16,7 @@ export function createReceiptWordsStore({ request, lists, write }) {
 
 		/** Waits for the first copy. If none can be had, a receipt is still better than no receipt. */
 		async load() {
-			if (!list.read()) await lists.client.prefetchQuery(list.query);
+			if (!list.read()) await lists.prefetch(list);
 		},
 
 		/** @param {{header?: string, footer?: string}} body */

@@ -152,8 +152,8 @@ describe("the offer to undo", () => {
 
 describe("the days held", () => {
 	test("a day on screen is kept up to date", async () => {
-		const { workspace, store, restaurant } = await aTablet();
-		showList(workspace, store.on(NEXT_WEEK));
+		const { tablet, store, restaurant } = await aTablet();
+		showList(tablet, store.on(NEXT_WEEK));
 		await settle();
 
 		await reserveElsewhere(restaurant, { time: londonTime("20:00", NEXT_WEEK) });
@@ -163,8 +163,8 @@ describe("the days held", () => {
 	});
 
 	test("a day that no screen shows any more is let go", async () => {
-		const { workspace, store, clock } = await aTablet();
-		const shown = showList(workspace, store.on(NEXT_WEEK));
+		const { tablet, store, clock } = await aTablet();
+		const shown = showList(tablet, store.on(NEXT_WEEK));
 		await settle();
 
 		shown.destroy();

@@ -24,7 +24,7 @@ export function createSalesLists({ request, lists, serverClock, appState }) {
 			updatedAt: v.nullable(v.number()),
 		});
 		lists.hold(() => [{ ...list.query, enabled: false }]);
-		lists.keepCopy(list.query.queryKey, { shape, toSaved: list.read, restore: list.restore });
+		lists.keepCopy(list.key, { shape, toSaved: list.read, restore: list.restore });
 		return list;
 	}
 

@@ -9,7 +9,7 @@ const isSalesRequest = ({ url }) => url === "/sales";
 
 async function followToday(venueOptions) {
 	const rig = await signedInTablet(await aVenue(venueOptions));
-	const sales = showList(rig.workspace, rig.workspace.salesByRange.today);
+	const sales = showList(rig.tablet, rig.workspace.salesByRange.today);
 	await settle();
 	return {
 		...rig,

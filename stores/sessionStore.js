@@ -40,7 +40,7 @@ const connectionShape = v.object({
  * - `isWatching`: it takes that tenant's orders: it rings, prints and keeps the storefront open.
  * - `hasExpired`, `lostTenantName`: the server has taken away the login, or only the tenant.
  */
-export function createSessionStore(device) {
+export function createSessionStore({ device, queryClient }) {
 	const { secrets, clock, log } = device;
 	const savedConnection = createSavedValue(device, "connection", connectionShape);
 	const store = createStore(() => ({
@@ -57,7 +57,11 @@ export function createSessionStore(device) {
 	/** The API client of the present login, for any of its tenants. */
 	const requestFor = (tenantId) => clientOf(store.getState(), tenantId);
 
-	const tenantList = createTenantList({ request: (name) => requestFor()(name), clock });
+	const tenantList = createTenantList({
+		client: queryClient,
+		request: (name) => requestFor()(name),
+		clock,
+	});
 	const signOuts = createSignOutsStore({
 		signOut: (login) => clientOf(login)("signOut"),
 		secrets,

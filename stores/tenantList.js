@@ -1,5 +1,4 @@
 import { SECOND } from "@passbell/domain/time.js";
-import { createQueryClient } from "../services/queryClient.js";
 
 export const HEALTH_INTERVAL = 5 * SECOND;
 
@@ -7,11 +6,10 @@ const KEY = ["tenants"];
 const SHOWN_FIELDS = ["id", "name", "timezone"];
 
 /**
- * The login's tenants, in a query cache of their own, since they outlast any workspace. The data is
- * `{tenants}`. While it is kept current it also has `report`, the reply of `GET /tenant-health`.
+ * The login's tenants, which outlast any workspace. The data is `{tenants}`. While it is kept
+ * current it also has `report`, the reply of `GET /tenant-health`.
  */
-export function createTenantList({ request, clock }) {
-	const client = createQueryClient();
+export function createTenantList({ client, request, clock }) {
 	const query = { queryKey: KEY, queryFn: fetchList };
 	const read = () => client.getQueryData(KEY);
 
@@ -24,14 +22,13 @@ export function createTenantList({ request, clock }) {
 	}
 
 	function reset(tenants) {
-		client.cancelQueries();
+		client.cancelQueries({ queryKey: KEY });
 		client.setQueryData(KEY, { tenants });
 	}
 
 	reset([]);
 
 	return {
-		client,
 		query,
 		read,
 		reset,

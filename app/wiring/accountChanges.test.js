@@ -18,7 +18,7 @@ describe("an admin who becomes staff", () => {
 	test("loses the cached sales within a poll", async () => {
 		const rig = await signedInTablet();
 		await sell(rig.restaurant, 40_00);
-		showList(rig.workspace, rig.workspace.salesByRange.today);
+		showList(rig.tablet, rig.workspace.salesByRange.today);
 		await rig.pass(2 * SECOND);
 		expect(storedText(rig)).toContain("gross");
 
@@ -42,7 +42,7 @@ describe("an admin who becomes staff", () => {
 		const rig = await signedInTablet();
 		await demote(rig);
 
-		showList(rig.workspace, rig.workspace.salesByRange.today);
+		showList(rig.tablet, rig.workspace.salesByRange.today);
 		await settle();
 
 		expect(sessionOf(rig).tenantId).toBe(rig.restaurant.id);

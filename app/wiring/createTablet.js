@@ -1,6 +1,7 @@
 import { hasAdminRights } from "@passbell/domain/roles.js";
 import { createStore } from "zustand/vanilla";
 import { createWritesApi } from "../../services/api/writesApi.js";
+import { createQueryClient } from "../../services/queryClient.js";
 import { createPreferencesStore } from "../../stores/preferencesStore.js";
 import { createSessionStore } from "../../stores/sessionStore.js";
 import { createWritesStore } from "../../stores/writesStore.js";
@@ -12,7 +13,8 @@ import { openWorkspace } from "./openWorkspace.js";
  * It lives outside React, so it works on behind the lock screen and with no UI at all.
  */
 export function createTablet(device) {
-	const session = createSessionStore(device);
+	const queryClient = createQueryClient();
+	const session = createSessionStore({ device, queryClient });
 	const preferences = createPreferencesStore(device);
 	const writes = createWritesStore({ device, api: createWritesApi(session.requestFor), session });
 	const current = createStore(() => ({ isStarted: false, workspace: null }));
@@ -38,6 +40,7 @@ export function createTablet(device) {
 			role,
 			initialTenant: tenant,
 			isWatching,
+			queryClient,
 			writes,
 			onLoginEnded: () => session.expire(token),
 			followWatch: session.followWatch,
@@ -55,6 +58,7 @@ export function createTablet(device) {
 
 	return {
 		device,
+		queryClient,
 		session,
 		preferences,
 		writes,

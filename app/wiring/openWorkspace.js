@@ -29,6 +29,7 @@ export function openWorkspace({
 	role,
 	initialTenant,
 	isWatching,
+	queryClient,
 	writes,
 	onLoginEnded,
 	followWatch,
@@ -55,7 +56,7 @@ export function openWorkspace({
 		onClose,
 	});
 	const write = writes.writerFor(tenant);
-	const lists = createServerLists({ watch, cache });
+	const lists = createServerLists({ client: queryClient, scope: device.newId(), watch, cache });
 	const missedOrders = createMissedOrdersStore({ request, lists, orders, storage, log, tenantId });
 	const workspace = {
 		tenantId,
@@ -71,7 +72,15 @@ export function openWorkspace({
 		lists,
 		dishes: createDishesStore({ request, lists, write }),
 		unseenChanges: createUnseenChangesStore({ request, isWatching, watch, orders, tenant, log }),
-		...wireOrders({ ordersApi, write, dismissWrite: writes.dismiss, orders, tenant, serverClock }),
+		...wireOrders({
+			ordersApi,
+			write,
+			dismissWrite: writes.dismiss,
+			lists,
+			orders,
+			tenant,
+			serverClock,
+		}),
 		...wireFrontOfHouse({ request, write, lists, clock, serverClock, tenant }),
 		...(hasAdminRights(role) &&
 			wireAdmin({ request, write, lists, serverClock, tenant, appState })),

@@ -3,7 +3,7 @@ import { createOrderActions } from "../../stores/orderActions.js";
 import { createOrderSearch } from "../../stores/orderSearch.js";
 
 /** What staff see of the orders and do to them. */
-export function wireOrders({ ordersApi, write, dismissWrite, orders, tenant, serverClock }) {
+export function wireOrders({ ordersApi, write, dismissWrite, lists, orders, tenant, serverClock }) {
 	const board = createBoardStore();
 	return {
 		orderActions: createOrderActions({
@@ -16,6 +16,6 @@ export function wireOrders({ ordersApi, write, dismissWrite, orders, tenant, ser
 			onMove: board.noteMove,
 		}),
 		board,
-		orderSearch: createOrderSearch({ api: ordersApi }),
+		orderSearch: createOrderSearch({ api: ordersApi, lists }),
 	};
 }
