@@ -7,17 +7,18 @@ import { Icon, IconTile, Row, Tappable, Text } from "../ui/index.js";
 
 const SHORT_NAME = 11;
 
-/** The mark and the restaurant's name. For an operator it opens the tenant picker. */
+/** The mark and the restaurant's name. With a choice of restaurants, it opens the tenant picker. */
 export default function RestaurantName() {
 	const styles = useStyles(createStyles);
 	const navigation = useNavigation();
 	const name = useTenant((tenant) => tenant.name);
 	const canSwitchTenant = useSession((session) => session.canSwitchTenant);
+	const hasRoomForMark = useHasRoom(760);
 	const fitsOneLine = useHasRoom(900) && name.length <= SHORT_NAME && !canSwitchTenant;
 
 	const title = (
 		<Row style={styles.title}>
-			<IconTile name="notifications" />
+			{hasRoomForMark && <IconTile name="notifications" />}
 			<Text size={fitsOneLine ? "xl" : "sm"} weight="display" numberOfLines={fitsOneLine ? 1 : 2}>
 				{name}
 			</Text>
