@@ -11,6 +11,9 @@ const PHONE_FIELDS = ["customerPhone", "phone"];
 const NOTE_FIELDS = ["address", "note", "allergyNote"];
 const REASON_FIELDS = ["rejectReason", "cancelReason"];
 const LABEL_FIELDS = ["customerName", "name", "label", "tableLabel", "reference", "modifiers"];
+// A draft's label is often a name, and it becomes the order's table label.
+const CLEARED_FIELDS = [...PHONE_FIELDS, ...NOTE_FIELDS, "tableLabel"];
+const TYPED_FIELDS = [...NOTE_FIELDS, ...REASON_FIELDS, ...LABEL_FIELDS];
 
 // A field may hold two numbers, or words such as "ext. 2" or "after 6".
 const NOT_PART_OF_A_PHONE = /[\p{L},;/]+/u;
@@ -39,20 +42,19 @@ export function belongsTo(phone, document) {
 /** Amounts, dishes, times and what staff did all stay. */
 export function withoutCustomer(document) {
 	const blanked = mapTexts(document, (text, field) => {
-		if (PHONE_FIELDS.includes(field) || NOTE_FIELDS.includes(field)) return null;
+		if (CLEARED_FIELDS.includes(field)) return null;
 		return field === "customerName" || REASON_FIELDS.includes(field) ? ERASED : text;
 	});
-	if ("partySize" in document) return { ...blanked, name: ERASED };
-	// A draft's label is often a name, and it becomes the order's table label.
-	return { ...blanked, tableLabel: null, ...(document.label && { label: ERASED }) };
+	const isReservation = "partySize" in document;
+	if (isReservation) return { ...blanked, name: ERASED, tableLabel: document.tableLabel };
+	return "label" in document ? { ...blanked, label: ERASED } : blanked;
 }
 
 /** For a number that somebody typed into a note, an address or the like. */
 export function withoutMentionsOf(phone, document) {
 	const mention = new RegExp(`0*${digitsPattern(coreDigits(phone))}(?!\\d)`, "g");
-	const typedFields = [...NOTE_FIELDS, ...REASON_FIELDS, ...LABEL_FIELDS];
 	return mapTexts(document, (text, field) =>
-		typedFields.includes(field) ? text.replace(mention, ERASED) : text,
+		TYPED_FIELDS.includes(field) ? text.replace(mention, ERASED) : text,
 	);
 }
 

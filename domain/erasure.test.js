@@ -1,5 +1,8 @@
-import { aPlacedOrder } from "../dev/testing/ruleFixtures.js";
+import { papersOf } from "../dev/testing/papers.js";
+import { aPlacedOrder, aTenant } from "../dev/testing/ruleFixtures.js";
 import { belongsTo, withoutCustomer, withoutMentionsOf } from "./erasure.js";
+import { LAYOUTS } from "./printing/layouts.js";
+import { ticketDocument } from "./printing/ticket.js";
 
 const PHONE = "+44 7700 900123";
 
@@ -54,4 +57,24 @@ test("an order keeps all but its customer's details", () => {
 	};
 
 	expect(withoutCustomer(personal)).toEqual({ ...order, customerName: "Erased" });
+});
+
+test("a recorded change loses the table label, which may have been a name", () => {
+	const changedFrom = (tableLabel) => ({ timeline: [{ change: { before: { tableLabel } } }] });
+
+	expect(withoutCustomer(changedFrom("Ana"))).toEqual(changedFrom(null));
+});
+
+test("a booking keeps its table", () => {
+	const booking = { name: "Ana", partySize: 2, tableLabel: "T1", phone: PHONE };
+
+	expect(withoutCustomer(booking)).toEqual({ ...booking, name: "Erased", phone: null });
+});
+
+test.each(LAYOUTS)("an erased delivery still prints in the %s layout", async (layout) => {
+	const order = withoutCustomer({ ...aPlacedOrder(), type: "delivery", address: "12 Mill Lane" });
+
+	const papers = await papersOf(ticketDocument({ order, tenant: aTenant(), layout }));
+
+	expect(JSON.stringify(papers)).toContain("Margherita");
 });
