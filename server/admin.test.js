@@ -213,6 +213,10 @@ test("erase-customer prints what it changed", async () => {
 	expect(JSON.parse(stdout)).toEqual({ orders: 0, drafts: 0, reservations: 1 });
 });
 
+test("erase-customer without a tenant asks for one", () => {
+	expect(admin("erase-customer --phone +447700900123").stderr).toBe("Tenant is required\n");
+});
+
 test("an unknown command fails with the usage", () => {
 	expect(admin("add-restaurant")).toMatchObject({
 		status: 1,

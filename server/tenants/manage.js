@@ -46,7 +46,10 @@ export async function addTenant(db, details) {
 	return { id, storefrontKey };
 }
 
-/** The currency can't be changed, as every stored amount is in it. */
+/**
+ * The currency can't be changed, as every stored amount is in it. The revisions move because a new
+ * time zone puts bookings on other days.
+ */
 export async function editTenant(db, tenantId, details) {
 	const { name, timezone, locale } = parse(editSchema, details);
 	if (!name && !timezone && !locale) {
@@ -79,6 +82,7 @@ export async function listTenants(db) {
 }
 
 export async function knownTenantId(db, id) {
+	if (!id) throw invalidField("tenant", "Tenant is required");
 	const [tenant] = await db.query("SELECT id FROM tenants WHERE id = $1", [uuidOrNull(id)]);
 	if (!tenant) throw invalidField("tenant", `There is no tenant with the id ${id}`);
 	return tenant.id;
