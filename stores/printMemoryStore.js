@@ -1,3 +1,4 @@
+import { wasClaimedElsewhere } from "@passbell/domain/orders/tickets.js";
 import { stationOf } from "@passbell/domain/printing/stations.js";
 import { DAY } from "@passbell/domain/time.js";
 import * as v from "valibot";
@@ -70,9 +71,7 @@ export function createPrintMemoryStore({ device, tenantId, serverClock }) {
 		learnFrom(orders, deviceId) {
 			const tickets = orders.flatMap((order) => order.tickets);
 			const printed = tickets.filter(({ state }) => state === "printed");
-			const claimedElsewhere = tickets.filter(({ claimedBy }) =>
-				claimedBy.some((holder) => holder !== deviceId),
-			);
+			const claimedElsewhere = tickets.filter((ticket) => wasClaimedElsewhere(ticket, deviceId));
 			noteSent([...printed, ...claimedElsewhere].map(({ id }) => id));
 			// A slip that names its printer can be printed by a tablet that serves no station.
 			claimedElsewhere.filter((ticket) => !ticket.printer).forEach(noteServedElsewhere);

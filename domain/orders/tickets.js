@@ -126,6 +126,10 @@ export function isUnclaimed({ state, claimedUntil }, now) {
 	return state === "due" || (state === "claimed" && Date.parse(claimedUntil) <= now);
 }
 
+export function wasClaimedElsewhere({ claimedBy }, deviceId) {
+	return claimedBy.some((holder) => holder !== deviceId);
+}
+
 function isHeldBy(deviceId, { state, claimedBy }) {
 	return state === "claimed" && claimedBy[claimedBy.length - 1] === deviceId;
 }

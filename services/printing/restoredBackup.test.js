@@ -56,3 +56,33 @@ test("a job and its paper are dropped when the server no longer has their order"
 
 	expect(rig.workspace.printing.jobs.getState()).toMatchObject({ jobs: [], papers: [] });
 });
+
+test("a job that was queued before another tablet took the ticket is marked too", async () => {
+	const rig = await aKitchen();
+	const slow = await aKitchenTablet(rig);
+	const order = await rig.placeOrder();
+	const letClaimThrough = holdBackNextClaim(slow);
+	const letFirstClaimThrough = holdBackNextClaim(rig);
+	await rig.move(order, "accepted");
+	const rewind = await rig.server.takeBackup();
+	rig.kitchen.subscribe(rig.network.cut);
+	letFirstClaimThrough();
+	await rig.pass(SECOND);
+
+	await rewind();
+	letClaimThrough();
+	await rig.pass(2 * NEXT_POLL);
+
+	expect(ticketsOn(rig.kitchen)).toMatchObject([{ marks: [] }, { marks: ["POSSIBLE DUPLICATE"] }]);
+});
+
+/** Gives the function that lets the claim reach the server. */
+function holdBackNextClaim({ network }) {
+	let letThrough;
+	const isLetThrough = new Promise((resolve) => (letThrough = resolve));
+	network.once(
+		({ url }) => url.endsWith("/claim"),
+		(config, send) => isLetThrough.then(() => send(config)),
+	);
+	return letThrough;
+}

@@ -1,6 +1,6 @@
 import { slipsAhead } from "@passbell/domain/changes/slips.js";
 import { papersOf } from "@passbell/domain/orders/papers.js";
-import { isUnclaimed } from "@passbell/domain/orders/tickets.js";
+import { isUnclaimed, wasClaimedElsewhere } from "@passbell/domain/orders/tickets.js";
 import { newJob, PRINTABLE_KINDS, reviewed } from "@passbell/domain/printing/jobs.js";
 import { printersFor } from "@passbell/domain/printing/mappings.js";
 
@@ -26,8 +26,19 @@ export function createTicketIntake({
 		if (!isRestored || !orders.areCurrent() || isStopped) return;
 		const now = serverClock.now();
 		jobs.revise((job) => reviewed(job, orders.find(job.orderId), now));
+		markJobsClaimedElsewhere(received, deviceId);
 		if (isWatching) jobs.add(jobsFor(received, deviceId, now));
 		memory.learnFrom(received, deviceId);
+	}
+
+	/** A server that goes back to older data forgets that claim, and may then grant this tablet's. */
+	function markJobsClaimedElsewhere(received, deviceId) {
+		const taken = received
+			.flatMap(({ tickets }) => tickets)
+			.filter((ticket) => wasClaimedElsewhere(ticket, deviceId));
+		const takenIds = new Set(taken.map(({ id }) => id));
+		const needsMark = (job) => takenIds.has(job.ticketId) && !job.isReprint && !job.mayHavePrinted;
+		jobs.revise((job) => (needsMark(job) ? { ...job, mayHavePrinted: true } : job));
 	}
 
 	function jobsFor(received, deviceId, now) {
