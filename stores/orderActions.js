@@ -63,6 +63,11 @@ export function createOrderActions({
 		move,
 		markPaid,
 
+		async moveThrough(order, statuses) {
+			let moved = order;
+			for (const status of statuses) moved = await move(moved, { status });
+		},
+
 		async payAndMove(order, method, status) {
 			await markPaid(order, method);
 			await move(latest(order.id), { status });

@@ -11,9 +11,10 @@ import { Button, Column, Dialog } from "../ui/index.js";
 import LeftOverRow from "./LeftOverRow.jsx";
 
 export default function FinishDialog({ orderIds, onClose }) {
-	const { orderActions } = useWorkspace();
+	const { orderActions, rewind } = useWorkspace();
 	const held = useOrders(useShallow(({ byId }) => orderIds.flatMap((id) => byId.get(id) ?? [])));
-	const [keptIds, setKeptIds] = useState([]);
+	// Finishing would reject and refund an order that was cooked before the server lost that.
+	const [keptIds, setKeptIds] = useState(() => held.filter(rewind.wasAnswered).map(({ id }) => id));
 	const [payingId, setPayingId] = useState(null);
 	const canWrite = useCanWrite(LEFT_OVER);
 	const isWriting = useIsWriting(LEFT_OVER);

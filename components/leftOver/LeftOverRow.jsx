@@ -5,7 +5,7 @@ import { statusLabel, TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
 import { useWhen } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
-import { DueChip } from "../orders/index.js";
+import { DueChip, SetbackChips } from "../orders/index.js";
 import { Button, Checkbox, Column, Row, Text } from "../ui/index.js";
 
 export default function LeftOverRow({ order, isChosen, onToggle, onPay }) {
@@ -30,6 +30,7 @@ export default function LeftOverRow({ order, isChosen, onToggle, onPay }) {
 					</Text>
 				</Column>
 			</Checkbox>
+			<SetbackChips order={order} />
 			<DueChip order={order} />
 			{order.amountDue > 0 && status !== "new" && (
 				<Button

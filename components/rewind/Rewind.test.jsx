@@ -1,5 +1,7 @@
+import { DAY } from "@passbell/domain/time.js";
 import { screen } from "@testing-library/react-native";
 import { lane, openApp, tap } from "../../dev/testing/testApp.jsx";
+import { aVenue } from "../../dev/testing/testTablet.js";
 import { moveElsewhere, TO_COMPLETED } from "../../dev/testing/webAdmin.js";
 import { POLL_INTERVAL } from "../../services/orderWatch.js";
 
@@ -44,6 +46,14 @@ test("a card says how far its order had come", async () => {
 	expect(lane("New").getByText("Was Completed")).toBeVisible();
 });
 
+test("one tap moves an order on to where it was", async () => {
+	await openAfterRewind();
+
+	await tap("Move 1 order on");
+
+	expect(await screen.findByText("It is now Completed.")).toBeVisible();
+});
+
 test("a lost order opens from its notice, with Reprint, until it is removed", async () => {
 	const acknowledge = await openAfterRewind();
 	await acknowledge();
@@ -55,4 +65,19 @@ test("a lost order opens from its notice, with Reprint, until it is removed", as
 	await tap("Remove");
 	await tap("Remove for good");
 	expect(screen.queryByText(/#2/)).toBeNull();
+});
+
+test("finishing an earlier day's orders does not reject one that had been cooked", async () => {
+	const venue = await aVenue();
+	const order = await venue.restaurant.placeOrder();
+	const rewind = venue.server.takeBackup();
+	await moveElsewhere(venue.restaurant, order, "accepted");
+	await venue.clock.advance(DAY);
+	const { pass } = await openApp({ venue });
+	rewind();
+	await pass(POLL_INTERVAL);
+
+	await tap("Finish…");
+
+	expect(screen.getByRole("checkbox", { name: "Finish order 1" })).not.toBeChecked();
 });

@@ -8,6 +8,7 @@ import { useStyles } from "../../hooks/useTheme.js";
 import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
 import { SetbackChips } from "../orders/index.js";
 import { Button, Chip, Dialog, ListRow, Text } from "../ui/index.js";
+import CatchUpButton from "./CatchUpButton.jsx";
 
 /** Each order that the server has lost or set back. */
 export default function RewindDialog({ notice, onClose }) {
@@ -32,7 +33,12 @@ export default function RewindDialog({ notice, onClose }) {
 				erasedCount > 0 &&
 				`This tablet was signed out, so it has no copy of ${counted(erasedCount, "lost order")}. Check the kitchen’s tickets.`
 			}
-			actions={<Button label="Got it" primary onPress={acknowledge} />}
+			actions={
+				<>
+					<CatchUpButton orders={behind} />
+					<Button label="Got it" primary onPress={acknowledge} />
+				</>
+			}
 			onClose={onClose}
 		>
 			<FlatList
@@ -60,7 +66,7 @@ function OrderRow({ order, isLost }) {
 			detail={
 				isLost
 					? `It was ${status}. Its own notice has the order, to read or print.`
-					: `It is now ${status}, without its latest changes.`
+					: `It is now ${status}.`
 			}
 		/>
 	);

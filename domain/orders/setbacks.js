@@ -1,6 +1,7 @@
 // A restored backup or a promoted standby can take an order back to an earlier state. A timeline
 // only ever grows, so a copy that lacks a step which was seen before has been set back.
 import { changesOf } from "../changes/record.js";
+import { nextStatus } from "./status.js";
 
 /**
  * How far an order had come when a tablet saw it. It holds no customer's details.
@@ -44,6 +45,22 @@ export function lostProgress(order, { status, isPaid, refunds, changes }) {
 
 export function isStillBehind(order, seen) {
 	return Object.values(lostProgress(order, seen)).some(Boolean);
+}
+
+/**
+ * The statuses that take an order back to where it was. There are none if it was called off, or if
+ * it also lost a payment, a refund or a change, as only a person can put those right.
+ */
+export function movesToCatchUp(order, seen, workflow) {
+	const { status: reached, ...otherLosses } = lostProgress(order, seen);
+	if (Object.values(otherLosses).some(Boolean)) return [];
+	const ahead = statusesAfter(order, workflow);
+	return ahead.slice(0, ahead.indexOf(reached) + 1);
+}
+
+function statusesAfter(order, workflow) {
+	const status = nextStatus(order, workflow);
+	return status ? [status, ...statusesAfter({ ...order, status }, workflow)] : [];
 }
 
 function refundCount({ payments }) {
