@@ -69,6 +69,10 @@ export function createRewindStore({ orders }) {
 		erasedCount: 0,
 		isNews: false,
 	}));
+	let earlierCopies = [];
+
+	const copyOf = (id) =>
+		orders.getState().byId.get(id) ?? earlierCopies.find((order) => order.id === id);
 
 	function withoutEarlierDays(progress) {
 		const { byId, source } = orders.getState();
@@ -101,9 +105,14 @@ export function createRewindStore({ orders }) {
 	return {
 		...store,
 
+		/** The last login's open orders. One shows only if the server turns out to have lost it. */
+		takeEarlierCopies(copies) {
+			earlierCopies = copies;
+		},
+
 		/** Must hear of an update before the board does, which lets go of these orders. */
 		keepLostOrders({ lostIds = [] }) {
-			const copies = lostIds.flatMap((id) => orders.getState().byId.get(id) ?? []);
+			const copies = lostIds.flatMap((id) => copyOf(id) ?? []);
 			const lost = copies.filter(isOpen);
 			const erasedCount = lostIds.length - copies.length;
 			if (lost.length === 0 && erasedCount === 0) return;

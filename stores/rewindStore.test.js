@@ -137,7 +137,21 @@ describe("an open order that the server lost", () => {
 		expect(titles(await rig.restart(rewind))).toContain("The server lost order #1");
 	});
 
-	test("is still counted when the restore has also ended the login", async () => {
+	test("is still readable when the restore has also ended the login", async () => {
+		const rig = await signedInTablet();
+		const { session } = rig.tablet;
+		await losing(rig, async () => {
+			await rig.placeOrder({ allergyNote: "Sesame" });
+			session.expire(session.getState().token);
+		});
+
+		await session.signIn(rig.restaurant.logins.staff);
+		await rig.pass(POLL_INTERVAL);
+
+		expect(notices(rig)).toMatchObject([{ title: REWIND }, { order: { allergyNote: "Sesame" } }]);
+	});
+
+	test("is only counted by a tablet that staff had signed out", async () => {
 		const rig = await signedInTablet();
 		await losing(rig, () => rig.placeOrder().then(rig.signOut));
 

@@ -20,6 +20,8 @@ export function createTablet(device) {
 	const current = createStore(() => ({ isStarted: false, workspace: null }));
 	const alerts = wireAlerts({ device, session, preferences, current });
 	let starting = null;
+	// A restored backup ends the logins that it lacks, and may have lost these too. Never saved.
+	let ordersAtExpiry = [];
 
 	function followSession() {
 		const state = session.getState();
@@ -27,9 +29,16 @@ export function createTablet(device) {
 		const key = workspaceKey(state);
 		if (key === workspace?.key) return;
 
-		workspace?.close();
-		if (workspace && workspace.tenantId !== state.tenantId) workspace.eraseCache();
-		current.setState({ workspace: key ? { ...openFor(state), key } : null });
+		if (workspace) leave(workspace, state);
+		const next = key ? { ...openFor(state), key } : null;
+		next?.rewind.takeEarlierCopies(ordersAtExpiry);
+		current.setState({ workspace: next });
+	}
+
+	function leave(workspace, { tenantId, hasExpired }) {
+		workspace.close();
+		if (workspace.tenantId !== tenantId) workspace.eraseCache();
+		ordersAtExpiry = hasExpired ? workspace.orders.getState().open : [];
 	}
 
 	function openFor({ apiUrl, token, role, tenant, isWatching }) {
