@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
+import { slipsAhead } from "@passbell/domain/changes/slips.js";
 import { isHeld } from "@passbell/domain/orders/status.js";
 import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
 import { businessDayAt } from "@passbell/domain/businessDay.js";
@@ -70,5 +71,6 @@ async function ordersAtRest(readOrders) {
 }
 
 function hasTicketOnItsWay(order) {
-	return isHeld(order) || order.tickets.some(({ state }) => state === "due" || state === "claimed");
+	const isOnItsWay = (ticket) => ["due", "claimed"].includes(ticket.state) && slipsAhead(ticket, order).length === 0;
+	return isHeld(order) || order.tickets.some(isOnItsWay);
 }

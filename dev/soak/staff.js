@@ -1,10 +1,13 @@
+import { changesOf } from "@passbell/domain/changes/record.js";
 import { isHeld, isInKitchen, nextStatus } from "@passbell/domain/orders/status.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { NoReply } from "../../services/api/client.js";
+import { withAnExtra } from "./changes.js";
 
 const GLANCE_INTERVAL = SECOND / 10;
 const NOTICED_ONE_IN = 25;
 const MOST_TAPS_UNDER_WAY = 8;
+const CHANGES_AN_ORDER = 3;
 
 // By the order's number, so that the staff at every tablet agree.
 const isToBeRejected = (number) => number % 20 === 0;
@@ -12,6 +15,7 @@ const isToBeCancelled = (number) => number % 20 === 10;
 const isStartedEarly = (number) => number % 7 === 1;
 // As a tablet does that knows nothing of Later.
 const isMovedWhileHeld = (number) => number % 7 === 2;
+const isToBeChanged = (number) => number % 8 === 2;
 const isLeftFailed = (number) => number % 5 === 1;
 
 /** What the board shows as failed, with its Reprint prompt. */
@@ -29,6 +33,7 @@ export function startStaff({ workspace, clock, chance, onTap }) {
 
 	function tap(order) {
 		const { status, number } = order;
+		if (awaitsChange(order)) return orderActions.change(order, withAnExtra(order));
 		if (status === "new" && isToBeRejected(number)) return orderActions.reject(order, "Too busy");
 		if (status !== "new" && isToBeCancelled(number)) return orderActions.cancel(order, "Sold out");
 		if (isHeld(order) && isStartedEarly(number)) return orderActions.start(order);
@@ -57,9 +62,15 @@ export function startStaff({ workspace, clock, chance, onTap }) {
 	});
 }
 
+/** Staff wait for no paper first, so a change can meet a ticket or a slip in any state. */
+function awaitsChange(order) {
+	const { status, number } = order;
+	return status === "accepted" && isToBeChanged(number) && changesOf(order).length < CHANGES_AN_ORDER;
+}
+
 /** Cooks work from paper. Completing the order would withdraw a lost ticket, and so hide it. */
 function awaitsPaper(order) {
-	const isToBeCooked = isInKitchen(order) && !isToBeCancelled(order.number);
+	const isToBeCooked = isInKitchen(order) && !isToBeCancelled(order.number) && !awaitsChange(order);
 	return isToBeCooked && order.tickets.some((ticket) => ticket.state !== "printed");
 }
 

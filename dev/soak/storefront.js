@@ -6,12 +6,14 @@ import { someOrder } from "../demo/customers.js";
 import { DEMO_RESTAURANTS } from "../demo/restaurants.js";
 import { withKey } from "../testing/requests.js";
 import { apiClient, networkTrusting } from "../testing/serverNetwork.js";
+import { withAnExtra } from "./changes.js";
 
 const CHECKOUTS_AT_ONCE = 30;
 const REPLY_TIMEOUT = 3 * SECOND;
 const RETRY_DELAY = SECOND / 2;
 const MOST_TRIES = 100;
 const FOR_LATER_ONE_IN = 6;
+const CHANGED_ONE_IN = 9;
 const PREP_TIME = DEFAULT_WORKFLOW.defaultPrepMinutes * MINUTE;
 
 /**
@@ -30,8 +32,10 @@ export async function runStorefront({ lines, key, ca, orderCount, runLength, cha
 		const body = { ...basket, note: reference };
 		for (let retries = 0; retries < MOST_TRIES; retries++) {
 			const sentAt = Date.now();
-			const order = await tryToPlace(clients[(position + retries) % clients.length], body);
+			const client = clients[(position + retries) % clients.length];
+			const order = await tryToPlace(client, body);
 			if (order) {
+				if (position % CHANGED_ONE_IN === 0) await tryToChange(client, order);
 				const wasPlacedAlready = Date.parse(order.createdAt) < sentAt;
 				return { reference, orderId: order.id, retries, wasPlacedAlready };
 			}
@@ -65,5 +69,17 @@ async function tryToPlace(client, body) {
 		const status = error.response?.status;
 		if (status >= 400 && status !== 503) throw new Error(`"${body.note}" was answered ${status}`);
 		return null;
+	}
+}
+
+/** At once, so that it meets an on_new ticket in mid-print. Staff or a fault may get there first. */
+async function tryToChange(client, order) {
+	const url = `/storefront/orders/${order.id}/change`;
+	const body = { version: order.version, ...withAnExtra(order) };
+	try {
+		await client.post(url, body, { signal: AbortSignal.timeout(REPLY_TIMEOUT) });
+	} catch (error) {
+		const status = error.response?.status;
+		if (status >= 400 && ![404, 409, 503].includes(status)) throw error;
 	}
 }

@@ -10,7 +10,9 @@ export function checkCopies({ orders, papers, tablets, rewinds }) {
 	// The roll always ends after a ticket's first line, and nobody can cook from that.
 	const wholePapers = papers.filter((paper) => paper.isCut);
 	const byNumber = keyBy([...undoneBy(rewinds), ...orders], "number");
-	const repeats = Object.values(groupBy(wholePapers, titleOf)).flatMap((same) =>
+	// changes.js looks at CHANGED slips, of which a station may get several.
+	const tickets = wholePapers.filter(({ kind }) => kind !== "change");
+	const repeats = Object.values(groupBy(tickets, titleOf)).flatMap((same) =>
 		repeatsAmong(same, byNumber[same[0].number]),
 	);
 	const countMarked = (mark) => wholePapers.filter(({ marks }) => marks.includes(mark)).length;
@@ -48,7 +50,7 @@ function repeatsAmong(same, { tickets }) {
 	return owed.length > 1 ? sortBy(same, isMarked).slice(owed.length) : same.slice(1);
 }
 
-function isMarked({ marks }) {
+export function isMarked({ marks }) {
 	return marks.some((mark) => WARNINGS.includes(mark));
 }
 

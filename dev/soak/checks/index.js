@@ -1,5 +1,6 @@
 import { checkArrivals } from "./arrivals.js";
 import { checkBoards } from "./boards.js";
+import { checkChanges } from "./changes.js";
 import { checkCopies } from "./copies.js";
 import { checkOrders } from "./orders.js";
 import { checkReleases } from "./releases.js";
@@ -11,7 +12,7 @@ const CHECKS = [
 	checkBoards,
 	checkArrivals,
 	checkTickets,
-	checkCopies,
+	checkCopies, checkChanges,
 	checkReleases,
 	checkRewinds,
 ];

@@ -9,14 +9,13 @@ import { undoneBy } from "./rewinds.js";
 export function checkTickets({ orders, tablets, papers, rewinds }) {
 	const wholePapers = papers.filter((paper) => paper.isCut);
 	const papersByNumber = groupBy(wholePapers, "number");
-	const showsAsFailed = ({ id }) => tablets.every((tablet) => tablet.failedTicketIds.includes(id));
 	// After a rewind the server may not know of a paper, and so can't take it back.
 	const undoneIds = new Set(undoneBy(rewinds).map(({ id }) => id));
 
 	function problemsWith(order) {
 		const ownPapers = papersByNumber[order.number] ?? [];
 		const lost = ticketsOwed(order).filter(
-			(ticket) => !isOnPaper(ticket, ownPapers) && !showsAsFailed(ticket),
+			(ticket) => !isOnPaper(ticket, ownPapers) && !showsAsFailed(ticket, tablets),
 		);
 		return [
 			...lost.map(
@@ -43,9 +42,13 @@ export function checkTickets({ orders, tablets, papers, rewinds }) {
 	};
 }
 
-/** An order that is called off is owed only its slips. */
+export function showsAsFailed({ id }, tablets) {
+	return tablets.every((tablet) => tablet.failedTicketIds.includes(id));
+}
+
+/** An order that is called off is owed only its CANCELLED slips. changes.js looks at CHANGED ones. */
 function ticketsOwed(order) {
-	return order.tickets.filter(({ kind }) => kind === "cancellation" || !isCalledOff(order));
+	return order.tickets.filter(({ kind }) => isCalledOff(order) ? kind === "cancellation" : kind !== "change");
 }
 
 /** The paper decides, whatever the server was told. */
