@@ -1,5 +1,6 @@
 // A story is an order's request, when it was placed, and its moves as [status, minutes after that].
 // With `settledBy`, what is due at its end is then paid, or refunded, by that method.
+// With `isChanged`, staff then add one more of its first dish.
 import { nextStatus } from "@passbell/domain/orders/status.js";
 import {
 	addDays,
@@ -37,7 +38,7 @@ const LIVE_BOARD = [
 	{ minutesAgo: 27, type: "delivery", status: "ready" },
 	{ minutesAgo: 25, type: "delivery", status: "preparing" },
 	{ minutesAgo: 19, type: "pickup", status: "ready", paymentStatus: "unpaid" },
-	{ minutesAgo: 13, type: "dinein", status: "preparing" },
+	{ minutesAgo: 13, type: "dinein", status: "preparing", isChanged: true },
 	{ minutesAgo: 9, type: "pickup", status: "preparing" },
 	{ minutesAgo: 6, type: "dinein", status: "accepted" },
 	{ minutesAgo: 3, type: "pickup", status: "accepted" },
@@ -61,7 +62,7 @@ export function* finishedStories(restaurant, { start, end }) {
 /** A service in full swing: something in every lane and in Later, a late order, an allergy and a refund. */
 export function liveStories(restaurant, now) {
 	const chance = seededChance(`${restaurant.name} board`);
-	return LIVE_BOARD.map(({ minutesAgo, type, status, hoursAhead, ...details }) => {
+	return LIVE_BOARD.map(({ minutesAgo, type, status, hoursAhead, isChanged, ...details }) => {
 		const requestedFor = hoursAhead && toIso(now - (now % HOUR) + hoursAhead * HOUR);
 		const moves = status === "rejected" ? MOVES_TO_REJECTED : movesToCompleted(type, 16);
 		return {
@@ -72,6 +73,7 @@ export function liveStories(restaurant, now) {
 				...details,
 			},
 			placedAt: now - minutesAgo * MINUTE,
+			isChanged,
 			moves: moves.slice(0, moves.findIndex(([reached]) => reached === status) + 1),
 		};
 	});

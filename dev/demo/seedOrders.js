@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { changeOrder } from "@passbell/domain/changes/changing.js";
+import { DAY_END, markSoldOut } from "@passbell/domain/dishes/soldOut.js";
 import { openDraft } from "@passbell/domain/drafts.js";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
 import {
@@ -19,6 +21,8 @@ import { seededChance } from "./seededChance.js";
 
 const HISTORY_LENGTH = 30 * DAY;
 const PRINTED = { deviceId: "demo", state: "printed", reprint: true, papers: [] };
+// It is on no menu, so that no made-up order is refused.
+const SOLD_OUT = { name: "Soup of the day", until: DAY_END };
 const DRAFTS = [
 	{ minutesAgo: 12, type: "dinein" },
 	{ minutesAgo: 3, type: "pickup" },
@@ -39,9 +43,10 @@ export async function seedOrders(restaurant, context) {
 	for (const story of finishedStories(restaurant, gap)) await add(story);
 	if (!hasOpenOrders) for (const story of liveStories(restaurant, now)) await add(story);
 	await seedDrafts(restaurant, context);
+	await stored.settings.save("soldOut", markSoldOut(context.soldOut, SOLD_OUT, context));
 }
 
-function orderFrom({ request, placedAt, moves, settledBy }, number, { tenant, rules }) {
+function orderFrom({ request, placedAt, moves, settledBy, isChanged }, number, { tenant, rules }) {
 	const contextAt = (minutes) => ({
 		// Stories follow the demo's first workflow, whatever the restaurant has been set to since.
 		tenant: { ...tenant, workflow: { ...DEFAULT_WORKFLOW, ...PATIENT_WORKFLOW } },
@@ -54,10 +59,11 @@ function orderFrom({ request, placedAt, moves, settledBy }, number, { tenant, ru
 	for (const [status, minutes] of moves) {
 		order = withTicketsPrinted(movedTo(status, order, contextAt(minutes)));
 	}
+	const atTheEnd = () => contextAt(moves.at(-1)[1]);
+	if (isChanged) order = withTicketsPrinted(withOneMore(order, atTheEnd()));
 	if (!settledBy || order.amountDue === 0) return order;
 	const settle = order.refundDue ? markOrderRefunded : markOrderPaid;
-	const [, lastMinutes] = moves.at(-1);
-	return settle(order, { version: order.version, method: settledBy }, contextAt(lastMinutes));
+	return settle(order, { version: order.version, method: settledBy }, atTheEnd());
 }
 
 function movedTo(status, order, context) {
@@ -65,6 +71,12 @@ function movedTo(status, order, context) {
 	return status === "cancelled"
 		? cancelOrder(order, { version, reason: "Customer asked to cancel" }, context)
 		: moveOrder(order, { version, status, rejectReason: "Item out of stock" }, context);
+}
+
+function withOneMore(order, context) {
+	const [first, ...rest] = order.items;
+	const items = [{ ...first, qty: first.qty + 1 }, ...rest];
+	return changeOrder(order, { version: order.version, items }, context);
 }
 
 function withTicketsPrinted(order) {

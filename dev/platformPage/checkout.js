@@ -8,13 +8,14 @@ const RUSH_SIZE = 12;
 const BOOKING_SLOT = 15 * 60 * 1000;
 
 /** The storefront's form. The basket, and a name that is left blank, are made up. */
-export function openCheckout({ restaurant, storefront }, { onOrder, onBooking }) {
+export function openCheckout({ restaurant, storefront }, { menuInStock, onOrder, onBooking }) {
 	const form = byId("checkout");
 	const { customerName, type, note, allergyNote, later, isPaid } = form.elements;
 	const chance = createChance(Math.random);
+	const shop = () => ({ ...restaurant, menu: menuInStock() });
 
 	function withTypedText(makeUp) {
-		const basket = makeUp(restaurant, chance, type.value);
+		const basket = makeUp(shop(), chance, type.value);
 		return {
 			...basket,
 			customerName: customerName.value.trim() || basket.customerName,
@@ -37,10 +38,10 @@ export function openCheckout({ restaurant, storefront }, { onOrder, onBooking })
 				requestedFor: later.value && withOffset(later.value, restaurant),
 			}),
 
-		awkward: () => place(anAwkwardOrder(restaurant, chance)),
+		awkward: () => place(anAwkwardOrder(shop(), chance)),
 
 		async rush() {
-			for (let placed = 0; placed < RUSH_SIZE; placed++) await place(someOrder(restaurant, chance));
+			for (let placed = 0; placed < RUSH_SIZE; placed++) await place(someOrder(shop(), chance));
 			return `Placed ${RUSH_SIZE} orders`;
 		},
 

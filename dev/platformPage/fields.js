@@ -16,6 +16,9 @@ export const wordsField =
 export const dateField = (label) => (value) =>
 	labelled(label, element("input", { type: "date", value }), (input) => input.value);
 
+export const dateAndTimeField = (label) => (value) =>
+	labelled(label, element("input", { type: "datetime-local", value }), (input) => input.value);
+
 /** Typed as "11:00-15:00, 18:00-22:00". */
 export const intervalsField = (label) => (intervals) => {
 	const { node, read } = wordsField(label)(intervals.map(({ open, close }) => `${open}-${close}`));

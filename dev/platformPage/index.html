@@ -60,6 +60,12 @@
 					</ul>
 				</section>
 
+				<section class="card" aria-label="Sold out">
+					<h3>Sold out</h3>
+					<ul id="sold-out"></ul>
+					<p id="sold-out-outcome" role="status"></p>
+				</section>
+
 				<section class="card" aria-label="Awaiting payment">
 					<h3>Awaiting payment</h3>
 					<ul id="drafts"></ul>

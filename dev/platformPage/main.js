@@ -7,6 +7,7 @@ import { createLastBooking } from "./lastBooking.js";
 import { createOrderList } from "./orderList.js";
 import { createSettingsEditors } from "./settings.js";
 import { createShopWindow } from "./shopWindow.js";
+import { createSoldOutList } from "./soldOutList.js";
 
 const POLL_INTERVAL = 1000;
 
@@ -21,9 +22,10 @@ async function openPage() {
 	const shopWindow = createShopWindow(platform);
 	const drafts = createDraftList(platform, shopWindow.follow);
 	const lastBooking = createLastBooking(platform);
-	openCheckout(platform, { onOrder: shopWindow.follow, onBooking: lastBooking.follow });
+	const soldOut = createSoldOutList(platform);
+	openCheckout(platform, { menuInStock: soldOut.menuInStock, onOrder: shopWindow.follow, onBooking: lastBooking.follow });
 	byId("web-admin").append(...(await createSettingsEditors(platform)));
-	await keepFresh([shopWindow, drafts, lastBooking, createOrderList(platform)]);
+	await keepFresh([shopWindow, soldOut, drafts, lastBooking, createOrderList(platform)]);
 	document.querySelector("main").inert = false;
 }
 

@@ -1,8 +1,9 @@
+import { openChangeForm } from "./changeForm.js";
 import { orderRow } from "./display.js";
 import { button, byId, element, showOutcome } from "./dom.js";
 import { createOrderFeed } from "./orderFeed.js";
 
-const CANCELLABLE_STATUSES = ["new", "accepted", "preparing", "ready"];
+const NOT_HANDED_OVER = ["new", "accepted", "preparing", "ready"];
 
 /** Today's orders and all open ones, newest first. This page rings for none, so it isn't watching. */
 export function createOrderList({ restaurant, storefront, webAdmin }) {
@@ -33,13 +34,15 @@ export function createOrderList({ restaurant, storefront, webAdmin }) {
 		const offer = (label, action) =>
 			button(label, () => showOutcome(byId("orders-outcome"), action));
 		const isNew = order.status === "new";
+		const canChange = NOT_HANDED_OVER.includes(order.status);
 		return orderRow(
 			order,
 			restaurant,
 			isNew && offer("Accept", () => move(order, { status: "accepted" })),
 			isNew && offer("Reject", () => move(order, { status: "rejected", rejectReason: "Too busy" })),
 			order.heldUntil && offer("Start now", () => start(order)),
-			CANCELLABLE_STATUSES.includes(order.status) &&
+			canChange && button("Change as customer", () => openChangeForm({ restaurant, storefront }, order)),
+			canChange &&
 				offer("Cancel as customer", () => cancel(order)),
 			order.amountDue > 0 && offer("Pay online", () => report(order, "paid")),
 			order.refundDue && offer("Refund online", () => report(order, "refunded")),

@@ -114,6 +114,12 @@ li + li {
 	background: var(--card);
 }
 
+dialog.card {
+	width: 520px;
+	margin: auto;
+	color: inherit;
+}
+
 .card > * + :not(:empty),
 .card > form > * + * {
 	margin-top: 12px;

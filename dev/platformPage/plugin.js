@@ -12,6 +12,7 @@ const BORROWED_FILES = {
 	"/demo/customers.js": "dev/demo/customers.js",
 	"/demo/menus.js": "dev/demo/menus.js",
 	"/demo/restaurants.js": "dev/demo/restaurants.js",
+	"/domain/names.js": "domain/names.js",
 	"/preview/relayPath.js": "dev/preview/relayPath.js",
 	"/favicon.ico": "assets/images/icon.png",
 	"/fonts/display.ttf": `${FONTS}/fraunces/700Bold/Fraunces_700Bold.ttf`,

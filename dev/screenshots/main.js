@@ -5,6 +5,7 @@ import path from "node:path";
 import { startDemo } from "../browser/demo.js";
 import { exportPreview } from "../preview/expo.js";
 import { BOARD_SCENES } from "./boardScenes.js";
+import { CHANGE_SCENES } from "./changeScenes.js";
 import { findFaultyControls } from "./controls.js";
 import { EVERYDAY_SCENES } from "./everydayScenes.js";
 import { FEED_SCENES } from "./feedScenes.js";
@@ -45,6 +46,7 @@ const scenes = Object.entries({
 	...FEED_SCENES,
 	...LATER_SCENES,
 	...MONEY_SCENES,
+	...CHANGE_SCENES,
 	...OPERATOR_SCENES,
 	...WRITE_SCENES,
 	...TROUBLE_SCENES,
