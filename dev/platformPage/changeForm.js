@@ -1,6 +1,13 @@
 import { withOffset } from "./display.js";
 import { button, element, showOutcome } from "./dom.js";
-import { choiceField, dateAndTimeField, moneyField, numberField, textField, tickField } from "./fields.js";
+import {
+	choiceField,
+	dateAndTimeField,
+	moneyField,
+	numberField,
+	textField,
+	tickField,
+} from "./fields.js";
 
 const DETAILS = {
 	note: "Note",
@@ -12,13 +19,17 @@ const DETAILS = {
 
 /** Lets the customer change an order, in a dialog. */
 export function openChangeForm({ restaurant, storefront }, order) {
-	const parts = [itemsPart, detailsPart, timePart, adjustmentsPart].map((part) => part(order, restaurant));
+	const parts = [itemsPart, detailsPart, timePart, adjustmentsPart].map((part) =>
+		part(order, restaurant),
+	);
 	const outcome = element("p", { role: "status" });
 	const form = element(
 		"form",
 		{},
 		element("h3", {}, `Change #${order.number}`),
-		...parts.map(({ fields }) => element("div", { className: "pair" }, ...fields.map(({ node }) => node))),
+		...parts.map(({ fields }) =>
+			element("div", { className: "pair" }, ...fields.map(({ node }) => node)),
+		),
 		outcome,
 		element(
 			"div",
@@ -51,7 +62,9 @@ function itemsPart({ items }, { menu }) {
 
 	function read() {
 		const kept = items.map((item, position) => ({ ...item, qty: quantities[position].read() }));
-		const added = dishes.filter(({ name }) => name === extra.read()).map((dish) => ({ ...dish, qty: 1, modifiers: [] }));
+		const added = dishes
+			.filter(({ name }) => name === extra.read())
+			.map((dish) => ({ ...dish, qty: 1, modifiers: [] }));
 		return { items: [...kept, ...added].filter(({ qty }) => qty !== 0) };
 	}
 
@@ -59,7 +72,10 @@ function itemsPart({ items }, { menu }) {
 }
 
 function detailsPart(order) {
-	const fields = Object.entries(DETAILS).map(([name, label]) => ({ name, ...textField(label)(order[name] ?? "") }));
+	const fields = Object.entries(DETAILS).map(([name, label]) => ({
+		name,
+		...textField(label)(order[name] ?? ""),
+	}));
 	return { fields, read: () => Object.fromEntries(fields.map(({ name, read }) => [name, read()])) };
 }
 
@@ -76,9 +92,15 @@ function timePart(_order, restaurant) {
 }
 
 function adjustmentsPart({ adjustments }, restaurant) {
-	const amounts = adjustments.map(({ kind, label, amount }) => moneyField(label ?? kind, restaurant)(amount));
+	const amounts = adjustments.map(({ kind, label, amount }) =>
+		moneyField(label ?? kind, restaurant)(amount),
+	);
 	const areSent = tickField("Send these amounts")(false);
-	const typed = () => adjustments.map((adjustment, position) => ({ ...adjustment, amount: amounts[position].read() }));
+	const typed = () =>
+		adjustments.map((adjustment, position) => ({
+			...adjustment,
+			amount: amounts[position].read(),
+		}));
 
 	return {
 		fields: amounts.length > 0 ? [...amounts, areSent] : [],

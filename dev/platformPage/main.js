@@ -23,7 +23,11 @@ async function openPage() {
 	const drafts = createDraftList(platform, shopWindow.follow);
 	const lastBooking = createLastBooking(platform);
 	const soldOut = createSoldOutList(platform);
-	openCheckout(platform, { menuInStock: soldOut.menuInStock, onOrder: shopWindow.follow, onBooking: lastBooking.follow });
+	openCheckout(platform, {
+		menuInStock: soldOut.menuInStock,
+		onOrder: shopWindow.follow,
+		onBooking: lastBooking.follow,
+	});
 	byId("web-admin").append(...(await createSettingsEditors(platform)));
 	await keepFresh([shopWindow, soldOut, drafts, lastBooking, createOrderList(platform)]);
 	document.querySelector("main").inert = false;

@@ -41,9 +41,9 @@ export function createOrderList({ restaurant, storefront, webAdmin }) {
 			isNew && offer("Accept", () => move(order, { status: "accepted" })),
 			isNew && offer("Reject", () => move(order, { status: "rejected", rejectReason: "Too busy" })),
 			order.heldUntil && offer("Start now", () => start(order)),
-			canChange && button("Change as customer", () => openChangeForm({ restaurant, storefront }, order)),
 			canChange &&
-				offer("Cancel as customer", () => cancel(order)),
+				button("Change as customer", () => openChangeForm({ restaurant, storefront }, order)),
+			canChange && offer("Cancel as customer", () => cancel(order)),
 			order.amountDue > 0 && offer("Pay online", () => report(order, "paid")),
 			order.refundDue && offer("Refund online", () => report(order, "refunded")),
 		);

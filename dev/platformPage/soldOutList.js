@@ -32,7 +32,10 @@ export function createSoldOutList({ restaurant, storefront }) {
 	}
 
 	return {
-		menuInStock: () => ({ mains: inStock(restaurant.menu.mains), extras: inStock(restaurant.menu.extras) }),
+		menuInStock: () => ({
+			mains: inStock(restaurant.menu.mains),
+			extras: inStock(restaurant.menu.extras),
+		}),
 
 		async refresh() {
 			const status = await storefront.get("/storefront/status");

@@ -71,6 +71,7 @@ async function ordersAtRest(readOrders) {
 }
 
 function hasTicketOnItsWay(order) {
-	const isOnItsWay = (ticket) => ["due", "claimed"].includes(ticket.state) && slipsAhead(ticket, order).length === 0;
+	const isOnItsWay = (ticket) =>
+		["due", "claimed"].includes(ticket.state) && slipsAhead(ticket, order).length === 0;
 	return isHeld(order) || order.tickets.some(isOnItsWay);
 }

@@ -65,7 +65,9 @@ export function startStaff({ workspace, clock, chance, onTap }) {
 /** Staff wait for no paper first, so a change can meet a ticket or a slip in any state. */
 function awaitsChange(order) {
 	const { status, number } = order;
-	return status === "accepted" && isToBeChanged(number) && changesOf(order).length < CHANGES_AN_ORDER;
+	return (
+		status === "accepted" && isToBeChanged(number) && changesOf(order).length < CHANGES_AN_ORDER
+	);
 }
 
 /** Cooks work from paper. Completing the order would withdraw a lost ticket, and so hide it. */

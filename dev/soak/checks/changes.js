@@ -17,16 +17,20 @@ export function checkChanges({ orders, tablets, papers, rewinds }) {
 	const judged = differenceBy(changed, undoneBy(rewinds), "id");
 
 	function problemsWith(order) {
-		return Object.entries(groupBy(papersByNumber[order.number], "station")).flatMap(([station, own]) => {
-			const owed = order.tickets.filter((ticket) => ticket.change && stationOf(ticket) === station);
-			const isExcused = isCalledOff(order) || owed.some((slip) => showsAsFailed(slip, tablets));
-			const slips = own.filter(({ kind }) => kind === "change");
-			return [
-				...(isExcused ? [] : missing(order, own)),
-				...doubled(order, slips, owed),
-				...outOfOrder(order, slips),
-			].map((problem) => `#${order.number} at ${station}: ${problem}`);
-		});
+		return Object.entries(groupBy(papersByNumber[order.number], "station")).flatMap(
+			([station, own]) => {
+				const owed = order.tickets.filter(
+					(ticket) => ticket.change && stationOf(ticket) === station,
+				);
+				const isExcused = isCalledOff(order) || owed.some((slip) => showsAsFailed(slip, tablets));
+				const slips = own.filter(({ kind }) => kind === "change");
+				return [
+					...(isExcused ? [] : missing(order, own)),
+					...doubled(order, slips, owed),
+					...outOfOrder(order, slips),
+				].map((problem) => `#${order.number} at ${station}: ${problem}`);
+			},
+		);
 	}
 
 	const slips = wholePapers.filter(({ kind }) => kind === "change");
@@ -66,8 +70,12 @@ function doubled(order, slips, owed) {
 function outOfOrder(order, slips) {
 	const versionOn = (slip) => changesOf(order).find((change) => tellsOf(change)(slip))?.version;
 	const isLate = (slip, position) => {
-		const before = slips.slice(0, position).filter(({ printer }) => printer === slip.printer).map(versionOn);
-		const mayBeRepeat = before.includes(versionOn(slip)) || slip.marks.includes("POSSIBLE DUPLICATE");
+		const before = slips
+			.slice(0, position)
+			.filter(({ printer }) => printer === slip.printer)
+			.map(versionOn);
+		const mayBeRepeat =
+			before.includes(versionOn(slip)) || slip.marks.includes("POSSIBLE DUPLICATE");
 		return !mayBeRepeat && before.some((version) => version > versionOn(slip));
 	};
 	return slips.filter(isLate).map((slip) => `version ${versionOn(slip)} came after a later one`);

@@ -4,8 +4,14 @@ const order = {
 	id: "a",
 	number: "1",
 	status: "accepted",
-	timeline: [2, 3].map((version) => ({ change: { version, lines: [{ name: `Extra-${version}` }] } })),
-	tickets: [2, 3].map((version) => ({ id: `a_${version}`, remotePrinterId: "kitchen", change: { version } })),
+	timeline: [2, 3].map((version) => ({
+		change: { version, lines: [{ name: `Extra-${version}` }] },
+	})),
+	tickets: [2, 3].map((version) => ({
+		id: `a_${version}`,
+		remotePrinterId: "kitchen",
+		change: { version },
+	})),
 };
 
 const usual = { number: "1", station: "kitchen", printer: "kitchen", isCut: true };

@@ -12,7 +12,8 @@ const CHECKS = [
 	checkBoards,
 	checkArrivals,
 	checkTickets,
-	checkCopies, checkChanges,
+	checkCopies,
+	checkChanges,
 	checkReleases,
 	checkRewinds,
 ];

@@ -48,7 +48,9 @@ export function showsAsFailed({ id }, tablets) {
 
 /** An order that is called off is owed only its CANCELLED slips. changes.js looks at CHANGED ones. */
 function ticketsOwed(order) {
-	return order.tickets.filter(({ kind }) => isCalledOff(order) ? kind === "cancellation" : kind !== "change");
+	return order.tickets.filter(({ kind }) =>
+		isCalledOff(order) ? kind === "cancellation" : kind !== "change",
+	);
 }
 
 /** The paper decides, whatever the server was told. */
