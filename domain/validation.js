@@ -4,7 +4,7 @@ import * as v from "valibot";
 import { Refusal } from "./refusal.js";
 import { isDate, isInstant } from "./time.js";
 
-export const MAX_NAME_LENGTH = 200;
+const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 1000;
 
 const MAX_AMOUNT = 1_000_000_000;

@@ -11,6 +11,7 @@ import {
 	record,
 	requiredText,
 	strictRecord,
+	unlessLeftOut,
 	wholeNumber,
 } from "../validation.js";
 import { RESERVATION_KINDS, RESERVATION_STATES } from "./states.js";
@@ -57,12 +58,12 @@ export const storefrontBookingSchema = strictRecord({ name, partySize, time, pho
 /** A field that is left out stays as it is, and null clears it. */
 export const reservationChangeSchema = record({
 	state: v.optional(state),
-	name: withoutDefault(nullIfBlank(name)),
+	name: unlessLeftOut(nullIfBlank(name)),
 	partySize: v.optional(partySize),
 	time: v.optional(time),
-	phone: withoutDefault(phone),
-	tableLabel: withoutDefault(tableLabel),
-	note: withoutDefault(note),
+	phone: unlessLeftOut(phone),
+	tableLabel: unlessLeftOut(tableLabel),
+	note: unlessLeftOut(note),
 });
 
 export const reservationUndoSchema = record({ state });
@@ -75,7 +76,3 @@ export const reservationSearchSchema = record({ q: optionalText("Search") });
 
 /** With no date, the day is today. */
 export const reservationsQuerySchema = record({ date: nullIfBlank(calendarDate("Date")) });
-
-function withoutDefault(optionalField) {
-	return v.optional(v.unwrap(optionalField));
-}
