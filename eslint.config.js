@@ -1,6 +1,7 @@
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
+import { HERMES_RULES } from "./dev/hermesGaps.js";
 
 const TESTS = ["**/*.test.{js,jsx}"];
 
@@ -43,6 +44,11 @@ export default defineConfig([
 				},
 			],
 		},
+	},
+	{
+		files: ["index.js", `{${[...LAYERS, "constants", "device"]}}/**`],
+		ignores: TESTS,
+		rules: HERMES_RULES,
 	},
 	{
 		files: ["{server,dev,plugins}/**", "*.config.{js,cjs}", ...TESTS],
