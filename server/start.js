@@ -39,6 +39,7 @@ export async function startServer({ databaseUrl, host, port, tls, trustProxy, cl
 		databaseUrl,
 		httpServer,
 		api,
+		storage,
 		db,
 		clock,
 		cameOverTls,

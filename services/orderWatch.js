@@ -11,9 +11,11 @@ const FETCHES_AT_ONCE = 4;
  *
  * Events:
  * - "loading": the next update will be a whole list.
+ * - "asking": the next update will hold every change that the server has made so far.
  * - "update": `{orders, isWholeList, serverTime, tenant, revisions}`, after a poll's last page.
  *   Some of its orders may be UnreadableOrders. A whole list adds `lostIds`: those of
  *   `unfinishedIds` that the server no longer has, as after a restored backup.
+ * - "pushed": `{orders}` that came with a nudge. A later update brings them again.
  * - "failure": the error of a poll that failed.
  *
  * @param listen starts the nudges, given `{onNudge, onReconnect}`, and returns their stop function
@@ -26,6 +28,8 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 
 	// Where the next request reads from; undefined for a whole list.
 	let cursor;
+	// How far nudges have brought the orders. No request reads from here, so polls rely on none.
+	let pushedTo;
 	// The next update, as far as its pages have come.
 	let gathered;
 	// Several requests may be sent from one cursor. Moving on cancels those still unanswered.
@@ -45,12 +49,14 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 
 	function startOver() {
 		moveTo(undefined);
+		pushedTo = undefined;
 		gathered = { orders: [], isWholeList: true };
 		events.emit("loading");
 	}
 
 	async function poll() {
 		const { signal } = cancellation;
+		if (!isAsking) events.emit("asking");
 		isAsking = true;
 		let page;
 		try {
@@ -99,7 +105,7 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		moveTo(nextCursor);
 		gathered = hasMore ? update : { orders: [], isWholeList: false };
 		if (!hasMore) events.emit("update", { ...tenantNews, ...update });
-		if (wantsMore) nudge();
+		if (wantsMore) pollSoon();
 	}
 
 	function takeFailure(error) {
@@ -110,8 +116,16 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		else events.emit("failure", error);
 	}
 
+	/** A change is taken only if it leaves no gap after what the tablet has. */
+	function takeNudge(change) {
+		const isLoaded = isRunning && !gathered.isWholeList;
+		if (!change || !isLoaded || ![cursor, pushedTo].includes(change.since)) return pollSoon();
+		pushedTo = change.cursor;
+		events.emit("pushed", { orders: change.orders });
+	}
+
 	/** A burst of nudges costs one more request, sent when the one under way is answered. */
-	function nudge() {
+	function pollSoon() {
 		if (!isRunning) return;
 		if (isAsking) wasNudged = true;
 		else poll();
@@ -143,7 +157,10 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		start() {
 			isRunning = true;
 			reload();
-			stopAll = [clock.every(POLL_INTERVAL, tick), listen({ onNudge: nudge, onReconnect: reload })];
+			stopAll = [
+				clock.every(POLL_INTERVAL, tick),
+				listen({ onNudge: takeNudge, onReconnect: reload }),
+			];
 		},
 
 		stop() {
@@ -160,14 +177,14 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 					unsubscribes.forEach((unsubscribe) => unsubscribe());
 					resolve(wasAnswered);
 				}
-				nudge();
+				pollSoon();
 			});
 		},
 
 		/** Polls now, and drops any reply that is under way, as it may be older than a write. */
 		askAgain() {
 			moveTo(cursor);
-			nudge();
+			pollSoon();
 		},
 	};
 }

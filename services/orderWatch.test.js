@@ -33,10 +33,12 @@ function aWatch({ unfinishedIds = [], fetchOrder } = {}) {
 	});
 	const updates = [];
 	const failures = [];
+	const pushed = [];
 	watch.on("update", (update) => updates.push(update));
+	watch.on("pushed", ({ orders }) => pushed.push(...orders));
 	watch.on("failure", (error) => failures.push(error));
 	watch.start();
-	return { watch, clock, socket, polls, updates, failures };
+	return { watch, clock, socket, polls, updates, pushed, failures };
 }
 
 /** A watch that has loaded up to cursor "1". */
@@ -207,4 +209,73 @@ test("a stopped watch hangs up and polls no more", async () => {
 
 	expect(socket.hangUp).toHaveBeenCalled();
 	expect(polls).toEqual([]);
+});
+
+describe("a change that comes with a nudge", () => {
+	const aChange = (since, cursor) => ({ since, cursor, orders: [{ id: cursor }] });
+
+	test("is taken without a poll if it continues from the cursor", async () => {
+		const { socket, polls, pushed } = await aLoadedWatch();
+
+		socket.onNudge(aChange("1", "2"));
+		socket.onNudge(aChange("2", "3"));
+
+		expect(pushed).toEqual([{ id: "2" }, { id: "3" }]);
+		expect(polls).toEqual([]);
+	});
+
+	test("is left to a poll if one before it was missed", async () => {
+		const { socket, polls, pushed } = await aLoadedWatch();
+
+		socket.onNudge(aChange("2", "3"));
+
+		expect(pushed).toEqual([]);
+		expect(polls).toMatchObject([{ since: "1" }]);
+	});
+
+	test("is taken again once a poll has closed the gap", async () => {
+		const { socket, polls, pushed } = await aLoadedWatch();
+		socket.onNudge(aChange("2", "3"));
+		await polls[0].answer({ cursor: "3" });
+
+		socket.onNudge(aChange("3", "4"));
+
+		expect(pushed).toEqual([{ id: "4" }]);
+	});
+
+	test("is left to a poll while the board is being loaded afresh", async () => {
+		const { watch, socket, pushed } = await aLoadedWatch();
+		socket.onNudge(aChange("1", "2"));
+		watch.reload();
+
+		socket.onNudge(aChange("2", "3"));
+
+		expect(pushed).toEqual([{ id: "2" }]);
+	});
+
+	test("is discarded after the watch has stopped", async () => {
+		const { watch, socket, pushed } = await aLoadedWatch();
+		watch.stop();
+
+		socket.onNudge(aChange("1", "2"));
+
+		expect(pushed).toEqual([]);
+	});
+
+	test("is asked for by the next poll all the same", async () => {
+		const { clock, socket, polls } = await aLoadedWatch();
+		socket.onNudge(aChange("1", "2"));
+
+		await clock.advance(3 * SECOND);
+
+		expect(polls).toMatchObject([{ since: "1" }]);
+	});
+
+	test("does not count as an answer from the server", async () => {
+		const { socket, updates } = await aLoadedWatch();
+
+		socket.onNudge(aChange("1", "2"));
+
+		expect(updates).toEqual([]);
+	});
 });

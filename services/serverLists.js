@@ -27,12 +27,17 @@ export function createServerLists({ client, scope, watch, cache }) {
 	const letGo = held.subscribe(() => {});
 	let lastRevisions = {};
 
-	/** @returns the names that a list can follow, of those that this update has changed */
-	function changesIn({ revisions, orders, serverTime }) {
+	/** The lists that follow something that has moved. Orders come in the order of their changes. */
+	function outdatedBy({ orders, isWholeList }, revisions) {
 		const before = lastRevisions;
-		lastRevisions = { ...revisions, minute: startOfMinute(Date.parse(serverTime)) };
-		const moved = Object.keys(lastRevisions).filter((name) => lastRevisions[name] !== before[name]);
-		return orders.length > 0 ? [...moved, "orders"] : moved;
+		lastRevisions = {
+			...before,
+			...revisions,
+			orders: orders.at(-1)?.changeNumber ?? before.orders,
+		};
+		const hasMoved = (name) => lastRevisions[name] !== before[name];
+		const isOutdated = ({ meta }) => isWholeList || meta?.follows?.some(hasMoved);
+		return client.getQueryCache().findAll(where(isOutdated));
 	}
 
 	/** A fetch under way may be older than the change, so a burst of changes costs one more after it. */
@@ -41,11 +46,10 @@ export function createServerLists({ client, scope, watch, cache }) {
 		await client.invalidateQueries({ queryKey, exact: true }, JOINING);
 	}
 
+	watch.on("pushed", (change) => outdatedBy(change).forEach(refresh));
 	watch.on("update", (update) => {
-		const changes = changesIn(update);
-		const isOutdated = ({ meta }) =>
-			update.isWholeList || changes.some((name) => meta?.follows?.includes(name));
-		const outdated = client.getQueryCache().findAll(where(isOutdated));
+		const minute = startOfMinute(Date.parse(update.serverTime));
+		const outdated = outdatedBy(update, { ...update.revisions, minute });
 
 		held.setQueries(holders.flatMap((wanted) => wanted()));
 		client.removeQueries(where((query) => query.getObserversCount() === 0));

@@ -49,6 +49,7 @@ export function wireFeed({
 	watch.on("loading", orders.beginLoad);
 	watch.on("update", rewind.keepLostOrders);
 	watch.on("update", orders.takeUpdate);
+	watch.on("pushed", orders.takeUpdate);
 	checkRepliesAgainstFeed({ watch, orders });
 	reloadWhenDayMoves(watch);
 

@@ -89,6 +89,7 @@ export function wirePrinting({
 	orders.onReceived(intake.takeIn);
 	watch.on("update", records.restore);
 	watch.on("update", intake.lookAgain);
+	watch.on("pushed", intake.lookAgain);
 	// A tablet that only looks leaves every ticket to those in the restaurant.
 	if (isWatching) {
 		orders.onReceived(troubles.lookAgain);

@@ -34,7 +34,7 @@ export function createFakeApi({ clock }) {
 		clock,
 		network: {
 			httpAdapter: createHttpAdapter({ apiUrl: API_URL, api }),
-			openSocket: createSocketFactory({ api, changes }),
+			openSocket: createSocketFactory({ api, storage, clock, changes }),
 		},
 		addRestaurant: (details) => addRestaurant(server, details),
 		addOperator: (restaurants) => addOperator(server, restaurants),

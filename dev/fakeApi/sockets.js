@@ -1,17 +1,24 @@
 import { EventEmitter } from "node:events";
+import pLimit from "p-limit";
+import { createNewsReader, tellNews } from "../../server/nudges/news.js";
 import { sha256 } from "../../server/secrets.js";
 
+// So that the tablet shares no object with the storage.
+const overTheWire = (value) => JSON.parse(JSON.stringify(value));
+
 /** As much of socket.io's client as a tablet uses. `changes` emits a changed tenant's id. */
-export function createSocketFactory({ api, changes }) {
+export function createSocketFactory({ api, storage, clock, changes }) {
 	return function openSocket(_url, { auth }) {
 		const socket = Object.assign(new EventEmitter(), { active: false, connect, disconnect });
+		const inTurn = pLimit(1);
+		let readNews;
 
-		// The pause lets the write that caused the nudge finish first.
-		const nudge = () => Promise.resolve().then(() => socket.emit("changed"));
+		const tellOfChange = () => inTurn(async () => tellNews(socket, overTheWire(await readNews())));
 
-		function admit() {
+		function admit({ restaurant }) {
 			if (!socket.active) return;
-			changes.on(auth.tenantId, nudge);
+			readNews = createNewsReader({ storage, clock }, restaurant);
+			changes.on(auth.tenantId, tellOfChange);
 			socket.emit("connect");
 		}
 
@@ -29,7 +36,7 @@ export function createSocketFactory({ api, changes }) {
 
 		function disconnect() {
 			socket.active = false;
-			changes.off(auth.tenantId, nudge);
+			changes.off(auth.tenantId, tellOfChange);
 		}
 
 		connect();

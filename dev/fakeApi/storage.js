@@ -66,6 +66,7 @@ export function createStorageInMemory({ onTenantChanged }) {
 		async endLogin(tokenHash) {
 			logins.delete(hex(tokenHash));
 		},
+		restaurantWithId: async (id, now) => restaurantOf(id, now),
 		async restaurantWithKey(keyHash, now) {
 			const tenantId = tenantIdsByKey.get(hex(keyHash));
 			return tenantId ? restaurantOf(tenantId, now) : null;

@@ -63,7 +63,8 @@ export function createFaultyNetwork({ httpAdapter: send, openSocket }) {
 		openSocket(url, options) {
 			const socket = openSocket(url, options);
 			const listen = socket.on.bind(socket);
-			const unlessDropped = (listener) => () => lastingFault || dropsNudges || listener();
+			const unlessDropped = (listener) => (change) =>
+				lastingFault || dropsNudges || listener(change);
 			socket.on = (event, listener) =>
 				listen(event, event === "changed" ? unlessDropped(listener) : listener);
 			sockets.push(socket);

@@ -15,5 +15,13 @@ export async function aVenueOnNewerServer(isUnreadable = ({ note }) => note === 
 		return { ...response, data: JSON.parse(response.data, withNewStatus) };
 	}
 
-	return { ...venue, server: { ...venue.server, network: { ...network, httpAdapter } } };
+	function openSocket(url, options) {
+		const socket = network.openSocket(url, options);
+		const emit = socket.emit.bind(socket);
+		socket.emit = (event, ...sent) =>
+			emit(event, ...JSON.parse(JSON.stringify(sent), withNewStatus));
+		return socket;
+	}
+
+	return { ...venue, server: { ...venue.server, network: { httpAdapter, openSocket } } };
 }

@@ -79,6 +79,11 @@ export function accountQueries(db) {
 			await db.query("DELETE FROM logins WHERE token_hash = $1", [tokenHash]);
 		},
 
+		async restaurantWithId(id, now) {
+			const [row] = await db.query(`SELECT ${RESTAURANT_COLUMNS} FROM tenants WHERE id = $1`, [id]);
+			return restaurantOf(row, now);
+		},
+
 		/** Null for an unknown storefront key. */
 		async restaurantWithKey(keyHash, now) {
 			const sql = `SELECT ${RESTAURANT_COLUMNS} FROM tenants WHERE storefront_key_hash = $1`;

@@ -1,10 +1,14 @@
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
+import { dataOf, eventually, times, walk } from "../../dev/testing/apiChecks.js";
+import { takeBackup } from "../../dev/testing/databaseBackup.js";
 import { apiClient } from "../../dev/testing/serverNetwork.js";
 import { startServerProcess } from "../../dev/testing/serverProcess.js";
 import { tokenFor } from "../../dev/testing/testRestaurant.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { nextEvent, setUpSockets } from "../../dev/testing/testSockets.js";
 import { withConnection } from "../database/connection.js";
+import { openDatabase } from "../database/pool.js";
+import { sha256 } from "../secrets.js";
 
 // Calls go to one process and sockets to another, so all that they share is the database.
 const server = setUpTestServer();
@@ -29,7 +33,6 @@ const connect = (overrides) => connectSocket(otherProcess, { ...auth, ...overrid
 const signOut = () => apiClient(server, auth).post("/sign-out");
 
 test.each([
-	["an order", () => restaurant.placeOrder()],
 	["a draft", () => restaurant.placeDraft()],
 	["a booking", () => restaurant.placeBooking()],
 	["a pause", () => restaurant.webAdmin.post("/pause", { minutes: 15 })],
@@ -43,14 +46,117 @@ test.each([
 	expect(await nudge).toEqual([]);
 });
 
+describe("the change that comes with a nudge", () => {
+	const poll = (since) => dataOf(restaurant.webAdmin.get("/orders", { params: { since } }));
+	const anOrderOf = (itemCount) => ({
+		items: times(itemCount, () => ({ name: "Soup", qty: 1, unitPrice: 1, note: "n".repeat(200) })),
+	});
+
+	/** What each nudge from now on carries. */
+	async function listen() {
+		const heard = [];
+		(await connect()).on("changed", (change) => heard.push(change));
+		return heard;
+	}
+
+	test("is what a poll would give, with the cursors on both sides", async () => {
+		const { cursor: since } = await poll();
+		const nudge = nextEvent(await connect(), "changed");
+
+		await restaurant.placeOrder();
+
+		const { orders, cursor } = await poll(since);
+		expect(await nudge).toEqual([{ since, cursor, orders }]);
+	});
+
+	test("continues from the one before, even in a burst", async () => {
+		const heard = await listen();
+
+		await Promise.all(times(20, () => restaurant.placeOrder()));
+
+		await eventually(() => expect(heard.flatMap((each) => each?.orders ?? [])).toHaveLength(20));
+		const changes = heard.filter(Boolean);
+		const cursors = changes.map(({ cursor }) => cursor);
+		expect(changes.slice(1).map(({ since }) => since)).toEqual(cursors.slice(0, -1));
+	});
+
+	test("may be longer than the 8,000 bytes of a notification", async () => {
+		const nudge = nextEvent(await connect(), "changed");
+
+		await restaurant.placeOrder(anOrderOf(50));
+
+		expect((await nudge)[0].orders[0].items).toHaveLength(50);
+	});
+
+	test("is left to a poll if it is very long", async () => {
+		const nudge = nextEvent(await connect(), "changed");
+
+		await restaurant.placeOrder(anOrderOf(200));
+
+		expect(await nudge).toEqual([]);
+	});
+
+	test("is followed by a bare nudge if more than orders changed", async () => {
+		const { id } = await restaurant.placeDraft();
+		const heard = await listen();
+
+		await restaurant.placeOrder({ draftId: id });
+
+		await eventually(() => expect(heard.slice(-2)).toEqual([expect.any(Object), undefined]));
+	});
+
+	test("comes again after the database has gone back in time", async () => {
+		const db = openDatabase(server.databaseUrl);
+		const rewind = await takeBackup(db);
+		await restaurant.placeOrder();
+		const heard = await listen();
+		await rewind().finally(db.close);
+		const order = await restaurant.placeOrder();
+		await eventually(() => expect(heard).toContain(undefined));
+
+		await walk(restaurant.webAdmin, order, "accepted");
+
+		await eventually(() => expect(heard.findLast(Boolean).orders.at(-1).status).toBe("accepted"));
+	});
+
+	test("does not count as a tablet watching", async () => {
+		const nudge = nextEvent(await connect(), "changed");
+		await restaurant.placeOrder();
+		await nudge;
+
+		const { isWatched } = await dataOf(restaurant.webAdmin.get("/orders?watching=false"));
+
+		expect(isWatched).toBe(false);
+	});
+
+	test("never reaches a login that has run out, though nothing announces that", async () => {
+		const socket = await connect();
+		const onNudge = jest.fn();
+		const dropped = nextEvent(socket.on("changed", onNudge), "disconnect");
+		await withConnection(server.databaseUrl, (client) =>
+			client.query("UPDATE logins SET expires_at = 'epoch' WHERE token_hash = $1", [
+				sha256(auth.token),
+			]),
+		);
+
+		await restaurant.placeOrder();
+		await dropped;
+
+		expect(onNudge).not.toHaveBeenCalled();
+	});
+});
+
 test("another restaurant's order doesn't nudge it", async () => {
 	const other = await server.addRestaurant();
 	const onNudge = jest.fn();
 	const socket = (await connect()).on("changed", onNudge);
 	const dropped = nextEvent(socket, "disconnect");
+	const otherAuth = { token: await tokenFor(server, other.logins.staff), tenantId: other.id };
+	const otherNudge = nextEvent(await connect(otherAuth), "changed");
 
 	await other.placeOrder();
-	// Notifications keep their order, so any nudge would arrive before the sign-out takes effect.
+	await otherNudge;
+	// Any nudge would arrive before the sign-out takes effect.
 	await signOut();
 	await dropped;
 
@@ -97,7 +203,7 @@ test("a revoked member's socket doesn't hear of even the very next change", asyn
 	await withConnection(server.databaseUrl, async (client) => {
 		await client.query("BEGIN");
 		await client.query("DELETE FROM memberships WHERE tenant_id = $1", [restaurant.id]);
-		await client.query("UPDATE tenants SET paused = true WHERE id = $1", [restaurant.id]);
+		await client.query("UPDATE tenants SET is_paused = true WHERE id = $1", [restaurant.id]);
 		await client.query("COMMIT");
 	});
 	await dropped;
@@ -120,7 +226,7 @@ test.each([
 
 	await takeAway(operator);
 	await dropped;
-	await other.placeOrder();
+	const { id } = await other.placeOrder();
 
-	expect(await nudge).toEqual([]);
+	expect(await nudge).toMatchObject([{ orders: [{ id }] }]);
 });

@@ -1,15 +1,14 @@
 import { Refusal } from "@passbell/domain/refusal.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { Server } from "socket.io";
-import { findRevoked } from "../accounts/queries.js";
 import { logFailure } from "../logging.js";
 import { sha256 } from "../secrets.js";
 
 // A tablet sends nothing but its token and tenant id.
 const MAX_MESSAGE_BYTES = 4096;
 
-/** This process's sockets. Each one is in the room of its tenant. */
-export function openSockets({ httpServer, api, db, clock, cameOverTls, log }) {
+/** Calls `onAdmitted(socket, restaurant)` for staff's sockets. Returns a function that closes all. */
+export function openSockets({ httpServer, api, cameOverTls, onAdmitted, log }) {
 	const io = new Server(httpServer, {
 		transports: ["websocket"],
 		serveClient: false,
@@ -18,16 +17,12 @@ export function openSockets({ httpServer, api, db, clock, cameOverTls, log }) {
 		allowRequest: (request, decide) =>
 			cameOverTls(request) ? decide(null, true) : decide("HTTPS required", false),
 	});
-	let latestRecheck = Promise.resolve();
 
 	async function admit(socket) {
 		const { token, tenantId } = socket.handshake.auth;
-		socket.data = { tokenHash: sha256(typeof token === "string" ? token : ""), tenantId };
-		const recheckBefore = latestRecheck;
-		const { restaurant } = await api.admitStaff(socket.data);
-		socket.data.tenantId = restaurant.tenant.id;
-		// A recheck that began meanwhile has passed over this socket.
-		if (latestRecheck !== recheckBefore) await admit(socket);
+		const tokenHash = sha256(typeof token === "string" ? token : "");
+		const { restaurant } = await api.admitStaff({ tokenHash, tenantId });
+		socket.data = { tokenHash, tenantId: restaurant.tenant.id, restaurant };
 	}
 
 	io.use((socket, next) => {
@@ -40,29 +35,8 @@ export function openSockets({ httpServer, api, db, clock, cameOverTls, log }) {
 			socket.conn.close();
 		});
 	});
-	io.on("connection", (socket) => socket.join(socket.data.tenantId));
+	io.on("connection", (socket) => onAdmitted(socket, socket.data.restaurant));
 
-	async function recheck() {
-		const sockets = [...io.sockets.sockets.values()];
-		if (sockets.length === 0) return;
-		const credentials = sockets.map(({ data }) => data);
-		for (const position of await findRevoked(db, credentials, clock.now())) {
-			sockets[position].disconnect(true);
-		}
-	}
-
-	return {
-		// Notifications come in commit order, so whoever has lost access hears of no later change.
-		nudge: (tenantId) => latestRecheck.then(() => io.to(tenantId).emit("changed")),
-		nudgeAll: () => latestRecheck.then(() => io.emit("changed")),
-
-		dropRevoked() {
-			latestRecheck = recheck().catch((error) =>
-				logFailure(log, error, "Sockets could not be rechecked"),
-			);
-		},
-
-		/** `io.close()` would also close the HTTP server, under the calls that it is still answering. */
-		close: () => io.engine.close(),
-	};
+	// `io.close()` would also close the HTTP server, under the calls that it is still answering.
+	return () => io.engine.close();
 }

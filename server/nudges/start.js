@@ -1,6 +1,7 @@
 import { MINUTE } from "@passbell/domain/time.js";
 import { listen } from "../database/listen.js";
 import { logFailure } from "../logging.js";
+import { createRooms } from "./rooms.js";
 import { openSockets } from "./sockets.js";
 
 /**
@@ -11,34 +12,36 @@ export async function startNudges({
 	databaseUrl,
 	httpServer,
 	api,
+	storage,
 	db,
 	clock,
 	cameOverTls,
 	wakeWebhooks,
 	log,
 }) {
-	const sockets = openSockets({ httpServer, api, db, clock, cameOverTls, log });
+	const rooms = createRooms({ storage, db, clock, log });
+	const closeSockets = openSockets({ httpServer, api, cameOverTls, onAdmitted: rooms.join, log });
 
 	const stopListening = await listen({
 		databaseUrl,
 		channels: {
-			tenant_changed: sockets.nudge,
-			access_ended: sockets.dropRevoked,
+			tenant_changed: rooms.tellOfChange,
+			access_ended: rooms.dropRevoked,
 			event_recorded: wakeWebhooks,
 		},
 		onListening() {
-			sockets.dropRevoked();
-			sockets.nudgeAll();
+			rooms.dropRevoked();
+			rooms.nudgeAll();
 			wakeWebhooks();
 		},
 		onError: (error) => logFailure(log, error, "Not listening for changes"),
 	});
 	// A login that simply runs out sends no notification.
-	const recheck = setInterval(sockets.dropRevoked, MINUTE);
+	const recheck = setInterval(rooms.dropRevoked, MINUTE);
 
 	return async () => {
 		clearInterval(recheck);
 		await stopListening();
-		sockets.close();
+		closeSockets();
 	};
 }

@@ -15,10 +15,11 @@ export const FEED_PAGE_SIZE = 200;
 const BEFORE_ANY_CHANGE = { number: 0, stamp: null };
 
 /** The context's change was read before this call, so it is not ahead of the orders. */
-export async function readFeed(since, { stored, tenant, changeNumber, changeStamp, now }) {
-	const latest = { number: changeNumber, stamp: changeStamp };
-	const { after, loadStart, basis } = parseCursor(since ?? `0-${cursorAt(latest)}`);
-	if (since === cursorAt(latest)) return { orders: [], cursor: since, hasMore: false };
+export async function readFeed(since, context) {
+	const { stored, tenant, now } = context;
+	const latest = latestCursor(context);
+	const { after, loadStart, basis } = parseCursor(since ?? `0-${latest}`);
+	if (since === latest) return { orders: [], cursor: since, hasMore: false };
 
 	const isLoading = loadStart !== undefined;
 	const dayStart = isLoading && businessDayAt(now, tenant).start;
@@ -42,6 +43,10 @@ export async function readFeed(since, { stored, tenant, changeNumber, changeStam
 	const cursor =
 		isLoading && hasMore ? `${last.number}-${loadStart}.${nextBasis.stamp}` : cursorAt(nextBasis);
 	return { orders, cursor, hasMore };
+}
+
+export function latestCursor({ changeNumber, changeStamp }) {
+	return cursorAt({ number: changeNumber, stamp: changeStamp });
 }
 
 function cursorAt({ number, stamp }) {
