@@ -8,10 +8,10 @@ export const REFUND_METHODS = [...PAYMENT_METHODS, ONLINE];
 // The scripts from Hebrew to Arabic, and the right-to-left mark.
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\u200F]/;
 
-/**
- * ISO 4217's count of decimals, or undefined for an unknown currency. Intl's own count is a
- * display habit: it gives 0 for forints and rupiahs, whose minor unit is a hundredth.
- */
+// Their minor unit is out of daily use. Intl knows that on Android, but not on an iPad.
+const WRITTEN_WHOLE = "AFN ALL COP HUF IDR IQD IRR KPW LAK LBP MGA MMK PKR SOS SYP YER".split(" ");
+
+/** ISO 4217's count of decimals, or undefined for an unknown currency. */
 export function currencyDecimals(currency) {
 	return currencies.code(currency)?.digits;
 }
@@ -26,10 +26,11 @@ export function moneyFormatter({ currency, locale }, { wholeUnits = false } = {}
 		new Intl.NumberFormat(locale, {
 			style: "currency",
 			currency,
-			...(digits !== undefined && { minimumFractionDigits: digits, maximumFractionDigits: digits }),
+			minimumFractionDigits: digits,
+			maximumFractionDigits: digits,
 		});
-	const usual = wholeUnits ? formatWith(0) : formatWith();
-	const exact = wholeUnits ? usual : formatWith(decimals);
+	const exact = formatWith(wholeUnits ? 0 : decimals);
+	const usual = WRITTEN_WHOLE.includes(currency) ? formatWith(0) : exact;
 
 	return (minorUnits) => {
 		const amount = minorUnits / 10 ** decimals;

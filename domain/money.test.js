@@ -23,6 +23,20 @@ test.each([
 	expect(shown(amount, { currency, locale })).toBe(expected);
 });
 
+test("forints have no decimals on an iPad either, whose Intl gives them two", () => {
+	const { NumberFormat } = Intl;
+	const iPad = jest
+		.spyOn(Intl, "NumberFormat")
+		.mockImplementation(
+			(locale, options) => new NumberFormat(locale, { minimumFractionDigits: 2, ...options }),
+		);
+
+	const text = shown(349000, { currency: "HUF", locale: "hu-HU" });
+	iPad.mockRestore();
+
+	expect(text).toBe("3490 Ft");
+});
+
 test.each([
 	["KWD", "ar-KW"],
 	["ILS", "he-IL"],
