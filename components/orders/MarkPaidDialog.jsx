@@ -1,23 +1,21 @@
 import { isCalledOff } from "@passbell/domain/orders/status.js";
-import { useMoney, useWorkspace } from "../../hooks/useWorkspace.js";
-import { Figure } from "../ui/index.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
 import MethodDialog from "./MethodDialog.jsx";
 
 export default function MarkPaidDialog({ order, ...dialogProps }) {
 	const { orderActions } = useWorkspace();
-	const money = useMoney();
 
 	return (
 		<MethodDialog
 			title={`Payment for #${order.number}`}
 			order={order}
+			amountLabel="To pay"
+			amountFor={() => Math.max(0, order.amountDue)}
 			confirmLabel="Mark paid"
 			problem={reasonNotToCharge(order)}
 			onConfirm={(method) => orderActions.markPaid(order, method)}
 			{...dialogProps}
-		>
-			<Figure label="To pay" value={money(Math.max(0, order.amountDue))} />
-		</MethodDialog>
+		/>
 	);
 }
 

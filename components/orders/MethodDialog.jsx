@@ -1,20 +1,25 @@
 import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { useWhileMounted } from "../../hooks/useWhileMounted.js";
+import { useMoney } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
-import { Button, Dialog } from "../ui/index.js";
+import { Button, Dialog, Figure } from "../ui/index.js";
 import PaymentMethodSelect from "./PaymentMethodSelect.jsx";
 
 /**
  * Asks how money changed hands. It stays open when the order changes elsewhere, as staff may have
  * the money in their hand.
+ * @param {(method: ?string) => number} props.amountFor what confirming that method would record
  * @param props.problem why no money should change hands after all
  */
 export default function MethodDialog({
 	order,
+	amountLabel,
+	amountFor,
 	confirmLabel,
 	actions,
 	problem,
+	warning,
 	selectProps,
 	onConfirm,
 	onClose,
@@ -22,12 +27,18 @@ export default function MethodDialog({
 	...dialogProps
 }) {
 	const canWrite = useCanWrite(order.id);
+	const money = useMoney();
+	const [dueAtFirst] = useState(order.amountDue);
 	const [method, setMethod] = useState(null);
 	const close = useWhileMounted(onClose);
 	const [confirm, isConfirming] = useAction(async () => {
 		await onConfirm(method);
 		close();
 	});
+
+	const repricing =
+		order.amountDue !== dueAtFirst &&
+		`The amount has changed. It was ${money(Math.abs(dueAtFirst))}.`;
 
 	const allActions = (
 		<>
@@ -46,10 +57,12 @@ export default function MethodDialog({
 		<Dialog
 			actions={allActions}
 			error={!isConfirming && problem}
+			warning={!isConfirming && (repricing || warning)}
 			locked={isConfirming}
 			onClose={onClose}
 			{...dialogProps}
 		>
+			<Figure label={amountLabel} value={money(amountFor(method))} />
 			{children}
 			<PaymentMethodSelect value={method} onChange={setMethod} {...selectProps} />
 		</Dialog>

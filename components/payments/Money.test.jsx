@@ -1,10 +1,11 @@
 import { DAY, SECOND } from "@passbell/domain/time.js";
 import { screen } from "@testing-library/react-native";
 import { walk } from "../../dev/testing/apiChecks.js";
+import { changeElsewhere, COLA } from "../../dev/testing/changes.js";
 import { lane, openApp, openTab, pick, tap } from "../../dev/testing/testApp.jsx";
 import { openBoardWith, openDetailOf } from "../../dev/testing/testOrders.js";
 import { aVenue } from "../../dev/testing/testTablet.js";
-import { moveElsewhere, TO_READY } from "../../dev/testing/webAdmin.js";
+import { cancelElsewhere, moveElsewhere, TO_READY } from "../../dev/testing/webAdmin.js";
 
 test("Order detail shows the reference and every line of the basket", async () => {
 	const adjustments = [
@@ -28,6 +29,28 @@ test("an unpaid pickup's card says what to collect, and Collected takes the paym
 	await tap("Mark paid and collected");
 
 	expect(await saved()).toMatchObject({ status: "collected", paidMethod: "cash" });
+});
+
+test("Mark paid warns when the amount changes while it is open", async () => {
+	const { restaurant, order } = await openDetailOf({ paymentStatus: "unpaid" }, ["accepted"]);
+	await tap("Mark paid");
+
+	await changeElsewhere(restaurant, order, { items: [...order.items, COLA] });
+
+	expect(await screen.findByText("The amount has changed. It was £19.00.")).toBeVisible();
+});
+
+test("Mark refunded shows the chosen method's part of an order that was paid in two ways", async () => {
+	const { restaurant, order, clock } = await openDetailOf({ paymentStatus: "paid" }, ["accepted"]);
+	const { version } = await changeElsewhere(restaurant, order, { items: [...order.items, COLA] });
+	await restaurant.webAdmin.post(`/orders/${order.id}/mark-paid`, { version, method: "cash" });
+	await cancelElsewhere(restaurant, order);
+	await clock.advance(SECOND);
+
+	await tap("Mark refunded");
+	await pick("Refund method", "Cash");
+
+	expect(screen.getByLabelText("To refund: £4.50")).toBeVisible();
 });
 
 describe("Awaiting Payment, with a draft and last week's unpaid order and refund,", () => {

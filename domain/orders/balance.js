@@ -31,11 +31,22 @@ export function amountPaid({ payments }) {
 	return sumOf(payments);
 }
 
-/** Records the payment, or the refund, that leaves nothing due. */
+/** Records the payment of what is due, or this method's part of a refund. */
 export function settled(order, method, now) {
 	if (order.amountDue === 0) return order;
-	const payment = { amount: order.amountDue, method, when: toIso(now) };
+	const amount = order.refundDue ? -refundBy(method, order) : order.amountDue;
+	const payment = { amount, method, when: toIso(now) };
 	return withBalance({ ...order, payments: [...order.payments, payment] });
+}
+
+/**
+ * A method gives back no more than it took, and the rest stays due. One that holds none of the
+ * money stands in for the others, as when a card payment is returned in cash.
+ */
+export function refundBy(method, { amountDue, payments }) {
+	const owed = Math.max(0, -amountDue);
+	const held = sumOf(payments.filter((payment) => payment.method === method));
+	return held > 0 ? Math.min(owed, held) : owed;
 }
 
 /** A refund is due, or the food has gone unpaid. The database has this as `is_outstanding`. */

@@ -94,6 +94,22 @@ describe("a refund", () => {
 	});
 });
 
+describe("a cancelled order that was paid online and topped up in cash", () => {
+	const order = cancel(pay(repriced(anOrder("paid"), TOTAL + 450), "cash"));
+
+	test("still owes the cash after its online refund", () => {
+		expect(refund(order, "online")).toMatchObject({ amountDue: -450, refundDue: true });
+	});
+
+	test("takes from the drawer only what it put in", () => {
+		expect(refund(order, "cash").payments.at(-1).amount).toBe(-450);
+	});
+
+	test("can have the rest in cash too", () => {
+		expect(refund(refund(order, "cash"), "cash").amountDue).toBe(0);
+	});
+});
+
 describe("when a paid order's total changes", () => {
 	test("a lower one leaves it paid, with the difference to refund", () => {
 		expect(repriced(anOrder("paid"), 1300)).toMatchObject({

@@ -23,6 +23,7 @@ export const paymentCalls = {
 		access: "staff",
 		changes: "order",
 		summary: "Record that the refund which an order has due was made",
+		description: "If the order was paid by several methods, only this method's part is recorded.",
 		body: markRefundedSchema,
 		reply: orderShape,
 		refusals: ["stale_version", "not_allowed"],

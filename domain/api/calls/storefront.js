@@ -112,6 +112,7 @@ export const storefrontCalls = {
 		path: "/storefront/orders/:id/mark-refunded",
 		access: "storefront",
 		summary: "Report that the refund which an order has due was made online",
+		description: "If the order was paid partly at the till, only the online part is recorded.",
 		body: versionSchema,
 		reply: storefrontOrderShape,
 		refusals: ["stale_version", "not_allowed"],
