@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { changeElsewhere, COLA } from "../dev/testing/changes.js";
 import { signedInTablet } from "../dev/testing/testTablet.js";
 import { cancelElsewhere, moveElsewhere } from "../dev/testing/webAdmin.js";
 import {
@@ -56,6 +57,18 @@ describe("a payment that is lost", () => {
 		expect(firstNotice(rig).detail).toBe(
 			"The order is now cancelled. Give back any money taken here.",
 		);
+	});
+
+	test("is not tried again once the order costs more than was taken", async () => {
+		const rig = await lostPayment();
+		await changeElsewhere(rig.restaurant, rig.order, { items: [...rig.order.items, COLA] });
+
+		await comeBackOnline(rig);
+
+		expect(firstNotice(rig)).toMatchObject({
+			detail: "Updated elsewhere. Check the order’s amount, and mark it again.",
+			canRetry: false,
+		});
 	});
 
 	test("can be tried again though the order has moved on", async () => {
