@@ -18,7 +18,13 @@ export function quietOrders(orders, { tenant, hours }, now) {
 
 /** The instant that gives an order its day, on the board and in sales. */
 export function wantedAt(order) {
-	return order.requestedFor ?? order.createdAt;
+	return timeAskedFor(order) ?? order.createdAt;
+}
+
+/** Its `requestedFor` or, if a change took that away to have it at once, the time of the change. */
+export function timeAskedFor({ requestedFor, timeline }) {
+	if (requestedFor) return requestedFor;
+	return timeline.findLast(({ change }) => change?.before.requestedFor)?.when ?? null;
 }
 
 /** When an order for later went to the kitchen. Null until then, and for any other order. */

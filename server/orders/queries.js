@@ -1,6 +1,7 @@
 import { orderDeadline } from "@passbell/domain/deadlines.js";
 import { MAX_MISSED_LISTED, missedAt } from "@passbell/domain/orders/answering.js";
 import { adjustedBy } from "@passbell/domain/orders/basket.js";
+import { timeAskedFor } from "@passbell/domain/orders/later.js";
 import { slipDueAt, slipsWantedSince } from "@passbell/domain/orders/slips.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { orderKeys } from "@passbell/domain/search.js";
@@ -98,7 +99,7 @@ function columnsOf(order) {
 		number: order.number,
 		change_number: order.changeNumber,
 		created_at: order.createdAt,
-		requested_for: order.requestedFor ?? null,
+		requested_for: timeAskedFor(order),
 		total: order.total,
 		tip: adjustedBy("tip", order),
 		amount_due: order.amountDue,

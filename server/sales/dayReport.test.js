@@ -35,6 +35,16 @@ describe("the day", () => {
 		expect(await reportOf(SATURDAY)).toMatchObject({ gross: 0, taken: 0 });
 	});
 
+	test("of an order for later that is then wanted at once is the day it is cooked", async () => {
+		const order = await sell(restaurant, 1000, { requestedFor: `${SATURDAY}T19:00+01:00` });
+		await goTo(SATURDAY, "17:00");
+
+		await post(order, "change", { requestedFor: null });
+
+		expect((await reportOf(FRIDAY)).gross).toBe(0);
+		expect(await reportOf(SATURDAY)).toMatchObject({ gross: 1000, subtotal: 1000 });
+	});
+
 	test("is the one under way when no date is given", async () => {
 		await changeWorkflow(restaurant, { dayEndsAt: 4 });
 		await goTo(SATURDAY, "01:30");
