@@ -1,18 +1,16 @@
 import { businessDayAt, businessDayOn } from "./businessDay.js";
 import { sumOf } from "./money.js";
-import { ORDER_TYPES } from "./orders/status.js";
+import { isCalledOff, ORDER_TYPES } from "./orders/status.js";
 import { addDays, HOUR, toIso } from "./time.js";
 import { choice, record } from "./validation.js";
 
 const RANGE_DAYS = { today: 1, "7d": 7, "30d": 30 };
 
-/** An order counts from the moment it is accepted, unless it is cancelled later. */
-export const UNSOLD_STATUSES = ["new", "rejected", "cancelled"];
-
 export const salesQuerySchema = record({ range: choice("Range", Object.keys(RANGE_DAYS)) });
 
-export function isSold({ status }) {
-	return !UNSOLD_STATUSES.includes(status);
+/** Accepted, and not cancelled since. The database has this as `is_sold`. */
+export function isSold(order) {
+	return order.status !== "new" && !isCalledOff(order);
 }
 
 /** The business days in a range, today last. */
@@ -31,14 +29,14 @@ export function salesSpans(days) {
 
 /** @param {{ start: number, type: string, gross: number, count: number }[]} sales by span */
 export function salesSummary(days, sales) {
-	const salesTotalType = (type) => salesTotal(sales.filter((sale) => sale.type === type));
+	const totalOfType = (type) => salesTotal(sales.filter((sale) => sale.type === type));
 	const totalIn = ({ start, end }) =>
 		salesTotal(sales.filter((sale) => start <= sale.start && sale.start < end));
 	return {
 		from: days[0].date,
 		to: days[days.length - 1].date,
 		...salesTotal(sales),
-		byType: Object.fromEntries(ORDER_TYPES.map((type) => [type, salesTotalType(type)])),
+		byType: Object.fromEntries(ORDER_TYPES.map((type) => [type, totalOfType(type)])),
 		daily: days.map((day) => ({ date: day.date, ...totalIn(day) })),
 		...(days.length === 1 && {
 			hourly: hoursOf(days[0]).map((hour) => ({ start: toIso(hour.start), ...totalIn(hour) })),
