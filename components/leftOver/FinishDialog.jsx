@@ -74,6 +74,6 @@ function consequencesFor(orders) {
 	const unpaid = orders.filter(({ status, amountDue }) => status !== "new" && amountDue > 0).length;
 	return dotted(
 		unpaid > 0 && `${unpaid} unpaid will stay in Awaiting Payment`,
-		unanswered > 0 && `${unanswered} never accepted will be rejected`,
+		unanswered > 0 && `${unanswered} never accepted will be rejected as missed`,
 	);
 }

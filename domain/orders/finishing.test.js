@@ -64,8 +64,8 @@ describe("an order that is left from an earlier day", () => {
 		expect(finish(handedOver({ paymentStatus: "unpaid" })).amountDue).toBe(1900);
 	});
 
-	test("is rejected, and owes its refund, if nobody ever accepted it", () => {
-		expect(finish(aPlacedOrder())).toMatchObject({ status: "rejected", refundDue: true });
+	test("is missed, and owes its refund, if nobody ever accepted it", () => {
+		expect(finish(aPlacedOrder())).toMatchObject({ status: "rejected", missed: true, refundDue: true });
 	});
 
 	test("is not one that was placed earlier today", () => {

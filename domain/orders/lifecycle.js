@@ -4,7 +4,7 @@ import { businessDayAt } from "../businessDay.js";
 import { ONLINE } from "../money.js";
 import { Refusal } from "../refusal.js";
 import { toIso } from "../time.js";
-import { NOT_ANSWERED } from "./answering.js";
+import { missOrder } from "./answering.js";
 import { settled } from "./balance.js";
 import { isLeftOver } from "./finishing.js";
 import { STOREFRONT } from "./placing.js";
@@ -79,9 +79,7 @@ export function finishLeftOver(current, { version }, context) {
 	if (!isLeftOver(order, businessDayAt(now, tenant).start, now)) {
 		throw new Refusal("not_allowed", `Order #${order.number} is not left from an earlier day`);
 	}
-	return order.status === "new"
-		? finished({ ...order, rejectReason: NOT_ANSWERED }, "rejected", context)
-		: finished(order, "completed", context);
+	return order.status === "new" ? missOrder(order, context) : finished(order, "completed", context);
 }
 
 export function delayOrder(current, { version, minutes }, context) {

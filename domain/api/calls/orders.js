@@ -130,8 +130,8 @@ export const orderCalls = {
 		changes: "orders",
 		summary: "Finish orders that are still open from an earlier day: all of them, or none",
 		description:
-			"One that was never accepted is rejected, and any other is completed. Each must be an " +
-			"hour overdue.",
+			"One that was never accepted is rejected as missed, and any other is completed. Each " +
+			"must be an hour overdue.",
 		body: finishSchema,
 		reply: v.object({ orders }),
 		refusals: ["not_found", "stale_version", "not_allowed"],
