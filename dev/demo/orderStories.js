@@ -1,6 +1,7 @@
 // A story is an order's request, when it was placed, and its moves as [status, minutes after that].
 // With `settledBy`, what is due at its end is then paid, or refunded, by that method.
 // With `isChanged`, staff then add one more of its first dish.
+import { DEFAULT_ANSWER_MINUTES, MISSED_NEWS_FOR } from "@passbell/domain/orders/answering.js";
 import { nextStatus } from "@passbell/domain/orders/status.js";
 import {
 	addDays,
@@ -25,6 +26,7 @@ const ORDERING_HOURS = [11, 12, 12, 12, 13, 13, 14, 16, 17, 18, 18, 18, 19, 19, 
 
 const TILL_METHODS = ["cash", "card_terminal"];
 const MOVES_TO_REJECTED = [["rejected", 2]];
+const MOVES_TO_MISSED = [["missed", DEFAULT_ANSWER_MINUTES]];
 const MOVES_TO_CANCELLED = [
 	["accepted", 1],
 	["cancelled", 6],
@@ -53,7 +55,9 @@ const LIVE_BOARD = [
 export function* finishedStories(restaurant, { start, end }) {
 	const dateOf = (instant) => localDate(instant, restaurant.timezone);
 	for (let date = dateOf(start); date <= dateOf(end); date = addDays(date, 1)) {
-		yield* storiesOfDay(restaurant, date)
+		// A later missed order would sound on every tablet that opens the demo.
+		const canMiss = date < dateOf(end - MISSED_NEWS_FOR);
+		yield* storiesOfDay(restaurant, date, { canMiss })
 			.filter(({ placedAt }) => start < placedAt && placedAt <= end)
 			.sort((first, second) => first.placedAt - second.placedAt);
 	}
@@ -79,18 +83,18 @@ export function liveStories(restaurant, now) {
 	});
 }
 
-function storiesOfDay(restaurant, date) {
+function storiesOfDay(restaurant, date, { canMiss }) {
 	const chance = seededChance(`${restaurant.name} ${date}`);
 	const noon = instantAt(date, "12:00", restaurant.timezone);
 	const trade = (WEEKDAY_TRADE[weekday(date)] * chance.between(85, 115)) / 100;
+	const unsold = [MOVES_TO_REJECTED, MOVES_TO_CANCELLED, ...(canMiss ? [MOVES_TO_MISSED] : [])];
 
 	return Array.from({ length: Math.round(restaurant.ordersADay * trade) }, () => {
 		const request = someOrder(restaurant, chance);
 		const minutesAfterNoon = (chance.oneOf(ORDERING_HOURS) - 12) * 60 + chance.between(0, 59);
 		const placedAt = noon + minutesAfterNoon * MINUTE;
 		if (chance.oneIn(25)) {
-			const moves = chance.oneOf([MOVES_TO_REJECTED, MOVES_TO_CANCELLED]);
-			return { request, placedAt, moves, settledBy: "online" };
+			return { request, placedAt, moves: chance.oneOf(unsold), settledBy: "online" };
 		}
 		return {
 			request: { ...request, paymentStatus: chance.oneIn(3) ? "unpaid" : "paid" },

@@ -40,6 +40,13 @@ describe("a second start, days after the first", () => {
 		expect(await server.ask("query", sql)).toEqual([]);
 	});
 
+	test("has missed orders, but none that a tablet would sound for", async () => {
+		const sql = "SELECT id FROM orders WHERE missed_at IS NOT NULL LIMIT 1";
+
+		expect(await server.ask("query", sql)).toHaveLength(1);
+		expect((await get("/missed-orders")).orders).toEqual([]);
+	});
+
 	test("takes orders with no tablet on", async () => {
 		expect((await get("/workflow")).pauseWhenUnwatched).toBe(false);
 	});

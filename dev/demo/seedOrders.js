@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { changeOrder } from "@passbell/domain/changes/changing.js";
 import { DAY_END, markSoldOut } from "@passbell/domain/dishes/soldOut.js";
+import { TIMER } from "@passbell/domain/deadlines.js";
 import { openDraft } from "@passbell/domain/drafts.js";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
+import { missOrder } from "@passbell/domain/orders/answering.js";
 import {
 	cancelOrder,
 	markOrderPaid,
@@ -67,6 +69,7 @@ function orderFrom({ request, placedAt, moves, settledBy, isChanged }, number, {
 }
 
 function movedTo(status, order, context) {
+	if (status === "missed") return missOrder(order, { ...context, who: TIMER });
 	const { version } = order;
 	return status === "cancelled"
 		? cancelOrder(order, { version, reason: "Customer asked to cancel" }, context)
