@@ -4,17 +4,18 @@ import { Platform } from "react-native";
 
 /**
  * The platform's calendar, open for as long as it is mounted. Dates are YYYY-MM-DD.
- * Its props are `date`, `onPick(date)`, `onClose`, the app's `theme`, and `Frame`: a dialog with
- * `onConfirm` and `onClose`, for a calendar that has no window of its own.
+ * Its props are `date`, an optional `lastDate`, `onPick(date)`, `onClose`, the app's `theme`, and
+ * `Frame`: a dialog with `onConfirm` and `onClose`, for a calendar that has no window of its own.
  */
 export default Platform.select({ android: SystemDialog, ios: InlineCalendar });
 
 // The library's own component reopens the dialog on its first day whenever a callback changes.
-function SystemDialog({ date, onPick, onClose }) {
+function SystemDialog({ date, lastDate, onPick, onClose }) {
 	const open = useEffectEvent(() =>
 		DateTimePickerAndroid.open({
 			mode: "date",
 			value: noonOn(date),
+			maximumDate: lastDate && noonOn(lastDate),
 			onValueChange: (_event, picked) => onPick(dateOf(picked)),
 			onDismiss: onClose,
 			onError(error) {
@@ -37,7 +38,7 @@ function SystemDialog({ date, onPick, onClose }) {
 }
 
 // Turning the month and year wheels changes the value too, so a change is not yet a choice.
-function InlineCalendar({ date, theme, Frame, onPick, onClose }) {
+function InlineCalendar({ date, lastDate, theme, Frame, onPick, onClose }) {
 	const [value, setValue] = useState(() => noonOn(date));
 
 	return (
@@ -47,6 +48,7 @@ function InlineCalendar({ date, theme, Frame, onPick, onClose }) {
 				mode="date"
 				display="inline"
 				value={value}
+				maximumDate={lastDate && noonOn(lastDate)}
 				onValueChange={(_event, picked) => setValue(picked)}
 				themeVariant={theme.mode}
 				accentColor={theme.colors.brand}

@@ -6,6 +6,7 @@ import DatePicker from "./DatePicker.jsx";
 
 const iPadCalendar = {
 	shown: () => new Date(screen.getByLabelText("Calendar").props.date),
+	latest: () => new Date(screen.getByLabelText("Calendar").props.maximumDate),
 
 	choose(day) {
 		const nativeEvent = { timestamp: day.getTime() };
@@ -25,10 +26,10 @@ function Frame({ onConfirm, children }) {
 	);
 }
 
-function openCalendarOn(date) {
+function openCalendarOn(date, props) {
 	const onPick = jest.fn();
 	const theme = themeFor({ mode: "dark", textSize: "standard" });
-	render(<DatePicker date={date} theme={theme} Frame={Frame} onPick={onPick} />);
+	render(<DatePicker date={date} theme={theme} Frame={Frame} onPick={onPick} {...props} />);
 	return onPick;
 }
 
@@ -36,6 +37,12 @@ test("the calendar opens in the middle of the given day, on the tablet's own clo
 	openCalendarOn("2026-06-05");
 
 	expect(calendar.shown()).toEqual(new Date("2026-06-05T12:00"));
+});
+
+test("the calendar ends on its last date", () => {
+	openCalendarOn("2026-06-05", { lastDate: "2026-06-07" });
+
+	expect(calendar.latest()).toEqual(new Date("2026-06-07T12:00"));
 });
 
 test.each(["00:00", "23:59"])(

@@ -1,7 +1,6 @@
 import { addDays } from "@passbell/domain/time.js";
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useTheme.js";
-import { useToast } from "../../hooks/useToast.js";
 import { useBusinessDay } from "../../hooks/useWorkspace.js";
 import { DayButton } from "../reservations/index.js";
 import { Button, Row } from "../ui/index.js";
@@ -9,14 +8,9 @@ import { Button, Row } from "../ui/index.js";
 /** To `date` and `onChange`, null means today, which then moves on when the day ends. */
 export default function DayChooser({ date: shownDate, onChange }) {
 	const styles = useStyles(createStyles);
-	const toast = useToast();
 	const today = useBusinessDay().date;
 	const date = shownDate ?? today;
-
-	function choose(chosen) {
-		if (chosen > today) toast("warning", "That day hasn’t begun, so this is today’s report");
-		onChange(chosen < today ? chosen : null);
-	}
+	const choose = (chosen) => onChange(chosen < today ? chosen : null);
 
 	return (
 		<Row>
@@ -26,7 +20,7 @@ export default function DayChooser({ date: shownDate, onChange }) {
 				label="Previous day"
 				onPress={() => choose(addDays(date, -1))}
 			/>
-			<DayButton isShort date={date} today={today} onChange={choose} style={styles.day} />
+			<DayButton isShort date={date} today={today} lastDate={today} onChange={choose} style={styles.day} />
 			<Button
 				iconOnly
 				icon="chevron-forward"

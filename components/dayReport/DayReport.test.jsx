@@ -59,15 +59,13 @@ test("an arrow leads to the day before, and none to tomorrow", async () => {
 	expect(await screen.findByLabelText("Gross: £30.00")).toBeVisible();
 });
 
-test("a day that has not begun, picked in the calendar, gives today's report", async () => {
-	await openReport();
+test("at 01:00 the calendar does not offer Saturday yet", async () => {
+	await openReport(NOW + 6 * HOUR);
 
 	await tap(/^Choose a day/);
-	await tap("20 June 2026");
-	await tap("Done");
 
-	expect(await screen.findByText(/^That day hasn’t begun/)).toBeOnTheScreen();
-	expect(screen.getByLabelText("Gross: £20.00")).toBeVisible();
+	expect(screen.getByRole("button", { name: "5 June 2026" })).toBeEnabled();
+	expect(screen.getByRole("button", { name: "6 June 2026" })).toBeDisabled();
 });
 
 test("Print puts the day that is shown on paper", async () => {

@@ -10,7 +10,7 @@ import { Button, Dialog } from "../ui/index.js";
  * Names a day, and opens the calendar to choose another.
  * @param [props.today] the date to call today, if it is not the calendar's
  */
-export default function DayButton({ date, today, isShort, disabled, onChange, style }) {
+export default function DayButton({ date, today, lastDate, isShort, disabled, onChange, style }) {
 	const { DatePicker } = useTablet().device;
 	const theme = useTheme();
 	const calendarToday = useToday();
@@ -39,6 +39,7 @@ export default function DayButton({ date, today, isShort, disabled, onChange, st
 			{isPicking && (
 				<DatePicker
 					date={date}
+					lastDate={lastDate}
 					theme={theme}
 					Frame={CalendarDialog}
 					onPick={pick}

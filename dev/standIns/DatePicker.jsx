@@ -9,7 +9,7 @@ const WEEKS = [0, 1, 2, 3, 4, 5];
 const firstOfMonth = (date) => formatDate(date, "YYYY-MM-01");
 
 /** A month to tap in, as the iPad has. The native calendar draws nothing in a browser or a test. */
-export default function DatePicker({ date, Frame, onPick, onClose }) {
+export default function DatePicker({ date, lastDate, Frame, onPick, onClose }) {
 	const [chosen, setChosen] = useState(date);
 	const [month, setMonth] = useState(firstOfMonth(date));
 	const showMonthOf = (day) => setMonth(firstOfMonth(day));
@@ -50,6 +50,7 @@ export default function DatePicker({ date, Frame, onPick, onClose }) {
 								label={formatDate(day, "D")}
 								aria-label={formatDate(day, "D MMMM YYYY")}
 								primary={day === chosen}
+								disabled={lastDate !== undefined && day > lastDate}
 								tone={firstOfMonth(day) === month ? "text" : "muted"}
 								onPress={() => setChosen(day)}
 								style={styles.day}

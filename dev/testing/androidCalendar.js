@@ -13,12 +13,13 @@ let dialog;
 
 for (const name of MODULES) {
 	NativeModules[name] = {
-		open: ({ value }) => new Promise((resolve) => (dialog = { value, resolve })),
+		open: (options) => new Promise((resolve) => (dialog = { ...options, resolve })),
 		dismiss: async () => true,
 	};
 }
 
 export const androidCalendar = {
 	shown: () => new Date(dialog.value),
+	latest: () => new Date(dialog.maximumDate),
 	choose: (day) => dialog.resolve({ action: "dateSetAction", timestamp: day.getTime() }),
 };
