@@ -22,7 +22,7 @@ export function useSpecialDayForm({ initial, hours, onSaved }) {
 		async onSubmit({ date, night }) {
 			await saveSpecialDay(changesForNight(date, night, hours));
 			toast("success", night ? "Special day saved" : "Special day removed");
-			showSaved();
+			showSaved(night);
 		},
 	});
 	const date = useController({ control: form.control, name: "date" }).field;

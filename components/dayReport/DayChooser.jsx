@@ -20,7 +20,14 @@ export default function DayChooser({ date: shownDate, onChange }) {
 				label="Previous day"
 				onPress={() => choose(addDays(date, -1))}
 			/>
-			<DayButton isShort date={date} today={today} lastDate={today} onChange={choose} style={styles.day} />
+			<DayButton
+				isShort
+				date={date}
+				today={today}
+				lastDate={today}
+				onChange={choose}
+				style={styles.day}
+			/>
 			<Button
 				iconOnly
 				icon="chevron-forward"

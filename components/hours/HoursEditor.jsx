@@ -1,10 +1,12 @@
-import { isOpenAt } from "@passbell/domain/settings/hours.js";
+import { isOpenAt, withDays } from "@passbell/domain/settings/hours.js";
+import { weekAsNights } from "@passbell/domain/settings/nights.js";
 import { useState } from "react";
 import { MONDAY_FIRST } from "../../constants/weekdays.js";
 import { timezoneLabel } from "../../constants/wording.js";
 import { useHoursForm } from "../../hooks/useHoursForm.js";
 import { useIsKeyboardUp } from "../../hooks/useIsKeyboardUp.js";
 import { useIsOffline, useServerTime, useTimezone } from "../../hooks/useWorkspace.js";
+import { useOnWriteDone } from "../../hooks/useWrites.js";
 import { Chip, Column, ConfirmDialog, Heading, Page, Text } from "../ui/index.js";
 import CopyHoursDialog from "./CopyHoursDialog.jsx";
 import DayEndOffer from "./DayEndOffer.jsx";
@@ -20,6 +22,10 @@ export default function HoursEditor({ hours }) {
 	const isLocked = useIsOffline() || form.isSaving;
 	const [copiedDay, setCopiedDay] = useState(null);
 	const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+	const [savedNights, setSavedNights] = useState([]);
+	useOnWriteDone("hours", ({ body }) =>
+		setSavedNights(weekAsNights(withDays(hours.days, body.days))),
+	);
 	// The keyboard takes half of a landscape tablet, so the bar then scrolls with the days.
 	const isKeyboardUp = useIsKeyboardUp();
 	const saveBar = form.hasEdits && (
@@ -48,11 +54,11 @@ export default function HoursEditor({ hours }) {
 					))}
 				</Column>
 				{isKeyboardUp && saveBar}
-				<SpecialDays hours={hours} />
+				<SpecialDays hours={hours} onSaved={setSavedNights} />
 			</Page>
 			<SplitOffer nights={form.overnights} disabled={isLocked} onSplit={form.changeNights} />
 			{!isKeyboardUp && saveBar}
-			<DayEndOffer week={hours.days} />
+			<DayEndOffer nights={savedNights} onClose={() => setSavedNights([])} />
 			{copiedDay !== null && (
 				<CopyHoursDialog
 					source={form.nights[copiedDay]}

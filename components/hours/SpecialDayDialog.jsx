@@ -13,10 +13,17 @@ import SpecialNightFields from "./SpecialNightFields.jsx";
 import { nightLabel, tooManyIntervals } from "./wording.js";
 
 /** @param props.initial `{date, night}` */
-export default function SpecialDayDialog({ initial, isNew, hours, onClose }) {
+export default function SpecialDayDialog({ initial, isNew, hours, onSaved, onClose }) {
 	const today = useToday();
 	const isOffline = useIsOffline();
-	const special = useSpecialDayForm({ initial, hours, onSaved: onClose });
+	const special = useSpecialDayForm({
+		initial,
+		hours,
+		onSaved(saved) {
+			onClose();
+			if (saved) onSaved([saved]);
+		},
+	});
 	const { form, date, night, changes } = special;
 	const shutOut = useShutOut(changes, hours);
 	const hasSoundTimes = !form.formState.errors.night;

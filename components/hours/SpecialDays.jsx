@@ -8,7 +8,8 @@ import { Button, Column, Heading, ListRow, Text } from "../ui/index.js";
 import SpecialDayDialog from "./SpecialDayDialog.jsx";
 import { nightLabel } from "./wording.js";
 
-function SpecialDays({ hours }) {
+/** @param props.onSaved is given the nights that were saved */
+function SpecialDays({ hours, onSaved }) {
 	const today = useToday();
 	const isOffline = useIsOffline();
 	const [edited, setEdited] = useState(null);
@@ -42,7 +43,14 @@ function SpecialDays({ hours }) {
 					/>
 				</ListRow>
 			))}
-			{edited && <SpecialDayDialog {...edited} hours={hours} onClose={() => setEdited(null)} />}
+			{edited && (
+				<SpecialDayDialog
+					{...edited}
+					hours={hours}
+					onSaved={onSaved}
+					onClose={() => setEdited(null)}
+				/>
+			)}
 		</Column>
 	);
 }

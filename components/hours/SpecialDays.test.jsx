@@ -30,16 +30,25 @@ test("a date is closed", async () => {
 	expect(await savedSpecialDays(restaurant)).toEqual([onDate("2026-06-20")]);
 });
 
-test("a date is given hours that run past midnight", async () => {
-	await openSpecialDays();
-	await tap("Add special day");
+describe("a date that is given hours past midnight", () => {
+	beforeEach(async () => {
+		await openSpecialDays();
+		await tap("Add special day");
+		await tap("Other hours", "radio");
+		await enter("Special day", "20", "3");
+		await tap("Split at midnight");
+		await tap("Save day");
+	});
 
-	await tap("Other hours", "radio");
-	await enter("Special day", "20", "3");
-	await tap("Split at midnight");
-	await tap("Save day");
+	test("offers to end the day later", async () => {
+		expect(await screen.findByRole("button", { name: "End the day at 03:00" })).toBeVisible();
+	});
 
-	expect(await screen.findByText("20:00–03:00")).toBeVisible();
+	test("is listed as one night", async () => {
+		await tap("Keep 00:00");
+
+		expect(await screen.findByText("20:00–03:00")).toBeVisible();
+	});
 });
 
 test("a special day gets its usual hours back", async () => {

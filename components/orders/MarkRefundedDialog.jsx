@@ -25,8 +25,7 @@ export default function MarkRefundedDialog({ order, onClose }) {
 			onClose={onClose}
 		>
 			<Text tone="muted">
-				Paid: {paid.map(inWords).join(", ")}. Passbell
-				moves no money, so make the refund first.
+				Paid: {paid.map(inWords).join(", ")}. Passbell moves no money, so make the refund first.
 			</Text>
 		</MethodDialog>
 	);

@@ -11,7 +11,7 @@ export const MAX_ANSWER_MINUTES = 120;
 export const MISSED_NEWS_FOR = 7 * DAY;
 export const MAX_MISSED_LISTED = 100;
 
-export const NOT_ANSWERED = "Not answered in time";
+const NOT_ANSWERED = "Not answered in time";
 
 const COUNTDOWN = 3 * MINUTE;
 

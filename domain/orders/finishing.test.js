@@ -65,7 +65,11 @@ describe("an order that is left from an earlier day", () => {
 	});
 
 	test("is missed, and owes its refund, if nobody ever accepted it", () => {
-		expect(finish(aPlacedOrder())).toMatchObject({ status: "rejected", missed: true, refundDue: true });
+		expect(finish(aPlacedOrder())).toMatchObject({
+			status: "rejected",
+			missed: true,
+			refundDue: true,
+		});
 	});
 
 	test("is not one that was placed earlier today", () => {

@@ -57,9 +57,9 @@ export function weekAsNights(days) {
 	}));
 }
 
-/** A `dayEndsAt` that would cover the week's latest night, or null if this one does as well. */
-export function laterDayEndFor(days, dayEndsAt = 0) {
-	const closingHours = weekAsNights(days).map(({ lateUntil }) => {
+/** A `dayEndsAt` that would cover the latest of these nights, or null if this one does as well. */
+export function laterDayEndFor(nights, dayEndsAt = 0) {
+	const closingHours = nights.map(({ lateUntil }) => {
 		const [hour, minute] = (lateUntil ?? DAY_START).split(":").map(Number);
 		return Math.ceil(hour + minute / 60);
 	});

@@ -103,7 +103,7 @@ test("any week that is read as nights is stored as it was", () => {
 
 describe("the day's end to offer", () => {
 	const fridayUntil = (close) =>
-		wholeWeek([on(FRIDAY, "18:00–24:00"), on(SATURDAY, `00:00–${close}`)]);
+		weekAsNights(wholeWeek([on(FRIDAY, "18:00–24:00"), on(SATURDAY, `00:00–${close}`)]));
 
 	test.each([
 		["02:00", 2],
@@ -118,6 +118,6 @@ describe("the day's end to offer", () => {
 	});
 
 	test("is none for a restaurant that never closes", () => {
-		expect(laterDayEndFor(ALWAYS_OPEN, 0)).toBeNull();
+		expect(laterDayEndFor(weekAsNights(ALWAYS_OPEN), 0)).toBeNull();
 	});
 });
