@@ -12,6 +12,9 @@ import { subscribeToAll } from "../services/subscribeToAll.js";
  */
 export function createUnseenChangesStore({ request, isWatching, watch, orders, tenant, log }) {
 	const store = createStore(() => ({ seen: new Map() }));
+	// Notices are gathered many times a second in a rush, and wording one is slow.
+	let noticesByCopy = new WeakMap();
+	store.subscribe(() => (noticesByCopy = new WeakMap()));
 
 	function changesTo(order) {
 		const seenVersion = store.getState().seen.get(order.id) ?? 0;
@@ -28,12 +31,17 @@ export function createUnseenChangesStore({ request, isWatching, watch, orders, t
 			if (error.code !== "not_found") return;
 		}
 		const rest = [...store.getState().seen].filter(
-			(entry) => entry[0] !== id || entry[1] > version,
+			([otherId, seenVersion]) => otherId !== id || seenVersion > version,
 		);
 		store.setState({ seen: new Map(rest) });
 	}
 
 	function noticesFor(order) {
+		if (!noticesByCopy.has(order)) noticesByCopy.set(order, wordNotices(order));
+		return noticesByCopy.get(order);
+	}
+
+	function wordNotices(order) {
 		const changes = changesTo(order);
 		if (changes.length === 0) return [];
 		const restaurant = tenant.getState().tenant;

@@ -28,7 +28,7 @@ export function failedPrintouts({ printing }) {
  * @param onTap hears how each tap ended
  */
 export function startStaff({ workspace, clock, chance, onTap }) {
-	const { orders, orderActions, printing, tenant, connectivity } = workspace;
+	const { orders, orderActions, printing, tenant, connectivity, unseenChanges } = workspace;
 	const noticed = (things) => things.filter(() => chance.oneIn(NOTICED_ONE_IN));
 
 	function tap(order) {
@@ -58,6 +58,7 @@ export function startStaff({ workspace, clock, chance, onTap }) {
 		);
 		const tapped = noticed(waiting).slice(0, MOST_TAPS_UNDER_WAY - pending.size);
 		for (const order of tapped) outcomeOf(tap(order)).then(onTap);
+		noticed(unseenChanges.getNotices()).forEach(unseenChanges.acknowledge);
 		if (chance.oneIn(NOTICED_ONE_IN)) reprintSomeFailures();
 	});
 }
