@@ -166,8 +166,12 @@ export function either(isFirst, first, second) {
 
 /** For a record's pipe: checks `fields` together once each is sound, and blames the first. */
 export function checkTogether(fields, isSound, message) {
-	const paths = fields.map((field) => [field]);
-	return v.forward(v.partialCheck(paths, isSound, message), paths[0]);
+	// valibot's own partialCheck goes ahead with a value that is only out of range.
+	const check = v.rawCheck(({ dataset: { value, issues = [] }, addIssue }) => {
+		const hasFault = issues.some(({ path }) => !path || fields.includes(path[0].key));
+		if (!hasFault && !isSound(value)) addIssue({ message });
+	});
+	return v.forward(check, [fields[0]]);
 }
 
 /** A missing field becomes an undefined one, so that its own message says what is wrong. */

@@ -50,6 +50,12 @@ describe.each([
 		});
 	});
 
+	test.each([-1, 0, 1.5, 1000])("is refused for a quantity of %d, and not for its sums", (qty) => {
+		const faults = faultsOf({ items: [{ name: "Soup", qty, unitPrice: 500 }], total: 500 });
+
+		expect(Object.keys(faults)).toEqual(["items[0].qty"]);
+	});
+
 	test("is refused with a negative amount, which could mean either way", () => {
 		const faults = faultsOf(basketOf(900, { kind: "discount", amount: -500 }));
 

@@ -13,7 +13,7 @@ const CONVERSION = {
 	target: "draft-2020-12",
 	typeMode: "output",
 	// Tidying, and checks that JSON Schema has no words for. Any other stops the conversion.
-	ignoreActions: ["transform", "to_lower_case", "check", "partial_check", "raw_check"],
+	ignoreActions: ["transform", "to_lower_case", "check", "raw_check"],
 	// JSON Schema counts a length in code points too.
 	overrideAction: ({ valibotAction: { type, requirement }, jsonSchema }) =>
 		type === "max_code_points" ? { ...jsonSchema, maxLength: requirement } : undefined,
