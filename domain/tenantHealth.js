@@ -1,4 +1,6 @@
 // How a restaurant is doing, as someone who looks after many of them needs to know it.
+import { timeToCook } from "./orders/promise.js";
+import { openSince } from "./settings/hours.js";
 import { gapBetween, MINUTE } from "./time.js";
 
 // Polls are recorded twice a minute, and a short loss of Wi-Fi is no news.
@@ -12,6 +14,14 @@ export function isWatched({ lastSeenAt }, now) {
 
 export function failedTicketCount({ tickets }) {
 	return tickets.filter(({ state }) => state === "failed").length;
+}
+
+/** When a new order that rings began to. One for later was quiet while the restaurant was closed. */
+export function ringingSince(order, { tenant, hours }, now) {
+	const placedAt = Date.parse(order.createdAt);
+	if (!order.requestedFor) return placedAt;
+	const openedAt = openSince(hours, { start: placedAt, end: now }, tenant.timezone);
+	return Math.min(openedAt, timeToCook(order, tenant, placedAt));
 }
 
 // The worst first.

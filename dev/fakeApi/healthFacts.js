@@ -1,6 +1,5 @@
 // server/tenantHealth/queries.js, in memory.
 import { missedAt } from "@passbell/domain/orders/answering.js";
-import { oldestFirst } from "@passbell/domain/orders/board.js";
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { failedTicketCount } from "@passbell/domain/tenantHealth.js";
 import sumBy from "lodash/sumBy.js";
@@ -9,7 +8,7 @@ export function healthFactsIn({ settings: { days, specialDays }, orders }) {
 	const all = [...orders.values()];
 	return {
 		hours: { days, specialDays },
-		unanswered: all.filter(({ status }) => status === "new").sort(oldestFirst),
+		unanswered: all.filter(({ status }) => status === "new"),
 		missedTimes: all.filter(({ missed }) => missed).map((order) => Date.parse(missedAt(order))),
 		failedTickets: sumBy(all.filter(isOpen), failedTicketCount),
 	};

@@ -1,5 +1,5 @@
 // An interval is `{open, close}`. Times are "HH:MM", which sort as text, and "24:00" closes a day.
-import { addDays, wallClockAt, weekday } from "../time.js";
+import { addDays, instantAt, wallClockAt, weekday } from "../time.js";
 
 /**
  * @typedef {object} Hours
@@ -25,8 +25,17 @@ export function isOpenAt(hours, instant, timezone) {
 	return isOpenWhen(hours, wallClockAt(instant, timezone));
 }
 
-export function isOpenWhen(hours, { date, time }) {
-	return intervalsOn(date, hours).some(({ open, close }) => open <= time && time < close);
+export function isOpenWhen(hours, wallClock) {
+	return intervalAt(wallClock, hours) !== undefined;
+}
+
+/** From when in a span it was open without a break until the end. That is `end` if it was closed. */
+export function openSince(hours, { start, end }, timezone) {
+	if (end <= start) return start;
+	const justBefore = wallClockAt(end - 1, timezone);
+	const interval = intervalAt(justBefore, hours);
+	const opening = interval ? instantAt(justBefore.date, interval.open, timezone) : end;
+	return opening < end ? openSince(hours, { start, end: opening }, timezone) : end;
 }
 
 /** The `{date, time}` at which the next interval opens, or null if none does within a year. */
@@ -83,6 +92,10 @@ export function tidyClockTime(text) {
 
 export function isClockTime(text) {
 	return typeof text === "string" && CLOCK_TIME.test(text);
+}
+
+function intervalAt({ date, time }, hours) {
+	return intervalsOn(date, hours).find(({ open, close }) => open <= time && time < close);
 }
 
 function usualIntervals(day, days) {

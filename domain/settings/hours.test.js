@@ -1,7 +1,7 @@
 import { on, onDate } from "../../dev/testing/hoursFixtures.js";
 import { faultsIn } from "../../dev/testing/ruleFixtures.js";
 import { parse } from "../validation.js";
-import { isOpenAt, nextOpening, tidyClockTime, wholeWeek } from "./hours.js";
+import { isOpenAt, nextOpening, openSince, tidyClockTime, wholeWeek } from "./hours.js";
 import { openingHoursSchema } from "./schemas.js";
 
 const monday = (...spans) => ({ days: [on(1, ...spans)] });
@@ -26,6 +26,26 @@ test.each([
 	const hours = { days: [on(5, "18:00–22:00", "12:00–14:00")], specialDays: [] };
 
 	expect(nextOpening(hours, `2026-06-05T${time}+02:00`, "Europe/Paris")).toEqual(opening);
+});
+
+test.each([
+	["Sat 09:00", "Sat 17:00", "Sat 17:00"],
+	["Sat 09:00", "Sat 19:00", "Sat 18:00"],
+	["Sat 09:00", "Sun 00:30", "Sat 18:00"],
+	["Sat 20:00", "Sun 00:30", "Sat 20:00"],
+])("open Saturday 18:00–01:00, from %s to %s it is open since %s", (start, end, since) => {
+	const hours = { days: [on(6, "18:00–24:00"), on(0, "00:00–01:00")], specialDays: [] };
+	const at = (time) =>
+		Date.parse(`${time.replace("Sat ", "2026-06-06T").replace("Sun ", "2026-06-07T")}+02:00`);
+
+	expect(openSince(hours, { start: at(start), end: at(end) }, "Europe/Paris")).toBe(at(since));
+});
+
+test("an opening time that the clocks skip is never in the future", () => {
+	const hours = { days: [on(0, "02:30–06:00")], specialDays: [] };
+	const end = Date.parse("2026-03-29T03:10+02:00");
+
+	expect(openSince(hours, { start: 0, end }, "Europe/Paris")).toBe(end);
 });
 
 describe("open on Friday evenings, with a special day", () => {

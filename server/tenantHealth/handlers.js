@@ -1,6 +1,7 @@
 import { businessDayAt, dayRuleOf } from "@passbell/domain/businessDay.js";
 import { reasonToRefuse } from "@passbell/domain/ordering.js";
 import { quietOrders } from "@passbell/domain/orders/later.js";
+import { ringingSince } from "@passbell/domain/tenantHealth.js";
 import { HOUR, toIso, wallClockAt } from "@passbell/domain/time.js";
 
 // On the night when the clocks go back.
@@ -37,15 +38,17 @@ function localTimesAt(now) {
 function healthOf(restaurant, { now, wallClock, today }) {
 	const { tenant, watchedAt, unanswered, missedTimes, failedTickets } = restaurant;
 	const quiet = new Set(quietOrders(unanswered, restaurant, now));
-	const waiting = unanswered.filter((order) => !quiet.has(order));
+	const waitingTimes = unanswered
+		.filter((order) => !quiet.has(order))
+		.map((order) => ringingSince(order, restaurant, now));
 	return {
 		id: tenant.id,
 		name: tenant.name,
 		timezone: tenant.timezone,
 		reason: reasonToRefuse(restaurant, now, wallClock),
 		lastSeenAt: watchedAt,
-		waiting: waiting.length,
-		oldestWaitingAt: waiting.length > 0 ? toIso(waiting[0].createdAt) : null,
+		waiting: waitingTimes.length,
+		oldestWaitingAt: waitingTimes.length > 0 ? toIso(Math.min(...waitingTimes)) : null,
 		missedToday: missedTimes.filter((time) => time >= today.start).length,
 		failedTickets,
 	};

@@ -5,7 +5,7 @@ const HEALTH = `
 		(
 			SELECT coalesce(json_agg(unanswered), '[]') FROM (
 				SELECT 'new' AS status, created_at AS "createdAt", requested_for AS "requestedFor"
-				FROM orders WHERE tenant_id = tenants.id AND status = 'new' ORDER BY created_at
+				FROM orders WHERE tenant_id = tenants.id AND status = 'new'
 			) AS unanswered
 		) AS unanswered,
 		ARRAY(SELECT missed_at FROM orders WHERE tenant_id = tenants.id AND missed_at >= $2) AS missed,
@@ -18,7 +18,7 @@ const HEALTH = `
 
 /**
  * The restaurants that a user can work in, by name. Each also has its `hours`, its `unanswered`
- * orders (the oldest first, and only their times), its `missedTimes` and its `failedTickets`.
+ * orders (only their times), its `missedTimes` and its `failedTickets`.
  */
 export async function healthFactsFor(db, { userId, missedSince, now }) {
 	const rows = await db.query(HEALTH, [userId, new Date(missedSince)]);

@@ -120,6 +120,18 @@ describe("waiting", () => {
 
 		expect(await health()).toMatchObject({ waiting: 1 });
 	});
+
+	test.each([
+		["19:00", "17:00"],
+		["17:10", "16:50"],
+	])("an order for %s has waited since %s, when it began to ring", async (wanted, since) => {
+		await openEveningsOnly();
+		await restaurant.placeOrder({ requestedFor: londonTime(wanted) });
+
+		await server.clock.set(londonTime("17:01"));
+
+		expect(await health()).toMatchObject({ oldestWaitingAt: londonTime(since) });
+	});
 });
 
 describe("a missed order", () => {

@@ -37,7 +37,7 @@ export const tenantHealthShape = v.object({
 	reason: refusingReasonShape,
 	lastSeenAt: described(v.nullable(instant), "When a tablet last watched, to within 30 seconds"),
 	waiting: described(integer, "The orders in New, less those for later that don't ring yet"),
-	oldestWaitingAt: described(v.nullable(instant), "When the first of those was placed"),
+	oldestWaitingAt: described(v.nullable(instant), "When the first of those began to ring"),
 	missedToday: described(integer, "Orders rejected as unanswered in the restaurant's own day"),
 	failedTickets: described(integer, "Tickets of open orders that failed and were not reprinted"),
 });
