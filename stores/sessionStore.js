@@ -98,6 +98,14 @@ export function createSessionStore({ device, queryClient }) {
 		update(news).catch((error) => log.warn("Connection not saved", error));
 	}
 
+	/** Behind a proxy that is set up wrongly every call is forbidden, so a refusal alone is no proof. */
+	async function leaveTenantIfLost() {
+		const { id, name } = store.getState().tenant;
+		const { tenants } = await requestFor()("listTenants");
+		if (id !== store.getState().tenantId || tenants.some((tenant) => tenant.id === id)) return;
+		await update({ ...NO_TENANT, lostTenantName: name });
+	}
+
 	return {
 		...store,
 		expire,
@@ -126,7 +134,7 @@ export function createSessionStore({ device, queryClient }) {
 			});
 			watch.on("failure", ({ code }) => {
 				if (!TENANT_LOST.includes(code)) return;
-				takeNews({ ...NO_TENANT, lostTenantName: store.getState().tenant.name });
+				leaveTenantIfLost().catch((error) => log.warn("Refused tenant not left", error));
 			});
 		},
 

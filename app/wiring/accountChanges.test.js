@@ -87,6 +87,15 @@ test("the switch goes within a poll when only one restaurant is left", async () 
 	expect(sessionOf(rig).canSwitchTenant).toBe(false);
 });
 
+test("a tablet keeps its restaurant while a proxy gets every call forbidden", async () => {
+	const rig = await signedInTablet();
+
+	rig.network.answerAllWith(403, { error: { code: "forbidden", message: "HTTPS required" } });
+	await rig.pass(MINUTE);
+
+	expect(sessionOf(rig).tenantId).toBe(rig.restaurant.id);
+});
+
 describe("a tablet that loses the restaurant that is open", () => {
 	async function runningOneOfTwo() {
 		const venue = await aVenue();
