@@ -4,7 +4,7 @@ import { itemIndexesFor, itemIndexesLeft, stationOf } from "../printing/stations
 import { notFound } from "../refusal.js";
 import { MINUTE, toIso } from "../time.js";
 import { papersOf, paperSomewhere } from "./papers.js";
-import { cancellationSlipsFor } from "./slips.js";
+import { awaitsSlip, cancellationSlipsFor } from "./slips.js";
 
 /**
  * The server's record that one station is owed one piece of paper for an order.
@@ -59,6 +59,17 @@ export function withTicketsClosed(order, now) {
 /** For an order that has just been changed or called off. */
 export function withSlipsDue(order, now) {
 	return withSlipsFor(papersOf(order), order, now);
+}
+
+/**
+ * A refund or an erasure can bring an old order back to the tablets, with a slip that is no longer
+ * wanted. Any other order is returned as it was passed in.
+ */
+export function withOldSlipsWithdrawn(order, todayStart) {
+	const canBeClaimed = ({ kind, state }) =>
+		kind === "cancellation" && ["due", "claimed"].includes(state);
+	if (!order.tickets.some(canBeClaimed) || awaitsSlip(order, todayStart)) return order;
+	return { ...order, tickets: order.tickets.map(withdrawnIfUnprinted) };
 }
 
 export function withdrawnIfUnprinted(ticket) {

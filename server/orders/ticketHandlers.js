@@ -1,15 +1,18 @@
+import { businessDayAt } from "@passbell/domain/businessDay.js";
 import {
 	claimTicket,
 	orderIdOfTicket,
 	recordOutcome,
 	recordPapers,
+	withOldSlipsWithdrawn,
 } from "@passbell/domain/orders/tickets.js";
 import { saveIfChanged } from "../api/saveIfChanged.js";
 
 export const ticketHandlers = {
-	async claimTicket({ id, body }, { stored, now }) {
+	async claimTicket({ id, body }, { stored, tenant, now }) {
 		const order = await stored.orders.find(orderIdOfTicket(id));
-		const claim = claimTicket(order, id, body, now);
+		const current = withOldSlipsWithdrawn(order, businessDayAt(now, tenant).start);
+		const claim = claimTicket(current, id, body, now);
 		return { ...claim, order: await saveIfChanged(stored.orders, order, claim.order) };
 	},
 

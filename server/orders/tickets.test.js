@@ -93,6 +93,18 @@ test("a fresh load has yesterday's order until its slip has printed", async () =
 	expect(await loadBoard()).toEqual([]);
 });
 
+test.each([
+	["yesterday", "2026-06-06T23:59+01:00", "claimed"],
+	["before yesterday", "2026-06-07T00:01+01:00", "withdrawn"],
+])("a slip from %s, asked for at %s, is %s", async (_day, now, state) => {
+	const slip = await aSlipForTheBar();
+	await server.clock.set(now);
+
+	const { order } = await claim(slip, { deviceId: "A" });
+
+	expect(order.tickets.at(-1).state).toBe(state);
+});
+
 describe("categories", () => {
 	const items = ["Grill", " Drinks "].map((category) => ({
 		name: "Dish",
