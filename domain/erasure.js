@@ -13,10 +13,15 @@ const REASON_FIELDS = ["rejectReason", "cancelReason"];
 const LABEL_FIELDS = ["customerName", "name", "label", "tableLabel", "reference", "modifiers"];
 // A draft's label is often a name, and it becomes the order's table label.
 const CLEARED_FIELDS = [...PHONE_FIELDS, ...NOTE_FIELDS, "tableLabel"];
+// These are kept, but a storefront may have put a name in them.
+const FIELDS_WITH_NAMES = ["reference", "modifiers", "label"];
 const TYPED_FIELDS = [...NOTE_FIELDS, ...REASON_FIELDS, ...LABEL_FIELDS];
 
 // A field may hold two numbers, or words such as "ext. 2" or "after 6".
 const NOT_PART_OF_A_PHONE = /[\p{L},;/]+/u;
+const WORD = /[\p{L}\p{M}\d]+/gu;
+// By itself, a shorter part of a name, such as "de", would be found in codes.
+const MIN_NAME_LETTERS = 3;
 // Western, Arabic, Persian and full-width digits: those that phones.js reads.
 const ZEROS = [0x30, 0x660, 0x6f0, 0xff10];
 
@@ -39,10 +44,20 @@ export function belongsTo(phone, document) {
 	return textsIn(document).some(([field, text]) => PHONE_FIELDS.includes(field) && isTheirs(text));
 }
 
-/** Amounts, dishes, times and what staff did all stay. */
-export function withoutCustomer(document) {
+/** Empty for a draft that has none. */
+export function customerNameIn(document) {
+	return document.customerName ?? document.name ?? "";
+}
+
+/**
+ * Amounts, dishes, times and what staff did all stay.
+ * @param {string[]} otherNames what the customer is called in their other documents
+ */
+export function withoutCustomer(document, otherNames = []) {
+	const names = [customerNameIn(document), ...otherNames];
 	const blanked = mapTexts(document, (text, field) => {
 		if (CLEARED_FIELDS.includes(field)) return null;
+		if (FIELDS_WITH_NAMES.includes(field)) return names.reduce(withoutName, text);
 		return field === "customerName" || REASON_FIELDS.includes(field) ? ERASED : text;
 	});
 	const isReservation = "partySize" in document;
@@ -56,6 +71,20 @@ export function withoutMentionsOf(phone, document) {
 	return mapTexts(document, (text, field) =>
 		TYPED_FIELDS.includes(field) ? text.replace(mention, ERASED) : text,
 	);
+}
+
+/** Also those of the lines that a change took off the order. */
+export function modifiersIn(document) {
+	return textsIn(document).flatMap(([field, text]) => (field === "modifiers" ? text : []));
+}
+
+/** Whole words only, except in scripts with no capitals, which may have no spaces either. */
+function withoutName(text, name) {
+	const words = name.match(WORD);
+	if (!words) return text;
+	const longWords = words.filter((word) => word.length >= MIN_NAME_LETTERS);
+	const spellings = [words.join("\\P{L}{0,3}"), ...longWords].join("|");
+	return text.replace(new RegExp(`(?<!\\p{LC})(?:${spellings})(?!\\p{LC})`, "giu"), ERASED);
 }
 
 /** `[field, text]` for each text at any depth. */

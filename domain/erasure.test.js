@@ -59,6 +59,17 @@ test("an order keeps all but its customer's details", () => {
 	expect(withoutCustomer(personal)).toEqual({ ...order, customerName: "Erased" });
 });
 
+test.each([
+	["Ana de Souza", "Ana de Souza’s cake", "Erased’s cake"],
+	["Ana de Souza", "For mrs SOUZA", "For mrs Erased"],
+	["Ana de Souza", "Banana dulce de leche", "Banana dulce de leche"],
+	["王明", "写上王明生日快乐", "写上Erased生日快乐"],
+	["Li (Na)", "For Li Na", "For Erased"],
+	["(:", "No onion", "No onion"],
+])("for %s, the modifier %j becomes %j", (name, modifier, kept) => {
+	expect(withoutCustomer({ modifiers: [modifier] }, [name])).toEqual({ modifiers: [kept] });
+});
+
 test("a recorded change loses the table label, which may have been a name", () => {
 	const changedFrom = (tableLabel) => ({ timeline: [{ change: { before: { tableLabel } } }] });
 

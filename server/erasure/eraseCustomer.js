@@ -2,8 +2,10 @@ import { isDeepStrictEqual } from "node:util";
 import {
 	belongsTo,
 	coreDigits,
+	customerNameIn,
 	digitsPattern,
 	MIN_PHONE_DIGITS,
+	modifiersIn,
 	withoutCustomer,
 	withoutMentionsOf,
 } from "@passbell/domain/erasure.js";
@@ -18,7 +20,7 @@ import {
 	copiesMatching,
 	COPY_TABLES,
 	documentsMatching,
-	forgetDishesMatching,
+	forgetDishes,
 	replaceCopy,
 } from "./queries.js";
 
@@ -41,10 +43,10 @@ export async function eraseCustomer(db, id, details) {
 	// However a phone number is spelt, it ends in the same way.
 	const search = { tenantId, pattern: digitsPattern(coreDigits(phone).slice(-MIN_PHONE_DIGITS)) };
 
-	const { candidates, ownIds } = await findCandidates({ db, storage, search, phone });
+	const { candidates, ownIds, names } = await findCandidates({ db, storage, search, phone });
 	const isOwn = (document) => ownIds.has(document.id) || belongsTo(phone, document);
 	const erased = (document) =>
-		withoutMentionsOf(phone, isOwn(document) ? withoutCustomer(document) : document);
+		withoutMentionsOf(phone, isOwn(document) ? withoutCustomer(document, names) : document);
 	const needsErasing = (document) => !isDeepStrictEqual(erased(document), document);
 	assertNoneOpen(candidates.orders.filter(needsErasing));
 
@@ -58,13 +60,17 @@ export async function eraseCustomer(db, id, details) {
 		return documents.length;
 	}
 
+	// First, as only the orders can say which modifiers held a name.
+	const keptModifiers = new Set(modifiersIn(candidates.orders.map(erased)));
+	const modifiers = modifiersIn(candidates.orders).filter((text) => !keptModifiers.has(text));
+	await forgetDishes(db, { ...search, modifiers });
+
 	const counts = {
 		drafts: await eraseIn("drafts", (draft) => (isOwn(draft) ? closed(draft) : draft)),
 		orders: await eraseIn("orders", (order) => ({ ...order, version: order.version + 1 })),
 		reservations: await eraseIn("reservations"),
 	};
 	await eraseCopies(db, { ...search, ids: [...ownIds] }, erased);
-	await forgetDishesMatching(db, search);
 	await clearStoredWarnings(db, tenantId);
 	return counts;
 }
@@ -88,7 +94,8 @@ async function findCandidates({ db, storage, search, phone }) {
 			candidates.drafts.push(await stored.drafts.find(draftId));
 	}
 	const ownIds = own.flatMap(({ id, orderId, draftId }) => [id, orderId, draftId]).filter(Boolean);
-	return { candidates, ownIds: new Set(ownIds) };
+	const names = [...new Set(own.map(customerNameIn))];
+	return { candidates, ownIds: new Set(ownIds), names };
 }
 
 function assertNoneOpen(orders) {

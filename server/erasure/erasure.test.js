@@ -100,8 +100,23 @@ describe("no table holds the customer's details", () => {
 		},
 	);
 
-	test("when they typed the phone as a modifier, which the list of dishes keeps", async () => {
-		await aFinishedOrder({ items: [{ ...ITEMS[0], modifiers: ["Ring 07700 900123"] }] });
+	test.each(["Ring 07700 900123", "Write OTTOLINE on it"])(
+		"when they typed %j as a modifier, which the list of dishes keeps",
+		async (modifier) => {
+			await aFinishedOrder({ items: [{ ...ITEMS[0], modifiers: [modifier] }] });
+
+			await erase();
+
+			expect(await traces()).toEqual([]);
+		},
+	);
+
+	test.each([
+		["a reference", { reference: "WEB-VANCE-1001" }],
+		["a discount", { adjustments: [{ kind: "discount", label: "Ottoline10", amount: 100 }] }],
+	])("when the storefront named them in %s, on a draft that had no name", async (_in, fields) => {
+		const draft = await restaurant.placeDraft({ ...fields, customerName: null });
+		await aFinishedOrder({ ...fields, draftId: draft.id });
 
 		await erase();
 

@@ -29,8 +29,11 @@ export async function replaceCopy(db, { table, key, column }, { tenantId, ...row
 }
 
 /** Some storefronts let customers type their own modifiers. */
-export async function forgetDishesMatching(db, { tenantId, pattern }) {
-	await db.query("DELETE FROM dishes WHERE tenant_id = $1 AND name ~ $2", [tenantId, pattern]);
+export async function forgetDishes(db, { tenantId, pattern, modifiers }) {
+	await db.query(
+		"DELETE FROM dishes WHERE tenant_id = $1 AND (name ~ $2 OR is_modifier AND name = ANY ($3))",
+		[tenantId, pattern, modifiers],
+	);
 }
 
 /** The reply to a double booking names the other party. */
