@@ -1,5 +1,6 @@
 import { createThrowAwayDatabase } from "../dev/database.js";
 import { dataOf, eventually, outcomeOf, outcomesOf, signedIn } from "../dev/testing/apiChecks.js";
+import { setReadOnly } from "../dev/testing/readOnly.js";
 import { anOrderRequest, withKey } from "../dev/testing/requests.js";
 import { apiClient } from "../dev/testing/serverNetwork.js";
 import { startServerProcess } from "../dev/testing/serverProcess.js";
@@ -29,16 +30,9 @@ describe("with a database that is read-only", () => {
 
 	const health = () => outcomeOf(apiClient(server).get("/health"));
 
-	function setReadOnly(isOn) {
-		const change = `ALTER DATABASE ${database.name} SET default_transaction_read_only = ${isOn}`;
-		return withConnection(database.url, (client) =>
-			client.query(`BEGIN READ WRITE; ${change}; COMMIT`),
-		);
-	}
-
 	beforeEach(async () => {
 		await migrate(database.url);
-		await setReadOnly(true);
+		await setReadOnly(database, true);
 		server = await aServer();
 	});
 
@@ -49,7 +43,7 @@ describe("with a database that is read-only", () => {
 	test("health returns without a restart once it takes writes", async () => {
 		await health();
 
-		await setReadOnly(false);
+		await setReadOnly(database, false);
 
 		await eventually(async () => expect(await health()).toBe("ok"));
 	});

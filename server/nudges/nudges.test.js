@@ -211,6 +211,28 @@ test("a revoked member's socket doesn't hear of even the very next change", asyn
 	expect(onNudge).not.toHaveBeenCalled();
 });
 
+test("a member who is revoked while their socket is being admitted hears of no order", async () => {
+	const age = "UPDATE logins SET expires_at = now() + interval '1 day' WHERE token_hash = $1";
+	const waiting =
+		"SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+	let admission;
+	await withConnection(server.databaseUrl, async (holder) => {
+		// Having checked a login that is this old, admission waits for its row, to extend it.
+		await holder.query(age, [sha256(auth.token)]);
+		await holder.query("BEGIN; SELECT FROM logins FOR UPDATE");
+		admission = connect();
+		await eventually(async () => expect(await server.ask("query", waiting)).toHaveLength(1));
+		await server.ask("query", "DELETE FROM memberships WHERE tenant_id = $1", [restaurant.id]);
+	});
+	const onNudge = jest.fn();
+	const dropped = nextEvent((await admission).on("changed", onNudge), "disconnect");
+
+	await restaurant.placeOrder();
+	await dropped;
+
+	expect(onNudge).not.toHaveBeenCalled();
+});
+
 test.each([
 	["whose admin login is turned off", () => server.ask("setAdminLogin", restaurant.id, false)],
 	[

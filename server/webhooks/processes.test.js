@@ -3,6 +3,7 @@ import { DAY } from "@passbell/domain/time.js";
 import { createThrowAwayDatabase } from "../../dev/database.js";
 import { eventually, times } from "../../dev/testing/apiChecks.js";
 import { openDatabaseLink } from "../../dev/testing/faultyLink.js";
+import { setReadOnly } from "../../dev/testing/readOnly.js";
 import { aPlacedOrder, NOW } from "../../dev/testing/ruleFixtures.js";
 import { startServerProcess } from "../../dev/testing/serverProcess.js";
 import { setUpReceivers, untilCalled, untilDelivered } from "../../dev/testing/testWebhooks.js";
@@ -121,6 +122,20 @@ test("retries go on after the database has been away", async () => {
 	link.restore();
 
 	await untilDelivered(server, restaurant).finally(link.close);
+});
+
+test("an event that waits in a read-only database is delivered once that takes writes", async () => {
+	const stopped = await aServer();
+	const { restaurant, receiver } = await aDeliveryUnderWay(stopped);
+	await stopped.ask("close");
+	await setReadOnly(database, true);
+	const server = await aServer();
+	await eventually(async () => expect(await server.ask("log")).toContain("Webhooks held up"));
+
+	await setReadOnly(database, false);
+
+	await untilDelivered(server, restaurant);
+	expect(receiver.calls.length).toBeGreaterThan(1);
 });
 
 test("an event is tried for more than a day before the queue gives up", async () => {
