@@ -7,11 +7,13 @@ import { statusLabel } from "../../constants/orderLabels.js";
 import { useMoney, useServerTime, useWorkspace } from "../../hooks/useWorkspace.js";
 
 /** Money to collect or to give back, or null. */
-export function useDueLook({ amountDue }) {
+export function useDueLook({ amountDue, total }) {
 	const money = useMoney();
 
 	if (amountDue > 0) {
-		return { label: `Collect ${money(amountDue)}`, shortLabel: "Collect", tone: "brand" };
+		// Without its amount, staff would collect the total at the card's foot.
+		const shortLabel = amountDue === total ? "Collect" : undefined;
+		return { label: `Collect ${money(amountDue)}`, shortLabel, tone: "brand" };
 	}
 	if (amountDue < 0) return { label: "Refund due", icon: "return-up-back", tone: "danger" };
 	return null;

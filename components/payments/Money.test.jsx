@@ -1,7 +1,7 @@
 import { DAY, SECOND } from "@passbell/domain/time.js";
 import { screen } from "@testing-library/react-native";
 import { walk } from "../../dev/testing/apiChecks.js";
-import { changeElsewhere, COLA } from "../../dev/testing/changes.js";
+import { changeElsewhere, changeOnline, COLA } from "../../dev/testing/changes.js";
 import { lane, openApp, openTab, pick, tap } from "../../dev/testing/testApp.jsx";
 import { openBoardWith, openDetailOf } from "../../dev/testing/testOrders.js";
 import { aVenue } from "../../dev/testing/testTablet.js";
@@ -29,6 +29,16 @@ test("an unpaid pickup's card says what to collect, and Collected takes the paym
 	await tap("Mark paid and collected");
 
 	expect(await saved()).toMatchObject({ status: "collected", paidMethod: "cash" });
+});
+
+test("a crowded card keeps the amount to collect when it is not the total", async () => {
+	const crowded = { paymentStatus: "paid", allergyNote: "Nuts", note: "Ring twice" };
+	const { restaurant, order, clock } = await openBoardWith(crowded, ["accepted"]);
+
+	await changeOnline(restaurant, order, { items: [...order.items, COLA] });
+	await clock.advance(SECOND);
+
+	expect(lane("Accepted").getByText("Collect £4.50")).toBeVisible();
 });
 
 test("Mark paid warns when the amount changes while it is open", async () => {
