@@ -36,9 +36,8 @@ export default function MethodDialog({
 		close();
 	});
 
-	const repricing =
-		order.amountDue !== dueAtFirst &&
-		`The amount has changed. It was ${money(Math.abs(dueAtFirst))}.`;
+	const [was, is] = [dueAtFirst, order.amountDue].map((due) => money(Math.abs(due)));
+	const repricing = was !== is && `The amount due has changed from ${was} to ${is}.`;
 
 	const allActions = (
 		<>

@@ -47,7 +47,9 @@ test("Mark paid warns when the amount changes while it is open", async () => {
 
 	await changeElsewhere(restaurant, order, { items: [...order.items, COLA] });
 
-	expect(await screen.findByText("The amount has changed. It was £19.00.")).toBeVisible();
+	expect(
+		await screen.findByText("The amount due has changed from £19.00 to £23.50."),
+	).toBeVisible();
 });
 
 test("Mark refunded shows the chosen method's part of an order that was paid in two ways", async () => {
