@@ -6,6 +6,8 @@ export const ERASED = "Erased";
 
 /** With fewer, a number would be found in addresses and references. */
 export const MIN_PHONE_DIGITS = 6;
+// With fewer, a number may be the end of somebody else's.
+const MIN_UNMISTAKABLE_DIGITS = 9;
 
 const PHONE_FIELDS = ["customerPhone", "phone"];
 const NOTE_FIELDS = ["address", "note", "allergyNote"];
@@ -18,7 +20,7 @@ const FIELDS_WITH_NAMES = ["reference", "modifiers", "label"];
 const TYPED_FIELDS = [...NOTE_FIELDS, ...REASON_FIELDS, ...LABEL_FIELDS];
 
 // A field may hold two numbers, or words such as "ext. 2" or "after 6".
-const NOT_PART_OF_A_PHONE = /[\p{L},;/]+/u;
+const NOT_PART_OF_A_PHONE = /[\p{L},;/]+|(?=\+)/u;
 const WORD = /[\p{L}\p{M}\d]+/gu;
 // By itself, a shorter part of a name, such as "de", would be found in codes.
 const MIN_NAME_LETTERS = 3;
@@ -40,8 +42,17 @@ export function digitsPattern(digits) {
 /** Whether this is, or once was, the phone of the document's customer. */
 export function belongsTo(phone, document) {
 	const isTheirs = (text) =>
-		[text, ...text.split(NOT_PART_OF_A_PHONE)].some((part) => isSamePhone(part, phone));
+		[text, ...text.split(NOT_PART_OF_A_PHONE)].some(
+			(part) => isSamePhone(part, phone) || holdsNationalNumber(part, phone),
+		);
 	return textsIn(document).some(([field, text]) => PHONE_FIELDS.includes(field) && isTheirs(text));
+}
+
+/** With or without its leading 0, and whatever stands beside it, unless that is a country code. */
+function holdsNationalNumber(text, phone) {
+	const digits = coreDigits(phone);
+	if (digits.length < MIN_UNMISTAKABLE_DIGITS || text.includes("+")) return false;
+	return new RegExp(`(?<!\\d)0*${digitsPattern(digits)}(?!\\d)`).test(text);
 }
 
 /** Empty for a draft that has none. */

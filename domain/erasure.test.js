@@ -14,6 +14,9 @@ test.each([
 	"０７７００ ９００１２３",
 	"07700 900123 ext. 2",
 	"020 7946 0000 or 07700 900123",
+	"020 7946 0000 - 07700 900123",
+	"+44 20 7946 0000 +44 7700 900123",
+	"07700 900123 #2",
 ])("an order with the phone %j is the customer's", (customerPhone) => {
 	expect(belongsTo(PHONE, { customerPhone })).toBe(true);
 });
@@ -24,6 +27,14 @@ test.each(["07700 900124", "01632 900123", "+91 77009 00123", "none", null])(
 		expect(belongsTo(PHONE, { customerPhone })).toBe(false);
 	},
 );
+
+test("a phone that lost its leading 0 is the customer's, even with no country given", () => {
+	expect(belongsTo("07700 900123", { customerPhone: "7700900123" })).toBe(true);
+});
+
+test("a short number doesn't claim the longer ones that end in it", () => {
+	expect(belongsTo("900123", { customerPhone: "07700 900123" })).toBe(false);
+});
 
 test("a note that names the phone doesn't make an order the customer's", () => {
 	expect(belongsTo(PHONE, { customerPhone: null, note: `Ring ${PHONE}` })).toBe(false);
