@@ -9,7 +9,7 @@ import {
 import { isLeftOver, unpaidFirst } from "@passbell/domain/orders/finishing.js";
 import { punctuality } from "@passbell/domain/orders/promise.js";
 import { formatStopwatch, startOfMinute } from "@passbell/domain/time.js";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { newOrders, ordersInLanes, shownStatus } from "../stores/ordersStore.js";
@@ -108,7 +108,8 @@ export function useLeftOverIds() {
 /** Null until the server has answered, as the cache lacks the finished orders. */
 export function useAveragePrepMinutes() {
 	const todayStart = useBusinessDay().start;
-	const byId = useOrders((state) => (state.source === "server" ? state.byId : null));
+	// It reads all the day's orders, so a card that has moved is drawn first.
+	const byId = useDeferredValue(useOrders((state) => (state.source === "server" ? state.byId : null)));
 	return useMemo(
 		() => byId && averagePrepMinutes([...byId.values()], todayStart),
 		[byId, todayStart],

@@ -1,6 +1,6 @@
 import { businessDayAt, businessDayOn } from "@passbell/domain/businessDay.js";
 import { moneyFormatter } from "@passbell/domain/money.js";
-import { formatDate, localDate, localTime } from "@passbell/domain/time.js";
+import { formatDate, localDate, localTime, MINUTE } from "@passbell/domain/time.js";
 import { createContext, use, useMemo } from "react";
 import { useStore } from "zustand";
 
@@ -32,16 +32,23 @@ export function useServerTime(select) {
 	return useStore(useWorkspace().serverClock, ({ shownTime }) => select(shownTime));
 }
 
+/** Days turn over on a quarter-hour in every zone, and are too slow to work out each second. */
+function useQuarterHour() {
+	return useServerTime((now) => now - (now % (15 * MINUTE)));
+}
+
 /** The restaurant's calendar date, which turns over at its own midnight. */
 export function useToday() {
 	const timezone = useTimezone();
-	return useServerTime((now) => localDate(now, timezone));
+	const now = useQuarterHour();
+	return useMemo(() => localDate(now, timezone), [now, timezone]);
 }
 
 /** The `{date, start, end}` of the day that orders and money now count on. */
 export function useBusinessDay() {
 	const tenant = useTenant((whole) => whole);
-	const date = useServerTime((now) => businessDayAt(now, tenant).date);
+	const now = useQuarterHour();
+	const date = useMemo(() => businessDayAt(now, tenant).date, [now, tenant]);
 	return useMemo(() => businessDayOn(date, tenant), [date, tenant]);
 }
 
