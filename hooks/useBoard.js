@@ -109,7 +109,9 @@ export function useLeftOverIds() {
 export function useAveragePrepMinutes() {
 	const todayStart = useBusinessDay().start;
 	// It reads all the day's orders, so a card that has moved is drawn first.
-	const byId = useDeferredValue(useOrders((state) => (state.source === "server" ? state.byId : null)));
+	const byId = useDeferredValue(
+		useOrders((state) => (state.source === "server" ? state.byId : null)),
+	);
 	return useMemo(
 		() => byId && averagePrepMinutes([...byId.values()], todayStart),
 		[byId, todayStart],
