@@ -1,3 +1,4 @@
+import { mayBeCookingAlready } from "../changes/newTickets.js";
 import { correctionsFor, slipsAhead } from "../changes/slips.js";
 import { isReceiptRule } from "../printing/layouts.js";
 import { itemIndexesFor, itemIndexesLeft, stationOf } from "../printing/stations.js";
@@ -145,12 +146,9 @@ function isHeldBy(deviceId, { state, claimedBy }) {
 	return state === "claimed" && claimedBy[claimedBy.length - 1] === deviceId;
 }
 
-/** A ticket that was recalled counts too, as the kitchen may have begun on it. */
 function hasPaper(ticket, order) {
-	const isForerunner = (other) =>
-		other.isRecalled && other.kind === ticket.kind && stationOf(other) === stationOf(ticket);
-	const ids = [ticket, ...order.tickets.filter(isForerunner)].map(({ id }) => id);
-	return papersOf(order).some(({ ticketId }) => ids.includes(ticketId));
+	if (ticket.kind === "order" && mayBeCookingAlready(stationOf(ticket), order)) return true;
+	return papersOf(order).some(({ ticketId }) => ticketId === ticket.id);
 }
 
 /** A tablet would print a kind that it doesn't know as an order, and a slip on the wrong printer. */

@@ -1,3 +1,4 @@
+import { hasEndedTicket, isOvertaken } from "../changes/newTickets.js";
 import { itemCount } from "../orders/board.js";
 import { isCalledOff } from "../orders/status.js";
 import { localTime } from "../time.js";
@@ -7,6 +8,15 @@ import { allergyBlocks, collectBlock, headingBlocks, itemBlocks } from "./kitche
 import { NO_RECEIPT_WORDS } from "./layouts.js";
 import { receiptBlocks } from "./receipt.js";
 import { placedBlocks, recipientBlocks, requestedBlocks } from "./sharedBlocks.js";
+
+const REPLACES = [
+	{ text: "REPLACES EARLIER TICKET", ...MARK },
+	{ text: "Make what is not made yet.", centred: true },
+];
+const OUT_OF_DATE = [
+	{ text: "OUT OF DATE", ...MARK, width: 2 },
+	{ text: "Go by the newest ticket.", ...STRONG, centred: true },
+];
 
 /**
  * An order's kitchen ticket or its receipt, with a paper for each copy.
@@ -47,8 +57,12 @@ export function ticketDocument({
 function kitchenBlocks({ order, tenant, station, items, change }) {
 	const foot = station && { text: station, lead: "Station: " };
 	if (isCalledOff(order)) return [...slipBlocks(order, items), foot];
-	if (change) return [...changeSlipBlocks(order, tenant, change), foot];
-	return [...orderBlocks(order, items, tenant), foot];
+	if (change) {
+		const head = isOvertaken(change, station, order) ? OUT_OF_DATE : [];
+		return [...head, ...changeSlipBlocks(order, tenant, change), foot];
+	}
+	const head = hasEndedTicket(station, order) ? REPLACES : [];
+	return [...head, ...orderBlocks(order, items, tenant), foot];
 }
 
 function orderBlocks(order, items, tenant) {

@@ -107,7 +107,7 @@ describe("a station that loses its last item", () => {
 		await change({ items: [BURGER, COLA] });
 
 		expect(kindsOn(bar)).toEqual(["order", "change", "order"]);
-		expect(lastOn(bar).marks).toEqual(["ALLERGY"]);
+		expect(lastOn(bar).marks).toEqual(["REPLACES EARLIER TICKET", "ALLERGY"]);
 	});
 });
 
@@ -129,6 +129,6 @@ test("an order that is put off is stopped, and its next ticket is marked", async
 	expect(ticketsOn(kitchen).map(({ marks }) => marks)).toEqual([
 		[],
 		["CHANGED", "DO NOT MAKE YET"],
-		["POSSIBLE DUPLICATE"],
+		["REPLACES EARLIER TICKET"],
 	]);
 });
