@@ -1,3 +1,4 @@
+import { countOn, howMade, linesByKind } from "@passbell/domain/changes/lines.js";
 import { TEXT_DETAILS } from "@passbell/domain/changes/record.js";
 import { formatDate, localDate, localTime } from "@passbell/domain/time.js";
 
@@ -12,10 +13,13 @@ export const DETAIL_LABELS = {
 /** A short phrase for each thing that a change altered, an allergy first. */
 export function changeWords({ lines, before, after }, { timezone, money }) {
 	const details = TEXT_DETAILS.filter((field) => field in after);
+	const { removed, altered, added } = linesByKind(lines);
 	return [
 		...details.map((field) => detailWords(DETAIL_LABELS[field], before[field], after[field])),
 		"requestedFor" in after && timeWords(after.requestedFor, timezone),
-		...lines.map(lineWords),
+		...removed.map((line) => `Removed ${lineWords(line)}`),
+		...altered.map((line) => `Altered ${lineWords(line.from)} to ${howMade(line) || "plain"}`),
+		...added.map((line) => `Added ${lineWords(line)}`),
 		"total" in after && `Total ${money(after.total)} (was ${money(before.total)})`,
 	].filter(Boolean);
 }
@@ -31,8 +35,7 @@ function timeWords(requestedFor, timezone) {
 	return `Wanted ${date} ${localTime(requestedFor, timezone)}`;
 }
 
-function lineWords({ name, modifiers, note, was, qty }) {
-	const extras = [...modifiers, note].filter(Boolean).join(", ");
-	const words = `${qty > was ? "Added" : "Removed"} ${Math.abs(qty - was)} × ${name}`;
-	return extras ? `${words} (${extras})` : words;
+function lineWords(line) {
+	const words = `${countOn(line)} × ${line.name}`;
+	return howMade(line) ? `${words} (${howMade(line)})` : words;
 }

@@ -1,7 +1,7 @@
 // What staff have entered is kept apart from the order, and laid over its latest copy. So another
 // tablet's change neither wipes it nor is undone by it.
 import { MAX_QUANTITY } from "../orders/schemas.js";
-import { lineKey } from "./record.js";
+import { lineKey } from "./lines.js";
 
 /**
  * @typedef {object} LineEdit

@@ -3,7 +3,7 @@ import { isWaitingForItsTime } from "../orders/later.js";
 import { isStanding, ticketFor, withdrawnIfUnprinted, withNewTickets } from "../orders/tickets.js";
 import { isReceiptRule } from "../printing/layouts.js";
 import { indexesOf, itemsOn, stationOf } from "../printing/stations.js";
-import { lineKey } from "./record.js";
+import { lineKey } from "./lines.js";
 
 /**
  * A dish that the order had stays on its tickets, whatever has become of the rules since. A new one

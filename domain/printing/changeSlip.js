@@ -1,3 +1,4 @@
+import { countOn, howMade, linesByKind } from "../changes/lines.js";
 import { changesOf, withDetailsAt } from "../changes/record.js";
 import { detailsOnSlip } from "../changes/slips.js";
 import { localTime } from "../time.js";
@@ -16,17 +17,18 @@ export function changeSlipBlocks(latest, tenant, { version, lineIndexes, isEmpti
 	const order = withDetailsAt(version, latest);
 	const change = changesOf(order).find((made) => made.version === version);
 	const lines = lineIndexes.map((index) => change.lines[index]);
-	const added = lines.filter(({ was, qty }) => qty > was);
-	const removed = lines.filter(({ was, qty }) => qty < was);
+	const { removed, altered, added } = linesByKind(lines);
+	const asksForFood = altered.length + added.length > 0;
 	const details = detailsOnSlip(change, order);
 
 	return [
 		{ text: "CHANGED", ...MARK, width: 3, height: 3 },
 		...headingBlocks(order),
 		"total" in change.after && collectBlock(change, tenant),
-		...(added.length > 0 && !details.includes("allergyNote") ? allergyBlocks(order) : []),
+		...(asksForFood && !details.includes("allergyNote") ? allergyBlocks(order) : []),
 		...details.flatMap((field) => detailBlocks(field, change, tenant)),
 		...lineBlocks("REMOVE", removed),
+		...lineBlocks("ALTER", altered),
 		...lineBlocks("ADD", added),
 		RULE,
 		isEmptied && { text: "Nothing is left on this ticket", ...STRONG },
@@ -39,11 +41,17 @@ function lineBlocks(heading, lines) {
 	return [
 		RULE,
 		{ text: heading, ...MARK, width: 2 },
-		...lines.flatMap(({ was, qty, ...dish }) => [
-			...itemBlocks({ ...dish, qty: Math.abs(qty - was) }),
-			{ text: qty === 0 ? "(none left)" : `(now ${qty} in all)`, lead: "    ", bold: true },
+		...lines.flatMap((line) => [
+			...itemBlocks({ ...line, qty: countOn(line) }),
+			line.from && { text: howMade(line.from) || "(plain)", lead: "    Was: " },
+			{ text: tallyOf(line), lead: "    ", bold: true },
 		]),
 	];
+}
+
+function tallyOf({ qty, inAll }) {
+	if (inAll > qty) return `(now ${qty} like this, ${inAll} in all)`;
+	return qty === 0 ? "(none left)" : `(now ${qty} in all)`;
 }
 
 function detailBlocks(field, change, { timezone }) {

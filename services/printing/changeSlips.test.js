@@ -9,6 +9,8 @@ import {
 } from "../../dev/testing/changes.js";
 import { addPrinter, aKitchen, anAcceptedOrder } from "../../dev/testing/testPrinting.js";
 
+const RARE_BURGER = { ...BURGER, qty: 1, modifiers: ["Rare"] };
+
 const kindsOn = (printer) => ticketsOn(printer).map(({ kind }) => kind);
 const lastOn = (printer) => ticketsOn(printer).at(-1);
 
@@ -54,6 +56,26 @@ test.each([
 	await change({ items: [{ ...BURGER, qty: 3 }, SALAD, COLA] });
 
 	expect(lastOn(kitchen).text).toMatch(words);
+});
+
+test("a line's new note alters its dishes, and neither removes nor adds any", async () => {
+	const { change, kitchen } = await aPrintedOrder();
+
+	await change({ items: [{ ...BURGER, note: "No bun" }, SALAD, COLA] });
+
+	expect(lastOn(kitchen).marks).toEqual(["CHANGED", "ALTER"]);
+	expect(lastOn(kitchen).text).toMatch(/2 x Burger\s+Note: No bun\s+Was: \(plain\)/);
+});
+
+test.each([
+	["removed", [RARE_BURGER, BURGER], [BURGER], "(now 0 like this, 2 in all)"],
+	["added", [BURGER], [RARE_BURGER, BURGER], "(now 1 like this, 3 in all)"],
+])("a line that is %s counts that dish's other lines too", async (_how, before, after, words) => {
+	const { change, kitchen } = await aPrintedOrder({ items: before });
+
+	await change({ items: after });
+
+	expect(lastOn(kitchen).text).toContain(words);
 });
 
 test.each([

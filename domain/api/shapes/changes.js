@@ -9,6 +9,7 @@ const lineShape = v.object({
 	category: textOrNull,
 	was: described(integer, "How many there were"),
 	qty: described(integer, "How many there are"),
+	inAll: described(integer, "How many of that dish there are, with any note or modifiers"),
 });
 
 const alteredFields = v.partial(
