@@ -48,7 +48,9 @@ export function createPrinterModel(model = "Epson TM-T20") {
 	}));
 	// Like a real printer, it still waits for the rest of a picture when the next connection comes.
 	const awaited = { length: 0 };
-	return { ...store, connect: (reply) => startSession(store, awaited, reply) };
+	const connect = (reply, { isOnNetwork = true } = {}) =>
+		startSession({ store, awaited, reply, isOnNetwork });
+	return { ...store, connect };
 }
 
 /**
@@ -57,7 +59,7 @@ export function createPrinterModel(model = "Epson TM-T20") {
  * Commands are listed by their first bytes, in hex. Each takes as many further bytes as it has
  * parameters, and may return `{length, take(data)}` to be given that many more.
  */
-function startSession(store, awaited, reply) {
+function startSession({ store, awaited, reply, isOnNetwork }) {
 	const model = MODELS[store.getState().model];
 	const mechanism = createMechanism(store, model, reply);
 	const { letter = mechanism.addLetter, ...commands } = model.commands(mechanism);
@@ -83,6 +85,8 @@ function startSession(store, awaited, reply) {
 		parameters = [];
 	}
 
+	// A Star's network card sends its status unasked.
+	if (isOnNetwork) mechanism.greet?.();
 	return {
 		receive(bytes) {
 			if (store.getState().isStalled) return;

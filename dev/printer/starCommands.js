@@ -54,8 +54,8 @@ export function starGraphicsCommands(mechanism) {
 	};
 }
 
-/** Also greets the connection with a status frame, as a Star's network card does. */
-function statusCommands({ getState, say, answer }) {
+function statusCommands(mechanism) {
+	const { getState, say, answer } = mechanism;
 	let jobCount = 0;
 
 	function frame() {
@@ -64,7 +64,7 @@ function statusCommands({ getState, say, answer }) {
 		return [0x23, 0x86, isCoverOpen ? 0x28 : 0, 0, 0, paper, 0, (jobCount % 8) * 2, 0, 0, 0];
 	}
 
-	say(frame());
+	mechanism.greet = () => say(frame());
 	return {
 		"1b 6": (_one) => answer(frame()),
 		"1b 1e 61": (_whenToReport) => {},

@@ -17,7 +17,7 @@ export function createPrintingFakes(clock) {
 	function open({ host }, { onData, onLost }) {
 		const printer = printerAt(host);
 		const connection = { openedAt: clock.now(), writes: [] };
-		const session = printer.connect(onData);
+		const session = printer.connect(onData, { isOnNetwork: host !== "bluetooth" });
 		printer.connections.push(connection);
 		return {
 			ready: new Promise((resolve) =>

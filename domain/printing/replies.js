@@ -103,3 +103,11 @@ export const STAR_QUESTIONS = {
 		statusIn: statusInFrame,
 	},
 };
+
+/**
+ * The question with Star's own before it, which other makes skip. A Star drops another language
+ * without a word, and only some greet a connection with their status.
+ */
+export function withStarProbe(question) {
+	return { ...question, bytes: [...STAR_QUESTIONS.condition.bytes, ...question.bytes] };
+}

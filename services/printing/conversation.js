@@ -1,6 +1,6 @@
 import { languageOf } from "@passbell/domain/printing/languages/index.js";
 import { expectedAbilities } from "@passbell/domain/printing/printers.js";
-import { isFromStar } from "@passbell/domain/printing/replies.js";
+import { isFromStar, withStarProbe } from "@passbell/domain/printing/replies.js";
 import { canPrintWith } from "@passbell/domain/printing/status.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { PrinterFault } from "./PrinterFault.js";
@@ -34,16 +34,16 @@ export function createConversation(connection, printer, onLearned) {
 
 	/** "ready" or "paperLow". */
 	async function checkStatus(patience = LONG_WAIT) {
-		if (abilities.answersStatus === false) return "ready";
-		const wait = abilities.answersStatus ? patience : SHORT_WAIT;
-		const condition = await ask(questions.condition, wait, "answersStatus");
+		if (abilities.answersStatus === false) return statusOfSilence();
+		const condition = abilities.answersStatus
+			? await ask(questions.condition, patience, "answersStatus")
+			: await ask(withStarProbe(questions.condition), SHORT_WAIT, "answersStatus");
 		if (condition === null) return statusOfSilence();
 		if (!questions.paperLevel) return condition;
 		return (await ask(questions.paperLevel, SHORT_WAIT, "answersStatus")) ?? condition;
 	}
 
 	function statusOfSilence() {
-		// A Star greets each connection with its status, and drops another language without a word.
 		if (connection.hasHeard(isFromStar) && !connection.hasHeard(questions.condition.isReply)) {
 			throw new PrinterFault("wrongLanguage");
 		}
