@@ -1,6 +1,6 @@
 import { plainerSet } from "@passbell/domain/printing/characterSets.js";
 import { languageOf, languagesToTry } from "@passbell/domain/printing/languages/index.js";
-import { onTrial, UNKNOWN_ABILITIES } from "@passbell/domain/printing/printers.js";
+import { isAskedAlike, onTrial, UNKNOWN_ABILITIES } from "@passbell/domain/printing/printers.js";
 import { canPrintWith } from "@passbell/domain/printing/status.js";
 import { createStore } from "zustand/vanilla";
 
@@ -58,13 +58,24 @@ export function createTestPrintStore({ printerId, setup, driver }) {
 		goTo("nothingWorked");
 	}
 
-	async function answerPaper(cameOut) {
-		if (!cameOut) return tryNextLanguage();
+	/** A printer that has answered has shown its make, and would print another's page as gibberish. */
+	function ruleOutLanguage() {
+		const isLikely = (language) => !printed.answersStatus || isAskedAlike(printed, language);
+		untriedLanguages = untriedLanguages.filter(isLikely);
+		return tryNextLanguage();
+	}
+
+	async function keepLanguage() {
 		const { language, answersStatus, confirmsTickets } = printed;
-		await save({ language, answersStatus, confirmsTickets: confirmsTickets ?? false });
-		// It may have been busy when it was first asked. Now that it has printed, silence is its way.
+		await save({ language, answersStatus, confirmsTickets });
 		const status = await driver.check(printer());
-		if (canPrintWith(status)) await save({ answersStatus: printer().answersStatus ?? false });
+		// Now that it has printed, silence is its way. Not so if it was only busy, and answers now.
+		if (canPrintWith(status) && printer().answersStatus === answersStatus) {
+			await save({
+				answersStatus: answersStatus ?? false,
+				confirmsTickets: confirmsTickets ?? false,
+			});
+		}
 		goTo("ruler");
 	}
 
@@ -89,7 +100,7 @@ export function createTestPrintStore({ printerId, setup, driver }) {
 
 	return {
 		...store,
-		answerPaper,
+		answerPaper: (cameOut) => (cameOut ? keepLanguage() : ruleOutLanguage()),
 		answerRuler,
 		answerLetters,
 		answerSigns,

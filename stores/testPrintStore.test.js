@@ -1,5 +1,6 @@
 import { SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../dev/printer/paper.js";
+import { BLUETOOTH_PRINTER } from "../dev/printer/pretendBluetooth.js";
 import { aKitchen, anAcceptedOrder, ticketStatesOf } from "../dev/testing/testPrinting.js";
 import { createTestPrintStore } from "./testPrintStore.js";
 
@@ -66,6 +67,15 @@ describe("finding the kind of printer", () => {
 		]);
 	});
 
+	test("an Epson on Bluetooth is sent nothing meant for a Star either", async () => {
+		const { act, workspace, kitchenId } = await atPrinter();
+		const address = { connection: "bluetooth", btAddress: BLUETOOTH_PRINTER.id };
+		await workspace.printing.setup.amendPrinter(kitchenId, address);
+		await act("start");
+
+		expect(await act("answerPaper", false)).toMatchObject({ language: "escpos-impact" });
+	});
+
 	test("an Epson that replaces a Star can be set up afresh", async () => {
 		const { act, kitchen, check } = await atRuler({ model: "Star mC-Print3" });
 		kitchen.setState({ model: "Epson TM-T20" });
@@ -87,7 +97,7 @@ describe("finding the kind of printer", () => {
 	});
 
 	test("no further page is printed once the test is closed", async () => {
-		const { act, testPrint, kitchen } = await atPrinter();
+		const { act, testPrint, kitchen } = await atPrinter({ isMute: true });
 		await act("start");
 
 		await Promise.all([act("answerPaper", false), testPrint.stop()]);
@@ -176,6 +186,17 @@ describe("a printer that hangs", () => {
 		await act("answerPaper", true);
 
 		expect(saved().answersStatus).toBe(true);
+	});
+
+	test("a new one whose page comes out late is still asked to confirm its tickets", async () => {
+		const { act, saved, kitchen, restaurant } = await atPrinter({ isStalled: true });
+		await act("start");
+		kitchen.setState({ isStalled: false });
+		await act("answerPaper", true);
+
+		await anAcceptedOrder(restaurant);
+
+		expect(saved().confirmsTickets).toBe(true);
 	});
 
 	test("silence is put down to the model only once its page has been seen", async () => {

@@ -13,14 +13,12 @@ const WORDING_BY_STEP = {
 
 	paper({ pagesSent, language }) {
 		const isInverted = languageOf({ language }).head.canInvert;
+		const look = isInverted ? "white on black" : "between two rows of #";
 		return {
 			heading: "Did it come out?",
 			detail: joined(
 				pagesSent > 1 && "That was a new page, for another kind of printer.",
-				isInverted
-					? "It should start like this, white on black."
-					: "It should start like this, between two rows of #.",
-				"If it looks any other way, tap No.",
+				`Tap Yes if it has this heading, ${look}, however the rest of the page looks.`,
 			),
 			sample: "TEST PRINT",
 			isInverted,

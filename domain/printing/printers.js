@@ -75,18 +75,23 @@ export function expectedAbilities(printer) {
 	return { answersStatus: language ? answersStatus : answersStatus || null, confirmsTickets };
 }
 
+/** Whether this language asks for a status as the printer's own does. */
+export function isAskedAlike(printer, language) {
+	return languageOf(printer).questions === LANGUAGES[language].questions;
+}
+
 /**
  * The printer as a test print in this language takes it. What it has answered before it must still
  * answer, and everything else gets another chance.
  */
 export function onTrial(printer, language) {
-	const isAskedAlike = languageOf(printer).questions === LANGUAGES[language].questions;
+	const known = isAskedAlike(printer, language) ? printer : UNKNOWN_ABILITIES;
 	return {
 		...printer,
 		language,
 		printsPictures: true,
-		answersStatus: (isAskedAlike && printer.answersStatus) || null,
-		confirmsTickets: (isAskedAlike && printer.confirmsTickets) || null,
+		answersStatus: known.answersStatus || null,
+		confirmsTickets: known.confirmsTickets || null,
 	};
 }
 
