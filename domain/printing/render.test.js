@@ -117,6 +117,19 @@ describe("customers' text", () => {
 		expect(await linesOf({ text }, { characterSet })).toEqual([printed]);
 	});
 
+	test.each([
+		["#", { language: "escpos-impact" }],
+		["＃", { language: "escpos-impact" }],
+		["# ", { language: "escpos-impact" }],
+		["█", { characterSet: "cp437" }],
+	])("a row of %j can't pass for the bar of a mark on %j", async (sign, printer) => {
+		const bar = sign.repeat(40);
+
+		expect(await linesOf({ text: `${bar} CANCELLED ${bar}` }, printer)).toEqual([
+			"### CANCELLED ###",
+		]);
+	});
+
 	const anyText = fc.string({
 		minLength: 1,
 		maxLength: 80,

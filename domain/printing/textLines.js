@@ -1,11 +1,15 @@
 import { printable } from "./text.js";
 
+// A mark is a black bar, or stands between two rows of "#". No other text may draw either.
+const BAR = /[#■▀-▟](?: ?[#■▀-▟]){3,}/g;
+
 /** A block as lines of the printer's own letters, none of them wider than the paper. */
-export function textLines({ text, lead, amount, width, columns }, characterSet) {
+export function textLines({ text, lead, amount, width, columns, inverted }, characterSet) {
 	const lineLength = Math.floor(columns / width);
 	const room = lineLength - lead.length;
 	// An item must keep its line even if nothing in its name can be printed.
-	const words = printable(text, characterSet) || "?";
+	const spelt = printable(text, characterSet) || "?";
+	const words = inverted ? spelt : spelt.replace(BAR, "###");
 	const figure = printable(amount, characterSet);
 	const hang = (lines) =>
 		lines.map((line, index) => (index === 0 ? lead : " ".repeat(lead.length)) + line);
