@@ -96,16 +96,16 @@ export function createPrintJobsStore({ device, tenantId }) {
 		/**
 		 * Resolves once a restart would know that this job's bytes may have gone out. If that can't be
 		 * saved it rejects, except for a reprint, every copy of which is marked anyway.
-		 * @param papers what the server is to be told of it
+		 * @param paper what the server is to be told of it
 		 */
-		async noteSending({ id, isReprint, mayHavePrinted }, papers) {
-			change({ papers: [...store.getState().papers, ...papers] });
+		async noteSending({ id, isReprint, mayHavePrinted }, paper) {
+			change({ papers: [...store.getState().papers, paper] });
 			update(id, { mayHavePrinted: true });
 			if (isReprint) return;
 			try {
 				await save();
 			} catch (error) {
-				forgetPapers(papers);
+				forgetPapers([paper]);
 				update(id, { mayHavePrinted });
 				throw error;
 			}

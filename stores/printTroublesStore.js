@@ -14,13 +14,15 @@ const dismissalOf = ({ id, progress }) => `${id} ${progress}`;
 export function createPrintTroublesStore({ facts, jobs, orders }) {
 	const store = createStore(() => ({ troubles: [], isListOpen: false }));
 	const all = () => troublesIn(orders.awaitingPaper(), facts.getState());
+	// A tap that launches the app asks for the list before any order has loaded.
+	const mayList = (troubles) => troubles.length > 0 || !orders.areCurrent();
 
 	function lookAgain() {
 		const dismissed = new Set(jobs.getState().dismissedIds);
 		const troubles = all().filter((trouble) => !dismissed.has(dismissalOf(trouble)));
 		const shown = store.getState();
-		if (isEqual(troubles, shown.troubles)) return;
-		store.setState({ troubles, isListOpen: shown.isListOpen && troubles.length > 0 });
+		const current = { troubles, isListOpen: shown.isListOpen && mayList(troubles) };
+		if (!isEqual(current, shown)) store.setState(current);
 	}
 
 	/** One notice stands for all the troubles of a kind, and is news again with each further one. */
@@ -36,7 +38,7 @@ export function createPrintTroublesStore({ facts, jobs, orders }) {
 	return {
 		...store,
 		lookAgain,
-		openList: () => store.setState(({ troubles }) => ({ isListOpen: troubles.length > 0 })),
+		openList: () => store.setState(({ troubles }) => ({ isListOpen: mayList(troubles) })),
 		closeList: () => store.setState({ isListOpen: false }),
 		dismissAll: () => jobs.setDismissed(all().map(dismissalOf)),
 

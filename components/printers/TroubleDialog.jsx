@@ -18,7 +18,7 @@ import { printerLook, PROGRESS_LOOKS } from "./wording.js";
 /** The tickets that have not printed, to send one by one or all at once to any printer. */
 export default function TroubleDialog() {
 	const { troubles, isListOpen } = useStore(usePrinting().troubles);
-	return isListOpen && <OpenDialog troubles={troubles} />;
+	return isListOpen && troubles.length > 0 && <OpenDialog troubles={troubles} />;
 }
 
 function OpenDialog({ troubles }) {
@@ -96,12 +96,13 @@ function PrinterChoices({ printers, ...choicesProps }) {
 function TroubleRow({ trouble, children }) {
 	const cause = usePrintFacts((facts) => troubleCause(trouble, facts));
 	const advice = usePrintFacts((facts) => troubleStatus(trouble, facts)?.advice);
+	const copy = trouble.copiedTo && `A reprint has already been sent to ${trouble.copiedTo}`;
 
 	return (
 		<ListRow
 			title={troubleTitle(trouble)}
 			chip={<Chip {...PROGRESS_LOOKS[trouble.progress]} />}
-			detail={[cause, advice].filter(Boolean).join(". ")}
+			detail={[cause, copy, advice].filter(Boolean).join(". ")}
 		>
 			{children}
 		</ListRow>

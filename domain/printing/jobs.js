@@ -93,11 +93,6 @@ function paperKind(job, order) {
 	return job.change ? "change" : "order";
 }
 
-/** No slip can follow a reprint of a finished order, and its record would wake every tablet. */
-export function isWorthRecording(job, order) {
-	return job.ticketId !== null || isOpen(order);
-}
-
 export function isSettled(ticket) {
 	return ticket.state === "printed" || ticket.state === "withdrawn";
 }

@@ -37,14 +37,19 @@ export function backupUsedFor(order) {
 }
 
 /**
- * Every printout that is in trouble, oldest order first.
+ * Every printout that is in trouble, oldest order first, with `copiedTo` if staff have a copy of it.
  * @param orders those that owe paper or have a job, as far as this tablet holds them
  */
 export function troublesIn(orders, facts) {
 	const heldIds = new Set(orders.map(({ id }) => id));
 	const jobsWithoutOrder = facts.jobs.filter((job) => !heldIds.has(job.orderId));
 	return [
-		...orders.flatMap((order) => printoutsOf(order, facts)),
+		...orders.flatMap((order) =>
+			printoutsOf(order, facts).map((printout) => ({
+				...printout,
+				copiedTo: printerOfCopy(printout, order),
+			})),
+		),
 		...jobsWithoutOrder.map((job) => printoutOfJob(job, undefined, facts.now)),
 	]
 		.filter(isTrouble)
@@ -82,6 +87,13 @@ export function isStranded(ticket, facts) {
 	if (!ticket.printer) return hasLostItsPrinter(stationOf(ticket), facts);
 	const { deviceId } = facts;
 	return ticket.printer.deviceId === deviceId && printersFor(ticket, facts, deviceId).length === 0;
+}
+
+/** A reprint on a tablet that didn't know of the retries settles nothing, but may be all it takes. */
+function printerOfCopy({ ticket }, order) {
+	const isCopy = ({ ticketId, kind, when }) =>
+		!ticketId && kind === ticket?.kind && Date.parse(when) >= Date.parse(ticket.dueAt);
+	return papersOf(order).find(isCopy)?.printer.name;
 }
 
 function isTrouble({ progress }) {

@@ -24,6 +24,28 @@ test("a tap on that notification offers Reprint", async () => {
 	expect(workspace.printing.troubles.getState().isListOpen).toBe(true);
 });
 
+describe("a tap that launches the app", () => {
+	const launchByTap = (rig) =>
+		rig.restart(({ device }) => {
+			device.notifications.onTap = (listener) => listener({ noticeKind: "unprinted" });
+		});
+
+	test("offers Reprint once the ticket has loaded", async () => {
+		const { workspace } = await launchByTap(await failToPrintWhileApp("background"));
+
+		expect(workspace.printing.troubles.getState()).toMatchObject({
+			isListOpen: true,
+			troubles: [{ orderNumber: "1" }],
+		});
+	});
+
+	test("is forgotten if every ticket has printed by then", async () => {
+		const { workspace } = await launchByTap(await aKitchen());
+
+		expect(workspace.printing.troubles.getState().isListOpen).toBe(false);
+	});
+});
+
 test("a ticket that fails while the app is open sounds a warning", async () => {
 	const { device } = await failToPrintWhileApp("active");
 

@@ -1,7 +1,6 @@
 import { isSaidTwice } from "@passbell/domain/changes/slips.js";
 import {
 	afterFailedAttempt,
-	isWorthRecording,
 	mayPrint,
 	newPaper,
 	retryDelay,
@@ -98,7 +97,7 @@ export function createPrintQueue({
 			isReprint: job.isReprint,
 			possibleDuplicate: job.mayHavePrinted || hasTwin(job) || isSaidTwice(paper, order),
 		});
-		await jobs.noteSending(job, isWorthRecording(job, order) ? [paper] : []);
+		await jobs.noteSending(job, paper);
 		if (job.ticketId) memory.noteSent([job.ticketId]);
 		// Nothing is saved once the workspace has closed, so the next one might not know of this copy.
 		return isStopped ? null : document;

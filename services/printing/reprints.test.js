@@ -1,4 +1,4 @@
-import { DAY, SECOND } from "@passbell/domain/time.js";
+import { DAY, MINUTE, SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
 import {
 	addPrinter,
@@ -9,7 +9,7 @@ import {
 	ticketStatesOf,
 	troublesOn,
 } from "../../dev/testing/testPrinting.js";
-import { settle } from "../../dev/testing/testTablet.js";
+import { settle, signedInTablet } from "../../dev/testing/testTablet.js";
 import { cancelElsewhere, moveElsewhere, TO_COMPLETED } from "../../dev/testing/webAdmin.js";
 
 /** A kitchen where an order's ticket has failed, and whose printer now works again. */
@@ -82,6 +82,21 @@ describe("a reprint at the bar while the kitchen's printer is being retried", ()
 	});
 });
 
+test("a failure tells of the copy that a tablet made without knowing of the retries", async () => {
+	const rig = await aKitchen();
+	const front = await signedInTablet(rig, { parts: rig.fakes });
+	const bar = await addPrinter(front, { host: "bar" });
+	rig.kitchen.setState({ isOutOfPaper: true });
+	front.workspace.printing.reprintOrder(await anAcceptedOrder(rig.restaurant), bar.id);
+
+	await rig.pass(ALL_RETRIES);
+
+	expect([rig, front].flatMap(troublesOn)).toMatchObject([
+		{ copiedTo: "bar" },
+		{ copiedTo: "bar" },
+	]);
+});
+
 test("a reprint takes the place of a ticket that waits for the same printer", async () => {
 	const { restaurant, clock, workspace, kitchen, kitchenId } = await aKitchen();
 	kitchen.setState({ isOutOfPaper: true });
@@ -131,14 +146,24 @@ test("a waiting reprint is dropped when its order is cancelled", async () => {
 	expect(ticketsOn(kitchen)).toEqual([]);
 });
 
-test("an order from Search prints, and stays off the board", async () => {
-	const { kitchen, kitchenId, order, workspace } = await anOldOrder();
+test("an order from Search prints, and is not kept with today's", async () => {
+	const { kitchen, kitchenId, order, workspace, pass } = await anOldOrder();
+
+	workspace.printing.reprintOrder(order, kitchenId);
+	await pass(10 * MINUTE);
+
+	expect(ticketsOn(kitchen)).toMatchObject([{ number: "1", marks: ["REPRINT"] }]);
+	expect(workspace.orders.getState().byId.size).toBe(0);
+});
+
+test("a reprint of a finished order is recorded like any other paper", async () => {
+	const { restaurant, kitchenId, order, workspace } = await anOldOrder();
 
 	workspace.printing.reprintOrder(order, kitchenId);
 	await settle();
 
-	expect(ticketsOn(kitchen)).toMatchObject([{ number: "1", marks: ["REPRINT"] }]);
-	expect(workspace.orders.getState().byId.size).toBe(0);
+	const { data } = await restaurant.webAdmin.get(`/orders/${order.id}`);
+	expect(data.papers).toMatchObject([{ kind: "order", printer: { name: "kitchen" } }]);
 });
 
 test("a waiting reprint from Search outlasts a restart", async () => {
