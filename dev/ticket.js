@@ -38,6 +38,7 @@ const inputShapeFor = (layout) =>
 		receipt: v.optional(v.partial(receiptShape)),
 		order: v.looseObject({
 			...v.pick(orderShape, ["number", "type", "createdAt", "customerName"]).entries,
+			timeline: v.optional(orderShape.entries.timeline, []),
 			items: v.array(
 				v.object({
 					...v.partial(itemShape, ["note"]).entries,
