@@ -71,8 +71,11 @@ export function expectedAbilities(printer) {
 	if (connection === "tcp" && languageOf(printer).questions.isAlwaysAnsweredOnNetwork) {
 		return { answersStatus: true, confirmsTickets };
 	}
+	if (language) return { answersStatus, confirmsTickets };
 	// Until someone has seen its paper, a silent printer may be a Star, or may just have hung.
-	return { answersStatus: language ? answersStatus : answersStatus || null, confirmsTickets };
+	return answersStatus
+		? { answersStatus, confirmsTickets: confirmsTickets || null }
+		: { answersStatus: null, confirmsTickets };
 }
 
 /** Whether this language asks for a status as the printer's own does. */

@@ -29,7 +29,8 @@ async function aPrinter(conditions, saved) {
 		return Promise.race([outcome, "waiting"]);
 	}
 
-	return { hardware, print, radio: venue.fakes.bluetoothRadio };
+	const known = () => rig.workspace.printing.setup.findPrinter(printer.id);
+	return { hardware, print, known, radio: venue.fakes.bluetoothRadio };
 }
 
 describe("silence", () => {
@@ -49,6 +50,14 @@ describe("silence", () => {
 		const { print } = await aPrinter({ isOutOfPaper: true }, SILENT);
 
 		expect(await print()).toBe("outOfPaper");
+	});
+
+	test("once such a printer has answered, it is asked to confirm its tickets too", async () => {
+		const { print, known } = await aPrinter({}, { ...SILENT, answersStatus: true });
+
+		await print();
+
+		expect(known()).toMatchObject(ANSWERING);
 	});
 });
 
