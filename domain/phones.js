@@ -20,9 +20,14 @@ export function isSamePhone(first, second) {
 }
 
 function isSpellingOf(text, other) {
-	const spellings = phoneSpellings(other);
+	const spellings = phoneSpellings(other).map(significantDigits);
 	const forms = [text, asInternational(text)?.number ?? text];
-	return forms.some((form) => spellings.includes(parseDigits(form)));
+	return forms.map(significantDigits).some((digits) => digits && spellings.includes(digits));
+}
+
+/** Many people leave out the 0 that their number starts with. */
+function significantDigits(text) {
+	return parseDigits(text).replace(/^0+/, "");
 }
 
 function asInternational(text) {

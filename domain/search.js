@@ -9,10 +9,14 @@ const NUMBER = "N";
 const NAME = "W";
 const PHONE = "P";
 const CODE = "C";
-const WORD_START = "S";
+const PLACE = "S";
 
 // Anything shorter would be found inside too many phone numbers and references.
 const MIN_FRAGMENT_LENGTH = 4;
+// "Alésia" must find the rue d'Alésia, but "Anna" not every delivery in Savannah.
+const MIN_PLACE_FRAGMENT_LENGTH = 5;
+// These last digits are the same after any country's prefix, such as Russia's 8 or Hungary's 06.
+const PHONE_ENDING_LENGTH = 8;
 // Transliteration can make text many times longer, and an index entry has a size limit.
 const MAX_KEYS_LENGTH = 2000;
 
@@ -50,8 +54,7 @@ function keysOf({ number, name, phone, code, address }) {
 		...marked(NAME, searchWords(name)),
 		...marked(PHONE, phoneSpellings(phone ?? "")),
 		...marked(CODE, [searchWords(code).join("")]),
-		// Only by their starts, or "Don" would find every delivery in London.
-		...marked(WORD_START, [code, address].flatMap(searchWords)),
+		...marked(PLACE, [code, address].flatMap(searchWords)),
 	];
 	return keys.join("").slice(0, MAX_KEYS_LENGTH);
 }
@@ -76,7 +79,7 @@ function digitTerms(digits, typed) {
 	if (digits.length < MIN_FRAGMENT_LENGTH || typed.trim().startsWith("#")) {
 		return { clue: `${number} `, patterns: [whole.join("|")] };
 	}
-	const phones = fragments(PHONE, [number, ...phoneSpellings(typed)]);
+	const phones = fragments(PHONE, [number.slice(-PHONE_ENDING_LENGTH), ...phoneSpellings(typed)]);
 	const ways = [...whole, anywhereIn(CODE, digits), ...phones];
 	// However a phone number is spelt, it ends in the same way.
 	return { clue: number.slice(-MIN_FRAGMENT_LENGTH), patterns: [ways.join("|")] };
@@ -87,7 +90,7 @@ function wordTerms(words) {
 	const asCode = [`${CODE}${code} `, ...fragments(CODE, [code])];
 	const waysFor = (word) => [
 		anywhereIn(NAME, word),
-		`${WORD_START}${word}`,
+		word.length < MIN_PLACE_FRAGMENT_LENGTH ? `${PLACE}${word}` : anywhereIn(PLACE, word),
 		...fragments(PHONE, [word]),
 		...asCode,
 	];

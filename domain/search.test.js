@@ -43,6 +43,10 @@ describe("an order", () => {
 		["447700900123", "07700 900123"],
 		["07700 900123", "7700900123"],
 		["1 212 555 0100", "(212) 555-0100"],
+		["8 912 345 67 89", "912 345-67-89"],
+		["06 20 123 4567", "20 123 4567"],
+		["+52 1 55 1234 5678", "55 1234 5678"],
+		["11 2345-6789", "011 15-2345-6789"],
 	])("is found by %s when its phone was given as %s", (typed, customerPhone) => {
 		expect(findsOrder(typed, { customerPhone })).toBe(true);
 	});
@@ -53,6 +57,13 @@ describe("an order", () => {
 		["a7", "A-7"],
 	])("is found by %s when its reference is %s", (typed, reference) => {
 		expect(findsOrder(typed, { reference })).toBe(true);
+	});
+
+	test.each([
+		["Alesia", "12 rue d’Alésia"],
+		["神南", "東京都渋谷区神南1-2-3"],
+	])("is found by %s, which starts no word of %s", (typed, address) => {
+		expect(findsOrder(typed, { address })).toBe(true);
 	});
 
 	test("is found by a name in another alphabet, whatever its case", () => {
