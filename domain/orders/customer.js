@@ -12,6 +12,7 @@ const TITLES = wordSet(`
 	sr sra srta señor señora señorita senor senora senorita senhor senhora dra
 	sig sigra signor signore signora signorina dott dottssa profssa avv
 	pan pani mgr κ κος κα κύριος κυρία г-н г-жа пан пані sn sayın shri smt
+	the familie famille familia famiglia
 	السيد السيدة الدكتور د מר גב גברת
 `);
 
@@ -19,9 +20,13 @@ const TITLES = wordSet(`
 const JOINERS = wordSet("and & et und en og och y e");
 const PARTICLES = wordSet("van von de der den del della di da dos du la le el al ten ter bin st");
 
-const UNIT = /^(#|(flat|app?t|app?arte?ment|unit|suite|floor|room|piso|wohnung)\b\.?)\s*\S+$/i;
-const HOUSE_NUMBER = /\b\d+[a-z]?\b/i;
-const HOUSE_NUMBER_ALONE = /^\d+[a-z]?$/i;
+const UNIT_WORDS =
+	/\b(flat|app?t|app?arte?ment|unit|suite|floor|room|block|building|piso|wohnung)\b/gi;
+// Fewer letters, as in "Bât. 3" or "2/1", name no place.
+const MIN_PLACE_LETTERS = 4;
+// A longer number after the first line is more likely a postcode.
+const HOUSE_NUMBER = /\b\d{1,3}[a-z]?\b/i;
+const HOUSE_NUMBER_ALONE = /^\d{1,4}[a-z]?$/i;
 
 /**
  * The first name. Someone who gave none, such as "Mrs Patel" or "J. Smith", is called by what they
@@ -42,9 +47,10 @@ export function streetOf({ address }) {
 	const lines = address
 		.split(/[,\n،、]/)
 		.map((line) => line.trim())
-		.filter((line) => line && !UNIT.test(line));
-	const numbered = lines.findIndex((line) => HOUSE_NUMBER.test(line));
-	if (numbered === -1) return lines[0] ?? address;
+		.filter((line) => namesPlace(line) || HOUSE_NUMBER_ALONE.test(line));
+	if (lines.length === 0) return address;
+	const numbered = /\d/.test(lines[0]) ? 0 : lines.findIndex((line) => HOUSE_NUMBER.test(line));
+	if (numbered === -1) return lines[0];
 	if (!HOUSE_NUMBER_ALONE.test(lines[numbered])) return lines[numbered];
 	// "12, rue Oberkampf" and "Calle Mayor, 12".
 	const start = Math.max(0, numbered - 1);
@@ -67,8 +73,13 @@ function wordsOf(name) {
 
 function isTitleOrInitial(word) {
 	const isTitle = (part) => TITLES.has(keyOf(part));
-	const isInitial = /^[\p{Lu}\p{Ll}]\.?$/u.test(word);
-	return isInitial || JOINERS.has(keyOf(word)) || isTitle(word) || word.split("-").every(isTitle);
+	// The full stop also marks the titles that no list could hold, such as "med." or "Fam.".
+	const isCutShort = /^[\p{Lu}\p{Ll}]$|\.$/u.test(word);
+	return isCutShort || JOINERS.has(keyOf(word)) || isTitle(word) || word.split("-").every(isTitle);
+}
+
+function namesPlace(line) {
+	return line.replace(UNIT_WORDS, "").replace(/\P{L}/gu, "").length >= MIN_PLACE_LETTERS;
 }
 
 function keyOf(word) {

@@ -22,6 +22,7 @@ describe("the name to call out", () => {
 		["  MRS   PRIYA PATEL", "PRIYA"],
 		["Frau Prof. Dr. Anna Weber", "Anna"],
 		["Dipl.-Ing. Jens Vogt", "Jens"],
+		["Dr. med. Anna Weber", "Anna"],
 		["Mme Hélène Roux", "Hélène"],
 		["Sig.ra Giulia Neri", "Giulia"],
 		["Sr.ª Inês Costa", "Inês"],
@@ -40,6 +41,9 @@ describe("the name to call out", () => {
 		"M. Dupont",
 		"Herr Dr. Müller",
 		"Mevr. van der Berg",
+		"Fam. Jansen",
+		"Familie Müller",
+		"The Smiths",
 		"Dr.",
 	])("of %s, who gave no first name, is all of it", (name) => {
 		expect(called(name)).toBe(name);
@@ -58,6 +62,13 @@ test.each([
 	["Calle Mayor, 12, 28013 Madrid", "Calle Mayor 12"],
 	["Vesterbrogade 3A, 1620 København", "Vesterbrogade 3A"],
 	["Mill Lane, York YO1 7HH", "Mill Lane"],
+	["Hauptstraße, 10115 Berlin", "Hauptstraße"],
+	["1600 Main Street, gate code 123", "1600 Main Street"],
+	["Apt 4 B, 1600 Elm St, Albany, NY 12207", "1600 Elm St"],
+	["Block 4, 2nd floor, 14 Example Row", "14 Example Row"],
+	["Bât. 3, 12 rue Oberkampf", "12 rue Oberkampf"],
+	["2/1, 14 Byres Road, Glasgow", "14 Byres Road"],
+	["〒150-0041\n東京都渋谷区神南1-2-3", "東京都渋谷区神南1-2-3"],
 	["Flat 2 14 Example Row", "Flat 2 14 Example Row"],
 	["Flat 2 14 Example Row, London", "Flat 2 14 Example Row"],
 ])("the street of %j is %s", (address, street) => {
