@@ -1,7 +1,7 @@
 // Special days as nights. Closing a Saturday keeps Friday's late hours and takes away its own, so
 // one night can change two stored dates.
 import { addDays, localDate } from "../time.js";
-import { intervalsOn, isOpenAt, spansOf } from "./hours.js";
+import { intervalsOn, isOpenAt, MAX_INTERVALS, spansOf } from "./hours.js";
 import { nightBetween, storedIntervals } from "./nights.js";
 
 export function nightOn(date, hours) {
@@ -41,6 +41,30 @@ export function changesForNight(date, night, hours) {
 	const unlessUsual = (day) => (isAsIn(usual(hours), day) ? { ...day, intervals: null } : day);
 
 	return [night ? own : unlessUsual(own), ...(isAsIn(hours, next) ? [] : [unlessUsual(next)])];
+}
+
+/**
+ * The changes to the special days that go with a new usual week. A stored date may hold a part of a
+ * usual night beside a special one, and that part must follow the week.
+ */
+export function changesForWeek(days, hours) {
+	const newWeek = usual({ days });
+	const isSetApart = (date) => isStored(date, hours) && isSpecial(date, hours);
+
+	function dayUnder(week, date) {
+		const night = (on) => nightOn(on, isSetApart(on) ? hours : week);
+		return { date, intervals: storedIntervals(night(addDays(date, -1)), night(date)) };
+	}
+
+	// Any other date was given by the web admin, from midnight to midnight.
+	const isMadeOfNights = (date) => isAsIn(hours, dayUnder(usual(hours), date));
+	const isNeeded = (day) => isSetApart(day.date) || !isAsIn(newWeek, day);
+	const affected = new Set(hours.specialDays.flatMap(({ date }) => [date, addDays(date, 1)]));
+	return [...affected]
+		.filter(isMadeOfNights)
+		.map((date) => dayUnder(newWeek, date))
+		.filter(({ intervals }) => intervals.length <= MAX_INTERVALS)
+		.map((day) => (isNeeded(day) ? day : { ...day, intervals: null }));
 }
 
 /** Whether changing a date's night leaves something at `instant` outside the opening hours. */

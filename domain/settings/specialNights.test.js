@@ -2,7 +2,13 @@ import { interval, on, onDate } from "../../dev/testing/hoursFixtures.js";
 import { ALWAYS_OPEN, WEEKDAYS, wholeWeek } from "./hours.js";
 import { CLOSED_NIGHT } from "./nights.js";
 import { withSpecialDays } from "./specialDays.js";
-import { changesForNight, isShutOut, nightOn, specialDates } from "./specialNights.js";
+import {
+	changesForNight,
+	changesForWeek,
+	isShutOut,
+	nightOn,
+	specialDates,
+} from "./specialNights.js";
 
 const [TODAY, EVE, CHRISTMAS, BOXING_DAY] = ["01", "24", "25", "26"].map((day) => `2026-12-${day}`);
 const LATE_EVERY_NIGHT = {
@@ -66,6 +72,45 @@ test("a holiday is listed even if its weekday is closed anyway", () => {
 	const hours = withNight({ days: wholeWeek([]), specialDays: [] }, CHRISTMAS, CLOSED_NIGHT);
 
 	expect(specialDates(hours, TODAY)).toEqual([CHRISTMAS]);
+});
+
+describe("when the usual week changes", () => {
+	const everyDay = (...spans) => WEEKDAYS.map((day) => on(day, ...spans));
+	const closedForChristmas = (days) =>
+		withNight({ days, specialDays: [] }, CHRISTMAS, CLOSED_NIGHT);
+	const specialDaysUnder = (days, hours) =>
+		withSpecialDays(hours.specialDays, changesForWeek(days, hours), TODAY);
+
+	test("the nights on either side of a special one follow it", () => {
+		const hours = closedForChristmas(LATE_EVERY_NIGHT.days);
+
+		expect(specialDaysUnder(everyDay("00:00–01:00", "12:00–24:00"), hours)).toEqual([
+			onDate(CHRISTMAS, "00:00–01:00"),
+			onDate(BOXING_DAY, "12:00–24:00"),
+		]);
+	});
+
+	test("a closed night gains no late hours", () => {
+		const hours = closedForChristmas(everyDay("18:00–23:00"));
+
+		expect(specialDaysUnder(LATE_EVERY_NIGHT.days, hours)).toEqual(
+			closedForChristmas(LATE_EVERY_NIGHT.days).specialDays,
+		);
+	});
+
+	test("a date that was stored only for the late hours goes with them", () => {
+		const hours = closedForChristmas(LATE_EVERY_NIGHT.days);
+
+		expect(specialDaysUnder(everyDay("18:00–23:00"), hours)).toEqual([onDate(CHRISTMAS)]);
+	});
+
+	test("a date that the web admin closed from midnight stays so", () => {
+		const hours = { ...LATE_EVERY_NIGHT, specialDays: [onDate(CHRISTMAS)] };
+
+		expect(specialDaysUnder(everyDay("00:00–01:00", "12:00–24:00"), hours)).toEqual([
+			onDate(CHRISTMAS),
+		]);
+	});
 });
 
 test.each([

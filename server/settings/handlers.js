@@ -6,12 +6,12 @@ import {
 	withStoredFields,
 } from "@passbell/domain/settings/lists.js";
 import { inDateOrder, withSpecialDays } from "@passbell/domain/settings/specialDays.js";
+import { changesForWeek } from "@passbell/domain/settings/specialNights.js";
 import { localDate } from "@passbell/domain/time.js";
 
 export const settingsHandlers = {
 	getHours: readingList("days"),
 	saveHours: savingList("days", wholeWeek),
-	changeHours: savingList("days", (days, { hours }) => wholeWeek(withDays(hours.days, days))),
 	getSpecialDays: readingList("specialDays", "days"),
 	saveSpecialDays: savingList("specialDays", inDateOrder, "days"),
 	changeSpecialDays: savingList("specialDays", changedSpecialDays, "days"),
@@ -21,6 +21,14 @@ export const settingsHandlers = {
 	saveTables: savingList("tables", (tables) => withIds(tables, randomUUID)),
 	getPrintRules: readingList("rules"),
 	savePrintRules: savingList("rules", settledRules),
+
+	async changeHours({ body }, context) {
+		const { hours, stored } = context;
+		const days = wholeWeek(withDays(hours.days, body.days));
+		const specialDays = changedSpecialDays(changesForWeek(days, hours), context);
+		await stored.settings.save("specialDays", specialDays);
+		return { days: await stored.settings.save("days", days) };
+	},
 
 	getReceipt: (_request, { stored }) => stored.settings.read("receipt"),
 

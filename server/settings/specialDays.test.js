@@ -1,6 +1,6 @@
 import { addDays } from "@passbell/domain/time.js";
 import { dataOf, outcomeOf, responseTo, times } from "../../dev/testing/apiChecks.js";
-import { onDate } from "../../dev/testing/hoursFixtures.js";
+import { FRIDAY, on, onDate, SATURDAY } from "../../dev/testing/hoursFixtures.js";
 import { NOW } from "../../dev/testing/ruleFixtures.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { savedSpecialDays, setSpecialDays } from "../../dev/testing/webAdmin.js";
@@ -51,6 +51,19 @@ test.each([
 	const { data } = await responseTo(setSpecialDays(restaurant, ...days));
 
 	expect(data.error.fields).toEqual({ [field]: message });
+});
+
+test("a closed Friday doesn't open after midnight when Fridays get late hours", async () => {
+	await setSpecialDays(restaurant, CHRISTMAS);
+
+	await restaurant.webAdmin.patch("/opening-hours", {
+		days: [on(FRIDAY, "18:00–24:00"), on(SATURDAY, "00:00–02:00", "12:00–23:00")],
+	});
+
+	expect(await savedSpecialDays(restaurant)).toEqual([
+		CHRISTMAS,
+		onDate("2026-12-26", "12:00–23:00"),
+	]);
 });
 
 describe("a change to one date", () => {

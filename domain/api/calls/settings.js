@@ -42,6 +42,8 @@ export const settingsCalls = {
 		access: "admins",
 		changes: "hours",
 		summary: "Change some days' opening hours; a day left out keeps its own",
+		description:
+			"Usual hours that run past midnight into or out of a special day are changed there too.",
 		body: openingHoursSchema,
 		reply: hoursShape,
 	},
