@@ -1,10 +1,9 @@
 import { reservationShape } from "@passbell/domain/api/shapes.js";
 import { dayOf } from "@passbell/domain/reservations/day.js";
-import { previousState } from "@passbell/domain/reservations/states.js";
 import { addDays, localDate, MINUTE } from "@passbell/domain/time.js";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { partyName, STATE_LOOKS } from "../constants/reservationLabels.js";
+import { MOVE_LOOKS, partyName, STATE_LOOKS } from "../constants/reservationLabels.js";
 import { asManyAsFit } from "./cacheLimit.js";
 
 const KEY = ["reservations"];
@@ -89,7 +88,7 @@ export function createReservationsStore({ request, lists, write, clock, serverCl
 		// Each of these resolves to `{reservation, warnings}`.
 		async undo(reservation) {
 			const { id, state } = reservation;
-			const name = `${markAs(reservation, previousState(reservation))} again`;
+			const name = `${MOVE_LOOKS[state].undoLabel} for ${partyName(reservation)}`;
 			const reply = await write({
 				name,
 				call: "undoReservationMove",

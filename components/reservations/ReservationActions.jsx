@@ -1,4 +1,4 @@
-import { isActive, previousState } from "@passbell/domain/reservations/states.js";
+import { isActive, stateAfterUndo } from "@passbell/domain/reservations/states.js";
 import { useState } from "react";
 import { MOVE_LOOKS, partyName } from "../../constants/reservationLabels.js";
 import { useAction } from "../../hooks/useAction.js";
@@ -37,7 +37,7 @@ export default function ReservationActions({ reservation, onEdit, onDone }) {
 					onPress={() => setStateToConfirm(other)}
 				/>
 			))}
-			{previousState(reservation) && (
+			{stateAfterUndo(reservation) && (
 				<Button
 					label={MOVE_LOOKS[reservation.state].undoLabel}
 					icon="arrow-undo"

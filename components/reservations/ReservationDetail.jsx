@@ -1,3 +1,4 @@
+import { isActive, stateAfterUndo } from "@passbell/domain/reservations/states.js";
 import { useEffect, useEffectEvent } from "react";
 import { Keyboard } from "react-native";
 import { partyName, STATE_LOOKS } from "../../constants/reservationLabels.js";
@@ -28,7 +29,7 @@ export default function ReservationDetail({ opened, onEdit, onClose }) {
 
 	if (!reservation) return null;
 	const { state, time, partySize, tableLabel, seatedAt, phone, note } = reservation;
-	const actions = !reservation.isCancelledOnline && (
+	const actions = (isActive(reservation) || stateAfterUndo(reservation)) && (
 		<ReservationActions reservation={reservation} onEdit={onEdit} onDone={onClose} />
 	);
 

@@ -76,7 +76,7 @@ const INPUTS = {
 	payDraft: { method: "cash" },
 	listReservations: { date: "2026-06-05" },
 	addReservation: aBookingRequest({ kind: "booking", tableLabel: "T1" }),
-	changeReservation: aBookingRequest({ state: "seated", tableLabel: "T1" }),
+	changeReservation: aBookingRequest({ state: "booked", tableLabel: "T1" }),
 	undoReservationMove: { state: "seated" },
 	markBookingsSeen: { reservations: [{ id: "a booking", state: "booked" }] },
 	searchReservations: { q: "ana" },

@@ -1,7 +1,8 @@
 import { Refusal } from "../refusal.js";
 import { localDate, MINUTE, toIso } from "../time.js";
 import { invalidField } from "../validation.js";
-import { isActive, nextStates, previousState } from "./states.js";
+import { isForLaterDay } from "./day.js";
+import { isActive, nextStates, stateAfterUndo } from "./states.js";
 import { listedLabel } from "./tables.js";
 
 /**
@@ -47,6 +48,9 @@ export function changeReservation(reservation, request, { tenant, tables, now })
 		throw invalidField("name", "Name is required");
 	}
 	if (changes.time) changes.time = movedTime(reservation, changes.time, { tenant, now });
+	if (changes.state === "seated" || changes.state === "no_show") {
+		assertDue({ ...reservation, time: changes.time ?? reservation.time }, { tenant, now });
+	}
 	if (changes.state) changes.isUnseen = false;
 	if (changes.state === "seated") changes.seatedAt = toIso(now);
 	return { ...reservation, ...changes };
@@ -54,11 +58,11 @@ export function changeReservation(reservation, request, { tenant, tables, now })
 
 /** Takes back the move to `state`. A repeat returns the very reservation that was passed in. */
 export function undoReservationMove(reservation, { state }) {
-	const previous = previousState({ ...reservation, state });
-	if (reservation.state === previous) return reservation;
-	if (reservation.state !== state || !previous) throw notAllowed(reservation);
-	const seatedAt = previous === "booked" ? null : reservation.seatedAt;
-	return { ...reservation, state: previous, seatedAt };
+	const undone = stateAfterUndo({ ...reservation, state });
+	if (reservation.state === undone) return reservation;
+	if (reservation.state !== state || !undone) throw notAllowed(reservation);
+	const seatedAt = state === "seated" ? null : reservation.seatedAt;
+	return { ...reservation, state: undone, seatedAt };
 }
 
 export function notAllowed(reservation) {
@@ -82,6 +86,12 @@ function movedTime(reservation, time, { tenant: { timezone }, now }) {
 		throw new Refusal("not_allowed", "A seated party can’t be moved to a later day");
 	}
 	return bookableTime(time, now);
+}
+
+function assertDue(booking, { tenant: { timezone }, now }) {
+	if (isForLaterDay(booking, { timezone, now })) {
+		throw new Refusal("not_allowed", "This booking is for a later day");
+	}
 }
 
 function differences(reservation, fields) {

@@ -105,6 +105,24 @@ describe("changing", () => {
 		expect(refusalOf(move).message).toBe("A seated party can’t be moved to a later day");
 	});
 
+	test.each(["seated", "no_show"])("next week's booking can't become %s", (state) => {
+		const move = () => change(booking("20:00", { time: NEXT_WEEK }), { state });
+
+		expect(refusalOf(move).message).toBe("This booking is for a later day");
+	});
+
+	test("a booking can't be seated and moved to next week at once", () => {
+		const move = () => change(booking("20:00"), { state: "seated", time: NEXT_WEEK });
+
+		expect(refusalOf(move).code).toBe("not_allowed");
+	});
+
+	test("next week's booking can be cancelled", () => {
+		const nextWeeks = booking("20:00", { time: NEXT_WEEK });
+
+		expect(change(nextWeeks, { state: "cancelled" }).state).toBe("cancelled");
+	});
+
 	test("a change that is sent again changes nothing", () => {
 		const completed = change(walkIn(), { state: "completed" });
 
@@ -123,6 +141,10 @@ describe("undoing", () => {
 		expect(undo(change(walkIn(), { state: "completed" }), "completed")).toEqual(walkIn());
 	});
 
+	test("a walk-in's seating cancels it", () => {
+		expect(undo(walkIn(), "seated")).toMatchObject({ state: "cancelled", seatedAt: null });
+	});
+
 	test("on two tablets at once goes back only one step", () => {
 		const seatedAgain = change(booking("20:00"), { state: "seated" });
 
@@ -130,7 +152,7 @@ describe("undoing", () => {
 	});
 
 	test.each([
-		["a walk-in's seating", "seated", walkIn],
+		["a walk-in's cancellation", "cancelled", () => undo(walkIn(), "seated")],
 		["a guest's own cancellation", "cancelled", () => cancelOnline(booking("20:00"))],
 		[
 			"a move that isn't the latest",

@@ -2,6 +2,11 @@ export const RESERVATION_KINDS = ["booking", "walkin"];
 export const RESERVATION_STATES = ["booked", "seated", "completed", "cancelled", "no_show"];
 
 const MOVES = { booked: ["seated", "cancelled", "no_show"], seated: ["completed"] };
+const UNDOS = {
+	booking: { seated: "booked", cancelled: "booked", no_show: "booked", completed: "seated" },
+	// A walk-in has no booking to go back to.
+	walkin: { seated: "cancelled", completed: "seated" },
+};
 
 /** The states that a reservation may move to, the usual one first. */
 export function nextStates(reservation) {
@@ -13,8 +18,7 @@ export function isActive(reservation) {
 	return nextStates(reservation).length > 0;
 }
 
-/** The state that Undo leads back to. A walk-in was never booked, and a guest's own word stands. */
-export function previousState({ kind, state, isCancelledOnline }) {
-	if (isCancelledOnline || (kind === "walkin" && state === "seated")) return undefined;
-	return Object.keys(MOVES).find((from) => MOVES[from].includes(state));
+/** Undefined if there is nothing to undo. A guest's own word stands. */
+export function stateAfterUndo({ kind, state, isCancelledOnline }) {
+	return isCancelledOnline ? undefined : UNDOS[kind][state];
 }

@@ -54,7 +54,7 @@ export const reservationCalls = {
 		description:
 			"A field that is left out stays as it is, and null clears it. A seated party can't move " +
 			"to a later day. `booked` moves to `seated`, `cancelled` or `no_show`, and `seated` to " +
-			"`completed`.",
+			"`completed`. A later day's booking can only be cancelled, until 90 minutes before its time.",
 		body: reservationChangeSchema,
 		reply: savedShape,
 		refusals: ["not_allowed"],
@@ -65,7 +65,7 @@ export const reservationCalls = {
 		access: "staff",
 		changes: "reservation",
 		summary: "Take back a reservation's move to `state`",
-		description: "A walk-in's seating and a guest's own cancellation can't be undone.",
+		description: "Undoing a walk-in's seating cancels it. A guest's own cancellation stands.",
 		body: reservationUndoSchema,
 		reply: savedShape,
 		refusals: ["not_allowed"],
