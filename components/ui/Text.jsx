@@ -32,5 +32,6 @@ export default function Text({
 }
 
 const styles = StyleSheet.create({
-	text: { flexShrink: 1, fontVariant: ["tabular-nums"] },
+	// A long word breaks, rather than push what is beside it out of sight.
+	text: { flexShrink: 1, minWidth: 0, fontVariant: ["tabular-nums"] },
 });

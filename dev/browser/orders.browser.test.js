@@ -169,6 +169,19 @@ test("at 600×960 with the largest text, the top bar has the restaurant's whole 
 	expect(await name.evaluate(hiddenPart)).toEqual([0, 0]);
 });
 
+test("at 960×600 with the largest text and an order ringing, a long name keeps its chevron", async () => {
+	const restaurant = await demo.server.addRestaurant({ name: "The Old Bakehouse Kitchen" });
+	const stage = createStage(demo, { width: 960, height: 600, textSize: "largest" });
+	await stage.signIn(await demo.server.addOperator([restaurant]));
+	await stage.openTabs("Settings");
+	await Promise.all([restaurant.placeOrder(), restaurant.placeOrder()]);
+	await stage.see("New #2 +1");
+
+	const title = stage.page().getByRole("button", { name: "Switch restaurant" }).locator("> div");
+
+	expect(await title.evaluate((row) => row.scrollWidth - row.clientWidth)).toBe(0);
+});
+
 describe("a full board at 960×600", () => {
 	async function openFullBoard() {
 		const restaurant = await demo.server.addRestaurant();
