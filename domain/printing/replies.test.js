@@ -1,4 +1,4 @@
-import { createReplyReader, statusInFrame } from "./replies.js";
+import { createReplyReader, STAR_QUESTIONS, statusInFrame } from "./replies.js";
 
 function repliesIn(...pieces) {
 	const replies = [];
@@ -22,6 +22,14 @@ test.each([
 	["2f 0c 08 08 00 00 00 00 00 00 00 00 00 00 00", "printerError"],
 ])("%s is one frame, which says %s", (hex, status) => {
 	expect(repliesIn(hex).map(statusInFrame)).toEqual([status]);
+});
+
+test("a Star has finished only once the job count in its eighth byte has moved on", () => {
+	const withCount = (count) => `23 86 00 00 00 00 00 ${count} 00 00 00`;
+
+	const frames = repliesIn(withCount("6e"), withCount("6e"), withCount("00"));
+
+	expect(frames.map(STAR_QUESTIONS.finished.isReply)).toEqual([false, false, true]);
 });
 
 test("a frame may arrive in pieces", () => {
