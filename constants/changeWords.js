@@ -36,6 +36,10 @@ function timeWords(requestedFor, timezone) {
 }
 
 function lineWords(line) {
-	const words = `${countOn(line)} × ${line.name}`;
-	return howMade(line) ? `${words} (${howMade(line)})` : words;
+	return dishWords({ ...line, qty: countOn(line) });
+}
+
+export function dishWords(item) {
+	const words = `${item.qty} × ${item.name}`;
+	return howMade(item) ? `${words} (${howMade(item)})` : words;
 }

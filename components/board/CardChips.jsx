@@ -1,3 +1,4 @@
+import { isPartReady } from "@passbell/domain/changes/partReady.js";
 import { hasNote } from "@passbell/domain/orders/board.js";
 import { isHandedOver } from "@passbell/domain/orders/status.js";
 import { useChangeNotice } from "../../hooks/useChanges.js";
@@ -19,6 +20,7 @@ export default function CardChips({ order, width }) {
 	const chips = [
 		order.allergyNote && { label: "Allergy", icon: "warning", loud: true },
 		...setbacks,
+		isPartReady(order) && { label: "Part ready", icon: "add", tone: "brand" },
 		changeNotice && { label: "Changed", icon: "create", tone: "brand" },
 		isUnconfirmed && { label: "Not confirmed", icon: "cloud-offline", tone: "brand" },
 		!ticket?.isGoodNews && ticket,

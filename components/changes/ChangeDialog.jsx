@@ -74,6 +74,6 @@ function useWarning(order, { preview, overtaken }) {
 		elsewhere.length > 0 && `Updated elsewhere: ${dotted(...elsewhere)}`,
 		...overtaken.map(({ name }) => `Your change to ${name} no longer applies`),
 		lacking.length > 0 && soldOutWords(lacking),
-		added.length > 0 && order.status === "ready" && "It stays in Ready: hold it for the new dishes",
+		added.length > 0 && order.status === "ready" && "It goes back to the kitchen",
 	);
 }

@@ -1,7 +1,7 @@
 import { STATUS_LOOKS } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
 import { useShownOrder } from "../../hooks/useBoard.js";
-import { ChangedBanner } from "../changes/index.js";
+import { ChangedBanner, PartReadyBanner } from "../changes/index.js";
 import { TicketChip } from "../printers/index.js";
 import AnswerChip from "./AnswerChip.jsx";
 import { Dialog } from "../ui/index.js";
@@ -36,6 +36,7 @@ export default function OrderDetail({ orderId, pastOrder, onClose }) {
 			onClose={onClose}
 		>
 			<ChangedBanner order={order} />
+			<PartReadyBanner order={order} />
 			<OrderContents order={order}>
 				<PromisePanel order={order} />
 			</OrderContents>

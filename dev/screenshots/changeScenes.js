@@ -53,6 +53,16 @@ export const CHANGE_SCENES = {
 		await CHANGE_SCENES["change-online"](stage);
 		await stage.tap("Open: Order #1");
 	},
+	async "change-part-ready"(stage) {
+		const { restaurant, order } = await openRestaurant(stage);
+		await moveElsewhere(restaurant, order, "preparing", "ready");
+		await changeElsewhere(restaurant, order, { items: [...MEAL.items, COLA] });
+		await stage.see("Part ready");
+	},
+	async "change-part-ready-detail"(stage) {
+		await CHANGE_SCENES["change-part-ready"](stage);
+		await stage.tap("#1");
+	},
 
 	"sold-out-line": afterTaps("#1", "Burger", "Sold out today: Burger"),
 	"sold-out-dishes": afterTaps("Dishes"),

@@ -2,14 +2,15 @@
 import { assertInStock } from "../dishes/soldOut.js";
 import { nameKey } from "../names.js";
 import { isWaitingForItsTime } from "../orders/later.js";
-import { nextVersion, notAllowed } from "../orders/lifecycle.js";
+import { nextVersion, notAllowed, withMoveUndone } from "../orders/lifecycle.js";
 import { STOREFRONT } from "../orders/placing.js";
+import { currentPrepMinutes } from "../orders/promise.js";
 import { scheduled, settledRequestedFor } from "../orders/scheduling.js";
 import { canChange } from "../orders/status.js";
 import { withEntry } from "../orders/steps.js";
 import { withSlipsDue } from "../orders/tickets.js";
 import { Refusal } from "../refusal.js";
-import { toIso } from "../time.js";
+import { MINUTE, toIso } from "../time.js";
 import { invalidField } from "../validation.js";
 import { changesOf, differenceBetween, showsDifference, TEXT_DETAILS } from "./record.js";
 import { repriced } from "./repricing.js";
@@ -32,9 +33,11 @@ export function changeOrder(current, request, context) {
 		...difference,
 		amountDue: after.amountDue,
 		isPutOff: isPutOff(before, after),
+		isSentBack: before.status === "ready" && difference.lines.some(({ was, qty }) => qty > was),
 		shares: sharesOf(difference.lines, before, after),
 	};
-	return withSlipsDue(withEntry(after, { what: "changed", change }, context), context.now);
+	const changed = withEntry(after, { what: "changed", change }, context);
+	return withSlipsDue(change.isSentBack ? sentBack(changed, context) : changed, context.now);
 }
 
 /** Staff may add a dish that is sold out, as they can see the kitchen. A storefront may not. */
@@ -95,6 +98,14 @@ function rescheduled(order, time, context) {
 	return isAhead
 		? { ...order, requestedFor: time, promisedAt: time }
 		: { ...order, requestedFor: null };
+}
+
+/** Out of Ready, so that nobody hands it over without its new dish. */
+function sentBack(order, context) {
+	const { tenant, now } = context;
+	const madeBy = now + currentPrepMinutes(tenant, now) * MINUTE;
+	const promisedAt = toIso(Math.max(madeBy, Date.parse(order.promisedAt)));
+	return withMoveUndone({ ...order, promisedAt }, context);
 }
 
 function isPutOff(before, after) {

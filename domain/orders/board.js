@@ -1,3 +1,4 @@
+import { itemsLeftToMake } from "../changes/partReady.js";
 import { nameKey } from "../names.js";
 import { HOUR, MINUTE } from "../time.js";
 import { agesFrom, releasedAt, wantedAt } from "./later.js";
@@ -76,7 +77,7 @@ export function itemCount({ items }) {
 /** `{name, qty}` for each dish that the kitchen has yet to finish, the most wanted first. */
 export function itemsToCook(orders) {
 	const dishes = new Map();
-	for (const { name, qty } of orders.filter(isInKitchen).flatMap((order) => order.items)) {
+	for (const { name, qty } of orders.filter(isInKitchen).flatMap(itemsLeftToMake)) {
 		const key = nameKey(name);
 		const dish = dishes.get(key) ?? { name, qty: 0 };
 		dishes.set(key, { ...dish, qty: dish.qty + qty });

@@ -106,6 +106,10 @@ export function undoMove(current, { version }, context) {
 	if (!canUndo(order, context.now)) {
 		throw new Refusal("not_allowed", "This order has no recent move to undo");
 	}
+	return withMoveUndone(order, context);
+}
+
+export function withMoveUndone(order, context) {
 	const restored = {
 		...order,
 		status: previousStatus(order),

@@ -28,6 +28,7 @@ export const changeShape = v.object({
 	after: alteredFields,
 	amountDue: integer,
 	isPutOff: described(v.boolean(), "It took the order back from the kitchen until later"),
+	isSentBack: described(v.boolean(), "It added a dish to a ready order, which undid Ready"),
 	shares: v.array(v.object({ ticketId: v.string(), ...shareFields })),
 });
 
