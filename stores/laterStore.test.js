@@ -1,6 +1,7 @@
 import { WEEKDAYS } from "@passbell/domain/settings/hours.js";
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../dev/printer/paper.js";
+import { changeElsewhere } from "../dev/testing/changes.js";
 import { on, onDate } from "../dev/testing/hoursFixtures.js";
 import { londonTime, SATURDAY } from "../dev/testing/reservations.js";
 import { aKitchenTablet, aPrintingVenue } from "../dev/testing/testPrinting.js";
@@ -121,6 +122,15 @@ describe("an order for 19:00 that is accepted with 25 minutes", () => {
 
 		await rig.pass(2 * MINUTE);
 		await rig.restart();
+
+		expect(rig.device.speaker.played).toEqual(["chime"]);
+	});
+
+	test("and then wanted at once chimes then", async () => {
+		const rig = await aKitchenOnSaturdayAt("18:00");
+
+		await changeElsewhere(rig.restaurant, await aHeldOrder(rig), { requestedFor: null });
+		await rig.pass(SECOND);
 
 		expect(rig.device.speaker.played).toEqual(["chime"]);
 	});

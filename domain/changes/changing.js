@@ -36,7 +36,7 @@ export function changeOrder(current, request, context) {
 		isSentBack: before.status === "ready" && difference.lines.some(({ was, qty }) => qty > was),
 		shares: sharesOf(difference.lines, before, after),
 	};
-	const changed = withEntry(after, { what: "changed", change }, context);
+	const changed = withChangeEntered(before, after, change, context);
 	return withSlipsDue(change.isSentBack ? sentBack(changed, context) : changed, context.now);
 }
 
@@ -98,6 +98,12 @@ function rescheduled(order, time, context) {
 	return isAhead
 		? { ...order, requestedFor: time, promisedAt: time }
 		: { ...order, requestedFor: null };
+}
+
+/** Ahead of a release that it has caused, as tablets chime for the timeline's last entry. */
+function withChangeEntered({ timeline }, after, change, context) {
+	const order = withEntry({ ...after, timeline }, { what: "changed", change }, context);
+	return { ...order, timeline: [...order.timeline, ...after.timeline.slice(timeline.length)] };
 }
 
 /** Out of Ready, so that nobody hands it over without its new dish. */
