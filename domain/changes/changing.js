@@ -1,6 +1,7 @@
 // Like the lifecycle's other changes, these take (order, parsed request, context).
 import { assertInStock } from "../dishes/soldOut.js";
 import { nameKey } from "../names.js";
+import { assertAccepting } from "../ordering.js";
 import { isWaitingForItsTime } from "../orders/later.js";
 import { nextVersion, notAllowed, withMoveUndone } from "../orders/lifecycle.js";
 import { STOREFRONT } from "../orders/placing.js";
@@ -40,12 +41,14 @@ export function changeOrder(current, request, context) {
 	return withSlipsDue(change.isSentBack ? sentBack(changed, context) : changed, context.now);
 }
 
-/** Staff may add a dish that is sold out, as they can see the kitchen. A storefront may not. */
+/** Staff can see the kitchen. A storefront can't get by a change what it could not have ordered. */
 export function changeFromStorefront(current, request, context) {
 	const order = changeOrder(current, request, { ...context, who: STOREFRONT });
 	const change = changesOf(order).at(-1);
 	if (order === current || !showsDifference(change)) return order;
 
+	const hasBecomeForNow = isWaitingForItsTime(current) && !order.requestedFor;
+	if (hasBecomeForNow) assertAccepting(context, context.now);
 	const added = change.lines.filter(({ was, qty }) => qty > was);
 	assertInStock({ ...order, items: isBroughtForward(change) ? order.items : added }, context);
 	return { ...order, unseenVersions: [...(current.unseenVersions ?? []), order.version] };

@@ -8,6 +8,7 @@ import {
 	times,
 	walk,
 } from "../../dev/testing/apiChecks.js";
+import { changeOnline } from "../../dev/testing/changes.js";
 import { on, onDate } from "../../dev/testing/hoursFixtures.js";
 import { aPrintRule, anOrderRequest, withKey } from "../../dev/testing/requests.js";
 import { londonTime, SATURDAY } from "../../dev/testing/reservations.js";
@@ -54,6 +55,12 @@ describe("at 10:00, closed until 17:00, an order", () => {
 		await webAdmin.post("/pause", { minutes: 15 });
 
 		expect(await outcomeOf(restaurant.placeOrder(TOMORROW))).toBe("422 paused");
+	});
+
+	test("for 19:00 can’t be changed online to one for now", async () => {
+		const change = changeOnline(restaurant, await aHeldOrder(), { requestedFor: null });
+
+		expect(await outcomeOf(change)).toBe("422 closed");
 	});
 
 	test("whose time has no offset is told so", async () => {

@@ -24,10 +24,10 @@ export const changeCalls = {
 		access: "storefront",
 		summary:
 			"Change an order that has not been handed over; tablets sound until staff have seen it",
-		description: `${HOW_IT_CHANGES} More of a dish that is sold out is refused.`,
+		description: `${HOW_IT_CHANGES} More of a dish that is sold out is refused. An order for later can become one for now only while those are taken.`,
 		body: changeSchema,
 		reply: storefrontOrderShape,
-		refusals: ["stale_version", "not_allowed", "closed", "sold_out"],
+		refusals: ["stale_version", "not_allowed", "closed", "paused", "sold_out"],
 	},
 	markChangesSeen: {
 		method: "POST",
