@@ -13,6 +13,7 @@ import { withSlipsDue } from "../orders/tickets.js";
 import { Refusal } from "../refusal.js";
 import { MINUTE, toIso } from "../time.js";
 import { invalidField } from "../validation.js";
+import { newlyNeeded } from "./lines.js";
 import { changesOf, differenceBetween, showsDifference, TEXT_DETAILS } from "./record.js";
 import { repriced } from "./repricing.js";
 import { sharesOf, withItemsReshared, withTicketsRecalled } from "./shares.js";
@@ -49,8 +50,8 @@ export function changeFromStorefront(current, request, context) {
 
 	const hasBecomeForNow = isWaitingForItsTime(current) && !order.requestedFor;
 	if (hasBecomeForNow) assertAccepting(context, context.now);
-	const added = change.lines.filter(({ was, qty }) => qty > was);
-	assertInStock({ ...order, items: isBroughtForward(change) ? order.items : added }, context);
+	const items = isBroughtForward(change) ? order.items : newlyNeeded(change.lines);
+	assertInStock({ ...order, items }, context);
 	return { ...order, unseenVersions: [...(current.unseenVersions ?? []), order.version] };
 }
 

@@ -61,6 +61,15 @@ export function linesByKind(lines) {
 	return { removed, altered, added };
 }
 
+/** As items, what must be in stock: the added dishes, and the altered ones' new modifiers. */
+export function newlyNeeded(lines) {
+	const { added, altered } = linesByKind(lines);
+	const newModifiers = altered.flatMap(({ modifiers, from }) =>
+		modifiers.filter((modifier) => !from.modifiers.some((old) => isSameName(old, modifier))),
+	);
+	return [...added, ...newModifiers.map((name) => ({ name, modifiers: [] }))];
+}
+
 /** "No onion, cut in half", or "" for a plain dish. */
 export function howMade({ modifiers, note }) {
 	return [...modifiers, note].filter(Boolean).join(", ");

@@ -4,21 +4,21 @@ import { lineKey } from "./lines.js";
 import { changesOf } from "./record.js";
 
 export function isPartReady(order) {
-  return isPromised(order) && changesSinceReady(order).some(({ isSentBack }) => isSentBack);
+	return isPromised(order) && changesSinceReady(order).some(({ isSentBack }) => isSentBack);
 }
 
 /** For an order that the kitchen has. */
 export function itemsLeftToMake(order) {
-  if (!isPartReady(order)) return order.items;
-  const gains = new Map();
-  for (const { was, qty, ...dish } of changesSinceReady(order).flatMap(({ lines }) => lines)) {
-    const soFar = gains.get(lineKey(dish))?.qty ?? 0;
-    gains.set(lineKey(dish), { ...dish, qty: soFar + qty - was });
-  }
-  return [...gains.values()].filter(({ qty }) => qty > 0);
+	if (!isPartReady(order)) return order.items;
+	const gains = new Map();
+	for (const { was, qty, ...dish } of changesSinceReady(order).flatMap(({ lines }) => lines)) {
+		const soFar = gains.get(lineKey(dish))?.qty ?? 0;
+		gains.set(lineKey(dish), { ...dish, qty: soFar + qty - was });
+	}
+	return [...gains.values()].filter(({ qty }) => qty > 0);
 }
 
 function changesSinceReady({ timeline }) {
-  const lastReady = timeline.findLastIndex(({ what }) => what === "ready");
-  return changesOf({ timeline: timeline.slice(lastReady + 1) });
+	const lastReady = timeline.findLastIndex(({ what }) => what === "ready");
+	return changesOf({ timeline: timeline.slice(lastReady + 1) });
 }

@@ -1,5 +1,5 @@
 import { dataOf, outcomeOf, responseTo } from "../../dev/testing/apiChecks.js";
-import { BURGER, COLA, savedSoldOut, sellOut } from "../../dev/testing/changes.js";
+import { BURGER, changeOnline, COLA, savedSoldOut, sellOut } from "../../dev/testing/changes.js";
 import { aDraftRequest, anOrderRequest, withKey } from "../../dev/testing/requests.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { changeWorkflow } from "../../dev/testing/webAdmin.js";
@@ -111,6 +111,7 @@ describe("changing an order whose dish has since sold out", () => {
 
 	test.each([
 		["keep it", "ok", {}, { items: [BURGER, COLA] }],
+		["give it a note", "ok", {}, { items: [{ ...BURGER, note: "No sesame" }] }],
 		["ask for more", "422 sold_out", {}, MORE],
 		["ask for more tomorrow", "ok", { requestedFor: TOMORROW }, MORE],
 		[
@@ -125,6 +126,17 @@ describe("changing an order whose dish has since sold out", () => {
 		expect(await outcomeOf(restaurant.storefront.post(url, { version: 1, ...change }))).toBe(
 			outcome,
 		);
+	});
+
+	test("a storefront can’t give a dish a modifier that is sold out", async () => {
+		const order = await dataOf(place());
+		await sellOut(restaurant, "Bacon");
+
+		const change = changeOnline(restaurant, order, {
+			items: [{ ...BURGER, modifiers: ["Bacon"] }],
+		});
+
+		expect(await outcomeOf(change)).toBe("422 sold_out");
 	});
 
 	test("staff may add more", async () => {
