@@ -12,6 +12,12 @@ async function openFullBoard({ demo, signIn, see }) {
 	return restaurant;
 }
 
+async function openFilterDialog({ open, page, tap }) {
+	await open();
+	await page().setViewportSize({ width: 960, height: 600 });
+	await tap("Filter");
+}
+
 export const BOARD_SCENES = {
 	"board-full": openFullBoard,
 
@@ -36,10 +42,11 @@ export const BOARD_SCENES = {
 		await stage.goOffline();
 	},
 
-	async "board-filter-dialog"({ open, page, tap }) {
-		await open();
-		await page().setViewportSize({ width: 960, height: 600 });
-		await tap("Filter");
+	"board-filter-dialog": openFilterDialog,
+
+	async "board-filtered"(stage) {
+		await openFilterDialog(stage);
+		await stage.tap("Delivery", "radio");
 	},
 
 	async "busy-change"(stage) {

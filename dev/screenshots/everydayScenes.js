@@ -16,7 +16,6 @@ export const EVERYDAY_SCENES = {
 
 	board: visit([]),
 	"board-as-staff": ({ openAs }) => openAs("staff"),
-	"board-filtered": visit(["Delivery"]),
 	"board-dishes": visit([], "Dishes"),
 	"order-new": visit([], "Allergy"),
 	"order-reject": visit([], "Allergy", "Reject"),
