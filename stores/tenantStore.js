@@ -1,5 +1,4 @@
 import { tenantShape } from "@passbell/domain/api/shapes.js";
-import { dayEndTime } from "@passbell/domain/businessDay.js";
 import isEqual from "fast-deep-equal";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
@@ -18,10 +17,6 @@ export function createTenantStore({ watch, initialTenant }) {
 	}
 
 	watch.on("update", (update) => show(update.tenant));
-	// A day that now starts earlier has finished orders that this tablet never loaded.
-	store.subscribe((state, before) => {
-		if (dayEndOf(state) !== dayEndOf(before)) watch.reload();
-	});
 
 	return {
 		...store,
@@ -33,8 +28,4 @@ export function createTenantStore({ watch, initialTenant }) {
 			watch.askAgain();
 		},
 	};
-}
-
-function dayEndOf({ tenant }) {
-	return `${dayEndTime(tenant.workflow.dayEndsAt)} ${tenant.timezone}`;
 }

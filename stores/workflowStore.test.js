@@ -114,4 +114,17 @@ describe("at 01:00, with an order that was completed at 19:00", () => {
 
 		expect(ordersHeld()).toBe(1);
 	});
+
+	test("ending the day later while the tablet is offline brings it back on reconnecting", async () => {
+		const { restaurant, network, workspace, ordersHeld } = await afterMidnight(0);
+		network.cut();
+		await workspace.watch.check();
+		await changeWorkflow(restaurant, { dayEndsAt: 4 });
+
+		network.restore();
+		await workspace.watch.check();
+		await settle();
+
+		expect(ordersHeld()).toBe(1);
+	});
 });
