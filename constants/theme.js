@@ -83,6 +83,7 @@ function buildTheme(mode, textScale) {
 		),
 		/** The least height and width of anything that can be tapped. */
 		touch: 48,
+		chipHeight: scaled(17) + 4,
 		textScale,
 		/** Grows a width or height with the text that it holds. */
 		scaled,

@@ -34,11 +34,11 @@ export default function Chip({
 	);
 }
 
-const createStyles = ({ radius, scaled, space }) =>
+const createStyles = ({ chipHeight, radius, space }) =>
 	StyleSheet.create({
 		chip: {
 			maxWidth: "100%",
-			minHeight: scaled(17) + 4,
+			minHeight: chipHeight,
 			paddingHorizontal: space.sm,
 			paddingVertical: 2,
 			borderRadius: radius.md,
