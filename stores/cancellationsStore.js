@@ -2,7 +2,7 @@ import { textOrNull } from "@passbell/domain/api/shapes.js";
 import isEqual from "fast-deep-equal";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { createSavedValue } from "../services/storage/savedValue.js";
+import { createSavedIds } from "../services/storage/savedIds.js";
 
 export const CANCELLATIONS_CACHE = {
 	shape: v.object({
@@ -24,15 +24,10 @@ export function createCancellationsStore({ orders, todayStart, storage, log, ten
 	// `seenIds` is null until the first list after signing in.
 	const store = createStore(() => ({ seenIds: null, notices: [] }));
 	// The open orders and those with a notice. Only these ids outlast a sign-out.
-	const saved = createSavedValue(
-		{ storage, log },
-		`tenant/${tenantId}/followedOrders`,
-		v.array(v.string()),
-	);
+	const saved = createSavedIds({ storage, log, tenantId }, "followedOrders");
 	let followedIds = [];
 
 	function follow(ids) {
-		if (isEqual(ids, followedIds)) return;
 		followedIds = ids;
 		saved.save(ids).catch((error) => log.warn("Followed orders not saved", error));
 	}

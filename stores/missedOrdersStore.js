@@ -1,8 +1,7 @@
 import { missedOrdersShape } from "@passbell/domain/api/shapes.js";
 import { oldestFirst } from "@passbell/domain/orders/board.js";
-import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { createSavedValue } from "../services/storage/savedValue.js";
+import { createSavedIds } from "../services/storage/savedIds.js";
 
 const KEY = ["missedOrders"];
 
@@ -12,11 +11,7 @@ const KEY = ["missedOrders"];
  */
 export function createMissedOrdersStore({ request, lists, orders, storage, log, tenantId }) {
 	const store = createStore(() => ({ missed: [], seenIds: [] }));
-	const savedSeenIds = createSavedValue(
-		{ storage, log },
-		`tenant/${tenantId}/seenMissedOrders`,
-		v.array(v.string()),
-	);
+	const savedSeenIds = createSavedIds({ storage, log, tenantId }, "seenMissedOrders");
 	const restored = savedSeenIds.load().then((seenIds = []) => store.setState({ seenIds }));
 	const list = lists.keep({
 		key: KEY,

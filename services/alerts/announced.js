@@ -1,16 +1,9 @@
-import isEqual from "fast-deep-equal";
-import * as v from "valibot";
-import { createSavedValue } from "../storage/savedValue.js";
+import { createSavedIds } from "../storage/savedIds.js";
 
 /** The ids of the messages that staff have had, saved so that a restart repeats none. */
 export function createAnnounced({ storage, log, tenantId }) {
-	const saved = createSavedValue(
-		{ storage, log },
-		`tenant/${tenantId}/announced`,
-		v.array(v.string()),
-	);
+	const saved = createSavedIds({ storage, log, tenantId }, "announced");
 	let ids = new Set();
-	let lastSaved;
 
 	return {
 		has: (id) => ids.has(id),
@@ -35,8 +28,6 @@ export function createAnnounced({ storage, log, tenantId }) {
 
 		replaceWith(currentIds) {
 			ids = new Set(currentIds);
-			if (isEqual(currentIds, lastSaved)) return;
-			lastSaved = currentIds;
 			saved.save(currentIds).catch((error) => log.warn("Announced orders not saved", error));
 		},
 	};
