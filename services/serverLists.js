@@ -13,6 +13,8 @@ const isInvalidated = (query) => query.state.isInvalidated;
  * @property {object} query its TanStack Query options
  * @property {() => any} read its data; undefined until the first copy arrives
  * @property {(saved: any) => void} restore takes a saved copy, unless the server was quicker
+ * @property {(change: Function) => void} show takes this tablet's own write, as `change(data)`
+ * @property {(listener: Function) => Function} subscribe tells of new data
  */
 
 /**
@@ -71,6 +73,8 @@ export function createServerLists({ client, scope, watch, cache }) {
 			key,
 			query: { queryKey, queryFn, meta: { follows }, ...options },
 			read,
+			show: (change) => show(key, change),
+			subscribe: (listener) => onData(key, listener),
 			restore(saved) {
 				if (saved && read() === undefined) client.setQueryData(queryKey, saved);
 			},
@@ -95,12 +99,20 @@ export function createServerLists({ client, scope, watch, cache }) {
 		cache.keepValue(key.join("/"), { shape, toSaved, restore, subscribe });
 	}
 
+	/** Shows this tablet's own write in the lists under `key`. It outdates any fetch under way. */
+	function show(key, change) {
+		const filters = under(key);
+		client.cancelQueries(filters);
+		client.setQueriesData(filters, (data) => data && change(data));
+		client.invalidateQueries(filters);
+	}
+
 	return {
 		define,
 		refresh,
 		hold,
 		keepCopy,
-		onData,
+		show,
 		prefetch: (list) => client.prefetchQuery(list.query),
 
 		/**
@@ -118,14 +130,6 @@ export function createServerLists({ client, scope, watch, cache }) {
 				restore: ({ data }) => list.restore(data && fromSaved(data)),
 			});
 			return list;
-		},
-
-		/** Shows this tablet's own write in the lists under `key`. It outdates any fetch under way. */
-		show(key, change) {
-			const filters = under(key);
-			client.cancelQueries(filters);
-			client.setQueriesData(filters, (data) => data && change(data));
-			client.invalidateQueries(filters);
 		},
 
 		close() {

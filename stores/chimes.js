@@ -24,7 +24,7 @@ export function bookingChimes({ unseenBookings, tenant }) {
 	let last = { bookings: undefined, chimes: [] };
 
 	return {
-		subscribe: unseenBookings.onData,
+		subscribe: unseenBookings.list.subscribe,
 		getChimes() {
 			const bookings = unseenBookings.list.read() ?? [];
 			if (bookings === last.bookings) return last.chimes;

@@ -1,24 +1,24 @@
 import { soldOutShape } from "@passbell/domain/api/shapes.js";
 import { nameKey } from "@passbell/domain/names.js";
 
-const KEY = ["soldOut"];
-
 export const dishSubject = (name) => `dish/${nameKey(name)}`;
 
 /** The list of what is `soldOut`, and the `catalogue` of what has been ordered lately. */
 export function createDishesStore({ request, lists, write }) {
+	const soldOut = lists.keep({
+		key: ["soldOut"],
+		follows: ["settings"],
+		fetch: () => request("getSoldOut"),
+		shape: soldOutShape,
+	});
+
 	async function send({ name, call, body }) {
 		const saved = await write({ name, call, subjectId: dishSubject(body.name), body });
-		lists.show(KEY, () => saved);
+		soldOut.show(() => saved);
 	}
 
 	return {
-		soldOut: lists.keep({
-			key: KEY,
-			follows: ["settings"],
-			fetch: () => request("getSoldOut"),
-			shape: soldOutShape,
-		}),
+		soldOut,
 		catalogue: lists.define({ key: ["catalogue"], fetch: () => request("getCatalogue") }),
 
 		markSoldOut: (name, until) =>

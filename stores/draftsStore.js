@@ -4,20 +4,19 @@ import * as v from "valibot";
 import { GIVE_MONEY_BACK, paymentName } from "../constants/orderLabels.js";
 import { asManyAsFit } from "./cacheLimit.js";
 
-const KEY = ["drafts"];
 const MAX_CACHED_CHARACTERS = 200_000;
 
 /** The drafts that await payment. The newest come first, so abandoned checkouts sink. */
 export function createDraftsStore({ request, lists, write }) {
 	const list = lists.keep({
-		key: KEY,
+		key: ["drafts"],
 		follows: ["drafts"],
 		fetch: async () => (await request("listDrafts")).drafts.reverse(),
 		shape: v.array(v.partial(draftShape, ["reference", "adjustments"])),
 		fromSaved: (drafts) => drafts.map(upgradedDraft),
 		trim: (drafts) => asManyAsFit(drafts, MAX_CACHED_CHARACTERS),
 	});
-	const remove = ({ id }) => lists.show(KEY, (drafts) => drafts.filter((draft) => draft.id !== id));
+	const remove = ({ id }) => list.show((drafts) => drafts.filter((draft) => draft.id !== id));
 	const send = (intent) => write(intent).then(remove);
 
 	function review({ call, subjectId }) {
@@ -32,6 +31,6 @@ export function createDraftsStore({ request, lists, write }) {
 		markPaid: ({ id, label }, method) =>
 			send({ name: paymentName(label, method), call: "payDraft", subjectId: id, body: { method } }),
 		void: ({ id, label }) => send({ name: `Void ${label}`, call: "voidDraft", subjectId: id }),
-		reviewer: { review, retry: send, subscribe: (listener) => lists.onData(KEY, listener) },
+		reviewer: { review, retry: send, subscribe: list.subscribe },
 	};
 }

@@ -3,8 +3,6 @@ import { formatDate } from "@passbell/domain/time.js";
 import * as v from "valibot";
 import { DAY_NAMES } from "../constants/weekdays.js";
 
-const KEY = ["hours"];
-
 // A copy that 1.0.0 saved has no special days.
 const savedShape = v.object({
 	...hoursShape.entries,
@@ -18,16 +16,16 @@ export function createHoursStore({ request, lists, write }) {
 		return { days: week.days, specialDays: special.days };
 	}
 
-	return {
-		...lists.keep({
-			key: KEY,
-			follows: ["settings"],
-			fetch: fetchHours,
-			shape: savedShape,
-			fromSaved: (saved) => ({ specialDays: [], ...saved }),
-		}),
+	const list = lists.keep({
+		key: ["hours"],
+		follows: ["settings"],
+		fetch: fetchHours,
+		shape: savedShape,
+		fromSaved: (saved) => ({ specialDays: [], ...saved }),
+	});
 
-		subscribe: (listener) => lists.onData(KEY, listener),
+	return {
+		...list,
 
 		/** Only these days are sent, so another tablet's change to the rest stands. */
 		async saveDays(days) {
@@ -39,7 +37,7 @@ export function createHoursStore({ request, lists, write }) {
 				body: { days },
 				parts: dayNames,
 			});
-			lists.show(KEY, (hours) => ({ ...hours, days: saved.days }));
+			list.show((hours) => ({ ...hours, days: saved.days }));
 		},
 
 		/** @param changes from `changesForNight` */
@@ -51,7 +49,7 @@ export function createHoursStore({ request, lists, write }) {
 				subjectId: date,
 				body: { days: changes },
 			});
-			lists.show(KEY, (hours) => ({ ...hours, specialDays: saved.days }));
+			list.show((hours) => ({ ...hours, specialDays: saved.days }));
 		},
 	};
 }

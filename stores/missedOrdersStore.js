@@ -3,8 +3,6 @@ import { oldestFirst } from "@passbell/domain/orders/board.js";
 import { createStore } from "zustand/vanilla";
 import { createSavedIds } from "../services/storage/savedIds.js";
 
-const KEY = ["missedOrders"];
-
 /**
  * One notice for the missed orders that nobody has acknowledged on this tablet. They come from a
  * list of their own, since the board leaves out those of earlier days.
@@ -14,12 +12,12 @@ export function createMissedOrdersStore({ request, lists, orders, storage, log, 
 	const savedSeenIds = createSavedIds({ storage, log, tenantId }, "seenMissedOrders");
 	const restored = savedSeenIds.load().then((seenIds = []) => store.setState({ seenIds }));
 	const list = lists.keep({
-		key: KEY,
+		key: ["missedOrders"],
 		fetch: () => request("listMissedOrders"),
 		shape: missedOrdersShape,
 	});
 
-	lists.onData(KEY, () => store.setState({ missed: list.read().orders }));
+	list.subscribe(() => store.setState({ missed: list.read().orders }));
 	orders.onReceived((received) => {
 		if (received.some((order) => order.missed)) lists.refresh(list.query);
 	});

@@ -1,11 +1,9 @@
 import { receiptShape } from "@passbell/domain/api/shapes.js";
 
-const KEY = ["receipt"];
-
 /** The header and footer of this restaurant's receipts. Every role keeps them, to print offline. */
 export function createReceiptWordsStore({ request, lists, write }) {
 	const list = lists.keep({
-		key: KEY,
+		key: ["receipt"],
 		follows: ["settings"],
 		fetch: () => request("getReceipt"),
 		shape: receiptShape,
@@ -27,7 +25,7 @@ export function createReceiptWordsStore({ request, lists, write }) {
 				subjectId: "receipt",
 				body,
 			});
-			lists.show(KEY, () => saved);
+			list.show(() => saved);
 		},
 	};
 }

@@ -3,13 +3,11 @@ import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { counted } from "../constants/wording.js";
 
-const KEY = ["unseenBookings"];
-
 /** Online bookings and cancellations that nobody has looked at, on this tablet or another. */
 export function createUnseenBookingsStore({ request, lists, write }) {
 	const store = createStore(() => ({ isListOpen: false }));
 	const list = lists.keep({
-		key: KEY,
+		key: ["unseenBookings"],
 		follows: ["reservations"],
 		fetch: async () => (await request("listUnseenBookings")).reservations,
 		shape: v.array(reservationShape),
@@ -18,7 +16,6 @@ export function createUnseenBookingsStore({ request, lists, write }) {
 	return {
 		...store,
 		list,
-		onData: (listener) => lists.onData(KEY, listener),
 		openList: () => store.setState({ isListOpen: true }),
 		closeList: () => store.setState({ isListOpen: false }),
 
@@ -29,7 +26,7 @@ export function createUnseenBookingsStore({ request, lists, write }) {
 				subjectId: "unseenBookings",
 				body: { reservations: bookings.map(({ id, state }) => ({ id, state })) },
 			});
-			lists.show(KEY, () => reservations);
+			list.show(() => reservations);
 		},
 	};
 }
