@@ -56,6 +56,7 @@ export function wireFeed({
 	cache.keep("orders", orders, ORDERS_CACHE);
 	cache.keep("rewind", rewind, REWIND_CACHE);
 	cache.keep("tenant", tenant, TENANT_CACHE);
+	// Tablets have saved it under this name since 1.0.0.
 	cache.keep("link", connectivity, CONNECTIVITY_CACHE);
 	cache.keep("clock", serverClock, SERVER_CLOCK_CACHE).then(serverClock.tick);
 	cache.keep("cancellations", cancellations, CANCELLATIONS_CACHE);

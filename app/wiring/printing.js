@@ -28,7 +28,7 @@ export function wirePrinting({
 	connectivity,
 	serverClock,
 	tenant,
-	orders: board,
+	orders: heldOrders,
 	beforeStart,
 	onClose,
 }) {
@@ -50,7 +50,7 @@ export function wirePrinting({
 		shape: printRulesShape,
 	});
 	const receiptWords = createReceiptWordsStore({ request, lists, write });
-	const orders = createPrintableOrders({ board, jobs, api: ordersApi });
+	const orders = createPrintableOrders({ heldOrders, jobs, api: ordersApi });
 	const driver = createPrinterDriver({ device, setup });
 	const intake = createTicketIntake({
 		device,

@@ -5,13 +5,13 @@ import { EventEmitter } from "eventemitter3";
  * The orders that print jobs are for. Most are on the board; one from Search or from an earlier
  * day is held here, in memory only, for as long as it has a job.
  */
-export function createPrintableOrders({ board, jobs, api }) {
+export function createPrintableOrders({ heldOrders, jobs, api }) {
 	const events = new EventEmitter();
 	const others = new Map();
 	// Kept as orders come in, so that nothing has to look through the whole day after each poll.
 	const idsOwingPaper = new Set();
-	const isOnBoard = (id) => board.getState().byId.has(id);
-	const find = (id) => board.getState().byId.get(id) ?? others.get(id);
+	const isOnBoard = (id) => heldOrders.getState().byId.has(id);
+	const find = (id) => heldOrders.getState().byId.get(id) ?? others.get(id);
 
 	/** Returns the copy to work from, which is the board's if it has one. */
 	function hold(order) {
@@ -30,7 +30,7 @@ export function createPrintableOrders({ board, jobs, api }) {
 		events.emit("received", orders);
 	}
 
-	board.onReceived(noteReceived);
+	heldOrders.onReceived(noteReceived);
 
 	return {
 		find,
@@ -38,7 +38,7 @@ export function createPrintableOrders({ board, jobs, api }) {
 		load: async (id) => find(id) ?? hold(await api.fetchOrder(id)),
 
 		/** False until the server has answered: what the cache says of a ticket may be hours old. */
-		areCurrent: () => board.getState().source === "server",
+		areCurrent: () => heldOrders.getState().source === "server",
 
 		/** Calls `listener(orders)` with fresh copies, wherever they are held. */
 		onReceived: (listener) => events.on("received", listener),
@@ -54,7 +54,7 @@ export function createPrintableOrders({ board, jobs, api }) {
 
 		/** Takes the copy in a reply. */
 		receive(order) {
-			if (isOnBoard(order.id)) board.merge([order]);
+			if (isOnBoard(order.id)) heldOrders.merge([order]);
 			else noteReceived([hold(order)]);
 		},
 	};

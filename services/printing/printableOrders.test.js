@@ -9,10 +9,10 @@ const anOrder = (id, state, changeNumber = 1) => ({
 });
 
 function aBoardOf(received, jobs = []) {
-	const board = createOrdersStore();
-	const orders = createPrintableOrders({ board, jobs: { all: () => jobs } });
-	board.merge(received);
-	return { board, awaitedIds: () => orders.awaitingPaper().map(({ id }) => id) };
+	const heldOrders = createOrdersStore();
+	const orders = createPrintableOrders({ heldOrders, jobs: { all: () => jobs } });
+	heldOrders.merge(received);
+	return { heldOrders, awaitedIds: () => orders.awaitingPaper().map(({ id }) => id) };
 }
 
 test("of a day's orders, only those with an unsettled ticket or a job are looked at again", () => {
@@ -22,18 +22,18 @@ test("of a day's orders, only those with an unsettled ticket or a job are looked
 });
 
 test("an order is let go once its ticket has printed", () => {
-	const { board, awaitedIds } = aBoardOf([anOrder("a", "due")]);
+	const { heldOrders, awaitedIds } = aBoardOf([anOrder("a", "due")]);
 
-	board.merge([anOrder("a", "printed", 2)]);
+	heldOrders.merge([anOrder("a", "printed", 2)]);
 
 	expect(awaitedIds()).toEqual([]);
 });
 
 test("an order is let go once it has left the board", () => {
-	const { board, awaitedIds } = aBoardOf([anOrder("a", "due")]);
+	const { heldOrders, awaitedIds } = aBoardOf([anOrder("a", "due")]);
 
-	board.beginLoad();
-	board.takeUpdate({ orders: [], isWholeList: true });
+	heldOrders.beginLoad();
+	heldOrders.takeUpdate({ orders: [], isWholeList: true });
 
 	expect(awaitedIds()).toEqual([]);
 });
