@@ -1,6 +1,10 @@
 // `npm run soak`: a busy restaurant under faults, then checks of its records.
 import { randomInt } from "node:crypto";
+import { mkdtemp, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
 import { parseArgs } from "node:util";
+import { serialize } from "node:v8";
 import { createCleanUps } from "../cleanUps.js";
 import { runChecks } from "./checks/index.js";
 import { runService } from "./service.js";
@@ -33,7 +37,16 @@ const venue = await startVenue({ seed, cleanUps });
 const records = await runService(venue, { orderCount: Number(orders), seed });
 const results = runChecks(records);
 console.log(verdict(records, results));
-await stop(results.every(hasPassed) ? 0 : 1);
+const hasFailed = !results.every(hasPassed);
+if (hasFailed) console.log(`\nThe records are in ${await keep(records)}`);
+await stop(hasFailed ? 1 : 0);
+
+/** A run can't be repeated exactly. `deserialize`, from node:v8, reads the file. */
+async function keep(records) {
+	const file = path.join(await mkdtemp(path.join(tmpdir(), "passbell-soak-")), "records.v8");
+	await writeFile(file, serialize(records));
+	return file;
+}
 
 async function stop(exitCode) {
 	if (isStopping) return;
