@@ -33,6 +33,9 @@ const cut = onLink((link) => link.cut());
 const stalled = onLink((link) => link.blackOut());
 const delayed = onLink((link) => link.hold());
 const losingReplies = onLink((link) => link.loseReplies());
+const onReceiver = (strike) => ({ strike, mend: (receiver) => receiver.accept() });
+const refusing = onReceiver((receiver) => receiver.refuse());
+const hanging = onReceiver((receiver) => receiver.hang());
 const onPrinter = (strike) => ({ strike, mend: (printer) => printer.setState(CONDITIONS) });
 const unplugged = onPrinter(unplugAfterNextTicket);
 const runningOut = onPrinter(runOutDuringNextTicket);
@@ -44,6 +47,8 @@ export const FAULTS = [
 	{ name: "database rewound", hits: "databases", ...rewound, ...LAG },
 	{ name: "storefront replies lost", hits: "storefrontLines", ...losingReplies, ...BRIEF },
 	{ name: "storefront link delayed", hits: "storefrontLines", ...delayed, ...BRIEF },
+	{ name: "webhooks refused", hits: "receivers", ...refusing, ...BRIEF },
+	{ name: "webhooks left hanging", hits: "receivers", ...hanging, ...BRIEF },
 	{ name: "tablet link cut", hits: "tablets", ...cut, ...BRIEF },
 	{ name: "tablet link stalled", hits: "tablets", ...stalled, ...BRIEF },
 	{ name: "tablet link delayed", hits: "tablets", ...delayed, ...BRIEF },

@@ -4,7 +4,7 @@ import { startServerProcess } from "../testing/serverProcess.js";
 const LOOPBACK = "127.0.0.1";
 
 /** A server process that reaches the database through its own faulty `link`. */
-export async function startKillableServer({ name, databaseUrl, certificate }) {
+export async function startKillableServer({ name, databaseUrl, certificate, env }) {
 	const link = await openDatabaseLink(databaseUrl);
 
 	const clientLinks = [];
@@ -13,7 +13,7 @@ export async function startKillableServer({ name, databaseUrl, certificate }) {
 
 	/** On a new port each time, as anything may have taken the old one. */
 	async function start() {
-		running = await startServerProcess({ databaseUrl: link.databaseUrl, certificate });
+		running = await startServerProcess({ databaseUrl: link.databaseUrl, certificate, env });
 		for (const clientLink of clientLinks) clientLink.pointAt(address());
 	}
 
@@ -28,7 +28,8 @@ export async function startKillableServer({ name, databaseUrl, certificate }) {
 		link,
 		start,
 		kill,
-		addRestaurant: () => running.addRestaurant(),
+		addRestaurant: (details) => running.addRestaurant(details),
+		ask: (...question) => running.ask(...question),
 
 		/** One client's way to this server. Its `apiUrl` stays the same through restarts. */
 		async openLink() {

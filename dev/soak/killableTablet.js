@@ -12,6 +12,8 @@ export async function startKillableTablet({ name, server, settings }) {
 	const messages = new EventEmitter();
 	const firstShownAt = new Map();
 	const tapOutcomes = [];
+	const confirmedPayments = [];
+	const missedIds = [];
 	const killedAt = [];
 	let child;
 	let exited;
@@ -20,6 +22,8 @@ export async function startKillableTablet({ name, server, settings }) {
 		if (!firstShownAt.has(id)) firstShownAt.set(id, at);
 	});
 	messages.on("tapped", (outcome) => tapOutcomes.push(outcome));
+	messages.on("paid", (payment) => confirmedPayments.push(payment));
+	messages.on("missed", (id) => missedIds.push(id));
 
 	async function start() {
 		child = fork(CHILD, [JSON.stringify({ ...settings, name, apiUrl: link.apiUrl })]);
@@ -56,7 +60,8 @@ export async function startKillableTablet({ name, server, settings }) {
 		async readRecord() {
 			child.send("describeBoard");
 			const [board] = await once(messages, "board");
-			return { name, path: [name, server.name], firstShownAt, killedAt, tapOutcomes, ...board };
+			const history = { firstShownAt, killedAt, tapOutcomes, confirmedPayments, missedIds };
+			return { name, path: [name, server.name], ...history, ...board };
 		},
 	};
 }

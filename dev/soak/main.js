@@ -6,13 +6,14 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { serialize } from "node:v8";
 import { createCleanUps } from "../cleanUps.js";
+import { FULL_RUN } from "./checks/coverage.js";
 import { runChecks } from "./checks/index.js";
 import { runService } from "./service.js";
 import { startVenue } from "./venue.js";
 import { hasPassed, verdict } from "./verdict.js";
 
 const FLAGS = {
-	orders: { type: "string", default: "5000" },
+	orders: { type: "string", default: String(FULL_RUN) },
 	seed: { type: "string", default: String(randomInt(1_000_000)) },
 };
 

@@ -6,20 +6,25 @@ import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
 import { businessDayAt } from "@passbell/domain/businessDay.js";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
+import { hasEvents } from "../../server/webhooks/queries.js";
 import { seededChance } from "../demo/seededChance.js";
 import { readPaper } from "../printer/paper.js";
 import { SHOW_WITHIN } from "./checks/arrivals.js";
 import { inflict, planFaults } from "./faultPlan.js";
 import { FAULTS, ROUND } from "./faults.js";
+import { shortenAnswerLimits } from "./overlooking.js";
+import { collectStandstills } from "./standstills.js";
 import { runStorefront } from "./storefront.js";
+import { readOrders, readPaymentRows, skipWebhookWaits } from "./tables.js";
 
 const ORDERS_A_SECOND = 10;
 const LONGEST_WIND_DOWN = CLAIM_LENGTH + MINUTE;
 
 /** Takes orders under faults, lets the restaurant come to rest, and resolves to the records. */
 export async function runService(venue, { orderCount, seed }) {
-	const { parts, storefrontAccess, readOrders, timezone } = venue;
+	const { parts, db, tenantId, storefrontAccess, timezone } = venue;
 	const papers = collectPapers(parts.printers);
+	const standstills = collectStandstills();
 	// A few orders come more slowly, so that they still meet a whole round of faults.
 	const runLength = Math.max(ROUND, (orderCount / ORDERS_A_SECOND) * SECOND);
 	const plan = planFaults({ faults: FAULTS, parts, runLength, chance: seededChance(seed) });
@@ -33,16 +38,33 @@ export async function runService(venue, { orderCount, seed }) {
 			runLength,
 			chance: seededChance(`${seed} customers`),
 		}),
+		shortenAnswerLimits({ db, tenantId, runLength }),
 	]);
 
 	// They leave the last orders open, so that the boards to compare are not empty.
 	for (const tablet of parts.tablets) tablet.sendStaffHome();
-	const orders = await ordersAtRest(readOrders);
+	const orders = await ordersAtRest(db);
+	const paymentRows = await readPaymentRows(db);
 	const tablets = await Promise.all(parts.tablets.map((tablet) => tablet.readRecord()));
 	const endedAt = Date.now();
 	const todayStart = businessDayAt(endedAt, { timezone, workflow: DEFAULT_WORKFLOW }).start;
-	const [{ rewinds }] = parts.databases;
-	return { receipts, orders, tablets, papers, outages, rewinds, endedAt, todayStart };
+	return {
+		receipts,
+		orders,
+		paymentRows,
+		confirmedPayments: [
+			...receipts.flatMap(({ payment }) => payment ?? []),
+			...tablets.flatMap(({ confirmedPayments }) => confirmedPayments),
+		],
+		tablets,
+		papers,
+		receiver: parts.receivers[0].record,
+		outages,
+		standstills,
+		rewinds: parts.databases[0].rewinds,
+		endedAt,
+		todayStart,
+	};
 }
 
 /** One list for all printers, which grows in the order that the paper comes out. */
@@ -51,21 +73,24 @@ function collectPapers(printers) {
 	for (const printer of printers) {
 		printer.subscribe(({ papers }, before) => {
 			const fresh = papers.slice(before.papers.length);
-			collected.push(...fresh.map((paper) => ({ ...readPaper(paper), printer: printer.name })));
+			const origin = { printer: printer.name, at: Date.now() };
+			collected.push(...fresh.map((paper) => ({ ...readPaper(paper), ...origin })));
 		});
 	}
 	return collected;
 }
 
-/** Waits until no ticket is on its way and the tablets have had time to hear the last change. */
-async function ordersAtRest(readOrders) {
+/** Waits until no ticket or webhook is on its way, and the tablets have had time to catch up. */
+async function ordersAtRest(db) {
 	const deadline = Date.now() + LONGEST_WIND_DOWN;
-	let orders = await readOrders();
+	let orders = await readOrders(db);
 	while (Date.now() < deadline) {
 		const before = orders;
+		await skipWebhookWaits(db);
 		await sleep(SHOW_WITHIN);
-		orders = await readOrders();
-		if (isDeepStrictEqual(orders, before) && !orders.some(hasTicketOnItsWay)) break;
+		orders = await readOrders(db);
+		const isBusy = orders.some(hasTicketOnItsWay) || (await hasEvents(db));
+		if (isDeepStrictEqual(orders, before) && !isBusy) break;
 	}
 	return orders;
 }

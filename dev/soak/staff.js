@@ -1,8 +1,11 @@
 import { changesOf } from "@passbell/domain/changes/record.js";
+import { asksAboutPayment } from "@passbell/domain/orders/balance.js";
 import { isHeld, isInKitchen, nextStatus } from "@passbell/domain/orders/status.js";
 import { SECOND } from "@passbell/domain/time.js";
 import { NoReply } from "../../services/api/client.js";
 import { withAnExtra } from "./changes.js";
+import { isStillOverlooked } from "./overlooking.js";
+import { paymentFor } from "./payments.js";
 
 const GLANCE_INTERVAL = SECOND / 10;
 const NOTICED_ONE_IN = 25;
@@ -16,6 +19,7 @@ const isStartedEarly = (number) => number % 7 === 1;
 // As a tablet does that knows nothing of Later.
 const isMovedWhileHeld = (number) => number % 7 === 2;
 const isToBeChanged = (number) => number % 8 === 2;
+const isLeftUnpaid = (number) => number % 11 === 5;
 const isLeftFailed = (number) => number % 5 === 1;
 
 /** What the board shows as failed, with its Reprint prompt. */
@@ -25,20 +29,30 @@ export function failedPrintouts({ printing }) {
 
 /**
  * Works one tablet's board, with no regard for the other tablets. Returns a function that stops it.
+ * @param method how this till takes and returns money
+ * @param onPaid hears of each payment or refund that the tablet says is done
  * @param onTap hears how each tap ended
  */
-export function startStaff({ workspace, clock, chance, onTap }) {
+export function startStaff({ workspace, clock, chance, method, onPaid, onTap }) {
 	const { orders, orderActions, printing, tenant, connectivity, unseenChanges } = workspace;
 	const noticed = (things) => things.filter(() => chance.oneIn(NOTICED_ONE_IN));
 
 	function tap(order) {
 		const { status, number } = order;
+		if (order.refundDue) return settle(order, orderActions.markRefunded);
 		if (awaitsChange(order)) return orderActions.change(order, withAnExtra(order));
 		if (status === "new" && isToBeRejected(number)) return orderActions.reject(order, "Too busy");
 		if (status !== "new" && isToBeCancelled(number)) return orderActions.cancel(order, "Sold out");
 		if (isHeld(order) && isStartedEarly(number)) return orderActions.start(order);
-		const { workflow } = tenant.getState().tenant;
-		return orderActions.move(order, { status: nextStatus(order, workflow) });
+		const next = nextStatus(order, tenant.getState().tenant.workflow);
+		const isToBePaid = asksAboutPayment(order, next) && !isLeftUnpaid(number);
+		if (isToBePaid) return settle(order, orderActions.markPaid);
+		return orderActions.move(order, { status: next });
+	}
+
+	async function settle(order, mark) {
+		await mark(order, method);
+		onPaid(paymentFor(order, method));
 	}
 
 	function reprintSomeFailures() {
@@ -52,10 +66,11 @@ export function startStaff({ workspace, clock, chance, onTap }) {
 	return clock.every(GLANCE_INTERVAL, () => {
 		// The app disables its buttons while offline.
 		if (connectivity.getState().isOffline) return;
-		const { open, pending } = orders.getState();
-		const waiting = open.filter(
-			(order) => !pending.has(order.id) && !awaitsPaper(order) && !awaitsTimer(order),
-		);
+		const { byId, open, pending } = orders.getState();
+		const toRefund = [...byId.values()].filter((order) => order.refundDue);
+		const waiting = [...open, ...toRefund]
+			.filter((order) => !pending.has(order.id) && !isStillOverlooked(order, clock.now()))
+			.filter((order) => !awaitsPaper(order) && !awaitsTimer(order));
 		const tapped = noticed(waiting).slice(0, MOST_TAPS_UNDER_WAY - pending.size);
 		for (const order of tapped) outcomeOf(tap(order)).then(onTap);
 		noticed(unseenChanges.getNotices()).forEach(unseenChanges.acknowledge);

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { ONLINE } from "@passbell/domain/money.js";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
 import { MINUTE, SECOND, toIso } from "@passbell/domain/time.js";
 import pLimit from "p-limit";
@@ -7,13 +8,17 @@ import { DEMO_RESTAURANTS } from "../demo/restaurants.js";
 import { withKey } from "../testing/requests.js";
 import { apiClient, networkTrusting } from "../testing/serverNetwork.js";
 import { withAnExtra } from "./changes.js";
+import { paymentFor } from "./payments.js";
 
 const CHECKOUTS_AT_ONCE = 30;
 const REPLY_TIMEOUT = 3 * SECOND;
 const RETRY_DELAY = SECOND / 2;
 const MOST_TRIES = 100;
 const FOR_LATER_ONE_IN = 6;
+const UNPAID_ONE_IN = 3;
 const CHANGED_ONE_IN = 9;
+const CANCELLED_ONE_IN = 25;
+const SETTLED_ONLINE_ONE_IN = 2;
 const PREP_TIME = DEFAULT_WORKFLOW.defaultPrepMinutes * MINUTE;
 
 /**
@@ -35,9 +40,9 @@ export async function runStorefront({ lines, key, ca, orderCount, runLength, cha
 			const client = clients[(position + retries) % clients.length];
 			const order = await tryToPlace(client, body);
 			if (order) {
-				if (position % CHANGED_ONE_IN === 0) await tryToChange(client, order);
+				const payment = await followUp(client, order, position);
 				const wasPlacedAlready = Date.parse(order.createdAt) < sentAt;
-				return { reference, orderId: order.id, retries, wasPlacedAlready };
+				return { reference, orderId: order.id, retries, wasPlacedAlready, payment };
 			}
 			await sleep(RETRY_DELAY);
 		}
@@ -52,10 +57,15 @@ export async function runStorefront({ lines, key, ca, orderCount, runLength, cha
 
 	const inTurn = pLimit(CHECKOUTS_AT_ONCE);
 	const receipts = [];
+	const startedAt = Date.now();
 	for (let position = 1; position <= orderCount; position++) {
-		const basket = { ...someOrder(DEMO_RESTAURANTS[0], chance), requestedFor: someRequestedTime() };
+		const basket = {
+			...someOrder(DEMO_RESTAURANTS[0], chance),
+			requestedFor: someRequestedTime(),
+			paymentStatus: chance.oneIn(UNPAID_ONE_IN) ? "unpaid" : "paid",
+		};
 		receipts.push(inTurn(place, position, basket));
-		await sleep(runLength / orderCount);
+		await sleep(Math.max(0, startedAt + (position * runLength) / orderCount - Date.now()));
 	}
 	return Promise.all(receipts);
 }
@@ -72,14 +82,31 @@ async function tryToPlace(client, body) {
 	}
 }
 
-/** At once, so that it meets an on_new ticket in mid-print. Staff or a fault may get there first. */
-async function tryToChange(client, order) {
-	const url = `/storefront/orders/${order.id}/change`;
-	const body = { version: order.version, ...withAnExtra(order) };
+/**
+ * At once, so that it meets an on_new ticket in mid-print. Resolves to the payment or the refund
+ * that the server confirmed, or null.
+ */
+async function followUp(client, placed, position) {
+	let order = placed;
+	if (position % CANCELLED_ONE_IN === 0) {
+		order = await tryTo("cancel", client, order, { reason: "Ordered twice" });
+	} else if (position % CHANGED_ONE_IN === 0) {
+		order = await tryTo("change", client, order, { version: order.version, ...withAnExtra(order) });
+	}
+	if (!order?.amountDue || position % SETTLED_ONLINE_ONE_IN !== 0) return null;
+	const mark = order.refundDue ? "mark-refunded" : "mark-paid";
+	const settled = await tryTo(mark, client, order, { version: order.version });
+	return settled && paymentFor(order, ONLINE);
+}
+
+/** The order, or null if staff or a fault got there first. */
+async function tryTo(action, client, order, body) {
+	const url = `/storefront/orders/${order.id}/${action}`;
 	try {
-		await client.post(url, body, { signal: AbortSignal.timeout(REPLY_TIMEOUT) });
+		return (await client.post(url, body, { signal: AbortSignal.timeout(REPLY_TIMEOUT) })).data;
 	} catch (error) {
 		const status = error.response?.status;
 		if (status >= 400 && ![404, 409, 503].includes(status)) throw error;
+		return null;
 	}
 }

@@ -12,7 +12,7 @@ import { createTestHardware } from "../testing/testDevice.js";
 import { openFileStorage } from "./fileStorage.js";
 import { failedPrintouts, startStaff } from "./staff.js";
 
-const { name, apiUrl, ca, login, printers, folder, seed } = JSON.parse(process.argv[2]);
+const { name, apiUrl, ca, login, printers, folder, seed, method } = JSON.parse(process.argv[2]);
 const tell = (type, body) => process.send({ type, body });
 
 // Never outlive the process that started this one.
@@ -32,14 +32,17 @@ const hardware = {
 };
 const network = networkTrusting(ca);
 const { workspace } = await startHeadlessTablet({ apiUrl, network, login, hardware });
-const { orders, printing, rewind } = workspace;
+const { orders, printing, rewind, missedOrders } = workspace;
 
 reportShownOrders();
+reportMissedOrders();
 if (printing.setup.getState().printers.length === 0) await setUpPrinters();
 const sendStaffHome = startStaff({
 	workspace,
 	clock,
 	chance: seededChance(`${seed} ${name}`),
+	method,
+	onPaid: (payment) => tell("paid", payment),
 	onTap: (outcome) => tell("tapped", outcome),
 });
 
@@ -59,6 +62,18 @@ function reportShownOrders() {
 			reported.add(id);
 		}
 	});
+}
+
+function reportMissedOrders() {
+	const reported = new Set();
+	function report({ missed }) {
+		for (const { id } of missed) {
+			if (!reported.has(id)) tell("missed", id);
+			reported.add(id);
+		}
+	}
+	report(missedOrders.getState());
+	missedOrders.subscribe(report);
 }
 
 async function setUpPrinters() {

@@ -21,10 +21,10 @@ export function verdict({ outages, tablets }, results) {
 }
 
 function resultLines(result) {
-	const { promise, counts, problems } = result;
+	const { promise, met, counts, problems } = result;
 	return [
 		hasPassed(result) ? `PASS  ${promise}` : `FAIL  ${promise} (problems: ${problems.length})`,
-		...countLines(counts),
+		...countLines({ ...met, ...counts }),
 		...problems.slice(0, PROBLEMS_SHOWN).map((problem) => line("!", problem)),
 	];
 }

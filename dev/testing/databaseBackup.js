@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 
+// webhook_failures is written without the tenant's lock, so putting it back could deadlock.
 const WRITABLE_COLUMNS = `
 	SELECT table_name::text AS "table", string_agg(quote_ident(column_name), ', ') AS columns
 	FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
 	WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND is_generated = 'NEVER'
+		AND table_name <> 'webhook_failures'
 	GROUP BY table_name`;
 
 /**

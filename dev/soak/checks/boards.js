@@ -4,6 +4,7 @@ import { isOpen } from "@passbell/domain/orders/status.js";
 import countBy from "lodash/countBy.js";
 import differenceBy from "lodash/differenceBy.js";
 import keyBy from "lodash/keyBy.js";
+import partition from "lodash/partition.js";
 
 export function checkBoards({ orders, tablets, todayStart }) {
 	const storedById = keyBy(orders, "id");
@@ -19,9 +20,11 @@ export function checkBoards({ orders, tablets, todayStart }) {
 		];
 	}
 
+	const [open, finished] = partition(board, isOpen);
 	return {
 		promise: "Every tablet ends with the server's board",
 		problems: tablets.flatMap(problemsWith),
-		counts: countBy(board, (order) => (isOpen(order) ? "still open" : order.status)),
+		met: { "still open": open.length },
+		counts: countBy(finished, "status"),
 	};
 }

@@ -1,20 +1,22 @@
 import { changesOf } from "@passbell/domain/changes/record.js";
+import { slipsAhead } from "@passbell/domain/changes/slips.js";
 import { isCalledOff } from "@passbell/domain/orders/status.js";
 import { stationOf } from "@passbell/domain/printing/stations.js";
-import differenceBy from "lodash/differenceBy.js";
 import groupBy from "lodash/groupBy.js";
 import uniq from "lodash/uniq.js";
 import { extraOf } from "../changes.js";
 import { isMarked } from "./copies.js";
-import { undoneBy } from "./rewinds.js";
+import { forgottenClaims, setbacksOf } from "./rewinds.js";
 import { showsAsFailed } from "./tickets.js";
 
 export function checkChanges({ orders, tablets, papers, rewinds }) {
 	const wholePapers = papers.filter((paper) => paper.isCut);
 	const papersByNumber = groupBy(wholePapers, "number");
 	const changed = orders.filter((order) => changesOf(order).length > 0);
-	// After a rewind the server may know neither of a change nor of the paper before it.
-	const judged = differenceBy(changed, undoneBy(rewinds), "id");
+	// The server works out slips from its record of the paper, part of which a rewind can take away.
+	const hasWholeRecord = (order) =>
+		setbacksOf(order, rewinds).flatMap(forgottenClaims).length === 0;
+	const judged = changed.filter(hasWholeRecord);
 
 	function problemsWith(order) {
 		return Object.entries(groupBy(papersByNumber[order.number], "station")).flatMap(
@@ -22,10 +24,12 @@ export function checkChanges({ orders, tablets, papers, rewinds }) {
 				const owed = order.tickets.filter(
 					(ticket) => ticket.change && stationOf(ticket) === station,
 				);
-				const isExcused = isCalledOff(order) || owed.some((slip) => showsAsFailed(slip, tablets));
+				const failed = owed.filter((slip) =>
+					[slip, ...slipsAhead(slip, order)].some((ticket) => showsAsFailed(ticket, tablets)),
+				);
 				const slips = own.filter(({ kind }) => kind === "change");
 				return [
-					...(isExcused ? [] : missing(order, own)),
+					...(isCalledOff(order) ? [] : missing(order, own, failed)),
 					...doubled(order, slips, owed),
 					...outOfOrder(order, slips),
 				].map((problem) => `#${order.number} at ${station}: ${problem}`);
@@ -37,21 +41,24 @@ export function checkChanges({ orders, tablets, papers, rewinds }) {
 	return {
 		promise: "Each CHANGED slip comes out once, and in order",
 		problems: judged.flatMap(problemsWith),
-		counts: {
+		met: {
 			changes: changed.flatMap(changesOf).length,
 			"orders changed": changed.length,
-			"of those, set back by a rewind": changed.length - judged.length,
 			slips: slips.length,
+		},
+		counts: {
 			"marked slips": slips.filter(isMarked).length,
+			"excused: orders whose printing a rewind forgot": changed.length - judged.length,
 		},
 	};
 }
 
 /** A cook may go by any copy of the ticket, so a change that one of them lacks needs a slip. */
-function missing(order, papers) {
+function missing(order, papers, failedSlips) {
 	const { order: tickets = [], change: slips = [] } = groupBy(papers, "kind");
 	return changesOf(order)
 		.filter((change) => !tickets.every(tellsOf(change)) && !slips.some(tellsOf(change)))
+		.filter(({ version }) => !failedSlips.some((slip) => slip.change.version === version))
 		.map(({ version }) => `no slip for version ${version}`);
 }
 

@@ -9,6 +9,7 @@ const order = {
 	})),
 	tickets: [2, 3].map((version) => ({
 		id: `a_${version}`,
+		kind: "change",
 		remotePrinterId: "kitchen",
 		change: { version },
 	})),
@@ -32,6 +33,10 @@ test.each([
 
 test("a slip that shows as failed passes", () => {
 	expect(problemsWith([ticket()], ["a_2"])).toEqual([]);
+});
+
+test("a failed slip does not excuse the one before it", () => {
+	expect(problemsWith([ticket()], ["a_3"])).toEqual(["#1 at kitchen: no slip for version 2"]);
 });
 
 test.each([

@@ -12,6 +12,7 @@ function anOrder(overrides) {
 		note: "Checkout 1",
 		status: "new",
 		createdAt: toIso(0),
+		timeline: [],
 		...overrides,
 	};
 }
@@ -86,10 +87,16 @@ describe("an order shows within 5 s whenever a path exists", () => {
 	// Times are seconds after the order was placed.
 	const anOutage = (part, from, to) => ({ part, from: from * SECOND, to: to * SECOND });
 
-	function problemsWith({ shownAt, outages = [] }) {
+	function problemsWith({ shownAt, outages = [], standstills }) {
 		const firstShownAt = new Map(shownAt === null ? [] : [["a", shownAt * SECOND]]);
 		const tablets = [{ name: "tablet 1", path: ["tablet 1", "server A"], firstShownAt }];
-		return checkArrivals({ orders: [anOrder()], tablets, outages, endedAt: 60 * SECOND }).problems;
+		return checkArrivals({
+			orders: [anOrder()],
+			tablets,
+			outages,
+			standstills,
+			endedAt: 60 * SECOND,
+		}).problems;
 	}
 
 	test("5 s passes", () => {
@@ -116,6 +123,15 @@ describe("an order shows within 5 s whenever a path exists", () => {
 
 	test("an outage that comes after the 5 s is no excuse", () => {
 		expect(problemsWith({ shownAt: 31, outages: [anOutage("tablet 1", 6, 30)] })).toHaveLength(1);
+	});
+
+	test.each([
+		[7, 0],
+		[8, 1],
+	])("with the relays at a standstill for 2 s, %i s gives %i failures", (shownAt, count) => {
+		const standstills = [{ from: 2 * SECOND, to: 4 * SECOND }];
+
+		expect(problemsWith({ shownAt, standstills })).toHaveLength(count);
 	});
 
 	test("an outage off the tablet's path is no excuse", () => {
@@ -190,6 +206,13 @@ describe("every due ticket printed or shows as failed", () => {
 		expect(problemsWith({ status: "cancelled", tickets, papers })).toHaveLength(count);
 	});
 
+	test("one slip does not stand for two", () => {
+		const tickets = [aTicket(), aSlipFor("kitchen"), aSlipFor("packing")];
+		const papers = [aPaper({ kind: "cancellation" })];
+
+		expect(problemsWith({ status: "cancelled", tickets, papers })).not.toEqual([]);
+	});
+
 	test("a cancelled order's paper that no slip takes back fails", () => {
 		expect(problemsWith({ status: "cancelled", papers: [aPaper()] })).toEqual([
 			"#1 is cancelled, and no slip was due for kitchen on kitchen",
@@ -225,6 +248,13 @@ describe("no second copy is unmarked", () => {
 		const { problems } = checkCopies({ orders: [anOrder({ tickets: [slip, slip] })], papers });
 
 		expect(problems).toHaveLength(failing);
+	});
+
+	test("a ticket that the server made twice is no excuse", () => {
+		const ticket = { kind: "order", remotePrinterId: "kitchen" };
+		const orders = [anOrder({ tickets: [ticket, ticket] })];
+
+		expect(checkCopies({ orders, papers: [aPaper(), aPaper()] }).problems).toHaveLength(1);
 	});
 
 	test("the two copies that a rule asks for are not repeats", () => {

@@ -12,7 +12,7 @@ export function checkReleases({ orders }) {
 		problems: forLater.flatMap((order) =>
 			faultsOf(order).map((fault) => `#${order.number} ${fault}`),
 		),
-		counts: countBy(forLater, fateOf),
+		met: { "released by the timer": 0, "released by staff": 0, ...countBy(forLater, fateOf) },
 	};
 }
 

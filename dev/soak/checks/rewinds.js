@@ -4,32 +4,37 @@ import differenceBy from "lodash/differenceBy.js";
 
 const SAVED_WITHIN = 2 * SECOND;
 
-export function checkRewinds({ orders, tablets, rewinds }) {
-	function problemsWith({ at, undone }) {
-		const lostOpen = differenceBy(undone, orders, "id").filter(isOpen);
+export function checkRewinds({ tablets, rewinds }) {
+	function problemsWith(rewind) {
 		return tablets.flatMap((tablet) =>
-			lostOpen
-				.filter(({ id }) => knewOf(tablet, id, at) && !tablet.lostIds.includes(id))
+			lostIn(rewind)
+				.filter(isOpen)
+				.filter(({ id }) => knewOf(tablet, id, rewind.at) && !tablet.lostIds.includes(id))
 				.map(({ number }) => `${tablet.name} let #${number} vanish in silence`),
 		);
 	}
 
-	const undone = undoneBy(rewinds);
-	const lostCount = differenceBy(undone, orders, "id").length;
 	return {
 		promise: "An open order that the database lost stays on the tablets that had it",
 		problems: rewinds.flatMap(problemsWith),
-		counts: {
-			"orders lost": lostCount,
-			"orders set back": undone.length - lostCount,
+		met: {
+			"orders lost": rewinds.flatMap(lostIn).length,
+			"orders set back": rewinds.flatMap(({ restored }) => restored).length,
 			"notices of lost orders": tablets.flatMap((tablet) => tablet.lostIds).length,
 		},
 	};
 }
 
-/** The orders that were lost or set back, each as it was before. */
-export function undoneBy(rewinds = []) {
-	return rewinds.flatMap((rewind) => rewind.undone);
+export function lostIn({ undone, restored }) {
+	return differenceBy(undone, restored, "id");
+}
+
+/** `{at, before, after}` for each rewind that took this order back to an earlier copy. */
+export function setbacksOf({ id }, rewinds = []) {
+	const copyIn = (orders) => orders.find((order) => order.id === id);
+	return rewinds
+		.map(({ at, undone, restored }) => ({ at, before: copyIn(undone), after: copyIn(restored) }))
+		.filter(({ after }) => after);
 }
 
 /** Whether a tablet had seen an order, or a ticket's claim, and lived long enough to save that. */
@@ -38,19 +43,18 @@ export function knewOf({ firstShownAt, killedAt }, id, instant) {
 	return shownAt <= instant && !killedAt.some((at) => shownAt <= at && at < shownAt + SAVED_WITHIN);
 }
 
-/** `{order, ticket}` for each ticket that a rewind gave to a tablet which had never seen it claimed. */
-export function ticketsTakenUnawares({ orders, tablets, rewinds = [] }) {
-	function holdersOf(order, ticket) {
-		const { tickets = [] } = orders.find(({ id }) => id === order.id) ?? {};
-		const claimedBy = tickets.find(({ id }) => id === ticket.id)?.claimedBy ?? [];
-		return tablets.filter(({ deviceId }) => claimedBy.includes(deviceId));
-	}
+/** The tickets that had been claimed, and whose outcome the server no longer knows, as they were. */
+export function forgottenClaims({ before, after }) {
+	const isStillPrinted = ({ id }) =>
+		after.tickets.some((kept) => kept.id === id && kept.state === "printed");
+	return before.tickets.filter((ticket) => ticket.claimedBy.length > 0 && !isStillPrinted(ticket));
+}
 
-	return rewinds.flatMap(({ at, undone }) =>
-		undone
-			.flatMap((order) => order.tickets.map((ticket) => ({ order, ticket })))
-			.filter(({ order, ticket }) =>
-				holdersOf(order, ticket).some((tablet) => !knewOf(tablet, ticket.id, at)),
-			),
+/** Whether a paper had been reported, and a rewind then took away the server's record of it. */
+export function wasForgotten(paper, order, rewinds) {
+	const isItsRecord = ({ kind, printer }) => kind === paper.kind && printer?.name === paper.printer;
+	return setbacksOf(order, rewinds).some(
+		({ at, before, after }) =>
+			paper.at <= at && differenceBy(before.papers, after.papers, "id").some(isItsRecord),
 	);
 }

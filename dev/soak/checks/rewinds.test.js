@@ -1,9 +1,19 @@
 import { SECOND } from "@passbell/domain/time.js";
+import { checkCopies } from "./copies.js";
 import { checkOrders } from "./orders.js";
-import { checkRewinds, ticketsTakenUnawares } from "./rewinds.js";
+import { checkRewinds } from "./rewinds.js";
+import { checkTickets } from "./tickets.js";
 
-const order = { id: "a", number: "1", status: "new", tickets: [{ id: "a_1", claimedBy: ["one"] }] };
-const rewinds = [{ at: 10 * SECOND, undone: [order] }];
+const ticket = {
+	id: "a_1",
+	kind: "order",
+	remotePrinterId: "kitchen",
+	state: "printed",
+	claimedBy: ["one"],
+};
+const record = { id: "p", kind: "order", printer: { name: "kitchen" } };
+const order = { id: "a", number: "1", status: "new", tickets: [ticket], papers: [record] };
+const rewinds = [{ at: 10 * SECOND, undone: [order], restored: [] }];
 
 function aTablet({ saw, ...overrides }) {
 	const firstShownAt = new Map(saw.map((id) => [id, 0]));
@@ -40,11 +50,63 @@ describe("an open order that the database lost", () => {
 	});
 });
 
-test.each([
-	["excused from its mark on a tablet that never saw it claimed", [], 1],
-	["not excused on one that did", ["a_1"], 0],
-])("a ticket that is due again is %s", (_what, saw, count) => {
-	const tablets = [aTablet({ saw })];
+describe("an order that was set back", () => {
+	const due = { ...ticket, state: "due", claimedBy: [] };
+	const setBack = (before, after) => [{ at: 10 * SECOND, undone: [before], restored: [after] }];
+	const unprinted = { ...order, tickets: [due], papers: [] };
+	const paperAt = (seconds) => ({
+		number: "1",
+		kind: "order",
+		station: "kitchen",
+		printer: "kitchen",
+		marks: [],
+		isCut: true,
+		at: seconds * SECOND,
+	});
 
-	expect(ticketsTakenUnawares({ orders: [order], tablets, rewinds })).toHaveLength(count);
+	test("is still expected in the table", () => {
+		const receipts = [{ reference: "Checkout 1", orderId: "a" }];
+
+		const { problems } = checkOrders({ receipts, orders: [], rewinds: setBack(order, unprinted) });
+
+		expect(problems).toEqual(["Checkout 1 is stored 0 times"]);
+	});
+
+	describe("and printed again with no mark", () => {
+		function problemsWith({ holder = "two", saw = [], before = order, againAt = 11 }) {
+			return checkCopies({
+				orders: [{ ...order, tickets: [{ ...ticket, claimedBy: [holder] }] }],
+				papers: [paperAt(1), paperAt(againAt)],
+				tablets: [aTablet({ deviceId: holder, saw })],
+				rewinds: setBack(before, unprinted),
+			}).problems;
+		}
+
+		test("passes on a tablet that never saw the first claim", () => {
+			expect(problemsWith({})).toEqual([]);
+		});
+
+		test.each([
+			["on a tablet that saw it", { saw: ["a_1"] }],
+			["on the tablet that made it", { holder: "one" }],
+			["if the rewind forgot no claim", { before: unprinted }],
+			["before the rewind", { againAt: 9 }],
+		])("fails %s", (_when, difference) => {
+			expect(problemsWith(difference)).toHaveLength(1);
+		});
+	});
+
+	test.each([
+		["is owed no slip for a paper that the server forgot", unprinted, 0],
+		["is owed one for a paper that it still knows of", order, 1],
+	])("and then cancelled %s", (_what, after, count) => {
+		const { problems } = checkTickets({
+			orders: [{ ...after, status: "cancelled" }],
+			papers: [paperAt(1)],
+			tablets: [],
+			rewinds: setBack(order, after),
+		});
+
+		expect(problems).toHaveLength(count);
+	});
 });

@@ -2,42 +2,51 @@ import { isCalledOff } from "@passbell/domain/orders/status.js";
 import { stationOf } from "@passbell/domain/printing/stations.js";
 import countBy from "lodash/countBy.js";
 import groupBy from "lodash/groupBy.js";
-import uniqBy from "lodash/uniqBy.js";
+import partition from "lodash/partition.js";
 import { copyLabelOf } from "./copies.js";
-import { undoneBy } from "./rewinds.js";
+import { wasForgotten } from "./rewinds.js";
 
 export function checkTickets({ orders, tablets, papers, rewinds }) {
 	const wholePapers = papers.filter((paper) => paper.isCut);
 	const papersByNumber = groupBy(wholePapers, "number");
-	// After a rewind the server may not know of a paper, and so can't take it back.
-	const undoneIds = new Set(undoneBy(rewinds).map(({ id }) => id));
+	const papersOf = (order) => papersByNumber[order.number] ?? [];
+	// The server can't take back a paper that it no longer knows of.
+	const [excused, leftStanding] = partition(
+		orders.flatMap((order) =>
+			papersLeftStanding(order, papersOf(order)).map((paper) => ({ order, paper })),
+		),
+		({ order, paper }) => wasForgotten(paper, order, rewinds),
+	);
 
-	function problemsWith(order) {
-		const ownPapers = papersByNumber[order.number] ?? [];
-		const lost = ticketsOwed(order).filter(
-			(ticket) => !isOnPaper(ticket, ownPapers) && !showsAsFailed(ticket, tablets),
-		);
-		return [
-			...lost.map(
+	function lostTicketsOf(order) {
+		const owed = ticketsOwed(order).filter((ticket) => !showsAsFailed(ticket, tablets));
+		return owed
+			.filter((ticket) => timesOnPaper(ticket, papersOf(order)) < twinsOf(ticket, owed).length)
+			.map(
 				({ kind, remotePrinterId, state }) =>
 					`#${order.number} has no ${kind} paper for ${remotePrinterId}; its ticket is ${state}`,
-			),
-			...papersLeftStanding(order, undoneIds.has(order.id) ? [] : ownPapers).map(
-				({ station, printer }) =>
-					`#${order.number} is ${order.status}, and no slip was due for ${station} on ${printer}`,
-			),
-		];
+			);
 	}
 
 	const tickets = orders.flatMap((order) => order.tickets);
 	return {
 		promise: "Every due ticket printed or shows as failed",
-		problems: orders.flatMap(problemsWith),
+		problems: [
+			...orders.flatMap(lostTicketsOf),
+			...leftStanding.map(
+				({ order, paper: { station, printer } }) =>
+					`#${order.number} is ${order.status}, and no slip was due for ${station} on ${printer}`,
+			),
+		],
+		met: {
+			"CANCELLED slips": wholePapers.filter(({ kind }) => kind === "cancellation").length,
+			"taken over from another tablet": tickets.filter(wasTakenOver).length,
+			"papers from a backup printer": wholePapers.filter(isFromBackup).length,
+			"papers broken off": papers.length - wholePapers.length,
+		},
 		counts: {
 			...countBy(tickets, "state"),
-			"taken over from another tablet": tickets.filter(wasTakenOver).length,
-			"papers from the other station's printer": wholePapers.filter(wasDiverted).length,
-			"papers broken off": papers.length - wholePapers.length,
+			"excused: no slip, as a rewind forgot the paper": excused.length,
 		},
 	};
 }
@@ -54,11 +63,19 @@ function ticketsOwed(order) {
 }
 
 /** The paper decides, whatever the server was told. */
-function isOnPaper({ kind, remotePrinterId, copies }, papers) {
+function timesOnPaper({ kind, remotePrinterId, copies }, papers) {
 	const matching = papers.filter(
 		(paper) => paper.kind === kind && paper.station === remotePrinterId,
 	);
-	return uniqBy(matching, copyLabelOf).length === copies;
+	const timesByCopy = Object.values(countBy(matching, copyLabelOf));
+	return timesByCopy.length === copies ? Math.min(...timesByCopy) : 0;
+}
+
+/** With itself. A station whose paper is on two printers is owed two slips. */
+function twinsOf(ticket, tickets) {
+	return tickets.filter(
+		(twin) => twin.kind === ticket.kind && stationOf(twin) === stationOf(ticket),
+	);
 }
 
 /** Papers that a station would go on cooking from, as no slip takes them back. */
@@ -76,6 +93,6 @@ function wasTakenOver({ claimedBy }) {
 	return claimedBy.length > 1;
 }
 
-function wasDiverted({ station, printer }) {
-	return station !== printer;
+function isFromBackup({ station, printer, marks }) {
+	return station !== printer && !marks.includes("REPRINT");
 }
