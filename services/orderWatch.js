@@ -30,6 +30,8 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 	let cursor;
 	// How far nudges have brought the orders. No request reads from here, so polls rely on none.
 	let pushedTo;
+	// How long the listeners took over the last push, and when they were done.
+	let lastPush = { took: 0, endedAt: 0 };
 	// The next update, as far as its pages have come.
 	let gathered;
 	// Several requests may be sent from one cursor. Moving on cancels those still unanswered.
@@ -116,12 +118,18 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		else events.emit("failure", error);
 	}
 
-	/** A change is taken only if it leaves no gap after what the tablet has. */
+	/**
+	 * A change is taken only if it leaves no gap after what the tablet has. Changes that come faster
+	 * than the tablet can follow would queue up without end, so a poll brings those together.
+	 */
 	function takeNudge(change) {
-		const isLoaded = isRunning && !gathered.isWholeList;
-		if (!change || !isLoaded || ![cursor, pushedTo].includes(change.since)) return pollSoon();
+		const now = clock.now();
+		const isKeepingUp = gapBetween(lastPush.endedAt, now) >= lastPush.took;
+		const isReady = isRunning && !gathered.isWholeList && isKeepingUp;
+		if (!change || !isReady || ![cursor, pushedTo].includes(change.since)) return pollSoon();
 		pushedTo = change.cursor;
 		events.emit("pushed", { orders: change.orders });
+		lastPush = { took: clock.now() - now, endedAt: clock.now() };
 	}
 
 	/** A burst of nudges costs one more request, sent when the one under way is answered. */

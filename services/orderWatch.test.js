@@ -233,6 +233,20 @@ describe("a change that comes with a nudge", () => {
 		expect(polls).toMatchObject([{ since: "1" }]);
 	});
 
+	test.each([
+		["is left to a poll if the tablet is only just done with the one before", 0, 1],
+		["is taken once the tablet has rested for as long as the one before took", 50, 0],
+	])("%s", async (_title, rest, pollCount) => {
+		const { watch, clock, socket, polls } = await aLoadedWatch();
+		watch.on("pushed", () => clock.set(clock.now() + 50));
+		socket.onNudge(aChange("1", "2"));
+		await clock.advance(rest);
+
+		socket.onNudge(aChange("2", "3"));
+
+		expect(polls).toHaveLength(pollCount);
+	});
+
 	test("is taken again once a poll has closed the gap", async () => {
 		const { socket, polls, pushed } = await aLoadedWatch();
 		socket.onNudge(aChange("2", "3"));
