@@ -92,7 +92,7 @@ export function isStanding(ticket) {
 export function claimTicket(order, ticketId, tablet, now) {
 	const { deviceId } = tablet;
 	const ticket = ticketOf(order, ticketId);
-	const isFree = isUnclaimed(ticket, now) || isHeldBy(deviceId, ticket);
+	const isFree = isFreeFor(deviceId, ticket, now);
 	if (!isFree || !canPrint(tablet, ticket) || slipsAhead(ticket, order).length > 0) {
 		return { claimed: false, possibleDuplicate: false, order };
 	}
@@ -134,7 +134,11 @@ export function recordPapers(order, { deviceId, papers }, now) {
 	return withSlipsFor(added, { ...order, papers: [...papersOf(order), ...added] }, now);
 }
 
-export function isUnclaimed({ state, claimedUntil }, now) {
+export function isFreeFor(deviceId, ticket, now) {
+	return isUnclaimed(ticket, now) || isHeldBy(deviceId, ticket);
+}
+
+function isUnclaimed({ state, claimedUntil }, now) {
 	return state === "due" || (state === "claimed" && Date.parse(claimedUntil) <= now);
 }
 

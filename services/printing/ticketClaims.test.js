@@ -117,6 +117,18 @@ describe("several tablets", () => {
 		expect(ticketsOn(rig.kitchen)).toMatchObject([{ marks: ["POSSIBLE DUPLICATE"] }]);
 	});
 
+	test("a holder that crashed before saving its job does not wait for its own claim to lapse", async () => {
+		const lastRun = await aHolderGoneOffline();
+		const { restaurant, kitchen } = lastRun;
+		kitchen.setState({ isUnplugged: false });
+
+		await lastRun.restart(({ device }) =>
+			device.storage.removeItem(`tenant/${restaurant.id}/printJobs`),
+		);
+
+		expect(ticketsOn(kitchen)).toMatchObject([{ number: "1", marks: ["POSSIBLE DUPLICATE"] }]);
+	});
+
 	test("a holder keeps its claim for as long as its job waits", async () => {
 		const { restaurant, clock, kitchen, workspace } = await aKitchen();
 		kitchen.setState({ isUnplugged: true });

@@ -1,6 +1,6 @@
 import { slipsAhead } from "@passbell/domain/changes/slips.js";
 import { papersOf } from "@passbell/domain/orders/papers.js";
-import { isUnclaimed, wasClaimedElsewhere } from "@passbell/domain/orders/tickets.js";
+import { isFreeFor, wasClaimedElsewhere } from "@passbell/domain/orders/tickets.js";
 import { newJob, PRINTABLE_KINDS, reviewed } from "@passbell/domain/printing/jobs.js";
 import { printersFor } from "@passbell/domain/printing/mappings.js";
 
@@ -46,7 +46,7 @@ export function createTicketIntake({
 		const inHand = new Set(jobs.all().map((job) => job.ticketId));
 		const added = [];
 		let withRoom = printersWithRoom(printers, jobs.all());
-		for (const { ticket, order } of unclaimedIn(received, now)) {
+		for (const { ticket, order } of freeTicketsIn(received, deviceId, now)) {
 			const toUse = printersFor(ticket, { printers, mappings }, deviceId);
 			if (inHand.has(ticket.id) || !toUse.some((printer) => withRoom.includes(printer))) continue;
 			const mayHavePrinted =
@@ -86,11 +86,14 @@ function printersWithRoom(printers, jobs) {
 	return printers.filter((printer) => queuedAt(printer).length < MAX_JOBS_PER_PRINTER);
 }
 
-/** `{ticket, order}` for each, the longest due first. */
-function unclaimedIn(orders, now) {
+/**
+ * `{ticket, order}` for each, the longest due first. This tablet's own claims count, as a crash can
+ * lose a job that has been claimed.
+ */
+function freeTicketsIn(orders, deviceId, now) {
 	return orders
 		.flatMap((order) => order.tickets.map((ticket) => ({ ticket, order })))
-		.filter(({ ticket }) => PRINTABLE_KINDS.includes(ticket.kind) && isUnclaimed(ticket, now))
+		.filter(({ ticket }) => PRINTABLE_KINDS.includes(ticket.kind) && isFreeFor(deviceId, ticket, now))
 		.filter(({ ticket, order }) => slipsAhead(ticket, order).length === 0)
 		.sort((a, b) => Date.parse(a.ticket.dueAt) - Date.parse(b.ticket.dueAt));
 }
