@@ -14,6 +14,7 @@ import { hasPassed, verdict } from "./verdict.js";
 
 const FLAGS = {
 	orders: { type: "string", default: String(FULL_RUN) },
+	pace: { type: "string", default: "10" },
 	seed: { type: "string", default: String(randomInt(1_000_000)) },
 };
 
@@ -27,15 +28,20 @@ process.on("uncaughtException", (error) => {
 	stop(1);
 });
 
-const { orders, seed } = parseArgs({ options: FLAGS }).values;
-if (!/^[1-9]\d*$/.test(orders)) {
-	console.error(`--orders takes a whole number such as 5000, not "${orders}"`);
+const { orders, pace, seed } = parseArgs({ options: FLAGS }).values;
+for (const [flag, value] of Object.entries({ orders, pace })) {
+	if (/^[1-9]\d*$/.test(value)) continue;
+	console.error(`--${flag} takes a whole number such as ${FLAGS[flag].default}, not "${value}"`);
 	process.exit(1);
 }
 
-console.log(`npm run soak -- --orders ${orders} --seed ${seed}`);
+console.log(`npm run soak -- --orders ${orders} --pace ${pace} --seed ${seed}`);
 const venue = await startVenue({ seed, cleanUps });
-const records = await runService(venue, { orderCount: Number(orders), seed });
+const records = await runService(venue, {
+	orderCount: Number(orders),
+	ordersASecond: Number(pace),
+	seed,
+});
 const results = runChecks(records);
 console.log(verdict(records, results));
 const hasFailed = !results.every(hasPassed);

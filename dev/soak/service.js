@@ -17,16 +17,15 @@ import { collectStandstills } from "./standstills.js";
 import { runStorefront } from "./storefront.js";
 import { readOrders, readPaymentRows, skipWebhookWaits } from "./tables.js";
 
-const ORDERS_A_SECOND = 10;
 const LONGEST_WIND_DOWN = CLAIM_LENGTH + MINUTE;
 
 /** Takes orders under faults, lets the restaurant come to rest, and resolves to the records. */
-export async function runService(venue, { orderCount, seed }) {
+export async function runService(venue, { orderCount, ordersASecond, seed }) {
 	const { parts, db, tenantId, storefrontAccess, timezone } = venue;
 	const papers = collectPapers(parts.printers);
 	const standstills = collectStandstills();
 	// A few orders come more slowly, so that they still meet a whole round of faults.
-	const runLength = Math.max(ROUND, (orderCount / ORDERS_A_SECOND) * SECOND);
+	const runLength = Math.max(ROUND, (orderCount / ordersASecond) * SECOND);
 	const plan = planFaults({ faults: FAULTS, parts, runLength, chance: seededChance(seed) });
 
 	const [outages, receipts] = await Promise.all([

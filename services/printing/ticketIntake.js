@@ -93,7 +93,9 @@ function printersWithRoom(printers, jobs) {
 function freeTicketsIn(orders, deviceId, now) {
 	return orders
 		.flatMap((order) => order.tickets.map((ticket) => ({ ticket, order })))
-		.filter(({ ticket }) => PRINTABLE_KINDS.includes(ticket.kind) && isFreeFor(deviceId, ticket, now))
+		.filter(
+			({ ticket }) => PRINTABLE_KINDS.includes(ticket.kind) && isFreeFor(deviceId, ticket, now),
+		)
 		.filter(({ ticket, order }) => slipsAhead(ticket, order).length === 0)
 		.sort((a, b) => Date.parse(a.ticket.dueAt) - Date.parse(b.ticket.dueAt));
 }
