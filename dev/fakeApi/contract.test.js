@@ -3,6 +3,7 @@ import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
 import { DAY, MINUTE } from "@passbell/domain/time.js";
 import { createManualClock } from "../standIns/manualClock.js";
 import { eventually } from "../testing/apiChecks.js";
+import { BURGER, changeElsewhere, COLA } from "../testing/changes.js";
 import { aPrintRule, withKey } from "../testing/requests.js";
 import { apiClient } from "../testing/serverNetwork.js";
 import { tokenFor } from "../testing/testRestaurant.js";
@@ -49,6 +50,14 @@ describe.each([
 		await post("/sign-out");
 
 		await expect(get("/orders")).rejects.toMatchObject(refusal(401, "unauthenticated"));
+	});
+
+	test("still lists a dish that was removed from its only order", async () => {
+		const order = await restaurant.placeOrder({ items: [BURGER, COLA] });
+
+		await changeElsewhere(restaurant, order, { items: [BURGER] });
+
+		expect((await get("/dishes")).dishes).toMatchObject([{ name: "Burger" }, { name: "Cola" }]);
 	});
 
 	test("keeps sales from staff", async () => {

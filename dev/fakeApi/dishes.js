@@ -2,20 +2,19 @@
 import sortBy from "lodash/sortBy.js";
 
 export function dishesIn(data) {
-	const placed = () =>
-		[...data.orders.values()].map(({ items, createdAt }) => ({ items, at: Date.parse(createdAt) }));
-
 	return {
 		orderedSince: async (instant) =>
-			sortBy([...placed(), ...data.addedItems], "at")
+			sortBy(data.orderedItems, "at")
 				.filter(({ at }) => at >= instant)
 				.reverse()
 				.flatMap(({ items }) => items.flatMap(rowsOf)),
 
-		async note(items, at) {
-			data.addedItems = [...data.addedItems, { items, at }];
-		},
+		note: async (items, at) => noteDishes(data, items, at),
 	};
+}
+
+export function noteDishes(data, items, at) {
+	data.orderedItems = [...data.orderedItems, { items, at }];
 }
 
 function rowsOf({ name, unitPrice, category, modifiers }) {

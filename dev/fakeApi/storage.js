@@ -170,7 +170,7 @@ function newTenantData(details) {
 		stamps: ["0"],
 		revisions: { drafts: 0, outstanding: 0, reservations: 0, settings: 0 },
 		orders: new Map(),
-		addedItems: [],
+		orderedItems: [],
 		drafts: new Map(),
 		reservations: new Map(),
 		idempotencyKeys: new Map(),

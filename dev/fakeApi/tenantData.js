@@ -12,7 +12,7 @@ import pick from "lodash/pick.js";
 import sortBy from "lodash/sortBy.js";
 import sumBy from "lodash/sumBy.js";
 import uniqueId from "lodash/uniqueId.js";
-import { dishesIn } from "./dishes.js";
+import { dishesIn, noteDishes } from "./dishes.js";
 import { salesAmong } from "./sales.js";
 
 /**
@@ -78,6 +78,7 @@ export function storedIn(data) {
 			nextNumber: () => String(data.orders.size + 1),
 			async save(order) {
 				if ([order, data.orders.get(order.id) ?? order].some(isOutstanding)) revise("outstanding");
+				if (!data.orders.has(order.id)) noteDishes(data, order.items, Date.parse(order.createdAt));
 				data.changeNumber += 1;
 				data.stamps = [...data.stamps, uniqueId()];
 				return put("orders", order.id, { ...order, changeNumber: data.changeNumber });
