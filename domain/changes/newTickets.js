@@ -2,7 +2,7 @@
 // then get a new one, and its cook must know which paper to go by.
 import { papersOf } from "../orders/papers.js";
 import { stationOf } from "../printing/stations.js";
-import { changesOf } from "./record.js";
+import { oldestVersionOn } from "./slips.js";
 
 /** Whether the station has, or may have, the paper of a ticket that has since been ended. */
 export function hasEndedTicket(station, order) {
@@ -18,12 +18,15 @@ export function mayBeCookingAlready(station, order) {
 	return isUntold && hasEndedTicket(station, order);
 }
 
-/** Whether a new ticket has taken the place of the one that this slip corrects. */
+/** Whether all of the station's standing tickets print after this slip's change, and so have it. */
 export function isOvertaken(slip, station, order) {
-	const { shares } = changesOf(order).find(({ version }) => version === slip.version);
-	const isNewer = ({ id }) => !shares.some(({ ticketId }) => ticketId === id);
-	const standing = ticketsAt(station, "order", order).filter((ticket) => !isEnded(ticket));
-	return standing.length > 0 && standing.every(isNewer);
+	const ids = standingAt(station, order).map(({ id }) => id);
+	const papers = papersOf(order).filter(({ ticketId }) => ids.includes(ticketId));
+	return ids.length > 0 && papers.every((paper) => oldestVersionOn(paper, order) >= slip.version);
+}
+
+export function standingAt(station, order) {
+	return ticketsAt(station, "order", order).filter((ticket) => !isEnded(ticket));
 }
 
 function isEnded({ isRecalled, itemIndexes }) {

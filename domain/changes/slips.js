@@ -112,7 +112,7 @@ function newReceiptsFor(paper, order) {
 }
 
 /** Another tablet that held the claim may have printed the ticket before it, and told nobody. */
-function oldestVersionOn(paper, order) {
+export function oldestVersionOn(paper, order) {
 	const { claimedBy = [], firstClaimedVersion = 0 } = ticketOf(paper, order) ?? {};
 	const isKnown = paper.version !== null && claimedBy.every((holder) => holder === paper.deviceId);
 	return isKnown ? paper.version : firstClaimedVersion;

@@ -1,4 +1,4 @@
-import { hasEndedTicket, isOvertaken } from "../changes/newTickets.js";
+import { hasEndedTicket, isOvertaken, standingAt } from "../changes/newTickets.js";
 import { itemCount } from "../orders/board.js";
 import { isCalledOff } from "../orders/status.js";
 import { localTime } from "../time.js";
@@ -9,10 +9,6 @@ import { NO_RECEIPT_WORDS } from "./layouts.js";
 import { receiptBlocks } from "./receipt.js";
 import { placedBlocks, recipientBlocks, requestedBlocks } from "./sharedBlocks.js";
 
-const REPLACES = [
-	{ text: "REPLACES EARLIER TICKET", ...MARK },
-	{ text: "Make what is not made yet.", centred: true },
-];
 const OUT_OF_DATE = [
 	{ text: "OUT OF DATE", ...MARK, width: 2 },
 	{ text: "Go by the newest ticket.", ...STRONG, centred: true },
@@ -61,8 +57,19 @@ function kitchenBlocks({ order, tenant, station, items, change }) {
 		const head = isOvertaken(change, station, order) ? OUT_OF_DATE : [];
 		return [...head, ...changeSlipBlocks(order, tenant, change), foot];
 	}
-	const head = hasEndedTicket(station, order) ? REPLACES : [];
+	const head = hasEndedTicket(station, order)
+		? replacementBlocks(standingAt(station, order).length)
+		: [];
 	return [...head, ...orderBlocks(order, items, tenant), foot];
+}
+
+/** A station with several rules gets several tickets, and none of those replaces another. */
+function replacementBlocks(ticketCount) {
+	return [
+		{ text: "REPLACES EARLIER TICKET", ...MARK },
+		ticketCount > 1 && { text: `Keep all ${ticketCount} new tickets.`, ...STRONG, centred: true },
+		{ text: "Make what is not made yet.", centred: true },
+	];
 }
 
 function orderBlocks(order, items, tenant) {
