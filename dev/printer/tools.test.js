@@ -24,6 +24,15 @@ describe("the ticket command", () => {
 		expect(readPaper(paper).text).toMatch(/^#41\nPICKUP\n-{42}\n/);
 	});
 
+	test("it writes the kitchen ticket of a hand-written order", () => {
+		const { number, type, createdAt, customerName, items } = aPlacedOrder();
+		const order = { number, type, createdAt, customerName, items };
+
+		const { stdout } = run({ order, tenant: aTenant() });
+
+		expect(readPaper(papersFrom(stdout)[0]).number).toBe("41");
+	});
+
 	test("it writes a receipt, working out the total of a hand-written order", () => {
 		const { number, type, createdAt, customerName, items } = aPlacedOrder();
 		const order = { number, type, createdAt, customerName, items, paymentStatus: "unpaid" };

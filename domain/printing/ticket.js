@@ -57,9 +57,8 @@ function kitchenBlocks({ order, tenant, station, items, change }) {
 		const head = isOvertaken(change, station, order) ? OUT_OF_DATE : [];
 		return [...head, ...changeSlipBlocks(order, tenant, change), foot];
 	}
-	const head = hasEndedTicket(station, order)
-		? replacementBlocks(standingAt(station, order).length)
-		: [];
+	const isReplacement = station && hasEndedTicket(station, order);
+	const head = isReplacement ? replacementBlocks(standingAt(station, order).length) : [];
 	return [...head, ...orderBlocks(order, items, tenant), foot];
 }
 
