@@ -24,7 +24,7 @@ const WALK_INS = [
 	{ minutesAgo: 14, partySize: 3, tableLabel: "T6" },
 ];
 
-/** Fills each of the next few days that has no reservations. */
+/** Fills each of the next few days that has no reservations. The very last is new online. */
 export async function seedReservations(restaurant, context) {
 	const { stored, tenant, now } = context;
 	for (const daysAhead of DAYS_AHEAD) {
@@ -33,7 +33,10 @@ export async function seedReservations(restaurant, context) {
 		if (existing.length > 0) continue;
 
 		const parties = [...bookingsOn(date, restaurant), ...(daysAhead === 0 ? walkIns(now) : [])];
-		for (const party of parties) await stored.reservations.save(reservationFor(party, context));
+		for (const party of parties) {
+			const isUnseen = daysAhead === DAYS_AHEAD.at(-1) && party === parties.at(-1);
+			await stored.reservations.save({ ...reservationFor(party, context), isUnseen });
+		}
 	}
 }
 
