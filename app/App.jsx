@@ -1,5 +1,4 @@
 import { useFonts } from "expo-font";
-import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { ErrorBoundary, useErrorBoundary } from "react-error-boundary";
 import { StyleSheet } from "react-native";
@@ -12,9 +11,10 @@ import { DialogLayer, Toasts } from "../components/ui/index.js";
 import { FONT_FILES } from "../constants/fonts.js";
 import { useIsTabletSized } from "../hooks/useIsTabletSized.js";
 import { TabletContext, useSession, useTablet } from "../hooks/useTablet.js";
-import { useStyles, useTheme } from "../hooks/useTheme.js";
+import { useStyles } from "../hooks/useTheme.js";
 import { WorkspaceContext } from "../hooks/useWorkspace.js";
 import RootNavigator from "./RootNavigator.jsx";
+import SystemBars from "./SystemBars.jsx";
 
 /** The root component for a tablet from `createTablet`. */
 export function createApp(tablet) {
@@ -28,13 +28,12 @@ export function createApp(tablet) {
 }
 
 function Frame() {
-	const { mode } = useTheme();
 	const styles = useStyles(createStyles);
 
 	return (
 		<GestureHandlerRootView style={styles.frame}>
 			<SafeAreaProvider>
-				<StatusBar style={mode === "dark" ? "light" : "dark"} />
+				<SystemBars />
 				<ErrorBoundary FallbackComponent={CrashScreen}>
 					<StartUp />
 				</ErrorBoundary>

@@ -8,6 +8,7 @@ import { io } from "socket.io-client";
 import { alertParts } from "./alerts/index.js";
 import { clock } from "./clock.js";
 import DatePicker from "./DatePicker.jsx";
+import { setNavigationBarHidden } from "./navigationBar.js";
 import { printingParts } from "./printing/index.js";
 import { secrets } from "./secrets.js";
 
@@ -26,6 +27,7 @@ import { secrets } from "./secrets.js";
  * @property {Function} openSocket as socket.io's `io`
  * @property {() => Promise<void>} hapticTick
  * @property {object} backButton as React Native's BackHandler
+ * @property {(isHidden: boolean) => void} setNavigationBarHidden Android's
  * @property {Function} DatePicker a component
  * @property {object} appState as React Native's AppState
  * @property {object} backgroundWork keeps the app watching with no screen
@@ -55,6 +57,7 @@ export const device = {
 	openSocket: io,
 	hapticTick: selectionAsync,
 	backButton: BackHandler,
+	setNavigationBarHidden,
 	DatePicker,
 	...alertParts,
 	...printingParts,

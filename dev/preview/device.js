@@ -22,6 +22,7 @@ export const device = {
 	...networkThrough(relayUrl),
 	async hapticTick() {},
 	backButton: createEscapeKey(),
+	setNavigationBarHidden() {},
 	DatePicker,
 	...createAlertStandIns(),
 	...createPrintingStandIns({ relayUrl }),

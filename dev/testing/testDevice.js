@@ -5,6 +5,8 @@ import { createPrintingFakes } from "./printingFakes.js";
 
 /** The device parts that outlast a restart of the app: storage, printers, permissions. */
 export function createTestHardware(clock) {
+	const navigationBar = { isHidden: false };
+
 	return {
 		appVersion: "1.0.0",
 		isTablet: true,
@@ -14,6 +16,10 @@ export function createTestHardware(clock) {
 		secrets: createMemoryStorage(),
 		hapticTick: async () => {},
 		backButton: createBackButton(),
+		navigationBar,
+		setNavigationBarHidden(isHidden) {
+			navigationBar.isHidden = isHidden;
+		},
 		...createAlertFakes(clock),
 		...createPrintingFakes(clock),
 	};
