@@ -1,4 +1,3 @@
-import { isActive, stateAfterUndo } from "@passbell/domain/reservations/states.js";
 import { useEffect, useEffectEvent } from "react";
 import { Keyboard } from "react-native";
 import { partyName, STATE_LOOKS } from "../../constants/reservationLabels.js";
@@ -29,7 +28,7 @@ export default function ReservationDetail({ opened, onEdit, onClose }) {
 
 	if (!reservation) return null;
 	const { state, time, partySize, tableLabel, seatedAt, phone, note } = reservation;
-	const actions = (isActive(reservation) || stateAfterUndo(reservation)) && (
+	const actions = !reservation.isCancelledOnline && (
 		<ReservationActions reservation={reservation} onEdit={onEdit} onDone={onClose} />
 	);
 

@@ -61,7 +61,7 @@ export function undoReservationMove(reservation, { state }) {
 	const undone = stateAfterUndo({ ...reservation, state });
 	if (reservation.state === undone) return reservation;
 	if (reservation.state !== state || !undone) throw notAllowed(reservation);
-	const seatedAt = state === "seated" ? null : reservation.seatedAt;
+	const seatedAt = undone === "booked" ? null : reservation.seatedAt;
 	return { ...reservation, state: undone, seatedAt };
 }
 

@@ -5,7 +5,7 @@ const MOVES = { booked: ["seated", "cancelled", "no_show"], seated: ["completed"
 const UNDOS = {
 	booking: { seated: "booked", cancelled: "booked", no_show: "booked", completed: "seated" },
 	// A walk-in has no booking to go back to.
-	walkin: { seated: "cancelled", completed: "seated" },
+	walkin: { seated: "cancelled", cancelled: "seated", completed: "seated" },
 };
 
 /** The states that a reservation may move to, the usual one first. */
