@@ -1,6 +1,6 @@
 import { countOn, howMade, linesByKind } from "@passbell/domain/changes/lines.js";
 import { TEXT_DETAILS } from "@passbell/domain/changes/record.js";
-import { formatDate, localDate, localTime } from "@passbell/domain/time.js";
+import { formatInstant } from "@passbell/domain/time.js";
 
 export const DETAIL_LABELS = {
 	allergyNote: "Allergy",
@@ -31,8 +31,7 @@ function detailWords(label, was, now) {
 
 function timeWords(requestedFor, timezone) {
 	if (requestedFor === null) return "Wanted as soon as possible";
-	const date = formatDate(localDate(requestedFor, timezone), "ddd D MMM");
-	return `Wanted ${date} ${localTime(requestedFor, timezone)}`;
+	return `Wanted ${formatInstant(requestedFor, timezone, "ddd D MMM HH:mm")}`;
 }
 
 function lineWords(line) {

@@ -1,5 +1,3 @@
-import { formatDate } from "@passbell/domain/time.js";
-
 export const STATE_LOOKS = {
 	booked: { label: "Booked", tone: "brand" },
 	seated: { label: "Seated", tone: "info" },
@@ -33,11 +31,4 @@ export const KIND_LOOKS = {
 
 export function partyName({ name, partySize }) {
 	return name ?? `Party of ${partySize}`;
-}
-
-/** "Today, Friday 8 January" or, when short, "Today, 8 Jan". Another year is named. */
-export function dayName(date, today, isShort = false) {
-	if (date === today) return `Today, ${formatDate(date, isShort ? "D MMM" : "dddd D MMMM")}`;
-	const year = date.slice(0, 4) === today.slice(0, 4) ? "" : " YYYY";
-	return formatDate(date, (isShort ? "ddd D MMM" : "dddd D MMMM") + year);
 }

@@ -1,4 +1,4 @@
-import { addDays, formatDate } from "@passbell/domain/time.js";
+import { addDays, formatDate, isSameYear } from "@passbell/domain/time.js";
 
 /** "1 item", "2 items". */
 export function counted(count, singular, plural = `${singular}s`) {
@@ -18,5 +18,12 @@ export function timezoneLabel(timezone) {
 export function shortDay(date, today) {
 	if (date === today) return "Today";
 	if (date === addDays(today, 1)) return "Tomorrow";
-	return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "ddd D MMM" : "D MMM YYYY");
+	return formatDate(date, isSameYear(date, today) ? "ddd D MMM" : "D MMM YYYY");
+}
+
+/** "Today, Friday 8 January" or, when short, "Today, 8 Jan". Another year is named. */
+export function dayName(date, today, isShort = false) {
+	if (date === today) return `Today, ${formatDate(date, isShort ? "D MMM" : "dddd D MMMM")}`;
+	const year = isSameYear(date, today) ? "" : " YYYY";
+	return formatDate(date, (isShort ? "ddd D MMM" : "dddd D MMMM") + year);
 }

@@ -6,6 +6,8 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+/** The one on which the clocks go back. */
+export const LONGEST_DAY = 25 * HOUR;
 
 const DATE = "YYYY-MM-DD";
 
@@ -23,12 +25,12 @@ export function gapBetween(first, second) {
 }
 
 export function localDate(instant, timezone) {
-	return moment.tz(instant, timezone).format(DATE);
+	return formatInstant(instant, timezone, DATE);
 }
 
 /** "HH:MM" on the restaurant's wall clock. */
 export function localTime(instant, timezone) {
-	return moment.tz(instant, timezone).format("HH:mm");
+	return formatInstant(instant, timezone, "HH:mm");
 }
 
 export function wallClockAt(instant, timezone) {
@@ -56,6 +58,10 @@ export function isWithin({ start, end }, isoTime) {
 	return start <= Date.parse(isoTime) && Date.parse(isoTime) < end;
 }
 
+export function isSameYear(date, otherDate) {
+	return date.slice(0, 4) === otherDate.slice(0, 4);
+}
+
 /** 0 is Sunday. */
 export function weekday(date) {
 	return new Date(date).getUTCDay();
@@ -80,6 +86,10 @@ export function timezoneNamed(name) {
 /** @param {string} pattern a Moment pattern, such as "dddd D MMMM" */
 export function formatDate(date, pattern) {
 	return moment.utc(date).format(pattern);
+}
+
+export function formatInstant(instant, timezone, pattern) {
+	return moment.tz(instant, timezone).format(pattern);
 }
 
 /** "M:SS", for a young order's age and for countdowns. */

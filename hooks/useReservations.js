@@ -3,9 +3,9 @@ import { nextStates } from "@passbell/domain/reservations/states.js";
 import { useState } from "react";
 import { partyName, STATE_LOOKS } from "../constants/reservationLabels.js";
 import { dotted } from "../constants/wording.js";
-import { useDayAndTime } from "./useLater.js";
 import { useTablet } from "./useTablet.js";
 import { useToast } from "./useToast.js";
+import { useDayAndTime } from "./useWhen.js";
 import { useServerTime, useTimezone, useWorkspace } from "./useWorkspace.js";
 
 /** One form's `save(fields)`. A reservation with no id is added. */

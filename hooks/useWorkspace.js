@@ -1,6 +1,6 @@
 import { businessDayAt, businessDayOn } from "@passbell/domain/businessDay.js";
 import { moneyFormatter } from "@passbell/domain/money.js";
-import { formatDate, localDate, localTime, MINUTE } from "@passbell/domain/time.js";
+import { localDate, MINUTE } from "@passbell/domain/time.js";
 import { createContext, use, useMemo } from "react";
 import { useStore } from "zustand";
 
@@ -50,20 +50,6 @@ export function useBusinessDay() {
 	const now = useQuarterHour();
 	const date = useMemo(() => businessDayAt(now, tenant).date, [now, tenant]);
 	return useMemo(() => businessDayOn(date, tenant), [date, tenant]);
-}
-
-/** A function that shows an instant as "19:42" today, and as "6 Jan 19:42" on any other day. */
-export function useWhen() {
-	const timezone = useTimezone();
-	const today = useToday();
-
-	return (instant) => {
-		const date = localDate(instant, timezone);
-		const time = localTime(instant, timezone);
-		if (date === today) return time;
-		const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-		return `${formatDate(date, isThisYear ? "D MMM" : "D MMM YYYY")} ${time}`;
-	};
 }
 
 const formatters = new Map();

@@ -1,6 +1,6 @@
 import { moneyFormatter } from "@passbell/domain/money.js";
 import { MARK, RULE, STRONG } from "@passbell/domain/printing/document.js";
-import { formatDate, localDate, localTime } from "@passbell/domain/time.js";
+import { formatDate, formatInstant } from "@passbell/domain/time.js";
 import { lateDayWords, sectionsOf } from "./sections.js";
 
 /** @param {number} updatedAt when the figures were fetched, which offline may be long ago */
@@ -8,13 +8,12 @@ export function dayReportDocument({ report, updatedAt, tenant }) {
 	const { name, locale, timezone } = tenant;
 	const money = moneyFormatter(tenant);
 	const hours = lateDayWords(report, timezone);
-	const fetchedOn = formatDate(localDate(updatedAt, timezone), "D MMM YYYY");
 	const blocks = [
 		{ text: name, ...STRONG, centred: true },
 		{ text: "DAY REPORT", ...MARK, width: 2 },
 		{ text: formatDate(report.date, "dddd D MMMM YYYY"), bold: true, centred: true },
 		hours && { text: hours, centred: true },
-		{ text: `As of ${localTime(updatedAt, timezone)}, ${fetchedOn}`, centred: true },
+		{ text: `As of ${formatInstant(updatedAt, timezone, "HH:mm, D MMM YYYY")}`, centred: true },
 		RULE,
 		{ text: "Orders", amount: String(report.count), bold: true },
 		...Object.values(sectionsOf(report))

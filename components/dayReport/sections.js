@@ -1,6 +1,6 @@
 // How a day report reads, on the screen and on paper alike.
 import { REFUND_METHODS } from "@passbell/domain/money.js";
-import { formatDate, localDate, localTime } from "@passbell/domain/time.js";
+import { formatInstant, localTime } from "@passbell/domain/time.js";
 import { PAYMENT_METHOD_LABELS } from "../../constants/orderLabels.js";
 
 /**
@@ -43,8 +43,7 @@ export function sectionsOf(report) {
 
 /** "Fri 04:00 to Sat 04:00", or null for a day that is simply its date. */
 export function lateDayWords({ start, end }, timezone) {
-	const named = (instant) =>
-		`${formatDate(localDate(instant, timezone), "ddd")} ${localTime(instant, timezone)}`;
+	const named = (instant) => formatInstant(instant, timezone, "ddd HH:mm");
 	return localTime(end, timezone) === "00:00" ? null : `${named(start)} to ${named(end)}`;
 }
 

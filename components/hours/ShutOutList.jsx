@@ -1,5 +1,6 @@
 import { dotted } from "../../constants/wording.js";
-import { useIsOffline, useWhen, useWorkspace } from "../../hooks/useWorkspace.js";
+import { useWhen } from "../../hooks/useWhen.js";
+import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
 import { Button, Card, Column, Row, Text } from "../ui/index.js";
 
 /** Whom to call before closing a day. Its props come from `useShutOut`. */

@@ -2,7 +2,7 @@ import { CLOSED_NIGHT } from "@passbell/domain/settings/nights.js";
 import { nightOn, specialDates } from "@passbell/domain/settings/specialNights.js";
 import { addDays } from "@passbell/domain/time.js";
 import { memo, useState } from "react";
-import { dayName } from "../../constants/reservationLabels.js";
+import { dayName } from "../../constants/wording.js";
 import { useIsOffline, useToday } from "../../hooks/useWorkspace.js";
 import { Button, Column, Heading, ListRow, Text } from "../ui/index.js";
 import SpecialDayDialog from "./SpecialDayDialog.jsx";

@@ -3,7 +3,7 @@ import { wantedAt } from "@passbell/domain/orders/later.js";
 import { StyleSheet } from "react-native";
 import { statusLabel, TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
-import { useWhen } from "../../hooks/useWorkspace.js";
+import { useWhen } from "../../hooks/useWhen.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
 import { DueChip, SetbackChips } from "../orders/index.js";
 import { Button, Checkbox, Column, Row, Text } from "../ui/index.js";

@@ -9,7 +9,7 @@ import { localTime } from "@passbell/domain/time.js";
 import { StyleSheet } from "react-native";
 import { useAction } from "../../hooks/useAction.js";
 import { useChosenPrepMinutes } from "../../hooks/useBoard.js";
-import { useDayAndTime } from "../../hooks/useLater.js";
+import { useDayAndTime } from "../../hooks/useWhen.js";
 import { useServerTime, useTenant, useTimezone, useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button, Card, Choices, Row, Stepper, TapGuard, Text } from "../ui/index.js";

@@ -1,4 +1,4 @@
-import { useDayAndTime } from "../../hooks/useLater.js";
+import { useDayAndTime } from "../../hooks/useWhen.js";
 import { Text } from "../ui/index.js";
 
 /** The day and time of an order for later, in large type. */

@@ -1,7 +1,7 @@
 import { localDate } from "@passbell/domain/time.js";
 import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
-import { useDayAndTime } from "../../hooks/useLater.js";
+import { useDayAndTime } from "../../hooks/useWhen.js";
 import { useTimezone, useToday, useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button, ConfirmDialog } from "../ui/index.js";

@@ -5,7 +5,7 @@ import { PAYMENT_METHOD_LABELS, STATUS_LOOKS, statusLabel } from "../../constant
 import { dotted } from "../../constants/wording.js";
 import { useChangeWords } from "../../hooks/useChanges.js";
 import { useStyles, useTheme } from "../../hooks/useTheme.js";
-import { useWhen } from "../../hooks/useWorkspace.js";
+import { useWhen } from "../../hooks/useWhen.js";
 import { Card, Row, Text } from "../ui/index.js";
 
 const NOT_STAFF = {

@@ -5,13 +5,8 @@ import { useAction } from "../../hooks/useAction.js";
 import { useIsPaused } from "../../hooks/useOrdering.js";
 import { useTablet } from "../../hooks/useTablet.js";
 import { useStyles } from "../../hooks/useTheme.js";
-import {
-	useIsOffline,
-	useServerTime,
-	useTenant,
-	useWhen,
-	useWorkspace,
-} from "../../hooks/useWorkspace.js";
+import { useWhen } from "../../hooks/useWhen.js";
+import { useIsOffline, useServerTime, useTenant, useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
 import { AlertText, Button, Icon, Row, TapGuard } from "../ui/index.js";
 

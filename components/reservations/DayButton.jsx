@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { dayName } from "../../constants/reservationLabels.js";
+import { dayName } from "../../constants/wording.js";
 import { useTablet } from "../../hooks/useTablet.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { useToday } from "../../hooks/useWorkspace.js";

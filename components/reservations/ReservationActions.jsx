@@ -3,8 +3,9 @@ import { useState } from "react";
 import { MOVE_LOOKS, partyName } from "../../constants/reservationLabels.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useOfferedStates, useReservationUndo } from "../../hooks/useReservations.js";
+import { useWhen } from "../../hooks/useWhen.js";
 import { useWhileMounted } from "../../hooks/useWhileMounted.js";
-import { useWhen, useWorkspace } from "../../hooks/useWorkspace.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCanWrite } from "../../hooks/useWrites.js";
 import { Button, ConfirmDialog, TapGuard } from "../ui/index.js";
 

@@ -1,4 +1,4 @@
-import { useWhen } from "../../hooks/useWorkspace.js";
+import { useWhen } from "../../hooks/useWhen.js";
 import { Chip } from "../ui/index.js";
 
 /** How old the figures are, as a warning if they can't be kept up to date. */

@@ -5,7 +5,8 @@ import { StyleSheet } from "react-native";
 import { dotted } from "../../constants/wording.js";
 import { useShownOrder } from "../../hooks/useBoard.js";
 import { useStyles } from "../../hooks/useTheme.js";
-import { useMoney, useWhen } from "../../hooks/useWorkspace.js";
+import { useWhen } from "../../hooks/useWhen.js";
+import { useMoney } from "../../hooks/useWorkspace.js";
 import { OrderChips, PromiseChip } from "../orders/index.js";
 import { Column, Icon, Row, Tappable, Text } from "../ui/index.js";
 

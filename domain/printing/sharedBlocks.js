@@ -1,7 +1,7 @@
 // What a kitchen ticket and a receipt say in the same words.
 import { changesOf } from "../changes/record.js";
 import { nameToCall } from "../orders/customer.js";
-import { formatDate, localDate, localTime } from "../time.js";
+import { formatInstant, localTime } from "../time.js";
 import { HEADING } from "./document.js";
 
 export const TYPE_HEADINGS = { delivery: "DELIVERY", pickup: "PICKUP", dinein: "DINE-IN" };
@@ -9,7 +9,7 @@ export const TYPE_HEADINGS = { delivery: "DELIVERY", pickup: "PICKUP", dinein: "
 export function placedBlocks(order, timezone, datePattern) {
 	const { createdAt, reference } = order;
 	const lastChange = changesOf(order).at(-1);
-	const date = formatDate(localDate(createdAt, timezone), datePattern);
+	const date = formatInstant(createdAt, timezone, datePattern);
 	return [
 		reference && { text: reference, lead: "Ref: " },
 		{ text: `Placed ${localTime(createdAt, timezone)}, ${date}` },
@@ -23,7 +23,7 @@ export function placedBlocks(order, timezone, datePattern) {
 /** It gives the date, never "today", as paper can lie on the pass overnight. */
 export function requestedBlocks({ requestedFor }, timezone) {
 	if (!requestedFor) return [];
-	const date = formatDate(localDate(requestedFor, timezone), "ddd D MMM");
+	const date = formatInstant(requestedFor, timezone, "ddd D MMM");
 	return [
 		{ text: `FOR ${date.toUpperCase()}`, ...HEADING },
 		{ text: localTime(requestedFor, timezone), ...HEADING, width: 3, height: 3 },

@@ -1,12 +1,11 @@
 // A reservation's hold is the span for which it takes up its table and its seats.
-import { dayBounds, HOUR, localDate, MINUTE } from "../time.js";
+import { dayBounds, HOUR, localDate, LONGEST_DAY, MINUTE } from "../time.js";
 import { isActive } from "./states.js";
 
 export const MEAL_LENGTH = 90 * MINUTE;
 
 const TIME_TO_LEAVE = 15 * MINUTE;
 const LONGEST_SITTING = 6 * HOUR;
-const LONGEST_DAY = 25 * HOUR;
 
 /**
  * The `{start, end}` of an active reservation. A party that outstays its meal is expected to leave

@@ -2,10 +2,7 @@ import { businessDayAt, dayRuleOf } from "@passbell/domain/businessDay.js";
 import { reasonToRefuse } from "@passbell/domain/ordering.js";
 import { quietOrders } from "@passbell/domain/orders/later.js";
 import { ringingSince } from "@passbell/domain/tenantHealth.js";
-import { HOUR, toIso, wallClockAt } from "@passbell/domain/time.js";
-
-// On the night when the clocks go back.
-const LONGEST_DAY = 25 * HOUR;
+import { LONGEST_DAY, toIso, wallClockAt } from "@passbell/domain/time.js";
 
 export const tenantHealthHandlers = {
 	async getTenantHealth({ caller: { user } }, { storage, now }) {

@@ -1,6 +1,6 @@
 import { itemCount } from "@passbell/domain/orders/board.js";
 import { updateAdvice } from "@passbell/domain/orders/unreadable.js";
-import { formatDate, localDate, localTime } from "@passbell/domain/time.js";
+import { formatInstant } from "@passbell/domain/time.js";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
 
@@ -56,12 +56,11 @@ function unreadableMessage(order) {
 }
 
 export function bookingMessage({ id, state, partySize, time }, timezone) {
-	const day = formatDate(localDate(time, timezone), "ddd D MMM");
 	return {
 		id: `booking/${id}/${state}`,
 		sound: "chime",
 		title: state === "cancelled" ? "Booking cancelled online" : "New online booking",
-		body: dotted(counted(partySize, "guest"), `${day}, ${localTime(time, timezone)}`),
+		body: dotted(counted(partySize, "guest"), formatInstant(time, timezone, "ddd D MMM, HH:mm")),
 		data: { isBooking: true },
 	};
 }
