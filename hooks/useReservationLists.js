@@ -2,6 +2,7 @@ import { inServiceOrder, searchReservations } from "@passbell/domain/reservation
 import { holdingAt } from "@passbell/domain/reservations/holds.js";
 import { addDays, localDate, MINUTE, startOfMinute } from "@passbell/domain/time.js";
 import { useMemo, useState } from "react";
+import { lastCopies } from "../services/lastCopies.js";
 import { useList } from "./useList.js";
 import { useServerTime, useTimezone, useToday, useWorkspace } from "./useWorkspace.js";
 
@@ -55,7 +56,7 @@ export function useReservationSearch(q) {
 	const matches = useMemo(() => {
 		const held = [today, tomorrow].flatMap((day) => day?.shown ?? []);
 		const all = [...(found ?? []), ...searchReservations(held, q)];
-		return inServiceOrder([...new Map(all.map((each) => [each.id, each])).values()]);
+		return inServiceOrder(lastCopies(all));
 	}, [found, today, tomorrow, q]);
 
 	return { matches, list, isComplete: found !== undefined };

@@ -1,5 +1,6 @@
 import { isOpen } from "@passbell/domain/orders/status.js";
 import { matcherFor, orderKeys, searchTerms } from "@passbell/domain/search.js";
+import { lastCopies } from "../services/lastCopies.js";
 
 /**
  * A search has two halves. The tablet holds every open order, so those are found at once, offline
@@ -35,7 +36,7 @@ export function createOrderSearch({ api, lists }) {
 				...pages.flatMap((page) => page.orders),
 				...matching(held, q).filter((order) => isOpen(order) || order.number >= lowestLoaded),
 			];
-			return [...new Map(found.map((order) => [order.id, order])).values()].sort(openFirst);
+			return lastCopies(found).sort(openFirst);
 		},
 	};
 }

@@ -6,6 +6,7 @@ import { isUnfinished } from "@passbell/domain/printing/jobs.js";
 import { EventEmitter } from "eventemitter3";
 import isEqual from "fast-deep-equal";
 import { createStore } from "zustand/vanilla";
+import { lastCopies } from "../services/lastCopies.js";
 
 /** The status to draw: a move that is still on its way to the server counts already. */
 export function shownStatus({ pending }, order) {
@@ -90,7 +91,7 @@ export function createOrdersStore() {
 
 	function takeUpdate({ orders, isWholeList }) {
 		// An order that changed between two pages is in both.
-		const latest = [...new Map(orders.map((order) => [order.id, order])).values()];
+		const latest = lastCopies(orders);
 		setUnreadable(unreadableAfter(store.getState().unreadable, latest, { isWholeList }));
 		if (isWholeList) finishLoad(latest.filter((order) => !order.isUnreadable));
 		else merge(latest);

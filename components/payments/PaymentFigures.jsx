@@ -1,3 +1,4 @@
+import { sumOf } from "@passbell/domain/money.js";
 import { StyleSheet } from "react-native";
 import { useAwaitingCount } from "../../hooks/useOutstanding.js";
 import { useStyles } from "../../hooks/useTheme.js";
@@ -8,7 +9,7 @@ import { Figure, Row } from "../ui/index.js";
 export default function PaymentFigures({ drafts, outstanding }) {
 	const styles = useStyles(createStyles);
 	const money = useMoney();
-	const onDrafts = drafts.reduce((sum, { total }) => sum + total, 0);
+	const onDrafts = sumOf(drafts, "total");
 
 	return (
 		<Row gap="xl" wrap style={styles.figures}>

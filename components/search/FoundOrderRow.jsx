@@ -1,5 +1,5 @@
 import { nameToCall } from "@passbell/domain/orders/customer.js";
-import { isHandedOver, isOpen } from "@passbell/domain/orders/status.js";
+import { isHandedOver, isOpen, lastTimeOf } from "@passbell/domain/orders/status.js";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { dotted } from "../../constants/wording.js";
@@ -49,9 +49,7 @@ export default memo(FoundOrderRow);
 /** For an open order, the answer to "Where is my food?" */
 function timing(order, when) {
 	if (!isOpen(order)) return when(order.createdAt);
-	if (isHandedOver(order)) {
-		return `Since ${when(order.timeline.findLast(({ what }) => what === order.status).when)}`;
-	}
+	if (isHandedOver(order)) return `Since ${when(lastTimeOf(order.status, order))}`;
 	const dueAt = order.promisedAt ?? order.requestedFor;
 	return dueAt ? `Due ${when(dueAt)}` : `Placed ${when(order.createdAt)}`;
 }

@@ -1,6 +1,7 @@
 // The answer limit: how long a new order may wait for Accept or Reject.
 import { DAY, MINUTE, toIso } from "../time.js";
 import { oldestFirst } from "./board.js";
+import { lastTimeOf } from "./status.js";
 import { finished } from "./steps.js";
 
 export const DEFAULT_ANSWER_MINUTES = 15;
@@ -26,8 +27,8 @@ export function missOrder(order, context) {
 }
 
 /** When a missed order was rejected, which after an outage is later than its `answerBy`. */
-export function missedAt({ missed, timeline }) {
-	return missed ? timeline.find(({ what }) => what === "rejected").when : null;
+export function missedAt(order) {
+	return order.missed ? lastTimeOf("rejected", order) : null;
 }
 
 /** The milliseconds left in a new order's last three minutes, and null at any other time. */

@@ -1,4 +1,5 @@
 import { itemsLeftToMake } from "../changes/partReady.js";
+import { sumOf } from "../money.js";
 import { nameKey } from "../names.js";
 import { HOUR, MINUTE } from "../time.js";
 import { agesFrom, releasedAt, wantedAt } from "./later.js";
@@ -71,7 +72,7 @@ export function hasNote({ note, items }) {
 }
 
 export function itemCount({ items }) {
-	return items.reduce((count, item) => count + item.qty, 0);
+	return sumOf(items, "qty");
 }
 
 /** `{name, qty}` for each dish that the kitchen has yet to finish, the most wanted first. */

@@ -1,7 +1,7 @@
 // Orders that leave the board without a tap on each of their cards.
 import { HOUR, MINUTE, SECOND, toIso } from "../time.js";
 import { isWantedSince, oldestFirst } from "./board.js";
-import { isOpen } from "./status.js";
+import { isOpen, lastTimeOf } from "./status.js";
 
 export const MAX_FINISHED_TOGETHER = 200;
 
@@ -13,9 +13,9 @@ const LEFT_ALONE_FOR = HOUR;
 /** When a paid order that was handed over completes by itself. Null for any other. */
 export function completionDeadline({ status, paymentStatus, payments, timeline }) {
 	if (!(status in COMPLETES_AFTER) || paymentStatus !== "paid") return null;
-	const handover = timeline.findLast(({ what }) => what === status);
+	const handedOverAt = lastTimeOf(status, { timeline });
 	const afterPayments = payments.map(({ when }) => Date.parse(when) + WAIT_AFTER_PAYMENT);
-	return toIso(Math.max(Date.parse(handover.when) + COMPLETES_AFTER[status], ...afterPayments));
+	return toIso(Math.max(Date.parse(handedOverAt) + COMPLETES_AFTER[status], ...afterPayments));
 }
 
 /** Still open from an earlier day. One that the kitchen is working on just after midnight is not. */

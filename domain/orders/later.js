@@ -1,7 +1,7 @@
 // An order for later has a `requestedFor`. scheduling.js takes it from New to the kitchen.
 import { isOpenAt } from "../settings/hours.js";
 import { timeToCook } from "./promise.js";
-import { isHeld } from "./status.js";
+import { isHeld, lastTimeOf } from "./status.js";
 
 /** An order for later that the kitchen doesn't have yet. */
 export function isWaitingForItsTime(order) {
@@ -29,7 +29,7 @@ export function timeAskedFor({ requestedFor, timeline }) {
 
 /** When an order for later went to the kitchen. Null until then, and for any other order. */
 export function releasedAt(order) {
-	return order.timeline.findLast(({ what }) => what === "released")?.when ?? null;
+	return lastTimeOf("released", order);
 }
 
 /** The instant from which an order's age runs. */

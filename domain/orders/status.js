@@ -67,6 +67,11 @@ export function canStaffCancel(order) {
 	return isOpen(order) && order.status !== "new";
 }
 
+/** When this last happened to an order, or null if it never has. */
+export function lastTimeOf(what, { timeline }) {
+	return timeline.findLast((entry) => entry.what === what)?.when ?? null;
+}
+
 /** Only the last move can be undone, once, and for a minute. */
 export function canUndo(order, now) {
 	if (!UNDOABLE_STATUSES.includes(order.status)) return false;

@@ -1,4 +1,5 @@
 // What the day view works out from one day's reservations.
+import { sumOf } from "../money.js";
 import { matcherFor, reservationKeys, searchTerms } from "../search.js";
 import { dayBounds, isWithin, localDate, MINUTE } from "../time.js";
 import { holdingAt, holdingDuring, MEAL_LENGTH } from "./holds.js";
@@ -32,9 +33,8 @@ export function isForLaterDay({ state, time }, { timezone, now }) {
 
 /** The guests who came or are still expected. */
 export function coverCount(reservations) {
-	return reservations
-		.filter(({ state }) => state !== "cancelled" && state !== "no_show")
-		.reduce((covers, { partySize }) => covers + partySize, 0);
+	const counting = reservations.filter(({ state }) => state !== "cancelled" && state !== "no_show");
+	return sumOf(counting, "partySize");
 }
 
 /** By time, with the finished ones last, so that lunch does not bury the evening's arrivals. */

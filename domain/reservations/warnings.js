@@ -1,4 +1,5 @@
 // What speaks against a reservation. Staff are told and may go on; see online.js for the storefront.
+import { sumOf } from "../money.js";
 import { isOpenAt } from "../settings/hours.js";
 import { localTime } from "../time.js";
 import { holdingDuring, holdOf, peakGuests } from "./holds.js";
@@ -47,7 +48,7 @@ function doubleBookingWarning({ tableLabel }, overlapping, { timezone }) {
 
 function fullWarning(reservation, overlapping, room) {
 	if (room.tables.length === 0) return null;
-	const seats = room.tables.reduce((sum, table) => sum + table.seats, 0);
+	const seats = sumOf(room.tables, "seats");
 	const guests = peakGuests([reservation, ...overlapping], room);
 	if (guests <= seats) return null;
 	return { code: "full", message: `Overbooked: ${guests} guests at once, with seats for ${seats}` };

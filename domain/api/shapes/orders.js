@@ -4,7 +4,15 @@ import { ADJUSTMENT_KINDS } from "../../orders/basket.js";
 import { ORDER_STATUSES, ORDER_TYPES, PAYMENT_STATUSES } from "../../orders/status.js";
 import { TICKET_KINDS } from "../../orders/tickets.js";
 import { changeShape, slipChangeShape } from "./changes.js";
-import { described, instant, integer, minorUnits, textOrNull, wordSuchAs } from "./parts.js";
+import {
+	countAndAmount,
+	described,
+	instant,
+	integer,
+	minorUnits,
+	textOrNull,
+	wordSuchAs,
+} from "./parts.js";
 
 export const paymentMethod = wordSuchAs(REFUND_METHODS);
 
@@ -166,10 +174,7 @@ export const missedOrdersShape = v.object({
 	orders: v.array(v.pick(orderShape, ["id", "number", "refundDue"])),
 });
 
-const outstandingTotal = described(
-	v.object({ count: integer, amount: minorUnits }),
-	"Of every page",
-);
+const outstandingTotal = described(countAndAmount, "Of every page");
 
 export const outstandingShape = v.object({
 	orders: v.array(orderShape),

@@ -5,6 +5,7 @@ export const calendarDate = v.pipe(v.string(), v.isoDate());
 export const textOrNull = v.nullable(v.string());
 export const integer = v.pipe(v.number(), v.integer());
 export const minorUnits = v.pipe(v.number(), v.integer(), v.description("In minor units"));
+export const countAndAmount = v.object({ count: integer, amount: minorUnits });
 
 /** A word from a list that may grow, so a tablet takes any. */
 export function wordSuchAs(words) {

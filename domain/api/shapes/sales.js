@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { REFUND_METHODS } from "../../money.js";
 import { ORDER_TYPES } from "../../orders/status.js";
-import { calendarDate, described, instant, integer, minorUnits } from "./parts.js";
+import { calendarDate, countAndAmount, described, instant, integer, minorUnits } from "./parts.js";
 
 const totals = { gross: minorUnits, count: integer };
 
@@ -18,8 +18,6 @@ export const salesShape = v.object({
 		),
 	),
 });
-
-const due = v.object({ count: integer, amount: minorUnits });
 
 export const dayReportShape = v.object({
 	date: calendarDate,
@@ -43,8 +41,8 @@ export const dayReportShape = v.object({
 	taken: described(minorUnits, "The sum of `byMethod`"),
 	byMethod: v.object(v.entriesFromList(REFUND_METHODS, minorUnits)),
 	refunded: described(minorUnits, "Already taken off `byMethod`"),
-	unpaid: described(due, "Still to collect for the day's sales"),
-	toRefund: described(due, "Still to give back for the day's orders"),
+	unpaid: described(countAndAmount, "Still to collect for the day's sales"),
+	toRefund: described(countAndAmount, "Still to give back for the day's orders"),
 	paidUnanswered: described(minorUnits, "Paid for the day's orders that are still new"),
 	paidOnOtherDays: described(minorUnits, "Recorded on other days for this day's orders"),
 	paidForOtherDays: described(minorUnits, "Recorded on this day for other days' orders"),

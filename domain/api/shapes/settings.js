@@ -3,7 +3,7 @@ import { ORDER_TYPES } from "../../orders/status.js";
 import { LAYOUTS } from "../../printing/layouts.js";
 import { WEEKDAYS } from "../../settings/hours.js";
 import { PRINT_TRIGGERS } from "../../settings/schemas.js";
-import { described, integer, minorUnits } from "./parts.js";
+import { calendarDate, described, integer, minorUnits } from "./parts.js";
 
 export const workflowShape = v.object({
 	autoAccept: v.boolean(),
@@ -16,7 +16,7 @@ export const workflowShape = v.object({
 
 const intervals = v.array(v.object({ open: v.string(), close: v.string() }));
 const dayShape = v.object({ day: described(v.picklist(WEEKDAYS), "0 is Sunday"), intervals });
-const specialDayShape = v.object({ date: v.pipe(v.string(), v.isoDate()), intervals });
+const specialDayShape = v.object({ date: calendarDate, intervals });
 
 export const zoneShape = v.object({
 	id: v.string(),
