@@ -2,7 +2,7 @@
 // fields at any depth, so they also reach items, recorded changes and copies kept in replies.
 import { isSamePhone, phoneSpellings } from "./phones.js";
 
-export const ERASED = "Erased";
+const ERASED = "Erased";
 
 /** With fewer, a number would be found in addresses and references. */
 export const MIN_PHONE_DIGITS = 6;

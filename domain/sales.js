@@ -53,7 +53,7 @@ export function averageOrderValue(gross, count) {
 }
 
 /** Whole percentages that add up to 100. The points left over go to the largest remainders. */
-export function sharesOf(amounts) {
+export function percentagesOf(amounts) {
 	const whole = sum(amounts);
 	if (whole === 0) return amounts.map(() => 0);
 	const exact = amounts.map((amount) => (100 * amount) / whole);

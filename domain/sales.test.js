@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { aTenant, NOW } from "../dev/testing/ruleFixtures.js";
-import { averageOrderValue, salesDays, salesSummary, sharesOf } from "./sales.js";
+import { averageOrderValue, percentagesOf, salesDays, salesSummary } from "./sales.js";
 
 const summaryOf = (range, sales = []) => salesSummary(salesDays(range, NOW, aTenant()), sales);
 
@@ -33,13 +33,13 @@ test.each([
 	{ amounts: [104, 0, 896], shares: [10, 0, 90] },
 	{ amounts: [0, 0, 0], shares: [0, 0, 0] },
 ])("$amounts have the shares $shares", ({ amounts, shares }) => {
-	expect(sharesOf(amounts)).toEqual(shares);
+	expect(percentagesOf(amounts)).toEqual(shares);
 });
 
 test("the shares of any sales add up to 100", () => {
 	fc.assert(
 		fc.property(fc.tuple(fc.integer({ min: 1 }), fc.nat(), fc.nat()), (amounts) => {
-			const [first, second, third] = sharesOf(amounts);
+			const [first, second, third] = percentagesOf(amounts);
 
 			expect(first + second + third).toBe(100);
 		}),

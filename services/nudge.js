@@ -31,7 +31,7 @@ export function listenForNudges({ device, apiUrl, token, tenantId, onNudge, onRe
 		socket.on("connect", onReconnect);
 	});
 
-	// socket.io redials a dropped line by itself, but not one that the server refused or closed.
+	// socket.io redials a dropped connection by itself, but not one that the server refused or closed.
 	const stopRedialling = device.clock.every(RETRY_AFTER_REFUSAL, () => {
 		if (!socket.active) socket.connect();
 	});

@@ -35,7 +35,7 @@ export function createHoursStore({ request, lists, write }) {
 				call: "changeHours",
 				subjectId: "hours",
 				body: { days },
-				parts: dayNames,
+				sets: dayNames,
 			});
 			list.show((hours) => ({ ...hours, days: saved.days }));
 		},

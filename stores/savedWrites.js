@@ -20,7 +20,7 @@ const writeShape = v.object({
 	...v.entriesFromList(["id", "name", "subjectId", "tenantId", "tenantName"], v.string()),
 	call: v.picklist(Object.keys(CALLS)),
 	body: v.looseObject({}),
-	parts: v.array(v.string()),
+	sets: v.array(v.string()),
 	sentAt: v.number(),
 	state: v.picklist(["sending", "unknown", "notDone"]),
 	refusal: v.nullable(v.object({ code: v.string(), message: v.string() })),

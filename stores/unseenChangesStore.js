@@ -30,10 +30,10 @@ export function createUnseenChangesStore({ request, isWatching, watch, orders, t
 			log.warn("The server was not told that a change was seen", error.message);
 			if (error.code !== "not_found") return;
 		}
-		const rest = [...store.getState().seen].filter(
+		const stillUntold = [...store.getState().seen].filter(
 			([otherId, seenVersion]) => otherId !== id || seenVersion > version,
 		);
-		store.setState({ seen: new Map(rest) });
+		store.setState({ seen: new Map(stillUntold) });
 	}
 
 	function noticesFor(order) {

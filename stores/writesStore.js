@@ -14,7 +14,7 @@ import { createSavedWrites } from "./savedWrites.js";
  * @property {string} call its name in `CALLS`
  * @property {string} subjectId what it changes: the id in the call's path, or else a word for it
  * @property {object} body
- * @property {string[]} parts what it sets of its subject; by default, the fields of its body
+ * @property {string[]} sets what it changes in its subject; by default, the fields of its body
  * @property {string} tenantId
  * @property {string} tenantName
  * @property {number} sentAt
@@ -99,11 +99,11 @@ export function createWritesStore({ device, api, session }) {
 	}
 
 	/** Resolves to the reply once the write is known to be done, or rejects with a Refusal. */
-	async function send({ body = {}, parts = Object.keys(body), ...intent }) {
+	async function send({ body = {}, sets = Object.keys(body), ...intent }) {
 		const write = {
 			...intent,
 			body,
-			parts,
+			sets,
 			id: newId(),
 			sentAt: clock.now(),
 			state: "sending",
@@ -166,6 +166,6 @@ function replaces(write, earlier) {
 	return (
 		earlier.state === "notDone" &&
 		["tenantId", "call", "subjectId"].every((key) => earlier[key] === write[key]) &&
-		earlier.parts.every((part) => write.parts.includes(part))
+		earlier.sets.every((name) => write.sets.includes(name))
 	);
 }

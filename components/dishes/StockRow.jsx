@@ -1,4 +1,4 @@
-import { DAY_END } from "@passbell/domain/dishes/soldOut.js";
+import { UNTIL_DAY_ENDS } from "@passbell/domain/dishes/soldOut.js";
 import { isSameName } from "@passbell/domain/names.js";
 import { StyleSheet, View } from "react-native";
 import { useAction } from "../../hooks/useAction.js";
@@ -45,7 +45,7 @@ function StockButtons({ name, isSoldOut }) {
 	return (
 		<Row>
 			<Button {...named("Until further notice")} onPress={() => mark(null)} />
-			<Button {...named("Sold out today")} tone="danger" onPress={() => mark(DAY_END)} />
+			<Button {...named("Sold out today")} tone="danger" onPress={() => mark(UNTIL_DAY_ENDS)} />
 		</Row>
 	);
 }

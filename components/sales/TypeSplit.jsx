@@ -1,5 +1,5 @@
 import { ORDER_TYPES } from "@passbell/domain/orders/status.js";
-import { sharesOf } from "@passbell/domain/sales.js";
+import { percentagesOf } from "@passbell/domain/sales.js";
 import { StyleSheet, View } from "react-native";
 import { TYPE_LOOKS } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
@@ -10,7 +10,7 @@ import { Card, Column, Row, Text } from "../ui/index.js";
 const BAR_COLORS = { delivery: "brandFill", pickup: "info", dinein: "progress" };
 
 export default function TypeSplit({ summary, style }) {
-	const shares = sharesOf(ORDER_TYPES.map((type) => summary.byType[type].gross));
+	const shares = percentagesOf(ORDER_TYPES.map((type) => summary.byType[type].gross));
 
 	return (
 		<Card caption="By order type" gap="xl" style={style}>

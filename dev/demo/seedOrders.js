@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { changeOrder } from "@passbell/domain/changes/changing.js";
-import { DAY_END, markSoldOut } from "@passbell/domain/dishes/soldOut.js";
+import { markSoldOut, UNTIL_DAY_ENDS } from "@passbell/domain/dishes/soldOut.js";
 import { TIMER } from "@passbell/domain/deadlines.js";
 import { openDraft } from "@passbell/domain/drafts.js";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
@@ -24,7 +24,7 @@ import { seededChance } from "./seededChance.js";
 const HISTORY_LENGTH = 30 * DAY;
 const PRINTED = { deviceId: "demo", state: "printed", reprint: true, papers: [] };
 // It is on no menu, so that no made-up order is refused.
-const SOLD_OUT = { name: "Soup of the day", until: DAY_END };
+const SOLD_OUT = { name: "Soup of the day", until: UNTIL_DAY_ENDS };
 const DRAFTS = [
 	{ minutesAgo: 12, type: "dinein" },
 	{ minutesAgo: 3, type: "pickup" },

@@ -12,7 +12,7 @@ import { toIso } from "../time.js";
  * @property {?string} until null for further notice
  */
 
-export const DAY_END = "day_end";
+export const UNTIL_DAY_ENDS = "day_end";
 
 const MAX_SOLD_OUT = 500;
 
@@ -29,7 +29,7 @@ export function markSoldOut(soldOut, { name, until }, { tenant, now }) {
 	}
 	return [
 		...others,
-		{ name, until: until === DAY_END ? toIso(businessDayAt(now, tenant).end) : null },
+		{ name, until: until === UNTIL_DAY_ENDS ? toIso(businessDayAt(now, tenant).end) : null },
 	];
 }
 

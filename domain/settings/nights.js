@@ -36,10 +36,10 @@ export function storedIntervals(nightBefore, night) {
 	const late = lateHoursOf(nightBefore);
 	if (!late) return own;
 	// Merged into an all-day interval, the late hours would be lost when that one is next edited.
-	const rest = own
+	const afterwards = own
 		.filter(({ close }) => close > late.close)
 		.map(({ open, close }) => ({ open: open < late.close ? late.close : open, close }));
-	return [late, ...rest];
+	return [late, ...afterwards];
 }
 
 /** The interval that a night puts on the next day, or null. */

@@ -9,9 +9,9 @@ import { HANDLERS } from "./handlers.js";
 
 /**
  * The API, apart from how calls arrive and where data is kept.
- * @param {object} parts
- * @param {import("../storage.js").Storage} parts.storage
- * @param {{ attemptSignIn: Function, countStorefrontCall: Function }} parts.limits from limits/
+ * @param {object} options
+ * @param {import("../storage.js").Storage} options.storage
+ * @param {{ attemptSignIn: Function, countStorefrontCall: Function }} options.limits from limits/
  */
 export function createApi({ storage, limits, clock }) {
 	const guards = createGuards({ storage, limits, clock });
