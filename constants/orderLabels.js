@@ -18,6 +18,9 @@ export const TYPE_LOOKS = {
 	dinein: { label: "Dine-in", icon: "restaurant" },
 };
 
+export const ALLERGY_LOOK = { label: "Allergy", icon: "warning", tone: "danger" };
+export const UNCONFIRMED_LOOK = { label: "Not confirmed", icon: "hourglass", tone: "brand" };
+
 export const PAYMENT_METHOD_LABELS = {
 	cash: "Cash",
 	card_terminal: "Card terminal",

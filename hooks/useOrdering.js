@@ -9,13 +9,13 @@ import { useServerTime, useTenant, useTimezone, useWorkspace } from "./useWorksp
 // All follow the clock, so they end on time between polls and while offline.
 
 export function useIsPaused() {
-	const tenant = useTenant((current) => current);
+	const tenant = useTenant();
 	return useServerTime((now) => isPaused(tenant, now));
 }
 
 /** `{extraMinutes, endsAt: "20:15"}` while busy mode is on, and otherwise null. */
 export function useBusySpell() {
-	const tenant = useTenant((current) => current);
+	const tenant = useTenant();
 	const isOn = useServerTime((now) => isBusy(tenant, now));
 	if (!isOn) return null;
 	return {
@@ -35,7 +35,7 @@ export function useClosure() {
 
 /** This tablet has been offline for so long that, if it is the only one, ordering has stopped. */
 export function useMayBeUnwatched() {
-	const tenant = useTenant((current) => current);
+	const tenant = useTenant();
 	const { connectivity, isWatching } = useWorkspace();
 	const watchedAt = useStore(connectivity, ({ isOffline, lastUpdateAt }) =>
 		isWatching && isOffline && lastUpdateAt ? toIso(lastUpdateAt) : null,

@@ -11,7 +11,7 @@ export function useWorkspace() {
 	return use(WorkspaceContext);
 }
 
-export function useTenant(select) {
+export function useTenant(select = (tenant) => tenant) {
 	return useStore(useWorkspace().tenant, ({ tenant }) => select(tenant));
 }
 
@@ -46,7 +46,7 @@ export function useToday() {
 
 /** The `{date, start, end}` of the day that orders and money now count on. */
 export function useBusinessDay() {
-	const tenant = useTenant((whole) => whole);
+	const tenant = useTenant();
 	const now = useQuarterHour();
 	const date = useMemo(() => businessDayAt(now, tenant).date, [now, tenant]);
 	return useMemo(() => businessDayOn(date, tenant), [date, tenant]);

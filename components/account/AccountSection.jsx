@@ -12,7 +12,7 @@ export default function AccountSection() {
 	const { device, session } = useTablet();
 	const email = useSession((state) => state.email);
 	const role = useSession((state) => state.role);
-	const { name, timezone, currency } = useTenant((tenant) => tenant);
+	const { name, timezone, currency } = useTenant();
 	const id = useTenant(shortId);
 	const [isConfirming, setIsConfirming] = useState(false);
 

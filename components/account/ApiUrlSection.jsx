@@ -1,17 +1,17 @@
 import { useState } from "react";
-import { showMessage } from "react-native-flash-message";
 import { useSession, useTablet } from "../../hooks/useTablet.js";
+import { useToast } from "../../hooks/useToast.js";
 import { Card, ConfirmDialog, Heading, Page, Text } from "../ui/index.js";
 import ApiUrlForm from "./ApiUrlForm.jsx";
 
 export default function ApiUrlSection() {
 	const { session } = useTablet();
+	const toast = useToast();
 	const savedUrl = useSession((state) => state.apiUrl);
 	const [newUrl, setNewUrl] = useState(null);
 
 	function propose(apiUrl) {
-		if (apiUrl === savedUrl)
-			showMessage({ type: "success", message: "Already using this address" });
+		if (apiUrl === savedUrl) toast("success", "Already using this address");
 		else setNewUrl(apiUrl);
 	}
 

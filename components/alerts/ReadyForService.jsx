@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { showMessage } from "react-native-flash-message";
 import { useAction } from "../../hooks/useAction.js";
 import { useAlertSetup, useFreshAlertSetup } from "../../hooks/useAlerts.js";
 import { usePrinterReadiness } from "../../hooks/usePrinting.js";
 import { useHasAdminRights, useTablet } from "../../hooks/useTablet.js";
+import { useToast } from "../../hooks/useToast.js";
 import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
 import { Button, Heading } from "../ui/index.js";
 import OpenSettingsButton from "./OpenSettingsButton.jsx";
@@ -83,10 +83,11 @@ function BatteryCheck() {
 
 function ConnectionCheck() {
 	const { watch } = useWorkspace();
+	const toast = useToast();
 	const isReady = !useIsOffline();
 	const [reconnect, isReconnecting] = useAction(async () => {
 		const wasAnswered = await watch.check();
-		if (!wasAnswered) showMessage({ type: "danger", message: "Still can’t reach the server" });
+		if (!wasAnswered) toast("danger", "Still can’t reach the server");
 	});
 	const detail = isReady ? "The server is answering" : "Can’t reach the server. Check the Wi-Fi.";
 

@@ -1,6 +1,7 @@
 import { isPartReady } from "@passbell/domain/changes/partReady.js";
 import { hasNote } from "@passbell/domain/orders/board.js";
 import { isHandedOver } from "@passbell/domain/orders/status.js";
+import { ALLERGY_LOOK, UNCONFIRMED_LOOK } from "../../constants/orderLabels.js";
 import { useChangeNotice } from "../../hooks/useChanges.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { useIsUnconfirmed } from "../../hooks/useWrites.js";
@@ -18,11 +19,11 @@ export default function CardChips({ order, width }) {
 	const ticket = useTicketLook(order);
 	const due = useDueLook(order);
 	const chips = [
-		order.allergyNote && { label: "Allergy", icon: "warning", loud: true },
+		order.allergyNote && { ...ALLERGY_LOOK, loud: true },
 		...setbacks,
 		isPartReady(order) && { label: "Part ready", icon: "add", tone: "brand" },
 		changeNotice && { label: "Changed", icon: "create", tone: "brand" },
-		isUnconfirmed && { label: "Not confirmed", icon: "cloud-offline", tone: "brand" },
+		isUnconfirmed && UNCONFIRMED_LOOK,
 		!ticket?.isGoodNews && ticket,
 		due,
 		hasNote(order) && !isHandedOver(order) && { label: "Note", icon: "chatbubble", tone: "text" },

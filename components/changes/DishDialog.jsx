@@ -9,7 +9,7 @@ import { Choices, Field, FormDialog, TextField } from "../ui/index.js";
 
 /** A line's note and, for a dish that is being added, its name, price and category. */
 export default function DishDialog({ dish, isNew, onSave, onClose }) {
-	const tenant = useTenant((current) => current);
+	const tenant = useTenant();
 	const form = useYupForm({
 		schema: dishFormSchema(tenant),
 		defaultValues: {

@@ -14,7 +14,7 @@ const NARROW_ROWS = [["cashingUp", "methods"], ["sales", "unsold"], ["bestSeller
 
 export default function DayReport({ report, updatedAt, isStale }) {
 	const money = useMoney();
-	const { locale, timezone } = useTenant((tenant) => tenant);
+	const { locale, timezone } = useTenant();
 	const rows = useHasRoom(900) ? WIDE_ROWS : NARROW_ROWS;
 	const sections = sectionsOf(report);
 	const hours = lateDayWords(report, timezone);

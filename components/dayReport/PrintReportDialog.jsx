@@ -14,7 +14,7 @@ import { dayReportDocument } from "./paper.js";
 /** Someone is waiting for this paper, so a failure is told at once and not retried. */
 export default function PrintReportDialog({ report, updatedAt, isStale, onClose }) {
 	const { driver, setup } = usePrinting();
-	const tenant = useTenant((whole) => whole);
+	const tenant = useTenant();
 	const when = useWhen();
 	const toast = useToast();
 	const [chosenId, setChosenId] = useState(null);

@@ -2,7 +2,7 @@ import { itemCount } from "@passbell/domain/orders/board.js";
 import { nameToCall } from "@passbell/domain/orders/customer.js";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { TYPE_LOOKS } from "../../constants/orderLabels.js";
+import { ALLERGY_LOOK, TYPE_LOOKS, UNCONFIRMED_LOOK } from "../../constants/orderLabels.js";
 import { counted, dotted } from "../../constants/wording.js";
 import { useStyles } from "../../hooks/useTheme.js";
 import { useWhen } from "../../hooks/useWhen.js";
@@ -29,9 +29,9 @@ function LaterRow({ order }) {
 			>
 				<Row wrap>
 					<RequestedTime order={order} />
-					{order.allergyNote && <Chip label="Allergy" icon="warning" tone="danger" />}
+					{order.allergyNote && <Chip {...ALLERGY_LOOK} />}
 					<DueChip order={order} />
-					{isUnconfirmed && <Chip label="Not confirmed" icon="cloud-offline" tone="brand" />}
+					{isUnconfirmed && <Chip {...UNCONFIRMED_LOOK} />}
 				</Row>
 				<Text size="md" weight="semibold" numberOfLines={1}>
 					{dotted(`#${number}`, TYPE_LOOKS[type].label, tableLabel ?? nameToCall(order))}

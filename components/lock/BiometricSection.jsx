@@ -1,14 +1,15 @@
-import { showMessage } from "react-native-flash-message";
 import { useAction } from "../../hooks/useAction.js";
 import { useSession, useTablet } from "../../hooks/useTablet.js";
+import { useToast } from "../../hooks/useToast.js";
 import { Heading, Page, SwitchRow, Text } from "../ui/index.js";
 
 export default function BiometricSection() {
 	const { lock } = useTablet().alerts;
+	const toast = useToast();
 	const isEnabled = useSession((session) => session.biometricEnabled);
 	const [setEnabled] = useAction(async (shouldEnable) => {
 		const hasChanged = await lock.setEnabled(shouldEnable);
-		if (!hasChanged) showMessage({ type: "warning", message: "Biometric unlock is still off" });
+		if (!hasChanged) toast("warning", "Biometric unlock is still off");
 	});
 
 	return (

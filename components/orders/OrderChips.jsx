@@ -1,5 +1,10 @@
 import { isHeld } from "@passbell/domain/orders/status.js";
-import { STATUS_LOOKS, statusLabel, TYPE_LOOKS } from "../../constants/orderLabels.js";
+import {
+	STATUS_LOOKS,
+	statusLabel,
+	TYPE_LOOKS,
+	UNCONFIRMED_LOOK,
+} from "../../constants/orderLabels.js";
 import { useIsUnconfirmed, useIsWriting } from "../../hooks/useWrites.js";
 import { Chip } from "../ui/index.js";
 import DueChip from "./DueChip.jsx";
@@ -19,7 +24,7 @@ export default function OrderChips({ order }) {
 function StatusChip({ order }) {
 	const isWriting = useIsWriting(order.id);
 	const isUnconfirmed = useIsUnconfirmed(order.id);
-	if (isUnconfirmed) return <Chip label="Not confirmed" icon="hourglass" tone="brand" />;
+	if (isUnconfirmed) return <Chip {...UNCONFIRMED_LOOK} />;
 	if (isWriting) return <Chip label="Saving…" />;
 	if (isHeld(order)) return <Chip label="Later" icon="time-outline" tone="info" />;
 	return (

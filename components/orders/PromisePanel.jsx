@@ -27,7 +27,7 @@ export default function PromisePanel({ order }) {
 
 function PrepTime({ order }) {
 	const { board } = useWorkspace();
-	const tenant = useTenant((current) => current);
+	const tenant = useTenant();
 	const defaultMinutes = useServerTime((now) => prepMinutesFor(order, tenant, now));
 	const minutes = useChosenPrepMinutes(order) ?? defaultMinutes;
 	const choose = (chosen) => board.choosePrepMinutes(order.id, chosen);

@@ -1,9 +1,10 @@
+import { ALLERGY_LOOK, UNCONFIRMED_LOOK } from "../../constants/orderLabels.js";
 import { useTillPayment } from "../../hooks/useDrafts.js";
 import { Chip } from "../ui/index.js";
 import PaymentCard from "./PaymentCard.jsx";
 
 const PAYMENT_LOOKS = {
-	unknown: { label: "Not confirmed", tone: "brand" },
+	unknown: UNCONFIRMED_LOOK,
 	notDone: { label: "Not recorded", tone: "danger" },
 };
 
@@ -20,7 +21,7 @@ export default function DraftCard({ draft, onPress }) {
 			onPress={onPress}
 		>
 			{paymentLook && <Chip {...paymentLook} />}
-			{draft.allergyNote && <Chip label="Allergy" icon="warning" tone="danger" />}
+			{draft.allergyNote && <Chip {...ALLERGY_LOOK} />}
 		</PaymentCard>
 	);
 }

@@ -1,6 +1,6 @@
 import { nameToCall } from "@passbell/domain/orders/customer.js";
 import { updateAdvice } from "@passbell/domain/orders/unreadable.js";
-import { statusLabel } from "../../constants/orderLabels.js";
+import { statusLabel, UNCONFIRMED_LOOK } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
 import { useIsUnconfirmed } from "../../hooks/useWrites.js";
 import { DueChip, SetbackChips } from "../orders/index.js";
@@ -29,7 +29,7 @@ export default function OutstandingCard({ order, onPress }) {
 }
 
 function StateChip({ order }) {
-	if (useIsUnconfirmed(order.id)) return <Chip label="Not confirmed" tone="brand" />;
+	if (useIsUnconfirmed(order.id)) return <Chip {...UNCONFIRMED_LOOK} />;
 	if (order.refundDue) return <DueChip order={order} />;
 	return <Chip label={statusLabel(order.type, order.status)} />;
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { showMessage } from "react-native-flash-message";
 import { usePrinting, usePrintSetup } from "../../hooks/usePrinting.js";
+import { useToast } from "../../hooks/useToast.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { Button, Choices, Dialog } from "../ui/index.js";
 import PrinterChoice from "./PrinterChoice.jsx";
@@ -27,12 +27,13 @@ export default function ReprintButton({ order }) {
 function ReprintDialog({ order, onClose }) {
 	const { reprintOrder } = usePrinting();
 	const { printers } = usePrintSetup();
+	const toast = useToast();
 	const [layout, setLayout] = useState("kitchen");
 
 	function reprintOn(printer) {
 		onClose();
 		reprintOrder(order, printer.id, layout);
-		showMessage({ type: "success", message: `Sending #${order.number} to ${printer.name}` });
+		toast("success", `Sending #${order.number} to ${printer.name}`);
 	}
 
 	return (

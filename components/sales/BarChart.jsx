@@ -12,7 +12,7 @@ import { barAt, layOutChart } from "./chartLayout.js";
 export default function BarChart({ label, bars, chosen, onChoose }) {
 	const { fontSize } = useTheme();
 	const styles = useStyles(createStyles);
-	const { currency, locale } = useTenant((tenant) => tenant);
+	const { currency, locale } = useTenant();
 	const [size, setSize] = useState(null);
 	const touchedX = useRef(0);
 	const formatAmount = useMemo(

@@ -17,7 +17,7 @@ const LOOKS = {
 	danger: { tone: "danger", icon: "alert-circle" },
 };
 
-/** Draws `showMessage({type, message})`, where the type is "success", "warning" or "danger". */
+/** Draws what `useToast` shows, where the type is "success", "warning" or "danger". */
 export default function Toasts() {
 	const styles = useStyles(createStyles);
 	return (
