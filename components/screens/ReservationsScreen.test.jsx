@@ -226,4 +226,13 @@ describe("changing state", () => {
 
 		expect(await statesOnServer(restaurant)).toEqual(["booked"]);
 	});
+
+	test("a walk-in added by mistake is undone from the detail", async () => {
+		await openReservations({ ...BEN, kind: "walkin" });
+
+		await tap("More for Ben");
+		await tap("Undo seating");
+
+		expect(await list("Walk-ins").findByText("Cancelled")).toBeVisible();
+	});
 });
