@@ -8,7 +8,7 @@ export function createTestHardware(clock) {
 	const navigationBar = { isHidden: false };
 
 	return {
-		appVersion: "1.0.0",
+		appVersion: "2.0.0",
 		isTablet: true,
 		log: console,
 		newId: randomUUID,

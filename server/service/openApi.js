@@ -7,7 +7,7 @@ import { webhookOperations } from "./webhookOperations.js";
 
 const INFO = {
 	title: "Passbell",
-	version: "2",
+	version: "2.0.0",
 	description: [
 		"The storefront API places orders. The staff API is shared by the tablet and a web admin.",
 		"Bodies are JSON in UTF-8. Text is trimmed, and fixed words may be in any case.",
