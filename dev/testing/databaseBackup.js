@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
+import without from "lodash/without.js";
 
-// webhook_failures is written without the tenant's lock, so putting it back could deadlock.
 const WRITABLE_COLUMNS = `
 	SELECT table_name::text AS "table", string_agg(quote_ident(column_name), ', ') AS columns
 	FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
 	WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND is_generated = 'NEVER'
-		AND table_name <> 'webhook_failures'
 	GROUP BY table_name`;
+
+// It is written without the tenant's lock, so putting its rows back could deadlock.
+const LEFT_EMPTY = "webhook_failures";
 
 /**
  * Copies every table of a database in use, and gives the function that takes it back to that copy.
@@ -22,8 +24,8 @@ export async function takeBackup(db) {
 		`INSERT INTO ${table} (${columnsOf[table]}) SELECT ${columnsOf[table]} FROM ${copy}.${table}`;
 
 	/** In one statement, at whose end the foreign keys hold again. */
-	const onAllTables = (statementFor) =>
-		`WITH ${tables.map((table) => `on_${table} AS (${statementFor(table)})`).join(", ")} SELECT`;
+	const onTables = (statementFor, some = tables) =>
+		`WITH ${some.map((table) => `on_${table} AS (${statementFor(table)})`).join(", ")} SELECT`;
 
 	await db.transaction(async (tx) => {
 		await tx.query("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ");
@@ -32,8 +34,8 @@ export async function takeBackup(db) {
 	});
 
 	async function restore(tx) {
-		await tx.query(onAllTables((table) => `DELETE FROM ${table}`));
-		await tx.query(onAllTables(copyBack));
+		await tx.query(onTables((table) => `DELETE FROM ${table}`));
+		await tx.query(onTables(copyBack, without(tables, LEFT_EMPTY)));
 		await tx.query(`DROP SCHEMA ${copy} CASCADE`);
 	}
 
