@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:net";
 import { createThrowAwayDatabase } from "../../dev/database.js";
 import { checkOwnSessions } from "./checks.js";
+import { withConnection } from "./connection.js";
 import { migrate } from "./migrate.js";
 import { openDatabase } from "./pool.js";
 
@@ -57,6 +58,20 @@ describe("when PostgreSQL wants a password and none is set", () => {
 
 		expect(await connection).toHaveProperty("readableEnded", true);
 	});
+});
+
+test("a time limit that is set on the database does not cut a migration short", async () => {
+	const url = await aDatabaseUrl();
+	await migrate(url);
+
+	const migrating = withConnection(url, async (client) => {
+		await client.query(`ALTER DATABASE ${client.database} SET statement_timeout = '2s'`);
+		await client.query("BEGIN; LOCK TABLE migrations");
+		const [applied] = await Promise.all([migrate(url), client.query("SELECT pg_sleep(3); COMMIT")]);
+		return applied;
+	});
+
+	await expect(migrating).resolves.toEqual([]);
 });
 
 describe("the database's encoding", () => {
