@@ -13,6 +13,7 @@ const HOURS = ["Settings", "Opening hours"];
 
 export const EVERYDAY_SCENES = {
 	setup: ({ openAs }) => openAs(),
+	"sign-in": ({ openSignIn }) => openSignIn(),
 
 	board: visit([]),
 	"board-as-staff": ({ openAs }) => openAs("staff"),
@@ -47,9 +48,20 @@ export const EVERYDAY_SCENES = {
 	"settings-biometric": visit(["Settings", "Biometric unlock"]),
 	"settings-appearance": visit(["Settings", "Appearance"]),
 	"settings-api-url": visit(["Settings", "API URL"]),
+	async "settings-api-url-change"({ open, fill, tap, see, demo }) {
+		await open("Settings", "API URL");
+		await fill("API URL", demo.server.apiUrl.replace("127.0.0.1", "localhost"));
+		await tap("Save address");
+		await see("Change the API URL?");
+	},
 	"settings-workflow": visit(["Settings", "Workflow"]),
 	"settings-hours": visit(HOURS),
 	"settings-hours-copy": visit(HOURS, "Copy Monday"),
+	async "settings-hours-discard"({ open, fill, tap }) {
+		await open(...HOURS);
+		await fill("Monday opens", "09:00");
+		await tap("Discard");
+	},
 	printers: visit(PRINTERS),
 	"printers-add-network": visit(PRINTERS, "Add network printer"),
 	"printers-add-bluetooth": visit(PRINTERS, "Add Bluetooth printer"),

@@ -37,6 +37,12 @@ export const LATER_SCENES = {
 		await tap("Tomorrow");
 	},
 
+	async "later-start-now"(stage) {
+		await LATER_SCENES["later-detail"](stage);
+		await stage.tap("Start now");
+		await stage.see("straight away");
+	},
+
 	async "hours-special-days"(stage) {
 		await openHours(stage);
 		await stage.page().getByText("Monday 29 March").scrollIntoViewIfNeeded();

@@ -1,84 +1,84 @@
 // Draws every scene in every look and size into screenshots/, and checks each one's controls.
-// `npm run screenshots -- sales` draws only the scenes whose names contain "sales".
+// `npm run screenshots -- sales --look dark --size 960x600` draws fewer. Each may be repeated.
 import { rm } from "node:fs/promises";
 import path from "node:path";
+import { parseArgs } from "node:util";
 import { startDemo } from "../browser/demo.js";
 import { exportPreview } from "../preview/expo.js";
-import { BOARD_SCENES } from "./boardScenes.js";
-import { CHANGE_SCENES } from "./changeScenes.js";
 import { findFaultyControls } from "./controls.js";
-import { EVERYDAY_SCENES } from "./everydayScenes.js";
-import { FEED_SCENES } from "./feedScenes.js";
-import { LATER_SCENES } from "./laterScenes.js";
-import { MONEY_SCENES } from "./moneyScenes.js";
-import { RESERVATION_SCENES } from "./reservationScenes.js";
-import { SALES_SCENES } from "./salesScenes.js";
-import { SEARCH_SCENES } from "./searchScenes.js";
-import { OPERATOR_SCENES } from "./operatorScenes.js";
+import { SCENES } from "./scenes.js";
 import { createStage } from "./stage.js";
-import { TROUBLE_SCENES } from "./troubleScenes.js";
-import { WRITE_SCENES } from "./writeScenes.js";
 
 const OUTPUT = "screenshots";
 const PREVIEW = path.resolve("dev/.cache/screenshots-preview");
 const FRIDAY_EVENING = "2027-01-08T19:40:00Z";
-const TIME_TO_SETTLE = 400;
+const FRAMES_TO_SETTLE = 4;
+const SLIDE_TIME = 250;
 
-const SIZES = [
-	{ width: 1280, height: 800 },
-	{ width: 960, height: 600 },
-	{ width: 800, height: 1280 },
-];
+// Several scenes cut the network or break the storage, and the browser logs each failure.
+const STAGED_FAULTS = /Failed to load resource|WebSocket|Broken on purpose/;
+
+const SIZES = ["1280x800", "960x600", "800x1280"];
+// What these scenes show exists only at some sizes.
+const OWN_SIZES = { "board-filter-dialog": ["960x600"], "tablet-required": ["390x844"] };
 
 const LOOKS = {
 	dark: { mode: "dark" },
 	light: { mode: "light" },
-	largest: { mode: "dark", textSize: "largest" },
+	largest: { mode: "light", textSize: "largest" },
 };
 
-const filter = process.argv[2] ?? "";
-const scenes = Object.entries({
-	...EVERYDAY_SCENES,
-	...BOARD_SCENES,
-	...SEARCH_SCENES,
-	...SALES_SCENES,
-	...RESERVATION_SCENES,
-	...FEED_SCENES,
-	...LATER_SCENES,
-	...MONEY_SCENES,
-	...CHANGE_SCENES,
-	...OPERATOR_SCENES,
-	...WRITE_SCENES,
-	...TROUBLE_SCENES,
-}).filter(([name]) => name.includes(filter));
+const { values: chosen, positionals: words } = parseArgs({
+	allowPositionals: true,
+	options: {
+		look: { type: "string", multiple: true, default: Object.keys(LOOKS) },
+		size: { type: "string", multiple: true, default: SIZES },
+	},
+});
+const scenes = Object.entries(SCENES).filter(
+	([name]) => words.length === 0 || words.some((word) => name.includes(word)),
+);
+
+function checkChoices(choices, known) {
+	const unknown = choices.find((choice) => !known.includes(choice));
+	if (unknown) throw new Error(`"${unknown}" is not one of ${known.join(", ")}`);
+}
 
 function report(problem) {
 	console.error(problem);
 	process.exitCode = 1;
 }
 
-async function drawAtEachSize(page, name) {
-	for (const size of SIZES) {
-		const file = `${OUTPUT}/${name}-${size.width}x${size.height}.png`;
-		await page.setViewportSize(size);
-		await page.waitForTimeout(TIME_TO_SETTLE);
+/** Counts frames as well as time: on a busy machine, a new size takes long to lay out. */
+async function settle(page) {
+	for (let frame = 0; frame < FRAMES_TO_SETTLE; frame++) {
+		await page.evaluate(() => new Promise(requestAnimationFrame));
+	}
+	await page.waitForTimeout(SLIDE_TIME);
+}
+
+async function drawAtEachSize(page, name, look) {
+	for (const size of OWN_SIZES[name] ?? chosen.size) {
+		const file = `${OUTPUT}/${name}/${look}-${size}.png`;
+		const [width, height] = size.split("x").map(Number);
+		await page.setViewportSize({ width, height });
+		await settle(page);
 		await page.screenshot({ path: file });
 		for (const fault of await page.evaluate(findFaultyControls)) report(`${file}: ${fault}`);
 	}
 }
 
-async function drawLook([lookName, look]) {
-	// Several scenes cut the network on purpose, and the browser logs each failed request.
-	const onProblem = (text) => /Failed to load resource|WebSocket/.test(text) || report(text);
+async function drawLook(look) {
+	const onProblem = (text) => STAGED_FAULTS.test(text) || report(text);
 	const demo = await startDemo({ previewDir: PREVIEW, at: FRIDAY_EVENING, onProblem });
 	try {
 		for (const [name, play] of scenes) {
-			const stage = createStage(demo, look);
+			const stage = createStage(demo, LOOKS[look]);
 			try {
 				await play(stage);
-				await drawAtEachSize(stage.page(), `${name}/${lookName}`);
+				await drawAtEachSize(stage.page(), name, look);
 			} catch (error) {
-				report(`${name}/${lookName}: ${error.message}`);
+				report(`${name}/${look}: ${error.message}`);
 			}
 			await demo.closePages();
 		}
@@ -87,7 +87,10 @@ async function drawLook([lookName, look]) {
 	}
 }
 
-if (!filter) await rm(OUTPUT, { recursive: true, force: true });
+checkChoices(chosen.look, Object.keys(LOOKS));
+checkChoices(chosen.size, SIZES);
+const drawsAll = process.argv.length === 2;
+if (drawsAll) await rm(OUTPUT, { recursive: true, force: true });
 await exportPreview(PREVIEW);
-await Promise.all(Object.entries(LOOKS).map(drawLook));
+await Promise.all(chosen.look.map(drawLook));
 console.log(`Drew ${scenes.length} scenes into ${OUTPUT}/`);

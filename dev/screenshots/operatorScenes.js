@@ -73,10 +73,13 @@ export const OPERATOR_SCENES = {
 		await stage.openTabs("Settings", "Account");
 	},
 
-	async "change-api-url"({ demo, openAs, fill, tap }) {
-		await openAs();
-		await fill("API URL", demo.server.apiUrl);
-		await tap("Continue");
+	async "operator-stop-taking-orders"(stage) {
+		await OPERATOR_SCENES["operator-taking-orders"](stage);
+		await stage.tap("Only look");
+	},
+
+	async "change-api-url"({ openSignIn, tap }) {
+		await openSignIn();
 		await tap("Change API URL");
 	},
 };

@@ -66,6 +66,19 @@ export const RESERVATION_SCENES = {
 		await stage.tap("T2", "radio");
 	},
 
+	async "reservations-discard"({ open, tap, fill }) {
+		await open("Reservations");
+		await tap("Add booking");
+		await fill("Name", "Cleo Marsh");
+		await tap("Close");
+	},
+
+	async "reservations-cancel"(stage) {
+		await openArranged(stage, withOneBooking);
+		await stage.tap("More for Okafor");
+		await stage.tap("Cancel");
+	},
+
 	async "reservations-unlisted-table"(stage) {
 		await openArranged(stage, async (restaurant, later) => {
 			await withOneBooking(restaurant, later);

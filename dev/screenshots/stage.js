@@ -22,10 +22,14 @@ export function createStage(demo, look) {
 		await openTabs(...tabs);
 	}
 
-	async function signIn({ email, password }) {
+	async function openSignIn() {
 		await openAs();
 		await fill("API URL", demo.server.apiUrl);
 		await tap("Continue");
+	}
+
+	async function signIn({ email, password }) {
+		await openSignIn();
 		await fill("Email", email);
 		await fill("Password", password);
 		await tap("Sign in");
@@ -63,6 +67,7 @@ export function createStage(demo, look) {
 		open,
 		openAs,
 		openEmpty,
+		openSignIn,
 		openTabs,
 		signIn,
 		lock,

@@ -46,6 +46,19 @@ export const TROUBLE_SCENES = {
 	loading: salesAnsweredBy(() => {}),
 	"loading-failed": salesAnsweredBy((route) => route.fulfill({ status: 502 })),
 
+	"tablet-required": ({ openAs }) => openAs(),
+
+	async crashed({ openAs, page, see }) {
+		await openAs();
+		await page().addInitScript(() => {
+			Storage.prototype.getItem = () => {
+				throw new Error("Broken on purpose");
+			};
+		});
+		await page().reload();
+		await see("Something went wrong");
+	},
+
 	async "sign-in-refused"({ signIn, see }) {
 		await signIn({ email: "staff@example.test", password: "a wrong password" });
 		await see("Invalid credentials");
