@@ -41,6 +41,7 @@ export default function Dialog({
 	const [top, setTop] = useState(Infinity);
 	const hasRoomAbove = top >= touch + 2 * space.xs;
 	const placeInCard = isCramped ? styles.atFoot : styles.besideClose;
+	const ringsInHeader = Boolean(workspace) && !hasRoomAbove && !isCramped;
 
 	const ringingOrder = workspace && (
 		<RingingOrder
@@ -50,7 +51,7 @@ export default function Dialog({
 	);
 	const header = (
 		<Row style={styles.header}>
-			<Row grow wrap>
+			<Row grow wrap style={ringsInHeader && styles.beforeRinging}>
 				<Text role="heading" size="xl" weight="bold" numberOfLines={2}>
 					{title}
 				</Text>
@@ -94,7 +95,7 @@ export default function Dialog({
 	);
 }
 
-const createStyles = ({ colors, radius, space, touch }) =>
+const createStyles = ({ colors, radius, scaled, space, touch }) =>
 	StyleSheet.create({
 		card: {
 			width: "100%",
@@ -113,7 +114,8 @@ const createStyles = ({ colors, radius, space, touch }) =>
 			borderBottomWidth: 1,
 			borderColor: colors.line,
 		},
-		// Out of the flow, or the header could wrap and move the buttons.
+		// Its room is kept free, or an arriving order could wrap the header and move the buttons.
+		beforeRinging: { marginRight: scaled(136) },
 		besideClose: { position: "absolute", top: space.lg, right: space.xl + touch + space.md },
 		// Once the header has scrolled away, a field is in that place.
 		atFoot: { alignSelf: "center", margin: space.xs },
