@@ -7,14 +7,18 @@ import { Icon, IconTile, Row, Tappable, Text } from "../ui/index.js";
 
 const SHORT_NAME = 11;
 
-/** The mark and the restaurant's name. With a choice of restaurants, it opens the tenant picker. */
-export default function RestaurantName() {
+/**
+ * The mark and the restaurant's name. With a choice of restaurants, it opens the tenant picker.
+ * @param props.isCrowded drops the mark and sets the name small, so that it can still be read
+ */
+export default function RestaurantName({ isCrowded }) {
 	const styles = useStyles(createStyles);
 	const navigation = useNavigation();
 	const name = useTenant((tenant) => tenant.name);
 	const canSwitchTenant = useSession((session) => session.canSwitchTenant);
-	const hasRoomForMark = useHasRoom(760);
-	const fitsOneLine = useHasRoom(900) && name.length <= SHORT_NAME && !canSwitchTenant;
+	const hasRoomForMark = useHasRoom(760) && !isCrowded;
+	const isShort = name.length <= SHORT_NAME && !canSwitchTenant;
+	const fitsOneLine = useHasRoom(900) && isShort && !isCrowded;
 
 	const title = (
 		<Row style={styles.title}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useNewOrderCount } from "../../hooks/useBoard.js";
+import { useRingingOutOfSight } from "../../hooks/useOutOfSight.js";
 import { useAwaitingCount } from "../../hooks/useOutstanding.js";
 import { useUnseenBookings } from "../../hooks/useReservationLists.js";
 import { useHasRoom, useIsLandscape, useIsShort, useStyles } from "../../hooks/useTheme.js";
@@ -23,6 +24,8 @@ export default function TopBar({ tabs, currentTab, onChangeTab }) {
 	const stacked = !useHasRoom(1260);
 	const hasRoomForFullNames = useHasRoom(isOneRow ? 900 : 560);
 	const isShort = useIsShort();
+	const isBoardShown = currentTab === "Orders";
+	const namesAnOrder = useRingingOutOfSight(isBoardShown).count > 0;
 	const counts = {
 		Orders: useNewOrderCount(),
 		"Awaiting Payment": useAwaitingCount(),
@@ -52,9 +55,9 @@ export default function TopBar({ tabs, currentTab, onChangeTab }) {
 				<Column style={[styles.content, isShort && styles.slim]}>
 					<Row>
 						<Row grow style={styles.name}>
-							<RestaurantName />
+							<RestaurantName isCrowded={isOneRow && namesAnOrder} />
 						</Row>
-						<RingingOrder isBoardShown={currentTab === "Orders"} onPress={board.highlight} />
+						<RingingOrder isBoardShown={isBoardShown} onPress={board.highlight} />
 						{isOneRow && screens}
 						<OrderingControls stacked={isOneRow ? stacked : !hasRoomForFullNames} />
 					</Row>
