@@ -15,7 +15,6 @@ export default function DishesButton(buttonProps) {
 			<Button
 				label={dotted("Dishes", off)}
 				icon="layers-outline"
-				tone={off ? "danger" : "text"}
 				onPress={() => setIsOpen(true)}
 				{...buttonProps}
 			/>

@@ -14,7 +14,6 @@ export default function LaterButton(buttonProps) {
 				<Button
 					label={`Later · ${orders.length}`}
 					icon="time-outline"
-					tone="info"
 					onPress={() => setIsListOpen(true)}
 					{...buttonProps}
 				/>

@@ -1,19 +1,23 @@
 // A look is a Chip's props. A card needs them as data, to fit its chips into one row.
 import { minutesFromPromise, punctuality } from "@passbell/domain/orders/promise.js";
 import { lostProgress } from "@passbell/domain/orders/setbacks.js";
+import { isPromised } from "@passbell/domain/orders/status.js";
 import { formatElapsed, MINUTE } from "@passbell/domain/time.js";
 import { useStore } from "zustand";
 import { statusLabel } from "../../constants/orderLabels.js";
 import { useMoney, useServerTime, useWorkspace } from "../../hooks/useWorkspace.js";
 
 /** Money to collect or to give back, or null. */
-export function useDueLook({ amountDue, total }) {
+export function useDueLook(order) {
 	const money = useMoney();
+	const { amountDue, total } = order;
 
 	if (amountDue > 0) {
 		// Without its amount, staff would collect the total at the card's foot.
 		const shortLabel = amountDue === total ? "Collect" : undefined;
-		return { label: `Collect ${money(amountDue)}`, shortLabel, tone: "brand" };
+		// Nobody has to ask for it until the food is ready.
+		const tone = order.status === "new" || isPromised(order) ? "muted" : "brand";
+		return { label: `Collect ${money(amountDue)}`, shortLabel, tone };
 	}
 	if (amountDue < 0) return { label: "Refund due", icon: "return-up-back", tone: "danger" };
 	return null;
