@@ -46,7 +46,7 @@ export default function PrinterDialog({ printer, onClose }) {
 		<>
 			<FormDialog
 				title={id ? `Edit ${name}` : `Add ${isNetwork ? "network" : "Bluetooth"} printer`}
-				width={620}
+				width={820}
 				form={form}
 				submitLabel="Save"
 				actions={deleteButton}

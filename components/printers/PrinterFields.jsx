@@ -65,22 +65,26 @@ export default function PrinterFields({ control, printer }) {
 					style={styles.narrow}
 				/>
 			</Row>
-			<SelectField
-				control={control}
-				name="buzzer"
-				label="Buzzer"
-				hint="Epson and Star use the drawer socket. A cash drawer on it would open."
-				options={BUZZER_OPTIONS}
-			/>
-			{backups.length > 0 && (
+			<Row gap="md" style={styles.pair}>
 				<SelectField
 					control={control}
-					name="backupId"
-					label="Backup printer"
-					hint="Takes the tickets that fail on this one."
-					options={[NO_BACKUP, ...backups]}
+					name="buzzer"
+					label="Buzzer"
+					hint="Epson and Star use the drawer socket. A cash drawer on it would open."
+					options={BUZZER_OPTIONS}
+					style={styles.wide}
 				/>
-			)}
+				{backups.length > 0 && (
+					<SelectField
+						control={control}
+						name="backupId"
+						label="Backup printer"
+						hint="Takes the tickets that fail on this one."
+						options={[NO_BACKUP, ...backups]}
+						style={styles.narrow}
+					/>
+				)}
+			</Row>
 		</>
 	);
 }
