@@ -28,8 +28,8 @@ export default function MappingDialog({ station, onClose }) {
 	return (
 		<Dialog title={`Printer ID “${station}”`} width={620} actions={actions} onClose={onClose}>
 			<Text tone="muted">
-				One printer ID is one station. If several tablets map it, only one of them prints each
-				ticket.
+				Choose where its tickets print. If other tablets have a printer for it too, only one tablet
+				prints each ticket.
 			</Text>
 			<Column>
 				{saved.printers.map((printer) => (
