@@ -26,7 +26,7 @@ export function createServerLists({ client, scope, watch, cache }) {
 	const where = (predicate) => ({ ...under([]), predicate });
 	const holders = [];
 	const held = new QueriesObserver(client, []);
-	const letGo = held.subscribe(() => {});
+	const unsubscribes = [held.subscribe(() => {})];
 	let lastRevisions = {};
 
 	/** The lists that follow something that has moved. Orders come in the order of their changes. */
@@ -88,9 +88,11 @@ export function createServerLists({ client, scope, watch, cache }) {
 
 	/** Calls `listener` whenever a list under `key` gets new data. */
 	function onData(key, listener) {
-		return client.getQueryCache().subscribe(({ query, action }) => {
+		const unsubscribe = client.getQueryCache().subscribe(({ query, action }) => {
 			if (action?.type === "success" && matchQuery(under(key), query)) listener();
 		});
+		unsubscribes.push(unsubscribe);
+		return unsubscribe;
 	}
 
 	/** Restores an offline copy, and saves it again whenever a list under `key` gets new data. */
@@ -133,7 +135,7 @@ export function createServerLists({ client, scope, watch, cache }) {
 		},
 
 		close() {
-			letGo();
+			unsubscribes.forEach((unsubscribe) => unsubscribe());
 			client.removeQueries(under([]));
 		},
 	};

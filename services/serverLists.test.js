@@ -173,3 +173,11 @@ test("signing out leaves none of a restaurant's lists in the cache", async () =>
 
 	expect(tablet.queryClient.getQueriesData({})).toEqual([[["tenants"], { tenants: [] }]]);
 });
+
+test("a closed workspace stops listening to the cache, which would keep it in memory", async () => {
+	const { tablet, signOut } = await aTablet();
+
+	await signOut();
+
+	expect(tablet.queryClient.getQueryCache().hasListeners()).toBe(false);
+});
