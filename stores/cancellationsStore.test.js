@@ -1,6 +1,7 @@
 import { DAY } from "@passbell/domain/time.js";
 import { settle, signedInTablet } from "../dev/testing/testTablet.js";
 import { cancelElsewhere, moveElsewhere } from "../dev/testing/webAdmin.js";
+import { noticesOn } from "../dev/testing/writes.js";
 
 const NOTICE = { title: "Order #1 was cancelled", detail: "Maya is ill" };
 
@@ -21,8 +22,6 @@ async function signIn({ tablet, restaurant }) {
 	await tablet.session.signIn(restaurant.logins.staff);
 	await settle();
 }
-
-const noticesOn = ({ workspace }) => workspace.notices.getState().notices;
 
 test("an order cancelled while the tablet is signed out gives a notice after signing in", async () => {
 	const { rig, cancel } = await tabletPreparingAnOrder();

@@ -3,6 +3,7 @@ import { eventually } from "../dev/testing/apiChecks.js";
 import { setUpTestServer } from "../dev/testing/testServer.js";
 import { aVenue, signedInTablet, until } from "../dev/testing/testTablet.js";
 import { cancelElsewhere, moveElsewhere, TO_COMPLETED } from "../dev/testing/webAdmin.js";
+import { noticesOn } from "../dev/testing/writes.js";
 import { POLL_INTERVAL } from "../services/orderWatch.js";
 
 const server = setUpTestServer();
@@ -54,5 +55,5 @@ test("erasing an order that was cancelled last week raises no notice", async () 
 	await rig.workspace.watch.check();
 	await until(rig.workspace.orders, ({ byId }) => byId.has(id));
 
-	expect(rig.workspace.notices.getState().notices).toEqual([]);
+	expect(noticesOn(rig)).toEqual([]);
 });

@@ -3,11 +3,11 @@ import { ticketsOn } from "../dev/printer/paper.js";
 import { aKitchen } from "../dev/testing/testPrinting.js";
 import { aVenue, settle, signedInTablet } from "../dev/testing/testTablet.js";
 import { changeWorkflow } from "../dev/testing/webAdmin.js";
+import { noticesOn } from "../dev/testing/writes.js";
 
 const LIMIT = 5 * MINUTE;
 
 const aTablet = async () => signedInTablet(await aVenue({ workflow: { answerMinutes: 5 } }));
-const noticesOn = ({ workspace }) => workspace.notices.getState().notices;
 
 async function missAnOrder({ placeOrder, pass }, paymentStatus = "paid") {
 	await placeOrder({ paymentStatus });

@@ -3,12 +3,11 @@ import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { changeElsewhere } from "../dev/testing/changes.js";
 import { reconnect, signedInTablet } from "../dev/testing/testTablet.js";
 import { moveElsewhere, TO_COMPLETED } from "../dev/testing/webAdmin.js";
+import { noticesOn, noticeTitles } from "../dev/testing/writes.js";
 import { POLL_INTERVAL } from "../services/orderWatch.js";
 
 const REWIND = "The server went back to older data";
 
-const notices = ({ workspace }) => workspace.notices.getState().notices;
-const titles = (rig) => notices(rig).map((notice) => notice.title);
 const board = ({ workspace }) => workspace.orders.getState().open;
 const progressLostBy = ({ workspace }, { id }) => workspace.rewind.getState().setBack.get(id);
 
@@ -58,7 +57,7 @@ test("ordinary work, an undo and a reload are no rewind, and cost no other reloa
 
 	await reconnect(rig);
 
-	expect(titles(rig)).toEqual([]);
+	expect(noticeTitles(rig)).toEqual([]);
 	expect(onLoading).toHaveBeenCalledTimes(1);
 });
 
@@ -89,7 +88,7 @@ describe("a write that the server confirmed, and lost before the feed brought it
 		await rig.pass(2 * POLL_INTERVAL);
 
 		expect(board(rig)).toMatchObject([{ status: "new" }]);
-		expect(titles(rig)).toEqual([REWIND]);
+		expect(noticeTitles(rig)).toEqual([REWIND]);
 	});
 
 	test("does not hide another change that got its number", async () => {
@@ -101,7 +100,7 @@ describe("a write that the server confirmed, and lost before the feed brought it
 		await rig.pass(2 * POLL_INTERVAL);
 
 		expect(board(rig)).toEqual([]);
-		expect(titles(rig)).toContain("Order #1 was cancelled");
+		expect(noticeTitles(rig)).toContain("Order #1 was cancelled");
 	});
 });
 
@@ -112,7 +111,7 @@ describe("an open order that the server lost", () => {
 		const { items } = await losing(rig, () => rig.placeOrder({ allergyNote: "Sesame" }));
 
 		expect(board(rig)).toEqual([]);
-		expect(notices(rig)).toMatchObject([
+		expect(noticesOn(rig)).toMatchObject([
 			{ title: REWIND, detail: "1 open order lost", sound: "warning" },
 			{ title: "The server lost order #1", chip: "Paid", order: { items, allergyNote: "Sesame" } },
 		]);
@@ -125,7 +124,7 @@ describe("an open order that the server lost", () => {
 		rig.workspace.rewind.acknowledge();
 		await rig.pass(SECOND);
 
-		expect(titles(await rig.restart())).toEqual(["The server lost order #1"]);
+		expect(noticeTitles(await rig.restart())).toEqual(["The server lost order #1"]);
 	});
 
 	test("is found by a tablet that was off during the restore", async () => {
@@ -134,7 +133,7 @@ describe("an open order that the server lost", () => {
 		await rig.placeOrder();
 		await rig.pass(SECOND);
 
-		expect(titles(await rig.restart(rewind))).toContain("The server lost order #1");
+		expect(noticeTitles(await rig.restart(rewind))).toContain("The server lost order #1");
 	});
 
 	test("is still readable when the restore has also ended the login", async () => {
@@ -148,7 +147,7 @@ describe("an open order that the server lost", () => {
 		await session.signIn(rig.restaurant.logins.staff);
 		await rig.pass(POLL_INTERVAL);
 
-		expect(notices(rig)).toMatchObject([{ title: REWIND }, { order: { allergyNote: "Sesame" } }]);
+		expect(noticesOn(rig)).toMatchObject([{ title: REWIND }, { order: { allergyNote: "Sesame" } }]);
 	});
 
 	test("is only counted by a tablet that staff had signed out", async () => {
@@ -158,7 +157,7 @@ describe("an open order that the server lost", () => {
 		await rig.tablet.session.signIn(rig.restaurant.logins.staff);
 		await rig.pass(POLL_INTERVAL);
 
-		expect(notices(rig)).toMatchObject([{ title: REWIND, detail: "1 open order lost" }]);
+		expect(noticesOn(rig)).toMatchObject([{ title: REWIND, detail: "1 open order lost" }]);
 	});
 
 	test("returns to the board if the server finds it again", async () => {
@@ -169,7 +168,7 @@ describe("an open order that the server lost", () => {
 		await rig.pass(POLL_INTERVAL);
 
 		expect(board(rig)).toHaveLength(1);
-		expect(titles(rig)).toEqual([REWIND]);
+		expect(noticeTitles(rig)).toEqual([REWIND]);
 	});
 });
 
@@ -178,7 +177,7 @@ describe("a finished order that is in New again", () => {
 		const rig = await withCompletedOrderInNew();
 
 		expect(progressLostBy(rig, rig.order)).toMatchObject({ status: "completed" });
-		expect(notices(rig)).toMatchObject([{ title: REWIND, detail: "1 order set back" }]);
+		expect(noticesOn(rig)).toMatchObject([{ title: REWIND, detail: "1 order set back" }]);
 	});
 
 	test("does not ring as a new one", async () => {

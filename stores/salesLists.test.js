@@ -2,8 +2,7 @@ import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { showList } from "../dev/testing/lists.js";
 import { aVenue, settle, signedInTablet } from "../dev/testing/testTablet.js";
 import { sell } from "../dev/testing/webAdmin.js";
-
-const NEXT_POLL = 3 * SECOND;
+import { POLL_INTERVAL } from "../services/orderWatch.js";
 
 const isSalesRequest = ({ url }) => url === "/sales";
 
@@ -59,7 +58,7 @@ test("a failed query is tried again after the next poll", async () => {
 	network.once(isSalesRequest, () => Promise.reject(new Error("Network Error")));
 	await sales.refetch();
 
-	await clock.advance(NEXT_POLL);
+	await clock.advance(POLL_INTERVAL);
 
 	expect(sales.getCurrentResult().error).toBeNull();
 });
@@ -81,7 +80,7 @@ test("what was sold meanwhile is counted when the app comes back", async () => {
 	await settle();
 
 	device.appState.moveTo("active");
-	await clock.advance(NEXT_POLL);
+	await clock.advance(POLL_INTERVAL);
 
 	expect(summary().gross).toBe(10_00);
 });

@@ -3,6 +3,7 @@ import { aVenueOnNewerServer, UNREADABLE } from "../dev/testing/newerServer.js";
 import { aKitchenTablet, anAcceptedOrder, setRules } from "../dev/testing/testPrinting.js";
 import { reconnect, settle, signedInTablet } from "../dev/testing/testTablet.js";
 import { moveElsewhere } from "../dev/testing/webAdmin.js";
+import { noticesOn } from "../dev/testing/writes.js";
 
 const numbersOf = (orders) => orders.map((order) => order.number);
 const onBoard = ({ workspace }) => numbersOf(workspace.orders.getState().open);
@@ -103,7 +104,7 @@ test("a write that makes its order unreadable still counts as done", async () =>
 
 	await rig.move(await rig.placeOrder(), "accepted");
 
-	expect(rig.workspace.notices.getState().notices).toMatchObject([{ kind: "unreadable" }]);
+	expect(noticesOn(rig)).toMatchObject([{ kind: "unreadable" }]);
 });
 
 test("a ticket whose order turns unreadable is left to other tablets", async () => {

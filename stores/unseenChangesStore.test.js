@@ -2,10 +2,8 @@ import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { BURGER, changeElsewhere, changeOnline, COLA } from "../dev/testing/changes.js";
 import { signedInTablet } from "../dev/testing/testTablet.js";
 import { moveElsewhere } from "../dev/testing/webAdmin.js";
-
-const NEXT_POLL = 3 * SECOND;
-
-const noticesOn = ({ workspace }) => workspace.notices.getState().notices;
+import { noticesOn } from "../dev/testing/writes.js";
+import { POLL_INTERVAL } from "../services/orderWatch.js";
 
 async function anAcceptedOrder() {
 	const rig = await signedInTablet();
@@ -25,7 +23,7 @@ async function anAcceptedOrder() {
 
 async function tapGotIt(rig, notice = noticesOn(rig)[0]) {
 	rig.workspace.unseenChanges.acknowledge(notice);
-	await rig.pass(NEXT_POLL);
+	await rig.pass(POLL_INTERVAL);
 }
 
 test("a storefront's change is a notice that says what changed", async () => {
@@ -93,6 +91,6 @@ test("Got it works offline, and the others hear of it afterwards", async () => {
 	expect(noticesOn(rig)).toEqual([]);
 
 	rig.network.restore();
-	await rig.pass(NEXT_POLL);
+	await rig.pass(POLL_INTERVAL);
 	expect(noticesOn(other)).toEqual([]);
 });

@@ -7,6 +7,7 @@ import {
 	attempt,
 	comeBackOnline,
 	firstNotice,
+	noticesOn,
 	noticeTitles,
 	tryAgain,
 } from "../dev/testing/writes.js";
@@ -245,9 +246,7 @@ test("a write that the rules refuse gives their reason, and no Try again", async
 
 	await pause(rig);
 
-	expect(rig.workspace.notices.getState().notices).toMatchObject([
-		{ detail: "Only an admin can do this", canRetry: false },
-	]);
+	expect(noticesOn(rig)).toMatchObject([{ detail: "Only an admin can do this", canRetry: false }]);
 });
 
 test("saving Tuesday's hours leaves the notice about Monday's", async () => {

@@ -6,6 +6,7 @@ import { chooseRestaurant, operatorsTablet, takeOrdersFor } from "../../dev/test
 import { aKitchen } from "../../dev/testing/testPrinting.js";
 import { aVenue, settle, signedInTablet } from "../../dev/testing/testTablet.js";
 import { cancelElsewhere, moveElsewhere, sell, TO_COMPLETED } from "../../dev/testing/webAdmin.js";
+import { noticesOn } from "../../dev/testing/writes.js";
 import { POLL_INTERVAL } from "../../services/orderWatch.js";
 
 const storedText = ({ device }) => [...device.storage.items.values()].join();
@@ -67,7 +68,7 @@ describe("an admin who becomes staff", () => {
 		await cancelElsewhere(rig.restaurant, order);
 		await settle();
 
-		expect(rig.workspace.notices.getState().notices).toMatchObject([{ kind: "cancelled" }]);
+		expect(noticesOn(rig)).toMatchObject([{ kind: "cancelled" }]);
 	});
 });
 

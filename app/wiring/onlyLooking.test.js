@@ -12,6 +12,7 @@ import {
 	ticketStatesOf,
 } from "../../dev/testing/testPrinting.js";
 import { aVenue, signedInTablet } from "../../dev/testing/testTablet.js";
+import { noticesOn } from "../../dev/testing/writes.js";
 
 const refusingReason = async ({ restaurant }) =>
 	(await dataOf(restaurant.storefront.get("/storefront/status"))).reason;
@@ -105,7 +106,7 @@ describe("an operator's tablet that only looks", () => {
 		await pass(3 * SECOND);
 
 		expect(workspace.notices.getState().notices).toEqual([]);
-		expect(kitchen.workspace.notices.getState().notices).toMatchObject([{ kind: "changed" }]);
+		expect(noticesOn(kitchen)).toMatchObject([{ kind: "changed" }]);
 	});
 
 	test("still only looks after a restart", async () => {

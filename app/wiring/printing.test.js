@@ -13,6 +13,7 @@ import {
 } from "../../dev/testing/testPrinting.js";
 import { settle } from "../../dev/testing/testTablet.js";
 import { cancelElsewhere } from "../../dev/testing/webAdmin.js";
+import { noticesOn } from "../../dev/testing/writes.js";
 
 const UNMARKED = { marks: [] };
 const MARKED = { marks: ["POSSIBLE DUPLICATE"] };
@@ -224,9 +225,7 @@ describe("failing storage", () => {
 
 		await signInAgain(rig, rig.restaurant.logins.staff);
 
-		expect(rig.workspace.notices.getState().notices).toMatchObject([
-			{ title: "Tickets can’t print" },
-		]);
+		expect(noticesOn(rig)).toMatchObject([{ title: "Tickets can’t print" }]);
 	});
 
 	test("printers and jobs that could not be read at first are read after the next poll", async () => {

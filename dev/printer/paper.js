@@ -24,6 +24,10 @@ export function ticketsOn(printer) {
 	return printer.getState().papers.map(readPaper);
 }
 
+export function kindsOn(printer) {
+	return ticketsOn(printer).map(({ kind }) => kind);
+}
+
 /** The papers that these bytes would make. */
 export function papersFrom(bytes, model) {
 	const printer = createPrinterModel(model);

@@ -8,8 +8,12 @@ export function attempt(writing) {
 	return settle();
 }
 
-export function noticeTitles({ workspace }) {
-	return workspace.notices.getState().notices.map(({ title }) => title);
+export function noticesOn({ workspace }) {
+	return workspace.notices.getState().notices;
+}
+
+export function noticeTitles(rig) {
+	return noticesOn(rig).map(({ title }) => title);
 }
 
 export function firstNotice({ workspace }) {

@@ -7,13 +7,13 @@ import {
 	NOW,
 	refusalOf,
 } from "../../dev/testing/ruleFixtures.js";
+import { TO_READY } from "../../dev/testing/webAdmin.js";
 import { HOUR, toIso } from "../time.js";
 import { amountPaid, asksAboutPayment, isOutstanding, withBalance } from "./balance.js";
 import { cancelFromStorefront, markOrderPaid, markOrderRefunded } from "./lifecycle.js";
 import { isCalledOff } from "./status.js";
 
 const TOTAL = 1900;
-const TO_READY = ["accepted", "preparing", "ready"];
 
 const anOrder = (paymentStatus, statuses = []) =>
 	movedThrough(aPlacedOrder({ paymentStatus }), statuses);

@@ -6,12 +6,11 @@ import {
 	NOW,
 	refusalOf,
 } from "../../dev/testing/ruleFixtures.js";
+import { TO_READY } from "../../dev/testing/webAdmin.js";
 import { applyOrderDeadline, orderDeadline } from "../deadlines.js";
 import { DAY, HOUR, MINUTE, SECOND, toIso } from "../time.js";
 import { unpaidFirst } from "./finishing.js";
 import { finishLeftOver, markOrderPaid, undoMove } from "./lifecycle.js";
-
-const TO_READY = ["accepted", "preparing", "ready"];
 
 const at = (now) => aContext({ now });
 const handedOver = (details) =>

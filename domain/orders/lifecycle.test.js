@@ -7,6 +7,7 @@ import {
 	NOW,
 	refusalOf,
 } from "../../dev/testing/ruleFixtures.js";
+import { TO_COMPLETED, TO_READY } from "../../dev/testing/webAdmin.js";
 import { setBusy } from "../ordering.js";
 import { MINUTE, toIso } from "../time.js";
 import {
@@ -18,9 +19,6 @@ import {
 	undoMove,
 } from "./lifecycle.js";
 import { longWaitInReady, punctuality } from "./promise.js";
-
-const TO_READY = ["accepted", "preparing", "ready"];
-const TO_COMPLETED = [...TO_READY, "collected", "completed"];
 
 const orderAfter = (statuses, overrides) => movedThrough(aPlacedOrder(overrides), statuses);
 const refusalCode = (...change) => refusalOf(() => changed(...change))?.code;

@@ -3,9 +3,8 @@ import { ticketsOn } from "../../dev/printer/paper.js";
 import { times } from "../../dev/testing/apiChecks.js";
 import { aKitchen, anAcceptedOrder, troublesOn } from "../../dev/testing/testPrinting.js";
 import { settle } from "../../dev/testing/testTablet.js";
+import { POLL_INTERVAL } from "../orderWatch.js";
 import { wait } from "../wait.js";
-
-const NEXT_POLL = 3 * SECOND;
 
 const isTicketCall = ({ url }) => url.startsWith("/tickets/");
 
@@ -29,7 +28,7 @@ function slowStorage({ device: { storage }, clock }) {
 test("a backlog prints without waiting for another poll", async () => {
 	const { clock, kitchen } = await aBacklog();
 
-	await clock.advance(NEXT_POLL);
+	await clock.advance(POLL_INTERVAL);
 
 	expect(ticketsOn(kitchen)).toHaveLength(20);
 });
@@ -38,7 +37,7 @@ test("a backlog is claimed three tickets at a time", async () => {
 	const { clock, network } = await aBacklog();
 	times(20, () => network.holdNextReply(isTicketCall));
 
-	await clock.advance(NEXT_POLL);
+	await clock.advance(POLL_INTERVAL);
 
 	expect(network.requests.filter(isTicketCall)).toHaveLength(3);
 });
@@ -46,7 +45,7 @@ test("a backlog is claimed three tickets at a time", async () => {
 test("a backlog that prints while offline is not reported until a poll is answered", async () => {
 	const { clock, kitchen, network } = await aBacklog();
 	kitchen.setState({ isUnplugged: true });
-	await clock.advance(NEXT_POLL);
+	await clock.advance(POLL_INTERVAL);
 	const claims = network.requests.filter(isTicketCall);
 	network.cut();
 
@@ -62,7 +61,7 @@ test("changes made while the jobs are being saved share the next write", async (
 	const { clock } = rig;
 	const setItem = slowStorage(rig);
 
-	await clock.advance(NEXT_POLL + SECOND);
+	await clock.advance(POLL_INTERVAL + SECOND);
 
 	expect(setItem.mock.calls.filter(([key]) => key.endsWith("/printJobs"))).toHaveLength(2);
 });

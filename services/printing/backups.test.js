@@ -10,8 +10,7 @@ import {
 	troublesOn,
 } from "../../dev/testing/testPrinting.js";
 import { signedInTablet } from "../../dev/testing/testTablet.js";
-
-const noticesOn = ({ workspace }) => workspace.notices.getState().notices;
+import { noticesOn } from "../../dev/testing/writes.js";
 
 /** A kitchen whose printer is unplugged. It and the printer `bar` are each other's backup. */
 async function aKitchenWithBackup() {

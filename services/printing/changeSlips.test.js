@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, SECOND, toIso } from "@passbell/domain/time.js";
-import { ticketsOn } from "../../dev/printer/paper.js";
+import { kindsOn, ticketsOn } from "../../dev/printer/paper.js";
 import {
 	BURGER,
 	changeElsewhere,
@@ -11,7 +11,6 @@ import { addPrinter, aKitchen, anAcceptedOrder } from "../../dev/testing/testPri
 
 const RARE_BURGER = { ...BURGER, qty: 1, modifiers: ["Rare"] };
 
-const kindsOn = (printer) => ticketsOn(printer).map(({ kind }) => kind);
 const lastOn = (printer) => ticketsOn(printer).at(-1);
 
 /** An order that the kitchen and the bar have printed. */

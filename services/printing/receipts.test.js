@@ -1,5 +1,5 @@
 import { SECOND } from "@passbell/domain/time.js";
-import { ticketsOn } from "../../dev/printer/paper.js";
+import { kindsOn, ticketsOn } from "../../dev/printer/paper.js";
 import { dataOf } from "../../dev/testing/apiChecks.js";
 import {
 	addPrinter,
@@ -12,8 +12,6 @@ import {
 } from "../../dev/testing/testPrinting.js";
 
 const RECEIPT_RULE = { layout: "receipt" };
-
-const kindsOn = (printer) => ticketsOn(printer).map(({ kind }) => kind);
 
 function reprintReceipt(rig, order, printerId = rig.kitchenId) {
 	const { printing, orders } = rig.workspace;

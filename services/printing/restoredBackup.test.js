@@ -2,8 +2,7 @@ import { SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
 import { aKitchen, aKitchenTablet, anAcceptedOrder } from "../../dev/testing/testPrinting.js";
 import { moveElsewhere } from "../../dev/testing/webAdmin.js";
-
-const NEXT_POLL = 3 * SECOND;
+import { POLL_INTERVAL } from "../orderWatch.js";
 
 /** `acceptAgain` restores a backup in which the order was new, and accepts it once more. */
 async function aPrintedOrder() {
@@ -12,7 +11,7 @@ async function aPrintedOrder() {
 	const rewind = await rig.server.takeBackup();
 	async function accept() {
 		await moveElsewhere(rig.restaurant, order, "accepted");
-		await rig.pass(NEXT_POLL);
+		await rig.pass(POLL_INTERVAL);
 	}
 	async function acceptAgain() {
 		await rewind();
@@ -52,7 +51,7 @@ test("a job and its paper are dropped when the server no longer has their order"
 
 	await rewind();
 	rig.network.restore();
-	await rig.pass(2 * NEXT_POLL);
+	await rig.pass(2 * POLL_INTERVAL);
 
 	expect(rig.workspace.printing.jobs.getState()).toMatchObject({ jobs: [], papers: [] });
 });
@@ -71,7 +70,7 @@ test("a job that was queued before another tablet took the ticket is marked too"
 
 	await rewind();
 	letClaimThrough();
-	await rig.pass(2 * NEXT_POLL);
+	await rig.pass(2 * POLL_INTERVAL);
 
 	expect(ticketsOn(rig.kitchen)).toMatchObject([{ marks: [] }, { marks: ["POSSIBLE DUPLICATE"] }]);
 });

@@ -1,5 +1,5 @@
-import { MINUTE, SECOND } from "@passbell/domain/time.js";
-import { ticketsOn } from "../../dev/printer/paper.js";
+import { MINUTE } from "@passbell/domain/time.js";
+import { kindsOn } from "../../dev/printer/paper.js";
 import {
 	addBackup,
 	addPrinter,
@@ -11,10 +11,7 @@ import {
 } from "../../dev/testing/testPrinting.js";
 import { reconnect, settle } from "../../dev/testing/testTablet.js";
 import { cancelElsewhere } from "../../dev/testing/webAdmin.js";
-
-const NEXT_POLL = 3 * SECOND;
-
-const kindsOn = (printer) => ticketsOn(printer).map(({ kind }) => kind);
+import { POLL_INTERVAL } from "../orderWatch.js";
 
 async function reprint({ workspace }, order, printerId) {
 	workspace.printing.reprintOrder(order, printerId);
@@ -23,7 +20,7 @@ async function reprint({ workspace }, order, printerId) {
 
 async function cancel({ restaurant, pass }, order) {
 	await cancelElsewhere(restaurant, order);
-	await pass(NEXT_POLL);
+	await pass(POLL_INTERVAL);
 }
 
 /** The kitchen's printer works again, after the bar's has printed an order in its place. */
@@ -104,7 +101,7 @@ describe("after a reprint", () => {
 		await reprint(other, order, other.kitchenId);
 
 		other.network.restore();
-		await rig.pass(NEXT_POLL);
+		await rig.pass(POLL_INTERVAL);
 
 		expect(kindsOn(rig.kitchen)).toEqual(["order", "cancellation", "order", "cancellation"]);
 	});

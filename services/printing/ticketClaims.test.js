@@ -13,8 +13,7 @@ import {
 } from "../../dev/testing/testPrinting.js";
 import { settle, signedInTablet } from "../../dev/testing/testTablet.js";
 import { cancelElsewhere, changeWorkflow } from "../../dev/testing/webAdmin.js";
-
-const NEXT_POLL = 3 * SECOND;
+import { POLL_INTERVAL } from "../orderWatch.js";
 
 const isClaim = ({ url }) => url.endsWith("/claim");
 
@@ -101,7 +100,7 @@ describe("several tablets", () => {
 		await aKitchenTablet(venue);
 
 		await anAcceptedOrder(venue.restaurant);
-		await venue.clock.advance(CLAIM_LENGTH + NEXT_POLL);
+		await venue.clock.advance(CLAIM_LENGTH + POLL_INTERVAL);
 
 		expect(ticketsOn(venue.kitchen)).toHaveLength(1);
 	});
@@ -112,7 +111,7 @@ describe("several tablets", () => {
 		rig.kitchen.setState({ isUnplugged: false });
 		await aKitchenTablet(rig);
 
-		await rig.clock.advance(CLAIM_LENGTH + NEXT_POLL);
+		await rig.clock.advance(CLAIM_LENGTH + POLL_INTERVAL);
 
 		expect(ticketsOn(rig.kitchen)).toMatchObject([{ marks: ["POSSIBLE DUPLICATE"] }]);
 	});
@@ -166,7 +165,7 @@ describe("a poor network", () => {
 		network.loseNextWriteReply();
 
 		await anAcceptedOrder(restaurant);
-		await clock.advance(NEXT_POLL);
+		await clock.advance(POLL_INTERVAL);
 
 		expect(ticketsOn(kitchen)).toMatchObject([{ marks: [] }]);
 	});
@@ -178,7 +177,7 @@ describe("a poor network", () => {
 		await clock.advance(2 * CLAIM_LENGTH);
 
 		network.restore();
-		await clock.advance(NEXT_POLL);
+		await clock.advance(POLL_INTERVAL);
 
 		expect(await ticketStatesOf(restaurant, order)).toEqual(["printed"]);
 		expect(ticketsOn(kitchen)).toHaveLength(1);
