@@ -6,11 +6,13 @@ import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { CONDITIONS } from "../printer/printerModel.js";
 
 export const ROUND = 40 * SECOND;
+/** A run of this length meets every fault. */
+export const FULL_LENGTH = 8 * MINUTE;
 
 // Some outlast the tablet's 10 s wait for a reply.
 const BRIEF = { every: ROUND, lasts: [SECOND, 12 * SECOND] };
 const LAG = { every: ROUND, lasts: [SECOND, 5 * SECOND] };
-const PAST_ALL_RETRIES = { every: 4 * MINUTE, lasts: [70 * SECOND, 80 * SECOND] };
+const PAST_ALL_RETRIES = { every: FULL_LENGTH, lasts: [70 * SECOND, 80 * SECOND] };
 const PAST_A_CLAIM = {
 	every: 4 * MINUTE,
 	lasts: [CLAIM_LENGTH + 5 * SECOND, CLAIM_LENGTH + 15 * SECOND],
@@ -58,7 +60,8 @@ export const FAULTS = [
 	{ name: "tablet off past its claim", hits: "tablets", ...killedAfterPrinting, ...PAST_A_CLAIM },
 	{ name: "printer unplugged", hits: "printers", ...unplugged, ...BRIEF },
 	{ name: "printer out of paper", hits: "printers", ...runningOut, ...BRIEF },
-	{ name: "printer off past all retries", hits: "printers", ...unplugged, ...PAST_ALL_RETRIES },
+	{ name: "printer off, with a backup", hits: "backedUp", ...unplugged, ...PAST_ALL_RETRIES },
+	{ name: "printer off, with no backup", hits: "notBackedUp", ...unplugged, ...PAST_ALL_RETRIES },
 ];
 
 async function crashAfterNextTicket(tablet) {

@@ -6,14 +6,13 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { serialize } from "node:v8";
 import { createCleanUps } from "../cleanUps.js";
-import { FULL_RUN } from "./checks/coverage.js";
 import { runChecks } from "./checks/index.js";
 import { runService } from "./service.js";
 import { startVenue } from "./venue.js";
 import { hasPassed, verdict } from "./verdict.js";
 
 const FLAGS = {
-	orders: { type: "string", default: String(FULL_RUN) },
+	orders: { type: "string", default: "5000" },
 	pace: { type: "string", default: "10" },
 	seed: { type: "string", default: String(randomInt(1_000_000)) },
 };

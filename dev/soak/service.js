@@ -61,6 +61,7 @@ export async function runService(venue, { orderCount, ordersASecond, seed }) {
 		outages,
 		standstills,
 		rewinds: parts.databases[0].rewinds,
+		runLength,
 		endedAt,
 		todayStart,
 	};

@@ -49,6 +49,7 @@ export async function startVenue({ seed, cleanUps }) {
 
 	const startPrinter = async (name) => ({ name, ...(await closedAtTheEnd(startVirtualPrinter())) });
 	const printers = await Promise.all(STATIONS.map(startPrinter));
+	const [kitchen, packing] = printers;
 
 	const settings = {
 		seed,
@@ -78,6 +79,8 @@ export async function startVenue({ seed, cleanUps }) {
 			servers,
 			tablets,
 			printers,
+			backedUp: [kitchen],
+			notBackedUp: [packing],
 			storefrontLines,
 			receivers: [receiver],
 			databases: [rewindableDatabase(db)],

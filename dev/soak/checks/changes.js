@@ -3,6 +3,7 @@ import { slipsAhead } from "@passbell/domain/changes/slips.js";
 import { isCalledOff } from "@passbell/domain/orders/status.js";
 import { stationOf } from "@passbell/domain/printing/stations.js";
 import groupBy from "lodash/groupBy.js";
+import partition from "lodash/partition.js";
 import uniq from "lodash/uniq.js";
 import { extraOf } from "../changes.js";
 import { isMarked } from "./copies.js";
@@ -16,7 +17,7 @@ export function checkChanges({ orders, tablets, papers, rewinds }) {
 	// The server works out slips from its record of the paper, part of which a rewind can take away.
 	const hasWholeRecord = (order) =>
 		setbacksOf(order, rewinds).flatMap(forgottenClaims).length === 0;
-	const judged = changed.filter(hasWholeRecord);
+	const [judged, excused] = partition(changed, hasWholeRecord);
 
 	function problemsWith(order) {
 		return Object.entries(groupBy(papersByNumber[order.number], "station")).flatMap(
@@ -48,7 +49,7 @@ export function checkChanges({ orders, tablets, papers, rewinds }) {
 		},
 		counts: {
 			"marked slips": slips.filter(isMarked).length,
-			"excused: orders whose printing a rewind forgot": changed.length - judged.length,
+			"excused: a rewind forgot some of the printing": excused.flatMap(problemsWith).length,
 		},
 	};
 }
