@@ -13,7 +13,8 @@ import { setUpTestServer } from "../dev/testing/testServer.js";
 import { nextEvent, setUpSockets } from "../dev/testing/testSockets.js";
 import { connectionTo } from "./database/connection.js";
 
-const server = setUpTestServer();
+// These tests compare its clock with PostgreSQL's.
+const server = setUpTestServer({ startsAt: Date.now() });
 const connectSocket = setUpSockets();
 
 const UNSET = { HOST: "", TLS_CERT_FILE: "", TLS_KEY_FILE: "", TRUST_PROXY: "" };

@@ -14,7 +14,8 @@ const TABLES = [
 	"dishes",
 ];
 
-const server = setUpTestServer();
+// These tests compare its clock with PostgreSQL's.
+const server = setUpTestServer({ startsAt: Date.now() });
 
 afterEach(async () => {
 	jest.useRealTimers();

@@ -74,8 +74,9 @@ test("a starting process prunes only the logins and idempotency keys that have e
 	await server.clock.advance(-31 * DAY);
 	const old = await server.addRestaurant();
 	await old.placeOrder();
+	await server.clock.reset();
 
-	const next = await startServerProcess({ databaseUrl: server.databaseUrl });
+	const next = await server.startTwin();
 
 	await eventually(async () => expect(await leftOf(old)).toEqual([])).finally(next.kill);
 	expect(await leftOf(recent)).toEqual([{ what: "login" }, { what: "key" }]);
@@ -146,7 +147,8 @@ describe("a process whose link to the database fails", () => {
 
 	beforeEach(async () => {
 		link = await openDatabaseLink(server.databaseUrl);
-		distant = await startServerProcess({ databaseUrl: link.databaseUrl });
+		const startsAt = await server.clock.now();
+		distant = await startServerProcess({ databaseUrl: link.databaseUrl, startsAt });
 		restaurant = await server.addRestaurant();
 		auth = { token: await tokenFor(distant, restaurant.logins.staff), tenantId: restaurant.id };
 	});

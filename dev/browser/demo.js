@@ -17,7 +17,7 @@ import { launchChromium, openPage } from "./chromium.js";
 /**
  * All that `npm run dev` runs, and Chromium, on a throw-away database and ports the system picks.
  * @param {string} [options.previewDir] an earlier `exportPreview`, to save making one
- * @param {string} [options.at] the time at which the server's clock starts
+ * @param {number | string} [options.at] the time at which the server's clock starts
  * @param {(text: string) => void} [options.onProblem] hears of page errors and console errors
  */
 export async function startDemo({ previewDir, at, onProblem = console.error } = {}) {
@@ -74,8 +74,7 @@ async function exportToTemporaryFolder(cleanUps) {
 async function startSeededServer(at, cleanUps) {
 	const database = await createThrowAwayDatabase();
 	cleanUps.add(database.drop);
-	const server = await startServerProcess({ databaseUrl: database.url });
+	const server = await startServerProcess({ databaseUrl: database.url, startsAt: at });
 	cleanUps.add(server.kill);
-	if (at) await server.clock.set(at);
 	return { server, restaurants: await seedDemo(database.url, await server.clock.now()) };
 }

@@ -4,6 +4,7 @@ import { findFaultyControls } from "../screenshots/controls.js";
 import { createStage } from "../screenshots/stage.js";
 import { eventually } from "../testing/apiChecks.js";
 import { fillEveryLane } from "../testing/fullBoard.js";
+import { NOW } from "../testing/ruleFixtures.js";
 import { startDemo } from "./demo.js";
 
 // With a cold cache, building the preview takes a while.
@@ -14,7 +15,7 @@ const problems = [];
 let demo;
 
 beforeAll(async () => {
-	demo = await startDemo({ onProblem: (problem) => problems.push(problem) });
+	demo = await startDemo({ at: NOW, onProblem: (problem) => problems.push(problem) });
 }, START_TIMEOUT);
 
 afterEach(async () => {

@@ -20,6 +20,7 @@ const LOG_LINES_KEPT = 2000;
 let server;
 let db;
 let clockOffset = 0;
+let offsetAtStart;
 const clock = { now: () => Date.now() + clockOffset };
 
 const logLines = [];
@@ -31,7 +32,9 @@ const logStream = {
 };
 
 const commands = {
-	async start({ databaseUrl, port = 0, certificate }) {
+	async start({ databaseUrl, port = 0, certificate, startsAt }) {
+		if (startsAt) commands.setClock(startsAt);
+		offsetAtStart = clockOffset;
 		const tls = certificate ?? (await createCertificate([HOST, "localhost"]));
 		const logger = { stream: logStream };
 		server = await startServer({ databaseUrl, host: HOST, port, tls, clock, logger });
@@ -42,7 +45,7 @@ const commands = {
 	now: clock.now,
 	setClock: (instant) => (clockOffset = new Date(instant).getTime() - Date.now()),
 	advanceClock: (milliseconds) => (clockOffset += milliseconds),
-	resetClock: () => (clockOffset = 0),
+	resetClock: () => (clockOffset = offsetAtStart),
 	addTenant: (details) => addTenant(db, details),
 	editTenant: (tenantId, details) => editTenant(db, tenantId, details),
 	listTenants: () => listTenants(db),

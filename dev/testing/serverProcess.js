@@ -13,6 +13,7 @@ const CHILD = createRequire(path.resolve("package.json")).resolve(
  * Starts the real server on loopback, over HTTPS, in a child process. It needs no Jest. Pass the
  * `certificate` and `port` of an earlier one to start its twin or its successor.
  * @param {{ databaseUrl: string, port?: number, certificate?: object, env?: object }} options
+ * @param {number | string} [options.startsAt] the time from which its clock runs on; by default, now
  */
 export async function startServerProcess({ env, ...options }) {
 	const { pid, ask, kill } = forkChild(env);
@@ -35,6 +36,9 @@ export async function startServerProcess({ env, ...options }) {
 			advance: (milliseconds) => ask("advanceClock", milliseconds),
 			reset: () => ask("resetClock"),
 		},
+		/** Starts another process on the same database, with its clock at the same time. */
+		startTwin: async () =>
+			startServerProcess({ databaseUrl: options.databaseUrl, startsAt: await ask("now") }),
 		addRestaurant: (details) => addRestaurant(server, details),
 		addOperator: (restaurants) => addOperator(server, restaurants),
 		/** Runs one of serverChild.js's commands. */

@@ -1,13 +1,15 @@
 import { createThrowAwayDatabase } from "../database.js";
+import { NOW } from "./ruleFixtures.js";
 import { startServerProcess } from "./serverProcess.js";
 
 /**
  * Gives a test file the real server on a database of its own. Call it at the top of the file; the
  * object has `startServerProcess`'s fields once the tests run. Each test adds its own restaurant,
  * so none sees another's data.
- * @param [receivers] from `setUpReceivers`: the server then trusts them, and shares their certificate
+ * @param [options.receivers] from `setUpReceivers`: the server trusts them, and shares their certificate
+ * @param [options.startsAt] its clock's first time. It is fixed, so that no test meets a real midnight
  */
-export function setUpTestServer(receivers = {}) {
+export function setUpTestServer({ receivers = {}, startsAt = NOW } = {}) {
 	const server = {};
 	let database;
 
@@ -16,7 +18,7 @@ export function setUpTestServer(receivers = {}) {
 		database = await createThrowAwayDatabase();
 		Object.assign(
 			server,
-			await startServerProcess({ databaseUrl: database.url, env, certificate }),
+			await startServerProcess({ databaseUrl: database.url, env, certificate, startsAt }),
 		);
 	});
 

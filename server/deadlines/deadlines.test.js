@@ -1,7 +1,6 @@
 import { DAY, MINUTE, SECOND } from "@passbell/domain/time.js";
 import pg from "pg";
 import { dataOf, eventually, outcomeOf, times } from "../../dev/testing/apiChecks.js";
-import { startServerProcess } from "../../dev/testing/serverProcess.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { connectionTo } from "../database/connection.js";
 
@@ -19,7 +18,7 @@ const expectMissed = (order) =>
 const anOrder = async () => (await aRestaurant()).placeOrder();
 
 async function anotherProcess() {
-	const twin = await startServerProcess({ databaseUrl: server.databaseUrl });
+	const twin = await server.startTwin();
 	cleanUps.push(twin.kill);
 	return twin;
 }

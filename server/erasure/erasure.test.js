@@ -11,7 +11,7 @@ import { setUpReceivers, untilDelivered } from "../../dev/testing/testWebhooks.j
 import { withStatus } from "../../dev/testing/webhookReceivers.js";
 
 const receivers = setUpReceivers();
-const server = setUpTestServer(receivers);
+const server = setUpTestServer({ receivers });
 
 const ITEMS = [{ name: "Margherita", qty: 2, unitPrice: 950, note: "Quartered for the twins" }];
 const CUSTOMER = {

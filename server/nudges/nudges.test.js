@@ -2,7 +2,6 @@ import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
 import { dataOf, eventually, times, walk } from "../../dev/testing/apiChecks.js";
 import { takeBackup } from "../../dev/testing/databaseBackup.js";
 import { apiClient } from "../../dev/testing/serverNetwork.js";
-import { startServerProcess } from "../../dev/testing/serverProcess.js";
 import { tokenFor } from "../../dev/testing/testRestaurant.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { nextEvent, setUpSockets } from "../../dev/testing/testSockets.js";
@@ -19,7 +18,7 @@ let restaurant;
 let auth;
 
 beforeAll(async () => {
-	otherProcess = await startServerProcess({ databaseUrl: server.databaseUrl });
+	otherProcess = await server.startTwin();
 });
 
 afterAll(() => otherProcess.kill());
@@ -212,7 +211,7 @@ test("a revoked member's socket doesn't hear of even the very next change", asyn
 });
 
 test("a member who is revoked while their socket is being admitted hears of no order", async () => {
-	const age = "UPDATE logins SET expires_at = now() + interval '1 day' WHERE token_hash = $1";
+	const age = "UPDATE logins SET expires_at = expires_at - interval '29 days' WHERE token_hash = $1";
 	const waiting =
 		"SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
 	let admission;

@@ -12,7 +12,6 @@ import { changeOnline } from "../../dev/testing/changes.js";
 import { on, onDate } from "../../dev/testing/hoursFixtures.js";
 import { aPrintRule, anOrderRequest, withKey } from "../../dev/testing/requests.js";
 import { londonTime, SATURDAY } from "../../dev/testing/reservations.js";
-import { startServerProcess } from "../../dev/testing/serverProcess.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { changeHours, setSpecialDays, TO_COMPLETED } from "../../dev/testing/webAdmin.js";
 
@@ -122,7 +121,7 @@ describe("with two processes", () => {
 	let twin;
 
 	beforeAll(async () => {
-		twin = await startServerProcess({ databaseUrl: server.databaseUrl });
+		twin = await server.startTwin();
 		await twin.clock.set(londonTime("10:00"));
 	});
 

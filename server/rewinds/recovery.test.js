@@ -6,7 +6,7 @@ import { setUpReceivers, untilDelivered } from "../../dev/testing/testWebhooks.j
 import { openDatabase } from "../database/pool.js";
 
 const receivers = setUpReceivers();
-const server = setUpTestServer(receivers);
+const server = setUpTestServer({ receivers });
 
 let db;
 let restaurant;

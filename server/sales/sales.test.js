@@ -57,6 +57,7 @@ test("a New York order at 02:30 UTC on 6 June is a sale of 5 June", async () => 
 });
 
 test("25 October 2026 in Paris covers 25 hours", async () => {
+	await server.clock.set("2026-10-24T12:00+02:00");
 	const restaurant = await server.addRestaurant({ timezone: "Europe/Paris" });
 	await sell(restaurant, "2026-10-24T23:55+02:00", costing(1));
 	await sell(restaurant, "2026-10-25T00:00+02:00", costing(10));

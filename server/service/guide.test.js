@@ -10,7 +10,8 @@ const EXAMPLES = [...GUIDE.matchAll(/```js\n(.+?)```/gs)].map(([, code]) => code
 const RECEIVER = EXAMPLES.find((code) => code.includes("function onWebhook"));
 
 const receivers = setUpReceivers();
-const server = setUpTestServer(receivers);
+// A receiver checks a signature's age by the real time.
+const server = setUpTestServer({ receivers, startsAt: Date.now() });
 
 const nodeRunning = (script) => [process.execPath, ["--input-type=module", "--eval", script]];
 

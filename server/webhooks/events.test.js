@@ -6,7 +6,8 @@ import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { setUpReceivers, untilCalled, untilDelivered } from "../../dev/testing/testWebhooks.js";
 
 const receivers = setUpReceivers();
-const server = setUpTestServer(receivers);
+// A receiver checks a signature's age by the real time.
+const server = setUpTestServer({ receivers, startsAt: Date.now() });
 
 let restaurant;
 let storefront;

@@ -15,7 +15,8 @@ import { openDatabase } from "../database/pool.js";
 import { startPruning } from "../pruning.js";
 
 const receivers = setUpReceivers();
-const server = setUpTestServer(receivers);
+// A receiver checks a signature's age by the real time.
+const server = setUpTestServer({ receivers, startsAt: Date.now() });
 
 let restaurant;
 
