@@ -34,6 +34,13 @@ export function times(count, action) {
 	return Array.from({ length: count }, (_, index) => action(index));
 }
 
+/** For a set-up of many writes: sent at once, on a slow machine the last would be turned away. */
+export async function inTurn(count, action) {
+	const results = [];
+	while (results.length < count) results.push(await action());
+	return results;
+}
+
 /** Moves an order through statuses, and returns it as it then is. */
 export async function walk(client, placed, ...statuses) {
 	let order = placed;

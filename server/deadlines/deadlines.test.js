@@ -1,6 +1,6 @@
 import { DAY, MINUTE, SECOND } from "@passbell/domain/time.js";
 import pg from "pg";
-import { dataOf, eventually, outcomeOf, times } from "../../dev/testing/apiChecks.js";
+import { dataOf, eventually, inTurn, outcomeOf } from "../../dev/testing/apiChecks.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { connectionTo } from "../database/connection.js";
 
@@ -56,7 +56,7 @@ describe("the answer limit", () => {
 
 	test("two processes reject each order once", async () => {
 		const { placeOrder, id } = await aRestaurant();
-		const orders = await Promise.all(times(100, () => placeOrder()));
+		const orders = await inTurn(100, () => placeOrder());
 		const twin = await anotherProcess();
 		const release = await holdLockOf(id);
 		await Promise.all([server, twin].map(({ clock }) => clock.advance(15 * MINUTE)));

@@ -1,5 +1,5 @@
 import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
-import { dataOf, outcomeOf, outcomesOf, times, walk } from "../../dev/testing/apiChecks.js";
+import { dataOf, inTurn, outcomeOf, outcomesOf, times, walk } from "../../dev/testing/apiChecks.js";
 import { aPrintRule } from "../../dev/testing/requests.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 
@@ -139,7 +139,7 @@ describe("history", () => {
 	});
 
 	test("comes in pages of 50, which a newly finished order doesn't shift", async () => {
-		await Promise.all(times(52, () => aFinishedOrder()));
+		await inTurn(52, () => aFinishedOrder());
 
 		const first = await history();
 		await aFinishedOrder();
