@@ -188,7 +188,7 @@ test("an order for Monday is still in Later after midnight", async () => {
 	const rig = await aKitchenOnSaturdayAt("22:50");
 	await aHeldOrder(rig, londonTime("19:00", "2026-06-08"));
 
-	await rig.pass(90 * MINUTE);
+	await rig.clock.skip(90 * MINUTE);
 
 	expect(laterOrders(rig.workspace.orders.getState())).toHaveLength(1);
 });

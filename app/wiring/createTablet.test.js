@@ -83,8 +83,9 @@ test("an idle tablet writes nothing to its storage from one poll to the next", a
 test("a tablet left on overnight lets go of yesterday's finished orders", async () => {
 	const rig = await signedInTablet(await aVenue({ now: "2026-06-05T23:55+01:00" }));
 	await moveElsewhere(rig.restaurant, await rig.restaurant.placeOrder(), ...TO_COMPLETED);
+	await rig.workspace.watch.check();
 
-	await rig.clock.advance(1.25 * HOUR);
+	await rig.clock.skip(1.25 * HOUR);
 
 	expect(rig.workspace.orders.getState().byId.size).toBe(0);
 });

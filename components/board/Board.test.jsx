@@ -133,7 +133,7 @@ describe("time", () => {
 		const venue = await aVenue({ now: "2026-06-05T23:55+01:00" });
 		await openApp({ venue, orders: manyOrders(1) });
 
-		await venue.clock.advance(10 * MINUTE);
+		await venue.clock.skip(10 * MINUTE);
 		await venue.restaurant.placeOrder();
 
 		await waitFor(() => expect(numbersIn("New")).toEqual(["#1", "#2"]));
@@ -143,11 +143,11 @@ describe("time", () => {
 		const venue = await aVenue({ now: "2026-06-05T23:50-04:00", timezone: "America/New_York" });
 		const { restaurant, clock } = await openApp({ venue });
 		const order = await moveElsewhere(restaurant, await restaurant.placeOrder(), "accepted");
-		await clock.advance(6 * MINUTE);
+		await clock.skip(6 * MINUTE);
 		await moveElsewhere(restaurant, order, "preparing", "ready");
 		expect(await screen.findByLabelText("Avg prep: 6 min")).toBeVisible();
 
-		await clock.advance(5 * MINUTE);
+		await clock.skip(5 * MINUTE);
 
 		expect(await screen.findByLabelText("Avg prep: —")).toBeVisible();
 	});
@@ -156,7 +156,7 @@ describe("time", () => {
 		const { clock } = await openApp({ orders: manyOrders(1) });
 		await tap("Accept order 1");
 
-		await clock.advance(17 * MINUTE);
+		await clock.skip(17 * MINUTE);
 
 		expect(await screen.findByText("Due in 3 min")).toBeVisible();
 	});
@@ -165,7 +165,7 @@ describe("time", () => {
 		const { clock } = await openApp({ orders: manyOrders(1) });
 		await tap("Accept order 1");
 
-		await clock.advance(24 * MINUTE);
+		await clock.skip(24 * MINUTE);
 
 		expect(await screen.findByText("4 min late")).toBeVisible();
 		expect(screen.getByLabelText("Late: 1")).toBeVisible();
@@ -175,7 +175,7 @@ describe("time", () => {
 		const { restaurant, clock } = await openApp();
 		await moveElsewhere(restaurant, await restaurant.placeOrder(), ...TO_READY);
 
-		await clock.advance(24 * MINUTE);
+		await clock.skip(24 * MINUTE);
 
 		expect(screen.getByLabelText("Late: 0")).toBeVisible();
 	});

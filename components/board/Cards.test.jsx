@@ -63,9 +63,9 @@ describe("the due time", () => {
 	});
 
 	test("gives way to the wait after ten minutes in Ready", async () => {
-		const { pass } = await openBoardWith({}, TO_READY);
+		const { clock } = await openBoardWith({}, TO_READY);
 
-		await pass(10 * MINUTE);
+		await clock.skip(10 * MINUTE);
 
 		expect(await lane("Ready").findByText("Ready 10 min")).toBeVisible();
 	});

@@ -8,6 +8,12 @@ export function createManualClock(startAt) {
 		now: () => timers.now,
 		advance: (milliseconds) => timers.tickAsync(milliseconds),
 
+		/** Moves on in one step, and runs each timer that is then due once. Quick over a long wait. */
+		async skip(milliseconds) {
+			timers.jump(milliseconds);
+			await timers.tickAsync(0);
+		},
+
 		/** Changes the time without running any timer, as setting a tablet's clock does. */
 		set: (instant) => timers.setSystemTime(new Date(instant)),
 
