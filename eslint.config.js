@@ -28,6 +28,8 @@ export default defineConfig([
 			"prefer-const": "error",
 			// Node runs the services, stores and server without a bundler, and it needs extensions.
 			"import/extensions": ["error", "ignorePackages"],
+			// npm puts every workspace's packages in one folder, which hides one that isn't declared.
+			"import/no-extraneous-dependencies": ["error", { devDependencies: [...TESTS, "*.config.js"] }],
 			"import/no-named-as-default-member": "off",
 			"import/no-restricted-paths": ["error", { zones: importZones }],
 		},
@@ -53,6 +55,11 @@ export default defineConfig([
 	{
 		files: ["{server,dev,plugins}/**", "*.config.{js,cjs}", ...TESTS],
 		languageOptions: { globals: globals.node },
+	},
+	{
+		// dev/ runs the app, so it shares the app's packages.
+		files: ["dev/**"],
+		rules: { "import/no-extraneous-dependencies": ["error", { packageDir: [".", "dev"] }] },
 	},
 	{
 		files: [...TESTS, "dev/testing/**"],
