@@ -34,10 +34,10 @@ export function times(count, action) {
 	return Array.from({ length: count }, (_, index) => action(index));
 }
 
-/** For a set-up of many writes: sent at once, on a slow machine the last would be turned away. */
+/** For a set-up of many calls: sent at once, on a slow machine the last would be turned away. */
 export async function inTurn(count, action) {
 	const results = [];
-	while (results.length < count) results.push(await action());
+	while (results.length < count) results.push(await action(results.length));
 	return results;
 }
 

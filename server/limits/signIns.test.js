@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { MINUTE } from "@passbell/domain/time.js";
 import { createManualClock } from "../../dev/standIns/manualClock.js";
-import { outcomeOf, outcomesOf, times } from "../../dev/testing/apiChecks.js";
+import { inTurn, outcomeOf, outcomesOf, times } from "../../dev/testing/apiChecks.js";
 import { apiClient } from "../../dev/testing/serverNetwork.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { openDatabase } from "../database/pool.js";
@@ -15,13 +15,14 @@ describe("through the API", () => {
 	const signIn = (login) => apiClient(server).post("/sign-in", login);
 	const guess = (email) => signIn({ email, password: "a wrong guess" });
 
-	test("only 30 guesses with different emails are judged, even if they come all at once", async () => {
-		const outcomes = await outcomesOf(times(32, (number) => guess(`${number}@example.test`)));
+	test("only 30 guesses with different emails are judged, even if the last come all at once", async () => {
+		await inTurn(27, (number) => outcomeOf(guess(`early-${number}@example.test`)));
 
-		expect(outcomes.slice(29)).toEqual([
-			"401 invalid_credentials",
-			"429 rate_limited",
-			"429 rate_limited",
+		const outcomes = await outcomesOf(times(8, (number) => guess(`${number}@example.test`)));
+
+		expect(outcomes).toEqual([
+			...times(3, () => "401 invalid_credentials"),
+			...times(5, () => "429 rate_limited"),
 		]);
 	});
 
@@ -67,7 +68,7 @@ describe("the limit", () => {
 	const fail = (who) => attempt(who, async () => null);
 	const failTenTimes = (who) => Promise.all(times(10, () => fail({ ...ANA, ...who })));
 	const failWithManyEmails = () =>
-		Promise.all(times(30, (number) => fail({ ...ANA, email: `${number}@example.test` })));
+		inTurn(30, (number) => fail({ ...ANA, email: `${number}@example.test` }));
 
 	test("checks no more passwords for an address that has failed with many emails", async () => {
 		const checkPassword = jest.fn();
