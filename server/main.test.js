@@ -20,7 +20,7 @@ const connectSocket = setUpSockets();
 const UNSET = { HOST: "", TLS_CERT_FILE: "", TLS_KEY_FILE: "", TRUST_PROXY: "" };
 const FORWARDED = { "X-Forwarded-Proto": "https" };
 
-const children = [];
+const runs = [];
 let folder;
 let tlsFiles;
 let auth;
@@ -38,7 +38,8 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-	for (const child of children) child.kill("SIGKILL");
+	for (const { child } of runs) child.kill("SIGKILL");
+	await Promise.all(runs.map(({ exitCode }) => exitCode));
 	await rm(folder, { recursive: true });
 });
 
@@ -51,8 +52,9 @@ function runMain(settings) {
 		...settings,
 	};
 	const child = spawn(process.execPath, [require.resolve("./main.js")], { env });
-	children.push(child);
-	return { child, exitCode: once(child, "exit").then(([code]) => code) };
+	const run = { child, exitCode: once(child, "exit").then(([code]) => code) };
+	runs.push(run);
+	return run;
 }
 
 async function serve(settings) {
