@@ -15,9 +15,20 @@ export function networkTrusting(ca) {
 
 /** An axios instance for a server from `startServerProcess`. */
 export function apiClient({ apiUrl, network }, { token, tenantId } = {}) {
-	return axios.create({
+	const client = axios.create({
 		baseURL: apiUrl,
 		adapter: network.httpAdapter,
 		headers: { Authorization: token && `Bearer ${token}`, "X-Tenant-Id": tenantId },
 	});
+	client.interceptors.response.use(undefined, (error) => Promise.reject(withoutSockets(error)));
+	return client;
+}
+
+/** Sockets refer to each other, and a Jest worker crashes on reporting an error that holds one. */
+function withoutSockets(error) {
+	for (const part of [error, error.response]) {
+		delete part?.config;
+		delete part?.request;
+	}
+	return error;
 }
