@@ -29,7 +29,10 @@ export default defineConfig([
 			// Node runs the services, stores and server without a bundler, and it needs extensions.
 			"import/extensions": ["error", "ignorePackages"],
 			// npm puts every workspace's packages in one folder, which hides one that isn't declared.
-			"import/no-extraneous-dependencies": ["error", { devDependencies: [...TESTS, "*.config.js"] }],
+			"import/no-extraneous-dependencies": [
+				"error",
+				{ devDependencies: [...TESTS, "*.config.js"] },
+			],
 			"import/no-named-as-default-member": "off",
 			"import/no-restricted-paths": ["error", { zones: importZones }],
 		},

@@ -168,7 +168,7 @@ describe("offline", () => {
 		await clock.advance(5 * SECOND);
 
 		expect(await screen.findByLabelText("New: 2")).toBeVisible();
-		await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
+		await waitFor(() => expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen());
 	});
 });
 

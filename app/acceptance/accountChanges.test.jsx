@@ -21,7 +21,9 @@ test("an admin who becomes staff can no longer delete the printer that is open",
 	await server.ask("setRole", { ...rig.restaurant.logins.admin, role: "staff" });
 	await onePoll(rig);
 
-	await waitFor(() => expect(screen.queryByRole("button", { name: /^Delete/ })).toBeNull());
+	await waitFor(() =>
+		expect(screen.queryByRole("button", { name: /^Delete/ })).not.toBeOnTheScreen(),
+	);
 	expect(screen.queryByRole("tab", { name: "Sales" })).toBeNull();
 });
 

@@ -58,7 +58,7 @@ describe("lanes and cards", () => {
 
 		await tap("Mark ready order 1");
 
-		await waitFor(() => expect(screen.queryByLabelText("Preparing lane")).toBeNull());
+		await waitFor(() => expect(screen.queryByLabelText("Preparing lane")).not.toBeOnTheScreen());
 	});
 
 	test("a highlighted order is shown on the board, whatever the tab and the filters", async () => {

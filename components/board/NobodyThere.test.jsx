@@ -65,7 +65,7 @@ describe("on Friday at 19:00, the staff's board", () => {
 
 		await pass(MINUTE);
 
-		await waitFor(() => expect(screen.queryByText(/^Closed/)).toBeNull());
+		await waitFor(() => expect(screen.queryByText(/^Closed/)).not.toBeOnTheScreen());
 	});
 });
 

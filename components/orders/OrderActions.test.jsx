@@ -162,7 +162,7 @@ describe("Undo in the toolbar", () => {
 
 		await clock.advance(MINUTE + SECOND);
 
-		await waitFor(() => expect(undoButton()).toBeNull());
+		await waitFor(() => expect(undoButton()).not.toBeOnTheScreen());
 	});
 
 	test("is not offered for a move that another tablet has made since", async () => {

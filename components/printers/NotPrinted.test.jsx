@@ -11,7 +11,7 @@ import {
 } from "../../dev/testing/testPrinting.js";
 import { signedInTablet } from "../../dev/testing/testTablet.js";
 
-const untilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const untilGone = (text) => waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
 const REPRINT = /^Reprint: /;
 const TWO_FAILED = "2 tickets not printed · kitchen: Printer offline";

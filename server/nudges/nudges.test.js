@@ -211,7 +211,8 @@ test("a revoked member's socket doesn't hear of even the very next change", asyn
 });
 
 test("a member who is revoked while their socket is being admitted hears of no order", async () => {
-	const age = "UPDATE logins SET expires_at = expires_at - interval '29 days' WHERE token_hash = $1";
+	const age =
+		"UPDATE logins SET expires_at = expires_at - interval '29 days' WHERE token_hash = $1";
 	const waiting =
 		"SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
 	let admission;
