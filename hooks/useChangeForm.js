@@ -13,7 +13,7 @@ import {
 } from "@passbell/domain/changes/forms.js";
 import { repriced } from "@passbell/domain/changes/repricing.js";
 import { useWatch } from "react-hook-form";
-import { useHours } from "./useTables.js";
+import { useHours } from "./useHours.js";
 import { useWhileMounted } from "./useWhileMounted.js";
 import { useTimezone, useToday, useWorkspace } from "./useWorkspace.js";
 import { useYupForm } from "./useYupForm.js";

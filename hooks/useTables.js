@@ -1,19 +1,12 @@
 import { tablesAt } from "@passbell/domain/reservations/day.js";
 import { formWarnings } from "@passbell/domain/reservations/form.js";
-import { ALWAYS_OPEN } from "@passbell/domain/settings/hours.js";
 import { dayBounds } from "@passbell/domain/time.js";
 import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
+import { useHours } from "./useHours.js";
 import { useList } from "./useList.js";
 import { useDay, useEndOfMinute } from "./useReservationLists.js";
 import { useTimezone, useToday, useWorkspace } from "./useWorkspace.js";
-
-// With these a form warns of no closing, and asks for am or pm.
-const UNKNOWN_HOURS = { days: ALWAYS_OPEN, specialDays: [] };
-
-export function useHours() {
-	return useList(useWorkspace().hours).data ?? UNKNOWN_HOURS;
-}
 
 /**
  * The restaurant's tables, as `tablesAt` describes them: at a given `time`, or else now. Another

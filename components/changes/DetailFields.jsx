@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 import { DETAIL_LABELS } from "../../constants/changeWords.js";
-import { DayButton } from "../reservations/index.js";
+import { DayButton } from "../days/index.js";
 import { Field, TextField } from "../ui/index.js";
 
 /** @param props.form from `useChangeForm` */

@@ -5,7 +5,7 @@ import { weekday } from "@passbell/domain/time.js";
 import { counted, dayName } from "../../constants/wording.js";
 import { useShutOut, useSpecialDayForm } from "../../hooks/useSpecialDayForm.js";
 import { useIsOffline, useToday } from "../../hooks/useWorkspace.js";
-import { DayButton } from "../reservations/index.js";
+import { DayButton } from "../days/index.js";
 import { Button, Field, FormDialog } from "../ui/index.js";
 import ShutOutList from "./ShutOutList.jsx";
 import SpecialNightFields from "./SpecialNightFields.jsx";

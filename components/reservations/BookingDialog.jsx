@@ -6,13 +6,14 @@ import {
 } from "@passbell/domain/reservations/form.js";
 import { startOfMinute } from "@passbell/domain/time.js";
 import { useController, useWatch } from "react-hook-form";
+import { useHours } from "../../hooks/useHours.js";
 import { useReservationSave } from "../../hooks/useReservations.js";
-import { useHours, useTableChoice } from "../../hooks/useTables.js";
+import { useTableChoice } from "../../hooks/useTables.js";
 import { useWhileMounted } from "../../hooks/useWhileMounted.js";
 import { useIsOffline, useServerTime, useTimezone } from "../../hooks/useWorkspace.js";
 import { useYupForm } from "../../hooks/useYupForm.js";
+import { DayButton } from "../days/index.js";
 import { Field, FormDialog, TextField } from "../ui/index.js";
-import DayButton from "./DayButton.jsx";
 import FieldRow from "./FieldRow.jsx";
 import PartySizeField from "./PartySizeField.jsx";
 import TableField from "./TableField.jsx";

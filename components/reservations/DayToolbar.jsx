@@ -1,9 +1,8 @@
-import { addDays } from "@passbell/domain/time.js";
 import { StyleSheet } from "react-native";
 import { useHasRoom, useStyles } from "../../hooks/useTheme.js";
 import { useIsOffline, useToday } from "../../hooks/useWorkspace.js";
+import { DayStepper } from "../days/index.js";
 import { Button, Row } from "../ui/index.js";
-import DayButton from "./DayButton.jsx";
 
 /** Children are the day's figures. */
 export default function DayToolbar({ date, onShowDate, onSearch, onAdd, children }) {
@@ -12,19 +11,11 @@ export default function DayToolbar({ date, onShowDate, onSearch, onAdd, children
 	const isNarrow = !useHasRoom(860);
 	const isOffline = useIsOffline();
 	const today = useToday();
-	const step = (days) => () => onShowDate(addDays(date, days));
 
 	return (
 		<Row wrap style={styles.toolbar}>
 			<Row>
-				<Button iconOnly icon="chevron-back" label="Previous day" onPress={step(-1)} />
-				<DayButton
-					date={date}
-					isShort={!isWide}
-					onChange={onShowDate}
-					style={isWide ? styles.longDay : styles.shortDay}
-				/>
-				<Button iconOnly icon="chevron-forward" label="Next day" onPress={step(1)} />
+				<DayStepper date={date} isShort={!isWide} onChange={onShowDate} />
 				{date !== today && <Button label="Today" tone="brand" onPress={() => onShowDate(today)} />}
 			</Row>
 			<Row gap="xl" style={styles.figures}>
@@ -52,12 +43,9 @@ export default function DayToolbar({ date, onShowDate, onSearch, onAdd, children
 	);
 }
 
-const createStyles = ({ scaled, space }) =>
+const createStyles = ({ space }) =>
 	StyleSheet.create({
 		toolbar: { paddingHorizontal: space.lg },
-		// Room for the longest name, so that the arrow stays under a finger that steps through days.
-		longDay: { minWidth: scaled(310) },
-		shortDay: { minWidth: scaled(168) },
 		figures: { paddingHorizontal: space.sm },
 		actions: { marginLeft: "auto" },
 	});

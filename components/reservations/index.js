@@ -1,5 +1,4 @@
 export { default as BookingDialog } from "./BookingDialog.jsx";
-export { default as DayButton } from "./DayButton.jsx";
 export { default as DayView } from "./DayView.jsx";
 export { default as ReservationDetail } from "./ReservationDetail.jsx";
 export { default as UnseenDialog } from "./UnseenDialog.jsx";
