@@ -1,6 +1,6 @@
 import { gapBetween, SECOND } from "@passbell/domain/time.js";
-import { EventEmitter } from "eventemitter3";
 import pLimit from "p-limit";
+import { createEvents } from "./events.js";
 
 export const POLL_INTERVAL = 3 * SECOND;
 const STALLED_AFTER = 1.5 * SECOND;
@@ -22,7 +22,7 @@ const FETCHES_AT_ONCE = 4;
  * @param unfinishedIds gives the ids of the orders whose end the tablet has yet to hear of
  */
 export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
-	const events = new EventEmitter();
+	const events = createEvents();
 	let isRunning = false;
 	let stopAll = [];
 
@@ -153,13 +153,8 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		poll();
 	}
 
-	function on(event, listener) {
-		events.on(event, listener);
-		return () => events.off(event, listener);
-	}
-
 	return {
-		on,
+		on: events.on,
 		reload,
 
 		start() {
@@ -180,7 +175,10 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		/** Polls now. Resolves to whether the server answered, once the listeners have heard. */
 		check() {
 			return new Promise((resolve) => {
-				const unsubscribes = [on("update", () => settle(true)), on("failure", () => settle(false))];
+				const unsubscribes = [
+					events.on("update", () => settle(true)),
+					events.on("failure", () => settle(false)),
+				];
 				function settle(wasAnswered) {
 					unsubscribes.forEach((unsubscribe) => unsubscribe());
 					resolve(wasAnswered);

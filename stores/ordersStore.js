@@ -3,9 +3,9 @@ import { isWorthKeeping } from "@passbell/domain/orders/board.js";
 import { isHeld, isOpen } from "@passbell/domain/orders/status.js";
 import { unreadableAfter } from "@passbell/domain/orders/unreadable.js";
 import { isUnfinished } from "@passbell/domain/printing/jobs.js";
-import { EventEmitter } from "eventemitter3";
 import isEqual from "fast-deep-equal";
 import { createStore } from "zustand/vanilla";
+import { createEvents } from "../services/events.js";
 import { lastCopies } from "../services/lastCopies.js";
 
 /** The status to draw: a move that is still on its way to the server counts already. */
@@ -42,7 +42,7 @@ export function createOrdersStore() {
 		pending: new Map(),
 		source: "none",
 	}));
-	const events = new EventEmitter();
+	const events = createEvents();
 	let heldBeforeLoad = null;
 
 	function changePending(change) {
@@ -103,10 +103,7 @@ export function createOrdersStore() {
 		takeUpdate,
 
 		/** Calls `listener(orders)` with each fresh copy, from a poll or a reply. */
-		onReceived(listener) {
-			events.on("received", listener);
-			return () => events.off("received", listener);
-		},
+		onReceived: (listener) => events.on("received", listener),
 
 		beginLoad() {
 			heldBeforeLoad = store.getState().byId;

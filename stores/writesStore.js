@@ -1,8 +1,8 @@
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { withdrawn } from "@passbell/domain/writes.js";
-import { EventEmitter } from "eventemitter3";
 import { createStore } from "zustand/vanilla";
 import { NoReply } from "../services/api/client.js";
+import { createEvents } from "../services/events.js";
 import { keepAsking } from "../services/keepAsking.js";
 import { createSavedWrites } from "./savedWrites.js";
 
@@ -37,7 +37,7 @@ export function isUnsettled({ state }) {
 export function createWritesStore({ device, api, session }) {
 	const { clock, log, newId } = device;
 	const store = createStore(() => ({ writes: [] }));
-	const events = new EventEmitter();
+	const events = createEvents();
 
 	const all = () => store.getState().writes;
 	const find = (id) => all().find((write) => write.id === id);
@@ -145,10 +145,7 @@ export function createWritesStore({ device, api, session }) {
 			return send({ ...intent, tenantId: id, tenantName: name });
 		},
 
-		onDone(listener) {
-			events.on("done", listener);
-			return () => events.off("done", listener);
-		},
+		onDone: (listener) => events.on("done", listener),
 
 		/** Follows `session.restore`. */
 		async restore() {

@@ -106,7 +106,7 @@ export function openWorkspace({
 	const reviewers = { order: workspace.orderActions.reviewer, draft: workspace.drafts.reviewer };
 	const writeNotices = createWriteNotices({ writes, tenantId, reviewers, onClose });
 	const notices = createNoticesStore([
-		workspace.cancellations,
+		cancellations,
 		workspace.unseenChanges,
 		missedOrders,
 		later,

@@ -1,12 +1,12 @@
 import { owesPaper } from "@passbell/domain/printing/jobs.js";
-import { EventEmitter } from "eventemitter3";
+import { createEvents } from "../events.js";
 
 /**
  * The orders that print jobs are for. Most are on the board; one from Search or from an earlier
  * day is held here, in memory only, for as long as it has a job.
  */
 export function createPrintableOrders({ heldOrders, jobs, api }) {
-	const events = new EventEmitter();
+	const events = createEvents();
 	const others = new Map();
 	// Kept as orders come in, so that nothing has to look through the whole day after each poll.
 	const idsOwingPaper = new Set();
