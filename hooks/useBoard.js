@@ -12,7 +12,7 @@ import { formatStopwatch, startOfMinute } from "@passbell/domain/time.js";
 import { useDeferredValue, useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { newOrders, ordersInLanes, shownStatus } from "../stores/ordersStore.js";
+import { newOrders, ordersInLanes, shownStatus } from "../stores/orders/ordersStore.js";
 import {
 	useBusinessDay,
 	useOrders,

@@ -1,5 +1,5 @@
 import { GIVE_MONEY_BACK, PAYMENT_METHOD_LABELS } from "../constants/orderLabels.js";
-import { isUnsettled } from "../stores/writesStore.js";
+import { isUnsettled } from "../stores/writes/writesStore.js";
 import { useAction } from "./useAction.js";
 import { useList } from "./useList.js";
 import { useToast } from "./useToast.js";

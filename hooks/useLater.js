@@ -1,6 +1,6 @@
 import { soonestFirst } from "@passbell/domain/orders/later.js";
 import { useShallow } from "zustand/react/shallow";
-import { laterOrders } from "../stores/ordersStore.js";
+import { laterOrders } from "../stores/orders/ordersStore.js";
 import { useOrders } from "./useWorkspace.js";
 
 /** The orders that wait in Later, the soonest first. */

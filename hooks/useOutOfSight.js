@@ -2,7 +2,7 @@ import { mostPressing } from "@passbell/domain/orders/answering.js";
 import { useCallback, useEffectEvent, useLayoutEffect, useRef } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { newOrders } from "../stores/ordersStore.js";
+import { newOrders } from "../stores/orders/ordersStore.js";
 import { useFilter } from "./useBoard.js";
 import { useTablet } from "./useTablet.js";
 import { useOrders, useServerTime, useWorkspace } from "./useWorkspace.js";

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import { useStore } from "zustand";
-import { isUnsettled } from "../stores/writesStore.js";
+import { isUnsettled } from "../stores/writes/writesStore.js";
 import { useTablet } from "./useTablet.js";
 import { useIsOffline, useWorkspace } from "./useWorkspace.js";
 

@@ -4,10 +4,10 @@ import { createNotifier } from "../../services/alerts/notifier.js";
 import { startSignedOutWarning } from "../../services/alerts/signedOutWarning.js";
 import { createSounds } from "../../services/alerts/sounds.js";
 import { playTestAlert } from "../../services/alerts/testAlert.js";
-import { createAlertSetupStore } from "../../stores/alertSetupStore.js";
+import { createAlertSetupStore } from "../../stores/alerts/alertSetupStore.js";
+import { createSignedOutStore } from "../../stores/alerts/signedOutStore.js";
 import { createAppStateStore } from "../../stores/appStateStore.js";
-import { createLockStore } from "../../stores/lockStore.js";
-import { createSignedOutStore } from "../../stores/signedOutStore.js";
+import { createLockStore } from "../../stores/session/lockStore.js";
 import { startWorkspaceAlerts } from "./workspaceAlerts.js";
 
 /** Sounds, notifications, background work and the lock, following the current workspace. */

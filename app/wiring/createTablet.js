@@ -1,9 +1,9 @@
 import { createWritesApi } from "../../services/api/writesApi.js";
 import { createQueryClient } from "../../services/queryClient.js";
-import { createCurrentStore } from "../../stores/currentStore.js";
 import { createPreferencesStore } from "../../stores/preferencesStore.js";
-import { createSessionStore } from "../../stores/sessionStore.js";
-import { createWritesStore } from "../../stores/writesStore.js";
+import { createCurrentStore } from "../../stores/session/currentStore.js";
+import { createSessionStore } from "../../stores/session/sessionStore.js";
+import { createWritesStore } from "../../stores/writes/writesStore.js";
 import { wireAlerts } from "./alerts.js";
 import { openWorkspace } from "./openWorkspace.js";
 

@@ -3,11 +3,14 @@ import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { reloadWhenDayMoves } from "../../services/dayCheck.js";
 import { createOrderWatch } from "../../services/orderWatch.js";
 import { checkRepliesAgainstFeed } from "../../services/replyCheck.js";
-import { CANCELLATIONS_CACHE, createCancellationsStore } from "../../stores/cancellationsStore.js";
 import { CONNECTIVITY_CACHE, createConnectivityStore } from "../../stores/connectivityStore.js";
-import { ORDERS_CACHE } from "../../stores/ordersCache.js";
-import { createOrdersStore } from "../../stores/ordersStore.js";
-import { createRewindStore, REWIND_CACHE } from "../../stores/rewindStore.js";
+import {
+	CANCELLATIONS_CACHE,
+	createCancellationsStore,
+} from "../../stores/orders/cancellationsStore.js";
+import { ORDERS_CACHE } from "../../stores/orders/ordersCache.js";
+import { createOrdersStore } from "../../stores/orders/ordersStore.js";
+import { createRewindStore, REWIND_CACHE } from "../../stores/orders/rewindStore.js";
 import { createServerClockStore, SERVER_CLOCK_CACHE } from "../../stores/serverClockStore.js";
 import { createTenantStore, TENANT_CACHE } from "../../stores/tenantStore.js";
 

@@ -3,7 +3,7 @@ import * as v from "valibot";
 import { createDraftsStore } from "../../stores/draftsStore.js";
 import { createHoursStore } from "../../stores/hoursStore.js";
 import { createOrderingActions } from "../../stores/orderingActions.js";
-import { createOutstandingStore } from "../../stores/outstandingStore.js";
+import { createOutstandingStore } from "../../stores/orders/outstandingStore.js";
 import { createReservationsStore } from "../../stores/reservationsStore.js";
 import { createUnseenBookingsStore } from "../../stores/unseenBookingsStore.js";
 

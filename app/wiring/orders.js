@@ -1,6 +1,6 @@
-import { createBoardStore } from "../../stores/boardStore.js";
-import { createOrderActions } from "../../stores/orderActions.js";
-import { createOrderSearch } from "../../stores/orderSearch.js";
+import { createBoardStore } from "../../stores/orders/boardStore.js";
+import { createOrderActions } from "../../stores/orders/orderActions.js";
+import { createOrderSearch } from "../../stores/orders/orderSearch.js";
 
 /** What staff see of the orders and do to them. */
 export function wireOrders({ ordersApi, write, dismissWrite, lists, orders, tenant, serverClock }) {

@@ -7,13 +7,13 @@ import { createReprints } from "../../services/printing/reprints.js";
 import { createTicketClaims } from "../../services/printing/ticketClaims.js";
 import { createTicketIntake } from "../../services/printing/ticketIntake.js";
 import { createClosableStorage } from "../../services/storage/closableStorage.js";
-import { createPrintFactsStore } from "../../stores/printFactsStore.js";
-import { createPrintJobsStore } from "../../stores/printJobsStore.js";
-import { createPrintMemoryStore } from "../../stores/printMemoryStore.js";
-import { createPrintRecordsStore } from "../../stores/printRecordsStore.js";
-import { createPrintSetupStore } from "../../stores/printSetupStore.js";
-import { createPrintTroublesStore } from "../../stores/printTroublesStore.js";
-import { createReceiptWordsStore } from "../../stores/receiptWordsStore.js";
+import { createPrintFactsStore } from "../../stores/printing/printFactsStore.js";
+import { createPrintJobsStore } from "../../stores/printing/printJobsStore.js";
+import { createPrintMemoryStore } from "../../stores/printing/printMemoryStore.js";
+import { createPrintRecordsStore } from "../../stores/printing/printRecordsStore.js";
+import { createPrintSetupStore } from "../../stores/printing/printSetupStore.js";
+import { createPrintTroublesStore } from "../../stores/printing/printTroublesStore.js";
+import { createReceiptWordsStore } from "../../stores/printing/receiptWordsStore.js";
 
 /** A ticket's road: order watch → intake → jobs → claims → queue → driver → printer. */
 export function wirePrinting({

@@ -2,8 +2,8 @@ import { createAnnounced } from "../../services/alerts/announced.js";
 import { startLeavingWarning } from "../../services/alerts/leavingWarning.js";
 import { createOrderAlerts } from "../../services/alerts/orderAlerts.js";
 import { startWatchdog } from "../../services/alerts/watchdog.js";
-import { createAlertCauses } from "../../stores/alertCauses.js";
-import { bookingChimes, orderChimes } from "../../stores/chimes.js";
+import { createAlertCauses } from "../../stores/alerts/alertCauses.js";
+import { bookingChimes, orderChimes } from "../../stores/alerts/chimes.js";
 
 /** Starts the alerts of a workspace that has just opened. Returns a function that ends them. */
 export function startWorkspaceAlerts({

@@ -5,7 +5,7 @@ import { counted, dotted } from "../../constants/wording.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCanWrite, useIsWriting, useOnWriteDone } from "../../hooks/useWrites.js";
-import { LEFT_OVER } from "../../stores/orderActions.js";
+import { LEFT_OVER } from "../../stores/orders/orderActions.js";
 import { MarkPaidDialog } from "../orders/index.js";
 import { Button, Column, Dialog } from "../ui/index.js";
 import LeftOverRow from "./LeftOverRow.jsx";

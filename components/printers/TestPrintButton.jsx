@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { usePrinting } from "../../hooks/usePrinting.js";
-import { createTestPrintStore } from "../../stores/testPrintStore.js";
+import { createTestPrintStore } from "../../stores/printing/testPrintStore.js";
 import { Button } from "../ui/index.js";
 import TestPrintDialog from "./TestPrintDialog.jsx";
 

@@ -1,7 +1,7 @@
 import { needsCard } from "@passbell/domain/orders/unreadable.js";
 import { useStore } from "zustand";
 import { useOrders, useWorkspace } from "../../hooks/useWorkspace.js";
-import { ordersInLanes } from "../../stores/ordersStore.js";
+import { ordersInLanes } from "../../stores/orders/ordersStore.js";
 import { AlertsOffBanner, SoundOffBanner } from "../alerts/index.js";
 import {
 	BoardToolbar,

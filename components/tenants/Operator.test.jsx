@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { operatorsTablet, takeOrdersFor } from "../../dev/testing/operators.js";
 import { openSettings, openTab, showApp, tap } from "../../dev/testing/testApp.jsx";
 import { aVenue, signedInTablet } from "../../dev/testing/testTablet.js";
-import { HEALTH_INTERVAL } from "../../stores/tenantList.js";
+import { HEALTH_INTERVAL } from "../../stores/session/tenantList.js";
 
 const SCROLLED_DOWN = {
 	contentOffset: { x: 0, y: 50 },

@@ -4,7 +4,7 @@ import path from "node:path";
 import { newPrinter } from "@passbell/domain/printing/printers.js";
 import { clock } from "../../device/clock.js";
 import { createTcpTransport } from "../../services/printing/tcpTransport.js";
-import { shownStatus } from "../../stores/ordersStore.js";
+import { shownStatus } from "../../stores/orders/ordersStore.js";
 import { seededChance } from "../demo/seededChance.js";
 import { startHeadlessTablet } from "../testing/headlessTablet.js";
 import { networkTrusting } from "../testing/serverNetwork.js";

@@ -1,7 +1,7 @@
 import { CALLS } from "@passbell/domain/api/calls.js";
 import { requestOrder } from "./orderReplies.js";
 
-/** Both calls take a Write of stores/writesStore.js, and are safe to repeat. */
+/** Both calls take a Write of stores/writes/writesStore.js, and are safe to repeat. */
 export function createWritesApi(requestFor) {
 	return {
 		send({ id, tenantId, call, subjectId, body }) {

@@ -1,4 +1,4 @@
-import { createOrdersStore } from "../../stores/ordersStore.js";
+import { createOrdersStore } from "../../stores/orders/ordersStore.js";
 import { createPrintableOrders } from "./printableOrders.js";
 
 const anOrder = (id, state, changeNumber = 1) => ({
