@@ -12,12 +12,6 @@ async function openFullBoard({ demo, signIn, see }) {
 	return restaurant;
 }
 
-async function openFilterDialog({ open, page, tap }) {
-	await open();
-	await page().setViewportSize({ width: 960, height: 600 });
-	await tap("Filter");
-}
-
 export const BOARD_SCENES = {
 	"board-full": openFullBoard,
 
@@ -42,12 +36,8 @@ export const BOARD_SCENES = {
 		await stage.goOffline();
 	},
 
-	"board-filter-dialog": openFilterDialog,
-
-	async "board-filtered"(stage) {
-		await openFilterDialog(stage);
-		await stage.tap("Delivery", "radio");
-	},
+	"board-filter-dialog": ({ openFilter }) => openFilter(),
+	"board-filtered": ({ openFiltered }) => openFiltered("Delivery"),
 
 	async "busy-change"(stage) {
 		const { webAdmin } = await openFullBoard(stage);

@@ -43,15 +43,18 @@ export const FEED_SCENES = {
 		await stage.tap("Open: The server lost");
 	},
 
-	async "unreadable-order"(stage) {
-		const restaurant = await openNewRestaurant(stage);
-		await stage.page().route("**/orders?*", async (route) => {
+	// The orders come first: once the tablet is signed in, they would arrive by the socket.
+	async "unreadable-order"({ demo, openSignIn, enterLogin, page, see }) {
+		const restaurant = await demo.server.addRestaurant();
+		await restaurant.placeOrder({ type: "delivery" });
+		await restaurant.placeOrder({ type: "pickup" });
+		await openSignIn();
+		await page().route(/\/orders(\?|$)/, async (route) => {
 			const response = await route.fetch();
 			const body = (await response.text()).replace('"delivery"', '"drive_through"');
 			await route.fulfill({ response, body });
 		});
-		await restaurant.placeOrder({ type: "delivery" });
-		await restaurant.placeOrder({ type: "pickup" });
-		await stage.see("#2");
+		await enterLogin(restaurant.logins.admin);
+		await see("Update Passbell");
 	},
 };

@@ -28,8 +28,12 @@ export function createStage(demo, look) {
 		await tap("Continue");
 	}
 
-	async function signIn({ email, password }) {
+	async function signIn(login) {
 		await openSignIn();
+		await enterLogin(login);
+	}
+
+	async function enterLogin({ email, password }) {
 		await fill("Email", email);
 		await fill("Password", password);
 		await tap("Sign in");
@@ -42,6 +46,18 @@ export function createStage(demo, look) {
 		await signIn(logins.admin);
 		await see("No orders yet today");
 		await openTabs(...tabs);
+	}
+
+	/** Only a narrow board has the Filter button at every text size. */
+	async function openFilter() {
+		await open();
+		await page.setViewportSize({ width: 960, height: 600 });
+		await tap("Filter");
+	}
+
+	async function openFiltered(type) {
+		await openFilter();
+		await tap(type, "radio");
 	}
 
 	async function lock() {
@@ -67,9 +83,12 @@ export function createStage(demo, look) {
 		open,
 		openAs,
 		openEmpty,
+		openFilter,
+		openFiltered,
 		openSignIn,
 		openTabs,
 		signIn,
+		enterLogin,
 		lock,
 		goOffline,
 	};

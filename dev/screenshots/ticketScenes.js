@@ -12,19 +12,11 @@ async function failToPrint({ demo, open, tap, see }) {
 	await see("not printed");
 }
 
-async function askToDelete({ open, tap }) {
-	await open("Settings", "Printers");
-	await tap("Edit Kitchen");
-	await tap("Delete");
-}
-
 export const TICKET_SCENES = {
-	"ticket-printer-delete": askToDelete,
-
-	async "ticket-printer-deleted"(stage) {
-		await askToDelete(stage);
-		await stage.tap("Delete printer");
-		await stage.see("was deleted");
+	async "ticket-printer-deleted"({ open, tap, see }) {
+		await open("Settings", "Printers");
+		for (const button of ["Edit Kitchen", "Delete", "Delete printer"]) await tap(button);
+		await see("was deleted");
 	},
 
 	async "ticket-not-printed"(stage) {

@@ -105,8 +105,8 @@ export const TROUBLE_SCENES = {
 		await tap("Save hours");
 	},
 
-	async "ringing-out-of-sight"({ open, see }) {
-		await open("Dine-in");
+	async "ringing-out-of-sight"({ openFiltered, see }) {
+		await openFiltered("Dine-in");
 		await see("New #");
 	},
 
@@ -153,10 +153,10 @@ export const TROUBLE_SCENES = {
 		await see("was cancelled");
 	},
 
-	async "board-paused-busy-and-filtered"({ demo: { restaurant }, open }) {
+	async "board-paused-busy-and-filtered"({ demo: { restaurant }, openFiltered }) {
 		await restaurant.webAdmin.post("/busy", { extraMinutes: 10, minutes: 60 });
 		await restaurant.webAdmin.post("/pause", { minutes: 15 });
-		await open("Delivery");
+		await openFiltered("Delivery");
 	},
 
 	async "board-missed-orders"({ demo: { server }, signIn, see }) {
