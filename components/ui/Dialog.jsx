@@ -38,8 +38,9 @@ export default function Dialog({
 	const { colors, scaled, space, touch } = useTheme();
 	const styles = useStyles(createStyles);
 	const workspace = useWorkspace();
-	const [top, setTop] = useState(Infinity);
-	const hasRoomAbove = top >= touch + 2 * space.xs;
+	const [roomHeight, setRoomHeight] = useState(Infinity);
+	const [cardHeight, setCardHeight] = useState(0);
+	const hasRoomAbove = (roomHeight - cardHeight) / 2 >= touch + 2 * space.xs;
 	const placeInCard = isCramped ? styles.atFoot : styles.besideClose;
 	const ringsInHeader = Boolean(workspace) && !hasRoomAbove && !isCramped;
 
@@ -68,11 +69,14 @@ export default function Dialog({
 	);
 
 	return (
-		<Overlay onDismiss={onClose}>
+		<Overlay
+			onDismiss={onClose}
+			onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height)}
+		>
 			<View
 				role="dialog"
 				aria-label={title}
-				onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}
+				onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
 				onAccessibilityEscape={onClose}
 				style={[styles.card, { maxWidth: scaled(width) }, holdsList && styles.tall]}
 			>

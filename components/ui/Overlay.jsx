@@ -9,7 +9,7 @@ import { DialogLayerContext } from "./DialogLayer.jsx";
 import KeyboardSafeArea from "./KeyboardSafeArea.jsx";
 
 /** Centres its child over the dimmed page and above the keyboard. A tap beside it dismisses. */
-export default function Overlay({ onDismiss, children }) {
+export default function Overlay({ onDismiss, onLayout, children }) {
 	const { mode } = useTheme();
 	const styles = useStyles(createStyles);
 	const { pageRef, openIds, setOpenIds, roomAbove } = use(DialogLayerContext);
@@ -41,7 +41,9 @@ export default function Overlay({ onDismiss, children }) {
 					style={[StyleSheet.absoluteFill, styles.scrim]}
 				/>
 				<KeyboardSafeArea>
-					<View style={[styles.centre, { marginTop: roomAbove }]}>{children}</View>
+					<View onLayout={onLayout} style={[styles.centre, { marginTop: roomAbove }]}>
+						{children}
+					</View>
 				</KeyboardSafeArea>
 			</View>
 		</Portal>
