@@ -1,3 +1,4 @@
+import { ALLERGY_LOOK } from "../../constants/orderLabels.js";
 import { dotted } from "../../constants/wording.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useIsOffline, useWorkspace } from "../../hooks/useWorkspace.js";
@@ -19,7 +20,9 @@ export default function NoticeBanner({ notice, guard, onOpen, children, ...banne
 
 	return (
 		<Banner tone={tone} icon={icon} message={dotted(notice.title, notice.detail)} {...bannerProps}>
-			{notice.chip && <Chip label={notice.chip} tone="text" />}
+			{notice.chip && (
+				<Chip label={notice.chip} tone="text" loud={notice.chip === ALLERGY_LOOK.label} />
+			)}
 			{children}
 			<TapGuard among={guard} showing={keyOf(notice)}>
 				{offered.map((button) => (

@@ -3,9 +3,9 @@ import { screen } from "@testing-library/react-native";
 import { openApp, tap } from "../../dev/testing/testApp.jsx";
 import { cancelElsewhere, moveElsewhere } from "../../dev/testing/webAdmin.js";
 
-async function cancelAnOrder({ restaurant }) {
+async function cancelAnOrder({ restaurant }, reason) {
 	const order = await moveElsewhere(restaurant, await restaurant.placeOrder(), "accepted");
-	await cancelElsewhere(restaurant, order);
+	await cancelElsewhere(restaurant, order, reason);
 }
 
 async function openWithTwoNotices() {
@@ -28,6 +28,21 @@ test("the strip opens to a list of every notice", async () => {
 	await tap("1 more");
 
 	expect(screen.getAllByText(/was cancelled/)).toHaveLength(2);
+});
+
+test("a short notice needs no Show in full", async () => {
+	await cancelAnOrder(await openApp(), "No driver");
+	await screen.findByText(/was cancelled/);
+
+	expect(screen.queryByText("Show in full")).toBeNull();
+});
+
+test("a notice that may be cut short can be shown in full", async () => {
+	await cancelAnOrder(await openApp(), "The driver had a flat tyre. ".repeat(7));
+
+	await tap("Show in full");
+
+	expect(screen.getByText("Notices")).toBeVisible();
 });
 
 test("a double tap acknowledges only one notice", async () => {
