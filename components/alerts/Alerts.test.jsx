@@ -109,6 +109,15 @@ test("Do Not Disturb shows without leaving the app", async () => {
 	expect(await check("Do Not Disturb").findByText("Needs attention")).toBeVisible();
 });
 
+test("Ready for service counts what needs attention", async () => {
+	const { device, clock } = await openAlerts();
+
+	device.doNotDisturb.isSet = true;
+	await clock.advance(2 * SECOND);
+
+	expect(await screen.findByText("1 needs attention")).toBeVisible();
+});
+
 test("Got it silences a signed-out tablet, which still says why it needs a sign-in", async () => {
 	const { server, restaurant, clock, device } = await openApp();
 	await server.ask("removeUser", restaurant.logins.admin);
