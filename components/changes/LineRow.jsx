@@ -35,31 +35,33 @@ export default function LineRow({ row: { item, was }, onChange }) {
 				{modifiers.length > 0 && <Text>{dotted(...modifiers)}</Text>}
 				{note && <Text tone="brand">{note}</Text>}
 			</View>
-			<View style={styles.stepper}>
-				<Stepper
-					label={name}
-					min={0}
-					max={MAX_QUANTITY}
-					value={qty}
-					onChange={(count) => onChange({ qty: count })}
-				/>
-			</View>
-			<Button
-				iconOnly
-				icon="create-outline"
-				label={`Edit ${name}`}
-				disabled={isRemoved}
-				onPress={() => setIsEditing(true)}
-			/>
-			<TapGuard showing={isRemoved}>
+			<Row>
+				<View style={styles.stepper}>
+					<Stepper
+						label={name}
+						min={0}
+						max={MAX_QUANTITY}
+						value={qty}
+						onChange={(count) => onChange({ qty: count })}
+					/>
+				</View>
 				<Button
 					iconOnly
-					icon={isRemoved ? "arrow-undo" : "trash-outline"}
-					tone={isRemoved ? "text" : "danger"}
-					label={`${isRemoved ? "Put back" : "Remove"} ${name}`}
-					onPress={() => onChange({ qty: isRemoved ? Math.max(was, 1) : 0 })}
+					icon="create-outline"
+					label={`Edit ${name}`}
+					disabled={isRemoved}
+					onPress={() => setIsEditing(true)}
 				/>
-			</TapGuard>
+				<TapGuard showing={isRemoved}>
+					<Button
+						iconOnly
+						icon={isRemoved ? "arrow-undo" : "trash-outline"}
+						tone={isRemoved ? "text" : "danger"}
+						label={`${isRemoved ? "Put back" : "Remove"} ${name}`}
+						onPress={() => onChange({ qty: isRemoved ? Math.max(was, 1) : 0 })}
+					/>
+				</TapGuard>
+			</Row>
 			{isEditing && (
 				<DishDialog
 					dish={item}
@@ -81,7 +83,7 @@ function stateOf(was, qty) {
 const createStyles = ({ colors, scaled, space, touch }) =>
 	StyleSheet.create({
 		row: { paddingBottom: space.md, borderBottomWidth: 1, borderColor: colors.line },
-		words: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(160) },
+		words: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(140) },
 		removed: { textDecorationLine: "line-through" },
 		stepper: { minWidth: 2 * touch + scaled(50) },
 	});
