@@ -44,8 +44,8 @@ function StockButtons({ name, isSoldOut }) {
 	if (isSoldOut) return <Button {...named("Bring back")} tone="success" onPress={bringBack} />;
 	return (
 		<Row>
-			<Button {...named("Until further notice")} onPress={() => mark(null)} />
 			<Button {...named("Sold out today")} tone="danger" onPress={() => mark(UNTIL_DAY_ENDS)} />
+			<Button {...named("Until further notice")} onPress={() => mark(null)} />
 		</Row>
 	);
 }

@@ -9,7 +9,7 @@ export default function MarkPaidDialog({ order, ...dialogProps }) {
 		<MethodDialog
 			title={`Payment for #${order.number}`}
 			order={order}
-			amountLabel="To pay"
+			amountLabel="To collect"
 			amountFor={() => Math.max(0, order.amountDue)}
 			confirmLabel="Mark paid"
 			problem={reasonNotToCharge(order)}

@@ -28,7 +28,7 @@ export default function StartNowButton({ order, ...buttonProps }) {
 			{isAsking && (
 				<ConfirmDialog
 					title={`Start #${order.number} now?`}
-					message={`It is for ${dayAndTime(order.requestedFor)}. The kitchen will get it straight away.`}
+					message={`${dayAndTime(order.requestedFor)} is when it is wanted. The kitchen will get it straight away.`}
 					confirmLabel="Start now"
 					disabled={!canWrite}
 					onConfirm={start}

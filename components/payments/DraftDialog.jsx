@@ -56,7 +56,7 @@ export default function DraftDialog({ draft, onClose }) {
 			<View style={styles.parts}>
 				<Column gap="md" style={styles.payment}>
 					<Card raised gap="md">
-						<Figure label="To pay" value={money(draft.total)} />
+						<Figure label="To collect" value={money(draft.total)} />
 						<PaymentMethodSelect value={method} onChange={setMethod} />
 					</Card>
 					<CustomerPanel basket={draft} />

@@ -73,7 +73,7 @@ function movedTo(status, order, context) {
 	const { version } = order;
 	return status === "cancelled"
 		? cancelOrder(order, { version, reason: "Customer asked to cancel" }, context)
-		: moveOrder(order, { version, status, rejectReason: "Item out of stock" }, context);
+		: moveOrder(order, { version, status, rejectReason: "Item sold out" }, context);
 }
 
 function withOneMore(order, context) {
