@@ -13,9 +13,11 @@ export function setUpDemoPrinter(tablet) {
 	});
 }
 
-async function addKitchenPrinter({ started, printing: { setup } }) {
+async function addKitchenPrinter({ started, watch, printing: { setup } }) {
 	const [{ name, host, port }] = await (await fetch("/printers/all")).json();
 	await started;
+	// A mapping starts at the server's time, which only a poll tells the tablet.
+	await watch.check();
 	const known = setup.getState().printers.find((printer) => printer.port === port);
 	const id = known?.id ?? (await setup.savePrinter(newPrinter({ name, host, port })));
 	await setup.map("kitchen", [id]);
