@@ -49,7 +49,9 @@ export default memo(FoundOrderRow);
 /** For an open order, the answer to "Where is my food?" */
 function timing(order, when) {
 	if (!isOpen(order)) return when(order.createdAt);
-	if (isHandedOver(order)) return `Since ${when(lastTimeOf(order.status, order))}`;
+	// A handover that is still being saved has no time yet.
+	const leftAt = isHandedOver(order) && lastTimeOf(order.status, order);
+	if (leftAt) return `Since ${when(leftAt)}`;
 	const dueAt = order.promisedAt ?? order.requestedFor;
 	return dueAt ? `Due ${when(dueAt)}` : `Placed ${when(order.createdAt)}`;
 }

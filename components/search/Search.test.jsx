@@ -1,8 +1,9 @@
 import { DAY, SECOND } from "@passbell/domain/time.js";
-import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { fill, openApp, tap } from "../../dev/testing/testApp.jsx";
 import { aVenue, reconnect } from "../../dev/testing/testTablet.js";
 import { moveElsewhere, TO_COMPLETED } from "../../dev/testing/webAdmin.js";
+import { attempt } from "../../dev/testing/writes.js";
 
 /** The finished orders are three days old, so only the server has them. */
 async function openSearch({ finished = [], preparing = [] }) {
@@ -33,6 +34,18 @@ test("an open order is found with its lane and due time", async () => {
 
 	const row = await (await found()).findByRole("button");
 	expect(row).toHaveTextContent(/#1 · Zoë.*Preparing.*Due 19:20/);
+});
+
+test("an order whose handover is still being saved keeps its due time", async () => {
+	const rig = await openSearch({ preparing: ["Zoë Hart"] });
+	const { orders, orderActions } = rig.workspace;
+	const ready = await act(() => orderActions.move(orders.getState().open[0], { status: "ready" }));
+	rig.network.cut();
+	await act(() => attempt(orderActions.move(ready, { status: "collected" })));
+
+	await search(rig, "zoe");
+
+	expect(await (await found()).findByText("Due 19:20")).toBeVisible();
 });
 
 test("an order from an earlier day opens, with Reprint", async () => {
