@@ -9,9 +9,10 @@ import { LockGate } from "../components/lock/index.js";
 import { CrashScreen, TabletRequiredScreen } from "../components/screens/index.js";
 import { DialogLayer, Toasts } from "../components/ui/index.js";
 import { FONT_FILES } from "../constants/fonts.js";
+import { themeFor } from "../constants/theme.js";
 import { useIsTabletSized } from "../hooks/useIsTabletSized.js";
 import { TabletContext, useSession, useTablet } from "../hooks/useTablet.js";
-import { useStyles } from "../hooks/useTheme.js";
+import { ThemeContext, useStyles } from "../hooks/useTheme.js";
 import { WorkspaceContext } from "../hooks/useWorkspace.js";
 import RootNavigator from "./RootNavigator.jsx";
 import SystemBars from "./SystemBars.jsx";
@@ -19,9 +20,13 @@ import SystemBars from "./SystemBars.jsx";
 /** The root component for a tablet from `createTablet`. */
 export function createApp(tablet) {
 	return function App() {
+		const theme = useStore(tablet.preferences, themeFor);
+
 		return (
 			<TabletContext value={tablet}>
-				<Frame />
+				<ThemeContext value={theme}>
+					<Frame />
+				</ThemeContext>
 			</TabletContext>
 		);
 	};

@@ -1,10 +1,11 @@
+import { createContext, use } from "react";
 import { useWindowDimensions } from "react-native";
-import { useStore } from "zustand";
-import { themeFor } from "../constants/theme.js";
-import { useTablet } from "./useTablet.js";
+
+// Not read from the store, as every text and icon would then hold a subscription of its own.
+export const ThemeContext = createContext(null);
 
 export function useTheme() {
-	return useStore(useTablet().preferences, themeFor);
+	return use(ThemeContext);
 }
 
 const sheetsByTheme = new Map();
