@@ -1,18 +1,16 @@
 import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { useNewOrderCount } from "../../hooks/useBoard.js";
 import { useRingingOutOfSight } from "../../hooks/useOutOfSight.js";
-import { useAwaitingCount } from "../../hooks/useOutstanding.js";
-import { useUnseenBookings } from "../../hooks/useReservationLists.js";
 import { useHasRoom, useIsLandscape, useIsShort, useStyles } from "../../hooks/useTheme.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { NoticeStrip } from "../notices/index.js";
 import { OrderingControls, PausedBanner } from "../pause/index.js";
 import { TroubleDialog } from "../printers/index.js";
 import { OnlyLookingBanner } from "../tenants/index.js";
-import { Column, PillTabs, RingingOrder, Row, StatusLine } from "../ui/index.js";
+import { Column, RingingOrder, Row, StatusLine } from "../ui/index.js";
 import OfflineBanner from "./OfflineBanner.jsx";
 import RestaurantName from "./RestaurantName.jsx";
+import ScreenTabs from "./ScreenTabs.jsx";
 
 /** The tabs, and the banners that must be seen from every one of them. */
 export default function TopBar({ tabs, currentTab, onChangeTab }) {
@@ -26,23 +24,11 @@ export default function TopBar({ tabs, currentTab, onChangeTab }) {
 	const isShort = useIsShort();
 	const isBoardShown = currentTab === "Orders";
 	const namesAnOrder = useRingingOutOfSight(isBoardShown).count > 0;
-	const counts = {
-		Orders: useNewOrderCount(),
-		"Awaiting Payment": useAwaitingCount(),
-		Reservations: useUnseenBookings().length,
-	};
 
-	const options = tabs.map(({ name, shortName, icon }) => ({
-		value: name,
-		label: name,
-		shortLabel: hasRoomForFullNames ? undefined : shortName,
-		icon,
-		count: counts[name],
-	}));
 	const screens = (
-		<PillTabs
-			label="Screens"
-			options={options}
+		<ScreenTabs
+			tabs={tabs}
+			hasRoomForFullNames={hasRoomForFullNames}
 			value={currentTab}
 			stacked={stacked}
 			onChange={onChangeTab}

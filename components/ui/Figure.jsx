@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Text from "./Text.jsx";
 
 /** A number to take in at a glance, over its name. */
-export default function Figure({ value, label, tone = "text", small = false }) {
+function Figure({ value, label, tone = "text", small = false }) {
 	return (
 		<View accessible aria-label={`${label}: ${value}`}>
 			<Text tight={small} size={small ? "lg" : "xl"} weight="bold" tone={tone}>
@@ -14,3 +15,5 @@ export default function Figure({ value, label, tone = "text", small = false }) {
 		</View>
 	);
 }
+
+export default memo(Figure);

@@ -1,10 +1,8 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useStyles } from "../../hooks/useTheme.js";
-import Icon from "./Icon.jsx";
-import Tappable from "./Tappable.jsx";
-import Text from "./Text.jsx";
+import PillTab from "./PillTab.jsx";
 
 const SLIDE = { duration: 180 };
 
@@ -24,6 +22,10 @@ export default function PillTabs({
 }) {
 	const styles = useStyles(createStyles);
 	const [widths, setWidths] = useState({});
+	const noteWidth = useCallback(
+		(tab, width) => setWidths((known) => ({ ...known, [tab]: width })),
+		[],
+	);
 	const chosenTone = quiet ? "text" : "brand";
 	const chosenPosition = options.findIndex((option) => option.value === value);
 	const left = options
@@ -35,16 +37,14 @@ export default function PillTabs({
 			<View style={styles.track}>
 				{widths[value] > 0 && <Highlight left={left} width={widths[value]} quiet={quiet} />}
 				{options.map((option) => (
-					<Tab
+					<PillTab
 						key={option.value}
 						{...option}
 						stacked={stacked}
 						tone={option.value === value ? chosenTone : "muted"}
 						isChosen={option.value === value}
-						onPress={() => onChange(option.value)}
-						onLayout={({ nativeEvent: { layout } }) =>
-							setWidths((known) => ({ ...known, [option.value]: layout.width }))
-						}
+						onChoose={onChange}
+						onMeasure={noteWidth}
 					/>
 				))}
 			</View>
@@ -61,40 +61,7 @@ function Highlight({ left, width, quiet }) {
 	return <Animated.View style={[styles.highlight, quiet && styles.quiet, place]} />;
 }
 
-function Tab({ label, shortLabel, icon, count = 0, stacked, tone, isChosen, onPress, onLayout }) {
-	const styles = useStyles(createStyles);
-	const words = (
-		<Text size={stacked ? "xs" : "sm"} weight="semibold" tone={tone} numberOfLines={1}>
-			{shortLabel ?? label}
-		</Text>
-	);
-
-	return (
-		<Tappable
-			role="tab"
-			aria-label={count > 0 ? `${label}, ${count}` : label}
-			aria-selected={isChosen}
-			onPress={onPress}
-			onLayout={onLayout}
-			style={[styles.tab, stacked && styles.narrow]}
-		>
-			<View style={styles.line}>
-				{icon && <Icon name={icon} tone={tone} />}
-				{!stacked && words}
-				{count > 0 && (
-					<View style={styles.count}>
-						<Text size="xs" weight="bold" tone="onBrand">
-							{count}
-						</Text>
-					</View>
-				)}
-			</View>
-			{stacked && words}
-		</Tappable>
-	);
-}
-
-const createStyles = ({ colors, tints, radius, scaled, space, touch }) =>
+const createStyles = ({ colors, tints, radius }) =>
 	StyleSheet.create({
 		pill: {
 			maxWidth: "100%",
@@ -115,22 +82,4 @@ const createStyles = ({ colors, tints, radius, scaled, space, touch }) =>
 			backgroundColor: tints.brand,
 		},
 		quiet: { borderColor: colors.outline, backgroundColor: tints.text },
-		tab: {
-			flexShrink: 1,
-			alignItems: "center",
-			justifyContent: "center",
-			minHeight: touch,
-			minWidth: touch,
-			paddingHorizontal: space.md,
-		},
-		narrow: { flexGrow: 1, minWidth: touch + space.sm, paddingHorizontal: space.sm },
-		line: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: scaled(21) },
-		count: {
-			minWidth: 21,
-			alignItems: "center",
-			paddingHorizontal: 6,
-			paddingVertical: 2,
-			borderRadius: radius.md,
-			backgroundColor: colors.brandFill,
-		},
 	});
