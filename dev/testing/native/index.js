@@ -10,7 +10,6 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-audio", () => require("./expoAudio.js"));
-jest.mock("@shopify/react-native-skia", () => ({ Skia: { TypefaceFontProvider: { Make() {} } } }));
 jest.mock("expo-constants", () => ({ expoConfig: require("../../../app.json").expo }));
 jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-intent-launcher", () => ({}));
