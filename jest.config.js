@@ -53,9 +53,9 @@ const tablet = (platform) => ({
 });
 
 export default {
-	// Jest would leave one core free, but much of a test's time is spent waiting. Each worker's
-	// server takes up to 10 of PostgreSQL's 100 connections.
-	maxWorkers: Math.min(availableParallelism(), 6),
+	// Jest would leave one core free, but much of a test's time is spent waiting. A worker with two
+	// servers can take over 20 of PostgreSQL's 100 connections.
+	maxWorkers: Math.min(availableParallelism(), 4),
 	testTimeout: 30_000,
 	projects: [node, tablet("android"), tablet("ios")],
 };
