@@ -17,7 +17,7 @@ import { collectStandstills } from "./standstills.js";
 import { runStorefront } from "./storefront.js";
 import { readOrders, readPaymentRows, skipWebhookWaits } from "./tables.js";
 
-const LONGEST_WIND_DOWN = CLAIM_LENGTH + MINUTE;
+const LONGEST_WITHOUT_PROGRESS = CLAIM_LENGTH + MINUTE;
 
 /** Takes orders under faults, lets the restaurant come to rest, and resolves to the records. */
 export async function runService(venue, { orderCount, ordersASecond, seed }) {
@@ -82,14 +82,20 @@ function collectPapers(printers) {
 
 /** Waits until no ticket or webhook is on its way, and the tablets have had time to catch up. */
 async function ordersAtRest(db) {
-	const deadline = Date.now() + LONGEST_WIND_DOWN;
+	let progressAt = Date.now();
+	let leastBacklog = Infinity;
 	let orders = await readOrders(db);
-	while (Date.now() < deadline) {
+	while (Date.now() - progressAt < LONGEST_WITHOUT_PROGRESS) {
 		const before = orders;
 		await skipWebhookWaits(db);
 		await sleep(SHOW_WITHIN);
 		orders = await readOrders(db);
-		const isBusy = orders.some(hasTicketOnItsWay) || (await hasEvents(db));
+		const backlog = orders.filter(hasTicketOnItsWay).length;
+		if (backlog < leastBacklog) {
+			leastBacklog = backlog;
+			progressAt = Date.now();
+		}
+		const isBusy = backlog > 0 || (await hasEvents(db));
 		if (isDeepStrictEqual(orders, before) && !isBusy) break;
 	}
 	return orders;
