@@ -92,6 +92,8 @@ describe("switching, against the real server", () => {
 			const { rig, london } = await openLondon({ server });
 			const reply = rig.network.holdNextReply(({ url }) => url === path);
 			await sell(london, 5_00, { customerName: "Alice" });
+			// An order that comes by the socket causes no poll.
+			rig.workspace.watch.check();
 			await openTab("Sales");
 			await reply.held;
 			await switchToParis();
