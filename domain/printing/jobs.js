@@ -173,9 +173,13 @@ export function reviewed(job, order, now) {
 function isStillWanted(job, order, ticket, now) {
 	// A reported failure is kept only to say why the ticket failed.
 	if (job.isReported) return ticket?.state === "failed";
-	// After a restored backup, a ticket's id can be given out again.
-	if (job.ticketId && order && job.change?.version !== ticket?.change?.version) return false;
-	if (job.ticketId) return !ticket || !isSettled(ticket);
+	if (job.ticketId) return !order || (wasMadeFor(ticket, job) && !isSettled(ticket));
 	const hasOrderEnded = job.isForOpenOrder && order && !isOpen(order);
 	return !hasOrderEnded && now - job.createdAt < DAY;
+}
+
+/** After a restored backup, a ticket can be gone, and its id given to another. */
+function wasMadeFor(ticket, { station, change }) {
+	if (!ticket) return false;
+	return stationOf(ticket) === station && ticket.change?.version === change?.version;
 }
