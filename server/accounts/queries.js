@@ -1,20 +1,6 @@
 import { hash, verify } from "@node-rs/argon2";
-import { uuidOrNull } from "../database/documents.js";
 import { RESTAURANT_COLUMNS, restaurantOf } from "../tenants/queries.js";
-
-// One statement checks the login and reads the tenant, which is all that an idle poll needs.
-const LOGIN = `
-	SELECT logins.user_id, email, role, expires_at, admin_login, ${RESTAURANT_COLUMNS},
-		EXISTS (
-			SELECT FROM memberships AS other
-			WHERE other.user_id = users.id AND other.tenant_id <> $2
-				AND (SELECT admin_login FROM tenants WHERE id = other.tenant_id)
-		) AS has_other_tenants
-	FROM logins
-	JOIN users ON users.id = logins.user_id
-	LEFT JOIN memberships ON memberships.user_id = users.id AND tenant_id = $2
-	LEFT JOIN tenants ON tenants.id = tenant_id
-	WHERE token_hash = $1`;
+import { createLoginFinder } from "./loginFinder.js";
 
 export function accountQueries(db) {
 	return {
@@ -53,22 +39,7 @@ export function accountQueries(db) {
 			return started.length > 0;
 		},
 
-		/** Null for an unknown token. `restaurant` is null unless the tenant is one of the user's. */
-		async findLogin({ tokenHash, tenantId }, now) {
-			const [row] = await db.query(LOGIN, [tokenHash, uuidOrNull(tenantId)]);
-			if (!row) return null;
-			return {
-				user: {
-					id: row.user_id,
-					email: row.email,
-					role: row.role,
-					hasOtherTenants: row.has_other_tenants,
-				},
-				restaurant: row.id && restaurantOf(row, now),
-				hasAdminLogin: row.admin_login,
-				expiresAt: row.expires_at.getTime(),
-			};
-		},
+		findLogin: createLoginFinder(db),
 
 		async extendLogin(tokenHash, expiresAt) {
 			const sql = "UPDATE logins SET expires_at = $2 WHERE token_hash = $1";

@@ -67,7 +67,7 @@ export function createApi({ storage, limits, clock }) {
 		if (!restaurant) return handle({ storage, limits, now: clock.now() });
 		const tenantId = restaurant.tenant.id;
 		if (isRead(call)) {
-			return handle({ ...restaurant, stored: storage.ofTenant(tenantId), now: clock.now() });
+			return handle({ stored: storage.ofTenant(tenantId), now: clock.now(), ...restaurant });
 		}
 		const change = {
 			tenantId,
