@@ -39,7 +39,7 @@ export default function HoursEditor({ hours }) {
 					{isOpenNow ? <Chip label="Open now" tone="success" /> : <Chip label="Closed now" />}
 				</Heading>
 				<Text tone="muted">
-					The storefront takes orders only in these hours. Type 930 for 09:30, and 24 to close at
+					The storefront takes orders only for these hours. Type 930 for 09:30, and 24 to close at
 					midnight.
 				</Text>
 				<Column>

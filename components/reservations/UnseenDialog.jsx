@@ -10,14 +10,16 @@ import ReservationSummary from "./ReservationSummary.jsx";
 /** Online bookings and cancellations of every day, until someone has seen them. */
 export default function UnseenDialog({ onOpen, onClose }) {
 	const styles = useStyles(createStyles);
-	const { markSeen } = useWorkspace().unseenBookings;
+	const { unseenBookings, isWatching } = useWorkspace();
 	const isOffline = useIsOffline();
 	const unseen = useUnseenBookings();
 	const closeIfOpen = useWhileMounted(onClose);
-	const [markAllSeen, isMarking] = useAction(() => markSeen(unseen).then(closeIfOpen));
+	const [markAllSeen, isMarking] = useAction(() =>
+		unseenBookings.markSeen(unseen).then(closeIfOpen),
+	);
 
 	// The guard keeps a tap from clearing one that came in as the finger fell.
-	const actions = unseen.length > 0 && (
+	const actions = isWatching && unseen.length > 0 && (
 		<TapGuard showing={unseen.map(({ id, state }) => id + state).join()}>
 			<Button
 				primary

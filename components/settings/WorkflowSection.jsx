@@ -51,7 +51,7 @@ export default function WorkflowSection() {
 			<SwitchRow
 				icon="eye-off-outline"
 				title="Pause when unwatched"
-				detail="The storefront stops taking orders when no tablet has been connected for 5 minutes, and starts again when one is back. Turn it off if you work from the web admin."
+				detail="After 5 minutes with no tablet connected, the storefront takes only orders for later, until one is back. Turn it off if you work from the web admin."
 				{...controlOf("pauseWhenUnwatched")}
 			/>
 			<AnswerLimitRows {...controlOf("answerMinutes")} />

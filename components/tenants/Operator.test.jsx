@@ -132,6 +132,18 @@ describe("an operator's board", () => {
 		expect(await screen.findByRole("tab", { name: "Reservations, 1" })).toBeVisible();
 	});
 
+	test("can't clear the restaurant's new bookings while it only looks", async () => {
+		const rig = await operatorsTablet(await aVenue());
+		await rig.restaurant.placeBooking({ name: "Cleo" });
+		showApp(rig);
+		await openTab("Reservations");
+
+		await tap("Show what is new online");
+
+		await screen.findByLabelText("Unseen bookings");
+		expect(screen.queryByRole("button", { name: "Got it" })).toBeNull();
+	});
+
 	test("goes back to only looking from Settings", async () => {
 		const rig = await operatorsTablet(await aVenue());
 		await takeOrdersFor(rig, rig.restaurant);
