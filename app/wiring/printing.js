@@ -7,6 +7,7 @@ import { createReprints } from "../../services/printing/reprints.js";
 import { createTicketClaims } from "../../services/printing/ticketClaims.js";
 import { createTicketIntake } from "../../services/printing/ticketIntake.js";
 import { createClosableStorage } from "../../services/storage/closableStorage.js";
+import { subscribeToAll } from "../../services/subscribeToAll.js";
 import { createPrintFactsStore } from "../../stores/printing/printFactsStore.js";
 import { createPrintJobsStore } from "../../stores/printing/printJobsStore.js";
 import { createPrintMemoryStore } from "../../stores/printing/printMemoryStore.js";
@@ -92,8 +93,9 @@ export function wirePrinting({
 	watch.on("pushed", intake.lookAgain);
 	// A tablet that only looks leaves every ticket to those in the restaurant.
 	if (isWatching) {
-		orders.onReceived(troubles.lookAgain);
-		facts.subscribe(troubles.lookAgain);
+		orders.onReceived(troubles.followOrders);
+		jobs.subscribe(troubles.followJobs);
+		subscribeToAll([records, setup, serverClock], troubles.lookAgain);
 		jobs.subscribe(claims.tellServer);
 		jobs.subscribe(queue.advance);
 		watch.on("update", claims.tellServer);

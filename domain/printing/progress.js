@@ -37,23 +37,17 @@ export function backupUsedFor(order) {
 }
 
 /**
- * Every printout that is in trouble, oldest order first, with `copiedTo` if staff have a copy of it.
- * @param orders those that owe paper or have a job, as far as this tablet holds them
+ * An order's printouts that are in trouble, each with `copiedTo` if staff have a copy of it.
+ * @param [order] absent when this tablet has only jobs for it
  */
-export function troublesIn(orders, facts) {
-	const heldIds = new Set(orders.map(({ id }) => id));
-	const jobsWithoutOrder = facts.jobs.filter((job) => !heldIds.has(job.orderId));
-	return [
-		...orders.flatMap((order) =>
-			printoutsOf(order, facts).map((printout) => ({
-				...printout,
-				copiedTo: printerOfCopy(printout, order),
-			})),
-		),
-		...jobsWithoutOrder.map((job) => printoutOfJob(job, undefined, facts.now)),
-	]
+export function troublesOf(orderId, order, facts) {
+	if (!order) {
+		const jobs = facts.jobs.filter((job) => job.orderId === orderId);
+		return jobs.map((job) => printoutOfJob(job, undefined, facts.now)).filter(isTrouble);
+	}
+	return printoutsOf(order, facts)
 		.filter(isTrouble)
-		.sort((a, b) => Number(a.orderNumber) - Number(b.orderNumber));
+		.map((printout) => ({ copiedTo: printerOfCopy(printout, order), ...printout }));
 }
 
 export function isGivenUp({ progress }) {

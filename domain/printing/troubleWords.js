@@ -1,4 +1,4 @@
-// How a trouble from `troublesIn` reads. It shows on the lock screen, so it names no customer.
+// How a trouble from `troublesOf` reads. It shows on the lock screen, so it names no customer.
 import { layoutOfPrintout } from "./layouts.js";
 import { printersFor, printersServing } from "./mappings.js";
 import { isStranded } from "./progress.js";

@@ -11,10 +11,9 @@ export function createAnnounced({ storage, log, tenantId }) {
 
 		/** In the order that they were announced, followed by those that have not been. */
 		newestLast(messages) {
-			const places = new Map([...ids].map((id, place) => [id, place]));
-			const known = messages.filter(({ id }) => places.has(id));
-			const fresh = messages.filter(({ id }) => !places.has(id));
-			return [...known.sort((a, b) => places.get(a.id) - places.get(b.id)), ...fresh];
+			const byId = new Map(messages.map((message) => [message.id, message]));
+			const known = [...ids].filter((id) => byId.has(id)).map((id) => byId.get(id));
+			return [...known, ...messages.filter(({ id }) => !ids.has(id))];
 		},
 
 		async load() {

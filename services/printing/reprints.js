@@ -28,7 +28,7 @@ export function createReprints({ device, facts, jobs, orders, serverClock }) {
 			queue(orders.hold(order), wanted, printoutReplacedBy(wanted, order, facts.getState()));
 		},
 
-		/** @param troubles from `troublesIn` */
+		/** @param troubles from `troublesOf` */
 		async reprintTroubles(troubles, printerId) {
 			const isLeftOut = ({ id }) => !troubles.some((trouble) => trouble.id === id);
 			for (const trouble of troubles) {

@@ -1,5 +1,6 @@
 import { oldestFirst } from "@passbell/domain/orders/board.js";
 import { isRinging } from "@passbell/domain/orders/unreadable.js";
+import isEqual from "fast-deep-equal";
 import { createStore } from "zustand/vanilla";
 import { subscribeToAll } from "../../services/subscribeToAll.js";
 import { newOrders } from "../orders/ordersStore.js";
@@ -22,22 +23,31 @@ export function createAlertCauses({ watch, orders, later, rewind, notices, chime
 		return [...state.unreadable.filter(isRinging), ...unanswered.sort(oldestFirst)];
 	}
 
+	function read() {
+		if (!hasPolled.getState()) return null;
+		return {
+			waiting: waiting(),
+			notices: notices.getState().notices.filter((notice) => notice.sound),
+			chimes: chimeSources.flatMap((source) => source.getChimes()),
+		};
+	}
+
 	return {
 		findOrder(orderId) {
 			const { byId, unreadable } = orders.getState();
 			return byId.get(orderId) ?? unreadable.find(({ id }) => id === orderId);
 		},
 
-		read() {
-			if (!hasPolled.getState()) return null;
-			return {
-				waiting: waiting(),
-				notices: notices.getState().notices.filter((notice) => notice.sound),
-				chimes: chimeSources.flatMap((source) => source.getChimes()),
-			};
-		},
+		read,
 
-		subscribe: (listener) =>
-			subscribeToAll([hasPolled, orders, later, rewind, notices, ...chimeSources], listener),
+		/** Most changes to the board leave the causes as they were, and are not passed on. */
+		subscribe(listener) {
+			let last = read();
+			return subscribeToAll([hasPolled, orders, later, rewind, notices, ...chimeSources], () => {
+				const before = last;
+				last = read();
+				if (!isEqual(last, before)) listener();
+			});
+		},
 	};
 }

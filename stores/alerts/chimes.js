@@ -6,16 +6,17 @@ import { arrivalMessage, bookingMessage, releaseMessage } from "../../services/a
 
 /** An order is news while the last thing that happened to it is its auto-accept or its release. */
 export function orderChimes({ orders, later }) {
-	function chimesFor(order) {
-		const { what, who } = order.timeline.at(-1) ?? {};
-		if (what === "released") return [releaseMessage(order)];
-		if (who !== AUTO_ACCEPT) return [];
-		return [{ ...arrivalMessage(order), ...(later.isQuiet(order) && { isSilent: true }) }];
+	const wasJustReleased = ({ timeline }) => timeline.at(-1)?.what === "released";
+	const isNews = (order) => wasJustReleased(order) || order.timeline.at(-1)?.who === AUTO_ACCEPT;
+
+	function chimeFor(order) {
+		if (wasJustReleased(order)) return releaseMessage(order);
+		return { ...arrivalMessage(order), ...(later.isQuiet(order) && { isSilent: true }) };
 	}
 
 	return {
 		subscribe: orders.subscribe,
-		getChimes: () => [...orders.getState().open].sort(oldestFirst).flatMap(chimesFor),
+		getChimes: () => orders.getState().open.filter(isNews).sort(oldestFirst).map(chimeFor),
 	};
 }
 

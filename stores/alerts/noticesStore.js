@@ -18,14 +18,17 @@ import { createStore } from "zustand/vanilla";
  * @param {{subscribe: Function, getNotices: () => Notice[]}[]} sources
  */
 export function createNoticesStore(sources) {
-	const gather = () => sources.flatMap((source) => source.getNotices());
-	const store = createStore(() => ({ notices: gather() }));
+	const bySource = new Map(sources.map((source) => [source, source.getNotices()]));
+	const gather = () => ({ notices: [...bySource.values()].flat() });
+	const store = createStore(gather);
 
-	function follow() {
-		const notices = gather();
-		if (!isEqual(notices, store.getState().notices)) store.setState({ notices });
+	function follow(source) {
+		const notices = source.getNotices();
+		if (isEqual(notices, bySource.get(source))) return;
+		bySource.set(source, notices);
+		store.setState(gather());
 	}
 
-	sources.forEach((source) => source.subscribe(follow));
+	sources.forEach((source) => source.subscribe(() => follow(source)));
 	return store;
 }

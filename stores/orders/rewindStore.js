@@ -74,32 +74,42 @@ export function createRewindStore({ orders }) {
 	const copyOf = (id) =>
 		orders.getState().byId.get(id) ?? earlierCopies.find((order) => order.id === id);
 
-	function withoutEarlierDays(progress) {
-		const { byId, source } = orders.getState();
-		// The cached board lacks today's finished orders.
-		return new Map([...progress].filter(([id]) => byId.has(id) || source !== "server"));
-	}
-
-	orders.onReceived((received) => {
-		const before = store.getState();
-		const seen = withoutEarlierDays(before.seen);
-		const setBack = withoutEarlierDays(before.setBack);
+	function noteSetBacks(received) {
+		const { seen, setBack: earlierSetBacks } = store.getState();
 		const behind = received.filter(
 			(order) => seen.has(order.id) && isSetBack(order, seen.get(order.id)),
 		);
+		if (behind.length === 0) return;
 
+		const setBack = new Map(earlierSetBacks);
 		for (const order of behind) {
 			// After a second rewind, the first one's progress may still be the further.
 			const [latest, earlier] = [seen.get(order.id), setBack.get(order.id)];
 			setBack.set(order.id, earlier?.steps > latest.steps ? earlier : latest);
 		}
+		store.setState({ setBack, isNews: true });
+	}
+
+	function noteProgress(received) {
+		const { seen, lost } = store.getState();
+		// In place, as no screen follows it, and a copy would cost as much as the day is long.
 		for (const order of received) seen.set(order.id, progressOf(order));
-		store.setState({
-			seen,
-			setBack,
-			lost: before.lost.filter(({ id }) => !orders.getState().byId.has(id)),
-			isNews: before.isNews || behind.length > 0,
-		});
+		store.setState({ seen, lost: lost.filter(({ id }) => !orders.getState().byId.has(id)) });
+	}
+
+	function forgetEarlierDays() {
+		const { seen, setBack } = store.getState();
+		const { byId, source } = orders.getState();
+		// The cached board lacks today's finished orders.
+		if (source !== "server" || seen.size === byId.size) return;
+		const onBoard = (progress) => new Map([...progress].filter(([id]) => byId.has(id)));
+		store.setState({ seen: onBoard(seen), setBack: onBoard(setBack) });
+	}
+
+	orders.onReceived((received) => {
+		noteSetBacks(received);
+		noteProgress(received);
+		forgetEarlierDays();
 	});
 
 	return {

@@ -13,12 +13,16 @@ import { subscribeToAll } from "../../services/subscribeToAll.js";
 export function createUnseenChangesStore({ request, isWatching, watch, orders, tenant, log }) {
 	const store = createStore(() => ({ seen: new Map() }));
 	// Notices are gathered many times a second in a rush, and wording one is slow.
-	let noticesByCopy = new WeakMap();
-	store.subscribe(() => (noticesByCopy = new WeakMap()));
+	const noticesByCopy = new WeakMap();
 
 	function changesTo(order) {
 		const seenVersion = store.getState().seen.get(order.id) ?? 0;
 		return unseenChanges(order).filter(({ version }) => version > seenVersion);
+	}
+
+	function setSeen(changedId, seen) {
+		noticesByCopy.delete(orders.getState().byId.get(changedId));
+		store.setState({ seen });
 	}
 
 	async function tellServer(version, id) {
@@ -33,7 +37,7 @@ export function createUnseenChangesStore({ request, isWatching, watch, orders, t
 		const stillUntold = [...store.getState().seen].filter(
 			([otherId, seenVersion]) => otherId !== id || seenVersion > version,
 		);
-		store.setState({ seen: new Map(stillUntold) });
+		setSeen(id, new Map(stillUntold));
 	}
 
 	function noticesFor(order) {
@@ -68,7 +72,7 @@ export function createUnseenChangesStore({ request, isWatching, watch, orders, t
 		getNotices: () => orders.getState().open.flatMap(noticesFor),
 
 		acknowledge({ orderId, version }) {
-			store.setState(({ seen }) => ({ seen: new Map(seen).set(orderId, version) }));
+			setSeen(orderId, new Map(store.getState().seen).set(orderId, version));
 			tellServer(version, orderId);
 		},
 	};

@@ -41,12 +41,18 @@ export function createPrintMemoryStore({ device, tenantId, serverClock }) {
 		save().catch((error) => device.log.warn("Sent tickets not saved", error));
 	}
 
+	/** In place, as a copy for each ticket would cost as much as two days have tickets. */
 	function noteSent(ticketIds) {
-		const now = serverClock.now();
-		const added = ticketIds.filter((id) => !wasSent(id)).map((id) => [id, now]);
+		const added = ticketIds.filter((id) => !wasSent(id));
 		if (added.length === 0) return;
-		const kept = [...store.getState().sentTickets].filter(([, at]) => now - at < REMEMBERED_FOR);
-		change({ sentTickets: new Map([...kept, ...added].slice(-MOST_REMEMBERED)) });
+		const { sentTickets } = store.getState();
+		const now = serverClock.now();
+		for (const id of added) sentTickets.set(id, now);
+		for (const [oldestId, at] of sentTickets) {
+			if (now - at < REMEMBERED_FOR && sentTickets.size <= MOST_REMEMBERED) break;
+			sentTickets.delete(oldestId);
+		}
+		change({ sentTickets });
 	}
 
 	function noteServedElsewhere(ticket) {
