@@ -76,6 +76,7 @@ export function storedIn(data) {
 					.reverse()
 					.slice(0, MAX_MISSED_LISTED),
 			nextNumber: () => String(data.orders.size + 1),
+			wasRewound: () => false,
 			async save(order) {
 				if ([order, data.orders.get(order.id) ?? order].some(isOutstanding)) revise("outstanding");
 				if (!data.orders.has(order.id)) noteDishes(data, order.items, Date.parse(order.createdAt));

@@ -5,6 +5,7 @@ import { isHeld } from "@passbell/domain/orders/status.js";
 import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
 import { businessDayAt } from "@passbell/domain/businessDay.js";
 import { DEFAULT_WORKFLOW } from "@passbell/domain/ordering.js";
+import { NO_STATION } from "@passbell/domain/printing/stations.js";
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { hasEvents } from "../../server/webhooks/queries.js";
 import { seededChance } from "../demo/seededChance.js";
@@ -74,7 +75,9 @@ function collectPapers(printers) {
 		printer.subscribe(({ papers }, before) => {
 			const fresh = papers.slice(before.papers.length);
 			const origin = { printer: printer.name, at: Date.now() };
-			collected.push(...fresh.map((paper) => ({ ...readPaper(paper), ...origin })));
+			for (const paper of fresh.map(readPaper)) {
+				collected.push({ ...paper, station: paper.station ?? NO_STATION, ...origin });
+			}
 		});
 	}
 	return collected;

@@ -34,7 +34,8 @@ export function failedPrintouts({ printing }) {
  * @param onTap hears how each tap ended
  */
 export function startStaff({ workspace, clock, chance, method, onPaid, onTap }) {
-	const { orders, orderActions, printing, tenant, connectivity, unseenChanges } = workspace;
+	const { orders, orderActions, printing, tenant, connectivity } = workspace;
+	const { unseenChanges, cancellations } = workspace;
 	const noticed = (things) => things.filter(() => chance.oneIn(NOTICED_ONE_IN));
 
 	function tap(order) {
@@ -74,6 +75,7 @@ export function startStaff({ workspace, clock, chance, method, onPaid, onTap }) 
 		const tapped = noticed(waiting).slice(0, MOST_TAPS_UNDER_WAY - pending.size);
 		for (const order of tapped) outcomeOf(tap(order)).then(onTap);
 		noticed(unseenChanges.getNotices()).forEach(unseenChanges.acknowledge);
+		for (const { id } of noticed(cancellations.getNotices())) cancellations.acknowledge(id);
 		if (chance.oneIn(NOTICED_ONE_IN)) reprintSomeFailures();
 	});
 }

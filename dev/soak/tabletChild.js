@@ -54,10 +54,7 @@ function reportShownOrders() {
 	const reported = new Set();
 	orders.onReceived((received) => {
 		const at = clock.now();
-		const claimed = received
-			.flatMap((order) => order.tickets)
-			.filter((ticket) => ticket.claimedBy.length > 0);
-		for (const { id } of [...received, ...claimed]) {
+		for (const { id } of received) {
 			if (!reported.has(id)) tell("shown", { id, at });
 			reported.add(id);
 		}
@@ -104,7 +101,6 @@ function describeBoard() {
 	const asShown = (order) => ({ ...order, status: shownStatus(state, order) });
 	tell("board", {
 		orders: [...state.byId.values()].map(asShown),
-		deviceId: printing.records.getState().deviceId,
 		lostIds: rewind.getState().lost.map(({ id }) => id),
 		failedTicketIds: failedPrintouts(workspace).map(({ ticket }) => ticket?.id),
 	});

@@ -45,7 +45,7 @@ const MISSED = `
 	SELECT document FROM orders WHERE tenant_id = $1 AND missed_at >= $2
 	ORDER BY missed_at DESC LIMIT ${MAX_MISSED_LISTED}`;
 
-/** `saveChange` and the tenant's `counters`, `{ changeNumber, orderNumber }`, come with its lock. */
+/** `saveChange` and the tenant's `counters` come with its lock. */
 export function orderQueries(db, tenantId, { counters, saveChange }) {
 	const list = async (sql, values) => documentsOf(await db.query(sql, [tenantId, ...values]));
 
@@ -76,6 +76,9 @@ export function orderQueries(db, tenantId, { counters, saveChange }) {
 		missedSince: (instant) => list(MISSED, [new Date(instant)]),
 
 		nextNumber: () => String(counters.orderNumber + 1),
+
+		/** Whether the database has gone back in time since this order was placed. */
+		wasRewound: ({ number }) => Number(number) <= counters.lastRewoundNumber,
 
 		/** Inserts or updates an order, and gives it the tenant's next change number. */
 		async save(changed, before) {

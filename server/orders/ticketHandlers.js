@@ -13,7 +13,13 @@ export const ticketHandlers = {
 		const order = await stored.orders.find(orderIdOfTicket(id));
 		const current = withOldSlipsWithdrawn(order, businessDayAt(now, tenant).start);
 		const claim = claimTicket(current, id, body, now);
-		return { ...claim, order: await saveIfChanged(stored.orders, order, claim.order) };
+		// The ticket may have printed in the history that was lost, unseen by this tablet.
+		const mayBeForgotten = claim.claimed && stored.orders.wasRewound(order);
+		return {
+			claimed: claim.claimed,
+			possibleDuplicate: claim.possibleDuplicate || mayBeForgotten,
+			order: await saveIfChanged(stored.orders, order, claim.order),
+		};
 	},
 
 	async reportOutcome({ id, body }, { stored, now }) {

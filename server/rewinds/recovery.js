@@ -8,8 +8,9 @@ const MARK_AND_SKIP = `
 		INSERT INTO history_marks (tenant_id) SELECT $1::uuid WHERE may_be_rewound($1)
 		ON CONFLICT (tenant_id) DO UPDATE SET written_by = excluded.written_by RETURNING tenant_id
 	)
-	UPDATE tenants SET last_order_number = last_order_number + ${NUMBERS_SKIPPED}
-	FROM marked WHERE id = tenant_id RETURNING last_order_number`;
+	UPDATE tenants SET last_rewound_number = last_order_number,
+		last_order_number = last_order_number + ${NUMBERS_SKIPPED}
+	FROM marked WHERE id = tenant_id RETURNING last_order_number, last_rewound_number`;
 
 const WITH_ANSWER_LIMIT = `
 	SELECT document FROM orders WHERE tenant_id = $1 AND status = 'new' AND deadline_at IS NOT NULL`;
@@ -23,6 +24,7 @@ export async function recoverFromRewind(tx, tenantId, { counters, orders }) {
 	const [skipped] = await tx.query(MARK_AND_SKIP, [tenantId]);
 	if (!skipped) return;
 	counters.orderNumber = Number(skipped.last_order_number);
+	counters.lastRewoundNumber = Number(skipped.last_rewound_number);
 	for (const order of documentsOf(await tx.query(WITH_ANSWER_LIMIT, [tenantId]))) {
 		// The version stays, as the write that follows may be this order's Accept.
 		const lifted = { ...order, answerBy: null };

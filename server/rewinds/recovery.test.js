@@ -1,6 +1,7 @@
 import { HOUR } from "@passbell/domain/time.js";
 import { dataOf, eventually, outcomeOf, times, walk } from "../../dev/testing/apiChecks.js";
 import { takeBackup } from "../../dev/testing/databaseBackup.js";
+import { aPrintRule } from "../../dev/testing/requests.js";
 import { setUpTestServer } from "../../dev/testing/testServer.js";
 import { setUpReceivers, untilDelivered } from "../../dev/testing/testWebhooks.js";
 import { openDatabase } from "../database/pool.js";
@@ -65,6 +66,36 @@ test("an order placed after a restore is missed as usual", async () => {
 	await server.clock.set(order.answerBy);
 
 	await eventually(async () => expect((await read(order)).missed).toBe(true));
+});
+
+describe("a ticket", () => {
+	beforeEach(() => restaurant.webAdmin.put("/auto-print-rules", { rules: [aPrintRule()] }));
+
+	const accepted = (order) => walk(restaurant.webAdmin, order, "accepted");
+	const claim = ({ tickets: [{ id }] }, deviceId) =>
+		dataOf(restaurant.webAdmin.post(`/tickets/${id}/claim`, { deviceId }));
+
+	test("whose claim was forgotten may be a duplicate, even as the very first write", async () => {
+		const order = await accepted(await restaurant.placeOrder());
+		const rewind = await takeBackup(db);
+		await claim(order, "A");
+		await rewind();
+
+		expect(await claim(order, "B")).toMatchObject({ claimed: true, possibleDuplicate: true });
+	});
+
+	test("of an order that is accepted again may be a duplicate", async () => {
+		const order = await accepted(await aCookedOrderInNewAgain());
+
+		expect(await claim(order, "B")).toMatchObject({ claimed: true, possibleDuplicate: true });
+	});
+
+	test("of an order placed after the restore is no duplicate", async () => {
+		await aCookedOrderInNewAgain();
+		const order = await accepted(await restaurant.placeOrder());
+
+		expect(await claim(order, "B")).toMatchObject({ claimed: true, possibleDuplicate: false });
+	});
 });
 
 describe("order numbers", () => {

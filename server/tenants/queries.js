@@ -9,7 +9,7 @@ export const RESTAURANT_COLUMNS = `
 
 const LOCK = `
 	SELECT ${RESTAURANT_COLUMNS}, opening_hours, special_days, print_rules, last_order_number,
-		sold_out, webhook_url IS NOT NULL AS has_webhook, may_be_rewound(id)
+		last_rewound_number, sold_out, webhook_url IS NOT NULL AS has_webhook, may_be_rewound(id)
 	FROM tenants WHERE id = $1 FOR NO KEY UPDATE`;
 const LOCK_AND_RECORD = recordingWrite(LOCK);
 
@@ -59,6 +59,7 @@ export async function lockRestaurant(tx, tenantId, now, write) {
 	const counters = {
 		changeNumber: restaurant.changeNumber,
 		orderNumber: Number(row.last_order_number),
+		lastRewoundNumber: Number(row.last_rewound_number),
 	};
 	return { restaurant, counters, hasWebhook: row.has_webhook, mayBeRewound: row.may_be_rewound };
 }

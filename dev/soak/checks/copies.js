@@ -1,26 +1,29 @@
-import { wasClaimedElsewhere } from "@passbell/domain/orders/tickets.js";
 import { stationOf } from "@passbell/domain/printing/stations.js";
 import groupBy from "lodash/groupBy.js";
 import keyBy from "lodash/keyBy.js";
 import partition from "lodash/partition.js";
 import sortBy from "lodash/sortBy.js";
-import { forgottenClaims, knewOf, lostIn, setbacksOf } from "./rewinds.js";
+import { forgottenClaims, lostIn, setbacksOf } from "./rewinds.js";
 
 const WARNINGS = ["POSSIBLE DUPLICATE", "REPRINT"];
 
-export function checkCopies({ orders, papers, tablets, rewinds = [] }) {
+export function checkCopies({ orders, papers, rewinds = [] }) {
 	// The roll always ends after a ticket's first line, and nobody can cook from that.
 	const wholePapers = papers.filter((paper) => paper.isCut);
 	const byNumber = keyBy([...rewinds.flatMap(lostIn), ...orders], "number");
 	// changes.js looks at CHANGED slips, of which a station may get several.
 	const tickets = wholePapers.filter(({ kind }) => kind !== "change");
-	const repeats = Object.values(groupBy(tickets, titleOf)).flatMap((same) =>
+	const copiesByTitle = groupBy(tickets, titleOf);
+	const repeats = Object.values(copiesByTitle).flatMap((same) =>
 		repeatsAmong(same, byNumber[same[0].number]),
 	);
 	const countMarked = (mark) => wholePapers.filter(({ marks }) => marks.includes(mark)).length;
+	const isOnlyPlainCopy = (paper) =>
+		copiesByTitle[titleOf(paper)].every((copy) => copy === paper || isMarked(copy));
+	// A tablet that is cut off still trusts a claim that the server has forgotten.
 	const [excused, unmarked] = partition(
 		repeats.filter((paper) => !isMarked(paper)),
-		(paper) => wasTakenUnawares(paper, byNumber[paper.number], { tablets, rewinds }),
+		(paper) => isOnlyPlainCopy(paper) && hasForgottenClaim(paper, byNumber[paper.number], rewinds),
 	);
 
 	return {
@@ -32,25 +35,14 @@ export function checkCopies({ orders, papers, tablets, rewinds = [] }) {
 			"marked POSSIBLE DUPLICATE": countMarked("POSSIBLE DUPLICATE"),
 			"marked REPRINT": countMarked("REPRINT"),
 		},
-		counts: { "excused: rewound, on a tablet that could not know": excused.length },
+		counts: { "excused: after a rewind, the marked copy came first": excused.length },
 	};
 }
 
-/** Whether a rewind gave this paper's ticket to a second tablet, which had never seen it claimed. */
-export function wasTakenUnawares(paper, order, { tablets, rewinds }) {
+function hasForgottenClaim(paper, order, rewinds) {
 	const isItsTicket = (ticket) => ticket.kind === paper.kind && stationOf(ticket) === paper.station;
-	const holderIds = order.tickets.filter(isItsTicket).flatMap(({ claimedBy }) => claimedBy);
-	const wasUnaware = (tablet, claim, at) =>
-		holderIds.includes(tablet.deviceId) &&
-		wasClaimedElsewhere(claim, tablet.deviceId) &&
-		!knewOf(tablet, claim.id, at);
-
 	return setbacksOf(order, rewinds).some(
-		(setback) =>
-			setback.at <= paper.at &&
-			forgottenClaims(setback)
-				.filter(isItsTicket)
-				.some((claim) => tablets.some((tablet) => wasUnaware(tablet, claim, setback.at))),
+		(setback) => setback.at <= paper.at && forgottenClaims(setback).some(isItsTicket),
 	);
 }
 

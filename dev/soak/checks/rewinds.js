@@ -37,7 +37,7 @@ export function setbacksOf({ id }, rewinds = []) {
 		.filter(({ after }) => after);
 }
 
-/** Whether a tablet had seen an order, or a ticket's claim, and lived long enough to save that. */
+/** Whether a tablet had seen an order, and lived long enough to save that. */
 export function knewOf({ firstShownAt, killedAt }, id, instant) {
 	const shownAt = firstShownAt.get(id);
 	return shownAt <= instant && !killedAt.some((at) => shownAt <= at && at < shownAt + SAVED_WITHIN);

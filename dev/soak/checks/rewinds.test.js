@@ -19,7 +19,6 @@ function aTablet({ saw, ...overrides }) {
 	const firstShownAt = new Map(saw.map((id) => [id, 0]));
 	return {
 		name: "tablet 1",
-		deviceId: "one",
 		firstShownAt,
 		killedAt: [],
 		lostIds: [],
@@ -73,22 +72,20 @@ describe("an order that was set back", () => {
 	});
 
 	describe("and printed again with no mark", () => {
-		function problemsWith({ holder = "two", saw = [], before = order, againAt = 11 }) {
+		function problemsWith({ firstMarks = ["POSSIBLE DUPLICATE"], before = order, againAt = 12 }) {
 			return checkCopies({
-				orders: [{ ...order, tickets: [{ ...ticket, claimedBy: [holder] }] }],
-				papers: [paperAt(1), paperAt(againAt)],
-				tablets: [aTablet({ deviceId: holder, saw })],
+				orders: [order],
+				papers: [{ ...paperAt(againAt - 1), marks: firstMarks }, paperAt(againAt)],
 				rewinds: setBack(before, unprinted),
 			}).problems;
 		}
 
-		test("passes on a tablet that never saw the first claim", () => {
+		test("passes if a marked copy overtook the one whose claim was forgotten", () => {
 			expect(problemsWith({})).toEqual([]);
 		});
 
 		test.each([
-			["on a tablet that saw it", { saw: ["a_1"] }],
-			["on the tablet that made it", { holder: "one" }],
+			["if the first copy has no mark either", { firstMarks: [] }],
 			["if the rewind forgot no claim", { before: unprinted }],
 			["before the rewind", { againAt: 9 }],
 		])("fails %s", (_when, difference) => {

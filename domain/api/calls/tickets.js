@@ -12,7 +12,8 @@ export const ticketCalls = {
 			"An order gets a ticket when it reaches an auto-print rule's trigger and type. One that " +
 			"arrives accepted fires the `on_accept` rules, and the `on_new` rules for the items that " +
 			"those leave out at each printer ID. A claim lasts 2 minutes. Another device can take " +
-			"over a lapsed one, and `possibleDuplicate` is then true. `claimed` is false for a ticket " +
+			"over a lapsed one, and `possibleDuplicate` is then true, as it is for any order from " +
+			"before a restored backup. `claimed` is false for a ticket " +
 			"whose `kind` is not in `kinds`. A slip that names a `printer` goes only to the device " +
 			"that used it, or one that lists its address.",
 		body: claimSchema,

@@ -1,0 +1,5 @@
+-- Up Migration
+
+-- The orders up to this number were there when the database last went back in time, so their
+-- tickets may have printed in the history that was lost.
+ALTER TABLE tenants ADD COLUMN last_rewound_number bigint NOT NULL DEFAULT 0;
