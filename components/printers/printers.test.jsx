@@ -113,6 +113,17 @@ describe("Printers", () => {
 
 		expect(await screen.findByText("Printer ID “kitchen” prints on pass")).toBeVisible();
 	});
+
+	test("a tablet that has yet to hear the server's time can't map a rule", async () => {
+		const rig = await aKitchen();
+		await rig.clock.advance(SECOND);
+		showApp(await rig.restart(({ network }) => network.cut()));
+		await openSettings("Printers");
+
+		await tap("Change for kitchen");
+
+		expect(await screen.findByRole("button", { name: "Save" })).toBeDisabled();
+	});
 });
 
 describe("adding a Bluetooth printer", () => {
