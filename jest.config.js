@@ -22,6 +22,20 @@ const UNTRANSPILED = [
 const common = {
 	transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join("|")}))`],
 	modulePathIgnorePatterns: ["<rootDir>/dev/.cache"],
+	// Looking up a global is slow in Jest's sandbox.
+	sandboxInjectedGlobals: [
+		"Object",
+		"Array",
+		"Math",
+		"Symbol",
+		"Error",
+		"Map",
+		"Set",
+		"JSON",
+		"Number",
+		"String",
+		"Promise",
+	],
 };
 
 const node = {

@@ -14,6 +14,9 @@ View.prototype.getBoundingClientRect = () => ({ top: 0, left: 0, bottom: 800, ri
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// React notes a stack for each element, and Jest makes every stack 100 frames deep.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
 	// The order watch updates the screen from outside React, so no act() can wrap it.
 	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
