@@ -3,6 +3,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
 import { MINUTE, SECOND } from "@passbell/domain/time.js";
+import { REPLY_TIMEOUT } from "../../server/database/pool.js";
 import { CONDITIONS } from "../printer/printerModel.js";
 
 export const ROUND = 40 * SECOND;
@@ -33,6 +34,14 @@ const onLink = (strike) => ({
 });
 const cut = onLink((link) => link.cut());
 const stalled = onLink((link) => link.blackOut());
+// Every connection that a server has may be dead, and only its own time limit tells it so.
+const stalledUntilNoticed = {
+	...stalled,
+	async mend(server) {
+		stalled.mend(server);
+		await sleep(REPLY_TIMEOUT);
+	},
+};
 const delayed = onLink((link) => link.hold());
 const losingReplies = onLink((link) => link.loseReplies());
 const onReceiver = (strike) => ({ strike, mend: (receiver) => receiver.accept() });
@@ -45,7 +54,7 @@ const runningOut = onPrinter(runOutDuringNextTicket);
 export const FAULTS = [
 	{ name: "server killed", hits: "servers", ...killed, ...BRIEF },
 	{ name: "database link cut", hits: "servers", ...cut, ...BRIEF },
-	{ name: "database link stalled", hits: "servers", ...stalled, ...BRIEF },
+	{ name: "database link stalled", hits: "servers", ...stalledUntilNoticed, ...BRIEF },
 	{ name: "database rewound", hits: "databases", ...rewound, ...LAG },
 	{ name: "storefront replies lost", hits: "storefrontLines", ...losingReplies, ...BRIEF },
 	{ name: "storefront link delayed", hits: "storefrontLines", ...delayed, ...BRIEF },

@@ -14,6 +14,7 @@ export async function startKillableTablet({ name, server, settings }) {
 	const tapOutcomes = [];
 	const confirmedPayments = [];
 	const missedIds = [];
+	const removedIds = [];
 	const killedAt = [];
 	let child;
 	let exited;
@@ -24,6 +25,7 @@ export async function startKillableTablet({ name, server, settings }) {
 	messages.on("tapped", (outcome) => tapOutcomes.push(outcome));
 	messages.on("paid", (payment) => confirmedPayments.push(payment));
 	messages.on("missed", (id) => missedIds.push(id));
+	messages.on("removed", (id) => removedIds.push(id));
 
 	async function start() {
 		child = fork(CHILD, [JSON.stringify({ ...settings, name, apiUrl: link.apiUrl })]);
@@ -61,7 +63,8 @@ export async function startKillableTablet({ name, server, settings }) {
 			child.send("describeBoard");
 			const [board] = await once(messages, "board");
 			const history = { firstShownAt, killedAt, tapOutcomes, confirmedPayments, missedIds };
-			return { name, path: [name, server.name], ...history, ...board };
+			const lostIds = [...removedIds, ...board.lostIds];
+			return { name, path: [name, server.name], ...history, ...board, lostIds };
 		},
 	};
 }

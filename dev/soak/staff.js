@@ -31,11 +31,12 @@ export function failedPrintouts({ printing }) {
  * Works one tablet's board, with no regard for the other tablets. Returns a function that stops it.
  * @param method how this till takes and returns money
  * @param onPaid hears of each payment or refund that the tablet says is done
+ * @param onRemoved hears of each lost order whose notice staff are done with
  * @param onTap hears how each tap ended
  */
-export function startStaff({ workspace, clock, chance, method, onPaid, onTap }) {
+export function startStaff({ workspace, clock, chance, method, onPaid, onRemoved, onTap }) {
 	const { orders, orderActions, printing, tenant, connectivity } = workspace;
-	const { unseenChanges, cancellations } = workspace;
+	const { unseenChanges, cancellations, rewind } = workspace;
 	const noticed = (things) => things.filter(() => chance.oneIn(NOTICED_ONE_IN));
 
 	function tap(order) {
@@ -64,6 +65,16 @@ export function startStaff({ workspace, clock, chance, method, onPaid, onTap }) 
 		outcomeOf(printing.reprintTroubles(chosen, printer.id)).then(onTap);
 	}
 
+	function answerSomeNotices() {
+		noticed(unseenChanges.getNotices()).forEach(unseenChanges.acknowledge);
+		for (const { id } of noticed(cancellations.getNotices())) cancellations.acknowledge(id);
+		// These wait for a minute or so, which takes many of them through a crash.
+		for (const { id } of noticed(noticed(rewind.getState().lost))) {
+			onRemoved(id);
+			rewind.forget(id);
+		}
+	}
+
 	return clock.every(GLANCE_INTERVAL, () => {
 		// The app disables its buttons while offline.
 		if (connectivity.getState().isOffline) return;
@@ -74,8 +85,7 @@ export function startStaff({ workspace, clock, chance, method, onPaid, onTap }) 
 			.filter((order) => !awaitsPaper(order) && !awaitsTimer(order));
 		const tapped = noticed(waiting).slice(0, MOST_TAPS_UNDER_WAY - pending.size);
 		for (const order of tapped) outcomeOf(tap(order)).then(onTap);
-		noticed(unseenChanges.getNotices()).forEach(unseenChanges.acknowledge);
-		for (const { id } of noticed(cancellations.getNotices())) cancellations.acknowledge(id);
+		answerSomeNotices();
 		if (chance.oneIn(NOTICED_ONE_IN)) reprintSomeFailures();
 	});
 }

@@ -43,6 +43,7 @@ const sendStaffHome = startStaff({
 	chance: seededChance(`${seed} ${name}`),
 	method,
 	onPaid: (payment) => tell("paid", payment),
+	onRemoved: (id) => tell("removed", id),
 	onTap: (outcome) => tell("tapped", outcome),
 });
 

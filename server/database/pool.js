@@ -15,7 +15,7 @@ const SET_TIMEOUTS = `
 	SET statement_timeout = '4s';
 	SET idle_in_transaction_session_timeout = '1500ms'`;
 // Ours, for a link that has stalled, over which PostgreSQL's own timeout can't be heard.
-const REPLY_TIMEOUT = 5 * SECOND;
+export const REPLY_TIMEOUT = 5 * SECOND;
 
 // SQLSTATE classes: lost connection, read-only or timed-out transaction, no resources, shutdown.
 const OUTAGE_CODES = /^(08|25|53|57)/;
