@@ -23,10 +23,10 @@ const HEALTH = `
 export async function healthFactsFor(db, { userId, missedSince, now }) {
 	const rows = await db.query(HEALTH, [userId, new Date(missedSince)]);
 	return rows.map((row) => ({
-		...restaurantOf(row, now),
 		hours: hoursOf(row),
 		unanswered: row.unanswered,
 		missedTimes: row.missed.map(Number),
 		failedTickets: row.failed_tickets,
+		...restaurantOf(row, now),
 	}));
 }
