@@ -7,6 +7,7 @@ import { idempotencyQueries } from "./idempotency/queries.js";
 import { orderQueries } from "./orders/queries.js";
 import { paymentQueries } from "./payments/queries.js";
 import { reservationQueries } from "./reservations/queries.js";
+import { rewindQueries } from "./rewinds/queries.js";
 import { recoverFromRewind } from "./rewinds/recovery.js";
 import { salesQueries } from "./sales/queries.js";
 import { searchQueries } from "./search/queries.js";
@@ -59,6 +60,7 @@ function storedFor(db, tenantId, { counters, saveChange } = {}) {
 		drafts: draftQueries(db, tenantId),
 		deadlines: deadlineQueries(db, tenantId),
 		reservations: reservationQueries(db, tenantId, { saveChange }),
+		rewinds: rewindQueries(db, tenantId, { counters }),
 		sales: salesQueries(db, tenantId),
 		search: searchQueries(db, tenantId),
 		settings: settingQueries(db, tenantId),

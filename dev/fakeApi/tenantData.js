@@ -76,7 +76,6 @@ export function storedIn(data) {
 					.reverse()
 					.slice(0, MAX_MISSED_LISTED),
 			nextNumber: () => String(data.orders.size + 1),
-			wasRewound: () => false,
 			async save(order) {
 				if ([order, data.orders.get(order.id) ?? order].some(isOutstanding)) revise("outstanding");
 				if (!data.orders.has(order.id)) noteDishes(data, order.items, Date.parse(order.createdAt));
@@ -133,6 +132,9 @@ export function storedIn(data) {
 				return sortBy(found, isOpen).reverse();
 			},
 		},
+
+		// It never notices a rewind, which leaves a tablet to mark its own tickets.
+		rewinds: { wasRewound: async () => false },
 
 		sales: salesAmong(() => all("orders")),
 

@@ -41,6 +41,19 @@ test("calls that arrive together each get their own login and restaurant", async
 	]);
 });
 
+test("a missing or malformed tenant spoils no other call's answer", async () => {
+	const findLogin = createLoginFinder(db);
+	const callers = [{ ...ours, tenantId: null }, { ...ours, tenantId: '"}' }, ours];
+
+	const logins = await Promise.all(callers.map((caller) => findLogin(caller, NOW)));
+
+	expect(logins.map(({ restaurant }) => restaurant && restaurant.tenant.id)).toEqual([
+		null,
+		null,
+		ours.tenantId,
+	]);
+});
+
 test("calls that arrive together share one statement", async () => {
 	const query = jest.fn(db.query);
 	const findLogin = createLoginFinder({ query });

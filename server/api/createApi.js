@@ -67,6 +67,7 @@ export function createApi({ storage, limits, clock }) {
 		if (!restaurant) return handle({ storage, limits, now: clock.now() });
 		const tenantId = restaurant.tenant.id;
 		if (isRead(call)) {
+			// Node is slow to add fields after a spread, and every poll comes through here.
 			return handle({ stored: storage.ofTenant(tenantId), now: clock.now(), ...restaurant });
 		}
 		const change = {

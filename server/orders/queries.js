@@ -77,9 +77,6 @@ export function orderQueries(db, tenantId, { counters, saveChange }) {
 
 		nextNumber: () => String(counters.orderNumber + 1),
 
-		/** Whether the database has gone back in time since this order was placed. */
-		wasRewound: ({ number }) => Number(number) <= counters.lastRewoundNumber,
-
 		/** Inserts or updates an order, and gives it the tenant's next change number. */
 		async save(changed, before) {
 			counters.changeNumber += 1;

@@ -14,7 +14,7 @@ export const ticketHandlers = {
 		const current = withOldSlipsWithdrawn(order, businessDayAt(now, tenant).start);
 		const claim = claimTicket(current, id, body, now);
 		// The ticket may have printed in the history that was lost, unseen by this tablet.
-		const mayBeForgotten = claim.claimed && stored.orders.wasRewound(order);
+		const mayBeForgotten = claim.claimed && (await stored.rewinds.wasRewound(order));
 		return {
 			claimed: claim.claimed,
 			possibleDuplicate: claim.possibleDuplicate || mayBeForgotten,

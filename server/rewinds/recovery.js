@@ -12,6 +12,9 @@ const MARK_AND_SKIP = `
 		last_order_number = last_order_number + ${NUMBERS_SKIPPED}
 	FROM marked WHERE id = tenant_id RETURNING last_order_number, last_rewound_number`;
 
+const MARK_DRAFTS = `
+	UPDATE drafts SET was_rewound = true WHERE tenant_id = $1 AND state = 'awaiting_payment'`;
+
 const WITH_ANSWER_LIMIT = `
 	SELECT document FROM orders WHERE tenant_id = $1 AND status = 'new' AND deadline_at IS NOT NULL`;
 
@@ -25,6 +28,7 @@ export async function recoverFromRewind(tx, tenantId, { counters, orders }) {
 	if (!skipped) return;
 	counters.orderNumber = Number(skipped.last_order_number);
 	counters.lastRewoundNumber = Number(skipped.last_rewound_number);
+	await tx.query(MARK_DRAFTS, [tenantId]);
 	for (const order of documentsOf(await tx.query(WITH_ANSWER_LIMIT, [tenantId]))) {
 		// The version stays, as the write that follows may be this order's Accept.
 		const lifted = { ...order, answerBy: null };

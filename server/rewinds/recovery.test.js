@@ -90,6 +90,19 @@ describe("a ticket", () => {
 		expect(await claim(order, "B")).toMatchObject({ claimed: true, possibleDuplicate: true });
 	});
 
+	test("of a draft that is paid again may be a duplicate", async () => {
+		const { id } = await restaurant.placeDraft();
+		const pay = () =>
+			dataOf(restaurant.webAdmin.post(`/drafts/${id}/mark-paid`, { method: "cash" }));
+		const rewind = await takeBackup(db);
+		await pay();
+		await rewind();
+
+		const order = await read({ id: (await pay()).orderId });
+
+		expect(await claim(order, "B")).toMatchObject({ claimed: true, possibleDuplicate: true });
+	});
+
 	test("of an order placed after the restore is no duplicate", async () => {
 		await aCookedOrderInNewAgain();
 		const order = await accepted(await restaurant.placeOrder());

@@ -27,6 +27,7 @@ export async function healthFactsFor(db, { userId, missedSince, now }) {
 		unanswered: row.unanswered,
 		missedTimes: row.missed.map(Number),
 		failedTickets: row.failed_tickets,
+		// Last, as Node is slow to add fields after a spread.
 		...restaurantOf(row, now),
 	}));
 }
