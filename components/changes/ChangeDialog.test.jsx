@@ -23,6 +23,16 @@ test("staff see the refund before they save, and then who changed what", async (
 	expect(screen.getAllByText(restaurant.logins.admin.email)).toHaveLength(2);
 });
 
+test("the editor takes over no view of the dialog that it replaces", async () => {
+	await openDetailOf({ items: [BURGER] }, ["accepted"]);
+	await tap("More");
+	const more = screen.getByLabelText("More for #1");
+
+	await tap("Change order");
+
+	expect(more).not.toBeOnTheScreen();
+});
+
 test("a dish is added at its last price", async () => {
 	const { restaurant, saved } = await openEditor();
 	await restaurant.placeOrder({ items: [COLA] });

@@ -24,10 +24,16 @@ export default function Overlay({ onDismiss, onLayout, children }) {
 		return () => setOpenIds((ids) => ids.filter((openId) => openId !== id));
 	}, [id, setOpenIds]);
 
+	// The host gives its portals no keys, so a dialog would inherit the views of one that has closed.
 	return (
 		<Portal>
 			{/* Never flattened, or a second dialog would give this one's native views a new parent. */}
-			<View collapsable={false} aria-hidden={openIds.at(-1) !== id} style={StyleSheet.absoluteFill}>
+			<View
+				key={id}
+				collapsable={false}
+				aria-hidden={openIds.at(-1) !== id}
+				style={StyleSheet.absoluteFill}
+			>
 				<BlurView
 					blurTarget={pageRef}
 					blurMethod="dimezisBlurViewSdk31Plus"

@@ -15,6 +15,8 @@ export default function Text({
 	...props
 }) {
 	const theme = useTheme();
+	// Inter's tabular style also widens hyphens, so plain words do without it.
+	const hasFigures = /\d/.test(String(props.children));
 	const look = {
 		color: theme.colors[tone],
 		fontFamily: FONT_FAMILIES[weight],
@@ -25,7 +27,7 @@ export default function Text({
 	return (
 		<NativeText
 			maxFontSizeMultiplier={MAX_SYSTEM_SCALE}
-			style={[styles.text, look, style]}
+			style={[styles.text, hasFigures && styles.figures, look, style]}
 			{...props}
 		/>
 	);
@@ -33,5 +35,6 @@ export default function Text({
 
 const styles = StyleSheet.create({
 	// A long word breaks, rather than push what is beside it out of sight.
-	text: { flexShrink: 1, minWidth: 0, fontVariant: ["tabular-nums"] },
+	text: { flexShrink: 1, minWidth: 0 },
+	figures: { fontVariant: ["tabular-nums"] },
 });

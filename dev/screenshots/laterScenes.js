@@ -31,10 +31,11 @@ export const LATER_SCENES = {
 		await tap("Later · ");
 	},
 
-	async "later-detail"({ open, tap }) {
+	async "later-detail"({ open, tap, page }) {
 		await open();
 		await tap("Later · ");
 		await tap("Tomorrow");
+		await page().getByRole("button", { name: "More" }).waitFor();
 	},
 
 	async "later-start-now"(stage) {
