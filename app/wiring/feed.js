@@ -56,8 +56,9 @@ export function wireFeed({
 	checkRepliesAgainstFeed({ watch, orders });
 	reloadWhenDayMoves(watch);
 
-	cache.keep("orders", orders, ORDERS_CACHE);
+	// Saved first, so that a lost order is always in one of these two.
 	cache.keep("rewind", rewind, REWIND_CACHE);
+	cache.keep("orders", orders, ORDERS_CACHE);
 	cache.keep("tenant", tenant, TENANT_CACHE);
 	// Tablets have saved it under this name since 1.0.0.
 	cache.keep("link", connectivity, CONNECTIVITY_CACHE);

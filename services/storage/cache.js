@@ -9,6 +9,7 @@ export function createCache({ device, tenantId }) {
 	const prefix = `cache/${tenantId}/`;
 	const restoring = [];
 	const keptKeys = new Set();
+	const records = [];
 	let isClosed = false;
 
 	async function load(savedValue, restore) {
@@ -21,33 +22,35 @@ export function createCache({ device, tenantId }) {
 		}
 	}
 
-	function saveOnChange(savedValue, subscribe, toSaved) {
-		let isWaiting = false;
-		let lastSaved;
+	async function save(record) {
+		record.hasChanged = false;
+		const value = record.toSaved();
+		const text = JSON.stringify(value);
+		if (text === record.lastSaved) return;
+		await record.savedValue.save(value);
+		record.lastSaved = text;
+	}
 
-		async function save() {
-			isWaiting = false;
-			if (isClosed) return;
-			const value = toSaved();
-			const text = JSON.stringify(value);
-			if (text === lastSaved) return;
-			await savedValue.save(value);
-			lastSaved = text;
+	/** Together, and in the order that they were kept, so a crash never leaves a later one ahead. */
+	function saveChanged() {
+		if (isClosed) return;
+		for (const record of records.filter(({ hasChanged }) => hasChanged)) {
+			save(record).catch((error) => log.warn("Cache not saved", error));
 		}
+	}
 
-		subscribe(() => {
-			if (isWaiting || isClosed) return;
-			isWaiting = true;
-			clock.after(SAVE_DELAY, () => save().catch((error) => log.warn("Cache not saved", error)));
-		});
+	function noteChange(record) {
+		const isSaveDue = records.some(({ hasChanged }) => hasChanged);
+		record.hasChanged = true;
+		if (!isSaveDue && !isClosed) clock.after(SAVE_DELAY, saveChanged);
 	}
 
 	/** Hands the saved value to `restore`, then saves `toSaved()` after each change. */
 	function keepValue(name, { shape, restore, subscribe, toSaved }) {
 		const savedValue = createSavedValue(device, prefix + name, shape);
-		const restored = load(savedValue, restore).then(() =>
-			saveOnChange(savedValue, subscribe, toSaved),
-		);
+		const record = { savedValue, toSaved, hasChanged: false, lastSaved: null };
+		const restored = load(savedValue, restore).then(() => subscribe(() => noteChange(record)));
+		records.push(record);
 		restoring.push(restored);
 		keptKeys.add(prefix + name);
 		return restored;

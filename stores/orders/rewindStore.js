@@ -97,11 +97,13 @@ export function createRewindStore({ orders }) {
 		store.setState({ seen, lost: lost.filter(({ id }) => !orders.getState().byId.has(id)) });
 	}
 
+	/** Follows `noteProgress`, so `seen` has every order on the board. */
 	function forgetEarlierDays() {
 		const { seen, setBack } = store.getState();
 		const { byId, source } = orders.getState();
+		const hasSeenOthers = seen.size > byId.size;
 		// The cached board lacks today's finished orders.
-		if (source !== "server" || seen.size === byId.size) return;
+		if (source !== "server" || !hasSeenOthers) return;
 		const onBoard = (progress) => new Map([...progress].filter(([id]) => byId.has(id)));
 		store.setState({ seen: onBoard(seen), setBack: onBoard(setBack) });
 	}

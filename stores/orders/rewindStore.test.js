@@ -1,5 +1,5 @@
 import { lostProgress } from "@passbell/domain/orders/setbacks.js";
-import { MINUTE, SECOND } from "@passbell/domain/time.js";
+import { DAY, MINUTE, SECOND } from "@passbell/domain/time.js";
 import { changeElsewhere } from "../../dev/testing/changes.js";
 import { reconnect, signedInTablet } from "../../dev/testing/testTablet.js";
 import { moveElsewhere, TO_COMPLETED } from "../../dev/testing/webAdmin.js";
@@ -231,4 +231,30 @@ test("an unanswered order whose payment was lost says so, and rings on", async (
 
 	expect(progressLostBy(rig, order)).toMatchObject({ isPaid: true });
 	expect(rig.device.speaker.isRinging).toBe(true);
+});
+
+test("the progress of an earlier day's orders is not kept", async () => {
+	const rig = await signedInTablet();
+	await moveElsewhere(rig.restaurant, await rig.placeOrder(), ...TO_COMPLETED);
+	rig.clock.set(rig.clock.now() + 2 * DAY);
+	await rig.pass(10 * MINUTE);
+
+	const today = await rig.placeOrder();
+
+	expect([...rig.workspace.rewind.getState().seen.keys()]).toEqual([today.id]);
+});
+
+test("a lost order outlasts a crash just after the board was saved without it", async () => {
+	const rig = await signedInTablet();
+	const rewind = rig.server.takeBackup();
+	const { id } = await rig.placeOrder();
+	await rig.pass(POLL_INTERVAL - SECOND / 2);
+	// Any change to the board starts the wait for its next save.
+	rig.workspace.orders.endWrite(id);
+	rewind();
+	await rig.pass(SECOND);
+
+	const { workspace } = await rig.restart();
+
+	expect(workspace.rewind.getState().lost).toMatchObject([{ id }]);
 });
