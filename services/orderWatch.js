@@ -153,16 +153,23 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 		poll();
 	}
 
+	/** Polls now, and drops any reply under way: it may predate a write, or be on a dead connection. */
+	function askAgain() {
+		moveTo(cursor);
+		pollSoon();
+	}
+
 	return {
 		on: events.on,
 		reload,
+		askAgain,
 
 		start() {
 			isRunning = true;
 			reload();
 			stopAll = [
 				clock.every(POLL_INTERVAL, tick),
-				listen({ onNudge: takeNudge, onReconnect: reload }),
+				listen({ onNudge: takeNudge, onReconnect: askAgain }),
 			];
 		},
 
@@ -185,12 +192,6 @@ export function createOrderWatch({ api, listen, unfinishedIds, clock }) {
 				}
 				pollSoon();
 			});
-		},
-
-		/** Polls now, and drops any reply that is under way, as it may be older than a write. */
-		askAgain() {
-			moveTo(cursor);
-			pollSoon();
 		},
 	};
 }

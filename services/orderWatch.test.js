@@ -134,12 +134,13 @@ test("after a failure it loads afresh", async () => {
 	expect(polls[1].since).toBeUndefined();
 });
 
-test("when its socket reconnects it loads afresh", async () => {
+test("when its socket reconnects it asks from its cursor, without waiting for a stalled poll", async () => {
 	const { socket, polls } = await aLoadedWatch();
+	socket.onNudge();
 
 	socket.onReconnect();
 
-	expect(polls).toMatchObject([{ since: undefined }]);
+	expect(polls).toMatchObject([{ since: "1" }, { since: "1" }]);
 });
 
 test("a cursor that the server refuses is dropped without going offline", async () => {
