@@ -40,11 +40,14 @@ export async function inflict(plan) {
 }
 
 function blowsOf(fault, runLength, chance) {
-	return times(Math.floor(runLength / fault.every), (stretch) => {
+	const blows = times(Math.floor(runLength / fault.every), (stretch) => {
 		const length = chance.between(...fault.lasts);
 		const startsAfter = stretch * fault.every + chance.between(0, fault.every - length);
 		return { fault, startsAfter, length };
 	});
+	return blows.filter(
+		({ startsAfter }) => runLength - startsAfter <= (fault.onlyInLast ?? runLength),
+	);
 }
 
 function overlap(a, b) {

@@ -18,6 +18,12 @@ test("a fault strikes once in each whole stretch of the run", () => {
 	expect(plan.map(({ startsAfter }) => Math.floor(startsAfter / 100))).toEqual([0, 1, 2]);
 });
 
+test("a fault can be kept to the end of the run", () => {
+	const plan = aPlan({ faults: [aFault({ every: 100, onlyInLast: 100 })], runLength: 300 });
+
+	expect(plan.map(({ startsAfter }) => Math.floor(startsAfter / 100))).toEqual([2]);
+});
+
 test("a part suffers one fault at a time", () => {
 	const endless = aFault({ every: 100, lasts: [100, 100] });
 

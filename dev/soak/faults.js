@@ -12,8 +12,9 @@ export const FULL_LENGTH = 8 * MINUTE;
 
 // Some outlast the tablet's 10 s wait for a reply.
 const BRIEF = { every: ROUND, lasts: [SECOND, 12 * SECOND] };
-const LAG = { every: ROUND, lasts: [SECOND, 5 * SECOND] };
-const PAST_ALL_RETRIES = { every: FULL_LENGTH, lasts: [70 * SECOND, 80 * SECOND] };
+// A rewind marks every earlier order's tickets, which would hide a takeover that marks none.
+const LAG = { every: ROUND, lasts: [SECOND, 5 * SECOND], onlyInLast: 3 * MINUTE };
+const PAST_ALL_RETRIES = { every: FULL_LENGTH, lasts: [90 * SECOND, 100 * SECOND] };
 const PAST_A_CLAIM = {
 	every: 4 * MINUTE,
 	lasts: [CLAIM_LENGTH + 5 * SECOND, CLAIM_LENGTH + 15 * SECOND],

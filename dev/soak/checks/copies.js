@@ -1,3 +1,4 @@
+import { CLAIM_LENGTH } from "@passbell/domain/orders/tickets.js";
 import { stationOf } from "@passbell/domain/printing/stations.js";
 import groupBy from "lodash/groupBy.js";
 import keyBy from "lodash/keyBy.js";
@@ -18,12 +19,14 @@ export function checkCopies({ orders, papers, rewinds = [] }) {
 		repeatsAmong(same, byNumber[same[0].number]),
 	);
 	const countMarked = (mark) => wholePapers.filter(({ marks }) => marks.includes(mark)).length;
-	const isOnlyPlainCopy = (paper) =>
-		copiesByTitle[titleOf(paper)].every((copy) => copy === paper || isMarked(copy));
-	// A tablet that is cut off still trusts a claim that the server has forgotten.
 	const [excused, unmarked] = partition(
 		repeats.filter((paper) => !isMarked(paper)),
-		(paper) => isOnlyPlainCopy(paper) && hasForgottenClaim(paper, byNumber[paper.number], rewinds),
+		(paper) =>
+			wasOvertaken(
+				paper,
+				copiesByTitle[titleOf(paper)],
+				setbacksOf(byNumber[paper.number], rewinds),
+			),
 	);
 
 	return {
@@ -39,10 +42,15 @@ export function checkCopies({ orders, papers, rewinds = [] }) {
 	};
 }
 
-function hasForgottenClaim(paper, order, rewinds) {
+/** A tablet that is cut off still trusts a claim that a rewind has since given to another. */
+function wasOvertaken(paper, copies, setbacks) {
 	const isItsTicket = (ticket) => ticket.kind === paper.kind && stationOf(ticket) === paper.station;
-	return setbacksOf(order, rewinds).some(
-		(setback) => setback.at <= paper.at && forgottenClaims(setback).some(isItsTicket),
+	const others = copies.filter((copy) => copy !== paper);
+	return setbacks.some(
+		(setback) =>
+			forgottenClaims(setback).some(isItsTicket) &&
+			paper.at < setback.at + CLAIM_LENGTH &&
+			others.every((copy) => isMarked(copy) && copy.at >= setback.at),
 	);
 }
 

@@ -87,7 +87,8 @@ describe("an order that was set back", () => {
 		test.each([
 			["if the first copy has no mark either", { firstMarks: [] }],
 			["if the rewind forgot no claim", { before: unprinted }],
-			["before the rewind", { againAt: 9 }],
+			["if the marked copy came before the rewind", { againAt: 10.5 }],
+			["once the forgotten claim has lapsed", { againAt: 131 }],
 		])("fails %s", (_when, difference) => {
 			expect(problemsWith(difference)).toHaveLength(1);
 		});
