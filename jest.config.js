@@ -22,20 +22,6 @@ const UNTRANSPILED = [
 const common = {
 	transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join("|")}))`],
 	modulePathIgnorePatterns: ["<rootDir>/dev/.cache"],
-	// Looking up a global is slow in Jest's sandbox.
-	sandboxInjectedGlobals: [
-		"Object",
-		"Array",
-		"Math",
-		"Symbol",
-		"Error",
-		"Map",
-		"Set",
-		"JSON",
-		"Number",
-		"String",
-		"Promise",
-	],
 };
 
 const node = {
@@ -63,6 +49,8 @@ const tablet = (platform) => ({
 		"^react-native-gesture-handler/ReanimatedSwipeable$":
 			"react-native-gesture-handler/src/components/ReanimatedSwipeable",
 	},
+	// React uses these all the time, and looking up a global is slow in Jest's sandbox.
+	sandboxInjectedGlobals: ["Object", "Array", "Math", "Symbol", "Error", "Map", "Set"],
 	setupFilesAfterEnv: ["<rootDir>/dev/testing/screenSetup.js"],
 });
 

@@ -42,6 +42,7 @@ export function wirePrinting({
 	const jobs = createPrintJobsStore({ device, tenantId });
 	const memory = createPrintMemoryStore({ device, tenantId, serverClock });
 	const records = createPrintRecordsStore({ device, setup, memory, jobs });
+	// Before any other listener of these stores, so that each finds the facts current.
 	const facts = createPrintFactsStore({ records, setup, memory, jobs, serverClock });
 	const api = createPrintingApi(request, () => records.getState().deviceId);
 	const rules = lists.keep({
@@ -95,6 +96,7 @@ export function wirePrinting({
 	if (isWatching) {
 		orders.onReceived(troubles.followOrders);
 		jobs.subscribe(troubles.followJobs);
+		// The clock ticks each second, which also catches an order that has left the board.
 		subscribeToAll([records, setup, serverClock], troubles.lookAgain);
 		jobs.subscribe(claims.tellServer);
 		jobs.subscribe(queue.advance);

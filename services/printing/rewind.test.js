@@ -1,4 +1,4 @@
-import { SECOND } from "@passbell/domain/time.js";
+import { MINUTE, SECOND } from "@passbell/domain/time.js";
 import { ticketsOn } from "../../dev/printer/paper.js";
 import { aKitchen, anAcceptedOrder, troublesOn } from "../../dev/testing/testPrinting.js";
 import { moveElsewhere, TO_COMPLETED } from "../../dev/testing/webAdmin.js";
@@ -33,4 +33,18 @@ test("a finished order that is accepted again 150 tickets later prints marked", 
 	await move(order, "accepted");
 
 	expect(ticketsOn(kitchen).at(-1)).toMatchObject({ number: "1", marks: ["POSSIBLE DUPLICATE"] });
+});
+
+test("a failed ticket is no longer a trouble once the server has lost its order", async () => {
+	const rig = await aKitchen();
+	const rewind = rig.server.takeBackup();
+	rig.kitchen.setState({ isUnplugged: true });
+	await anAcceptedOrder(rig.restaurant);
+	await rig.pass(2 * MINUTE);
+	expect(troublesOn(rig)).toHaveLength(1);
+
+	rewind();
+	await rig.pass(POLL_INTERVAL + SECOND);
+
+	expect(troublesOn(rig)).toEqual([]);
 });

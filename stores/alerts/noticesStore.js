@@ -15,6 +15,7 @@ import { createStore } from "zustand/vanilla";
 
 /**
  * Gathers the notices of several stores. Each keeps and saves its own, so none is held twice.
+ * A source is asked again only when its own `subscribe` fires, which must cover all that it reads.
  * @param {{subscribe: Function, getNotices: () => Notice[]}[]} sources
  */
 export function createNoticesStore(sources) {

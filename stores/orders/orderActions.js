@@ -2,6 +2,7 @@ import { timeToCook } from "@passbell/domain/orders/promise.js";
 import { Refusal } from "@passbell/domain/refusal.js";
 import { PAYMENT_METHOD_LABELS, paymentName, statusLabel } from "../../constants/orderLabels.js";
 import { counted } from "../../constants/wording.js";
+import { subscribeToAll } from "../../services/subscribeToAll.js";
 import { reviewOrderWrite } from "./orderReviews.js";
 
 /** The subject of the write that finishes an earlier day's orders. */
@@ -120,7 +121,7 @@ export function createOrderActions({
 				const order = latest(id) ?? { ...(await api.fetchOrder(id)), version: body.version };
 				await send(order, notDone);
 			},
-			subscribe: orders.subscribe,
+			subscribe: (listener) => subscribeToAll([orders, tenant], listener),
 		},
 	};
 }
