@@ -30,7 +30,13 @@ const hardware = {
 	// Each call that meets a fault is a warning, and there are thousands.
 	log: { warn() {}, error: console.error },
 };
-const network = networkTrusting(ca);
+const { httpAdapter, openSocket } = networkTrusting(ca);
+// A tablet unpacks replies on another thread. Node would need 30 turns of a busy event loop a page.
+const UNPACKED = { "Accept-Encoding": "identity" };
+const network = {
+	openSocket,
+	httpAdapter: (config) => httpAdapter({ ...config, headers: config.headers.concat(UNPACKED) }),
+};
 const { workspace } = await startHeadlessTablet({ apiUrl, network, login, hardware });
 const { orders, printing, rewind, missedOrders } = workspace;
 
