@@ -106,7 +106,9 @@ async function tryTo(action, client, order, body) {
 		return (await client.post(url, body, { signal: AbortSignal.timeout(REPLY_TIMEOUT) })).data;
 	} catch (error) {
 		const status = error.response?.status;
-		if (status >= 400 && ![404, 409, 503].includes(status)) throw error;
+		// A cancellation sends no version, so it learns from a 422 that the order has ended.
+		const overtaken = action === "cancel" ? 422 : 409;
+		if (status >= 400 && ![404, overtaken, 503].includes(status)) throw error;
 		return null;
 	}
 }
