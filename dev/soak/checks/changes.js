@@ -78,13 +78,13 @@ function doubled(order, slips, owed) {
 function outOfOrder(order, slips) {
 	const versionOn = (slip) => changesOf(order).find((change) => tellsOf(change)(slip))?.version;
 	const isLate = (slip, position) => {
-		const before = slips
-			.slice(0, position)
-			.filter(({ printer }) => printer === slip.printer)
-			.map(versionOn);
-		const mayBeRepeat =
-			before.includes(versionOn(slip)) || slip.marks.includes("POSSIBLE DUPLICATE");
-		return !mayBeRepeat && before.some((version) => version > versionOn(slip));
+		const before = slips.slice(0, position);
+		// Staff at another tablet may have sent its first copy to another printer.
+		const isRepeat = before.map(versionOn).includes(versionOn(slip));
+		if (isRepeat || slip.marks.includes("POSSIBLE DUPLICATE")) return false;
+		return before.some(
+			(other) => other.printer === slip.printer && versionOn(other) > versionOn(slip),
+		);
 	};
 	return slips.filter(isLate).map((slip) => `version ${versionOn(slip)} came after a later one`);
 }

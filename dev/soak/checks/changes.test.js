@@ -27,6 +27,10 @@ test.each([
 	["a slip for each change", [ticket(), slip(2), slip(3)]],
 	["a ticket that has the first change", [ticket("Extra-2"), slip(3)]],
 	["a marked second copy", [ticket(), slip(2), slip(3), slip(2, "REPRINT")]],
+	[
+		"a reprint whose first copy went to another printer",
+		[ticket(), { ...slip(2, "REPRINT"), printer: "bar" }, slip(3), slip(2, "REPRINT")],
+	],
 ])("%s passes", (_title, papers) => {
 	expect(problemsWith(papers)).toEqual([]);
 });
