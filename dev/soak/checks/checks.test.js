@@ -170,6 +170,14 @@ describe("every due ticket printed or shows as failed", () => {
 		expect(problemsWith({ papers: [aPaper(difference)] })).toHaveLength(1);
 	});
 
+	test("a further reprint takes nothing away from both copies", () => {
+		const papers = ["COPY 1 OF 2", "COPY 2 OF 2", "REPRINT"].map((mark) =>
+			aPaper({ marks: [mark] }),
+		);
+
+		expect(problemsWith({ tickets: [aTicket({ copies: 2 })], papers })).toEqual([]);
+	});
+
 	test("the first of two copies, twice, is not enough", () => {
 		const first = aPaper({ marks: ["COPY 1 OF 2"] });
 

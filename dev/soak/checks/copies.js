@@ -7,6 +7,7 @@ import sortBy from "lodash/sortBy.js";
 import { forgottenClaims, lostIn, setbacksOf } from "./rewinds.js";
 
 const WARNINGS = ["POSSIBLE DUPLICATE", "REPRINT"];
+export const ONLY_COPY = "only copy";
 
 export function checkCopies({ orders, papers, rewinds = [] }) {
 	// The roll always ends after a ticket's first line, and nobody can cook from that.
@@ -56,7 +57,7 @@ function wasOvertaken(paper, copies, setbacks) {
 
 /** Tells apart the copies that a rule asks for. */
 export function copyLabelOf({ marks }) {
-	return marks.find((mark) => mark.startsWith("COPY ")) ?? "only copy";
+	return marks.find((mark) => mark.startsWith("COPY ")) ?? ONLY_COPY;
 }
 
 /** A station whose paper is on two printers is owed two slips, which may come out in any order. */

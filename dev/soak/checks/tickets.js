@@ -3,7 +3,7 @@ import { stationOf } from "@passbell/domain/printing/stations.js";
 import countBy from "lodash/countBy.js";
 import groupBy from "lodash/groupBy.js";
 import partition from "lodash/partition.js";
-import { copyLabelOf } from "./copies.js";
+import { copyLabelOf, ONLY_COPY } from "./copies.js";
 import { wasForgotten } from "./rewinds.js";
 
 export function checkTickets({ orders, tablets, papers, rewinds }) {
@@ -67,7 +67,9 @@ function timesOnPaper({ kind, remotePrinterId, copies }, papers) {
 	const matching = papers.filter(
 		(paper) => paper.kind === kind && paper.station === remotePrinterId,
 	);
-	const timesByCopy = Object.values(countBy(matching, copyLabelOf));
+	// A reprint that settles no ticket comes in one copy, whatever the rule asks for.
+	const { [ONLY_COPY]: singles = 0, ...numbered } = countBy(matching, copyLabelOf);
+	const timesByCopy = copies === 1 ? [singles] : Object.values(numbered);
 	return timesByCopy.length === copies ? Math.min(...timesByCopy) : 0;
 }
 
