@@ -56,7 +56,7 @@ export function wireFeed({
 	checkRepliesAgainstFeed({ watch, orders });
 	reloadWhenDayMoves(watch);
 
-	// Saved first, so that a lost order is always in one of these two.
+	// Saved first, so that a crash leaves a lost order in one of these two.
 	cache.keep("rewind", rewind, REWIND_CACHE);
 	cache.keep("orders", orders, ORDERS_CACHE);
 	cache.keep("tenant", tenant, TENANT_CACHE);

@@ -9,7 +9,11 @@ const MARK_AND_SKIP = `
 		ON CONFLICT (tenant_id) DO UPDATE SET written_by = excluded.written_by RETURNING tenant_id
 	)
 	UPDATE tenants SET last_rewound_number = last_order_number,
-		last_order_number = last_order_number + ${NUMBERS_SKIPPED}
+		last_order_number = last_order_number + ${NUMBERS_SKIPPED},
+		drafts_revision = drafts_revision + ${NUMBERS_SKIPPED},
+		outstanding_revision = outstanding_revision + ${NUMBERS_SKIPPED},
+		reservations_revision = reservations_revision + ${NUMBERS_SKIPPED},
+		settings_revision = settings_revision + ${NUMBERS_SKIPPED}
 	FROM marked WHERE id = tenant_id RETURNING last_order_number, last_rewound_number`;
 
 const MARK_DRAFTS = `
@@ -20,8 +24,8 @@ const WITH_ANSWER_LIMIT = `
 
 /**
  * Readies a locked tenant for its first write since the database went back in time. The numbers
- * that follow its last were given to orders that are now lost. An order that is in New may have
- * been cooked, so only a person may reject it.
+ * and revisions that follow its last were given out in the history that is lost. An order that is
+ * in New may have been cooked, so only a person may reject it.
  */
 export async function recoverFromRewind(tx, tenantId, { counters, orders }) {
 	const [skipped] = await tx.query(MARK_AND_SKIP, [tenantId]);

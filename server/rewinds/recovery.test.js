@@ -111,6 +111,18 @@ describe("a ticket", () => {
 	});
 });
 
+test("a booking never gets the revision of one that was lost", async () => {
+	async function revisionAfterABooking() {
+		await restaurant.placeBooking();
+		return (await dataOf(restaurant.webAdmin.get("/orders"))).revisions.reservations;
+	}
+	const rewind = await takeBackup(db);
+	const lost = await revisionAfterABooking();
+	await rewind();
+
+	expect(await revisionAfterABooking()).toBeGreaterThan(lost);
+});
+
 describe("order numbers", () => {
 	test("skip those that may be lost, once, however many writes come together", async () => {
 		await aCookedOrderInNewAgain();
