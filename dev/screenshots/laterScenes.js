@@ -35,7 +35,7 @@ export const LATER_SCENES = {
 		await open();
 		await tap("Later · ");
 		await tap("Tomorrow");
-		await page().getByRole("button", { name: "More" }).waitFor();
+		await page().getByRole("button", { name: "More", exact: true }).waitFor();
 	},
 
 	async "later-start-now"(stage) {
