@@ -1,5 +1,4 @@
 import {
-	troubleCause,
 	troublePrinter,
 	troubleStatus,
 	troubleTitle,
@@ -94,7 +93,6 @@ function PrinterChoices({ printers, ...choicesProps }) {
 }
 
 function TroubleRow({ trouble, children }) {
-	const cause = usePrintFacts((facts) => troubleCause(trouble, facts));
 	const advice = usePrintFacts((facts) => troubleStatus(trouble, facts)?.advice);
 	const copy = trouble.copiedTo && `A reprint has already been sent to ${trouble.copiedTo}`;
 
@@ -102,7 +100,7 @@ function TroubleRow({ trouble, children }) {
 		<ListRow
 			title={troubleTitle(trouble)}
 			chip={<Chip {...PROGRESS_LOOKS[trouble.progress]} />}
-			detail={[cause, copy, advice].filter(Boolean).join(". ")}
+			detail={[trouble.cause, copy, advice].filter(Boolean).join(". ")}
 		>
 			{children}
 		</ListRow>

@@ -8,7 +8,6 @@ export function createCache({ device, tenantId }) {
 	const { clock, log, storage } = device;
 	const prefix = `cache/${tenantId}/`;
 	const restoring = [];
-	const keptKeys = new Set();
 	const records = [];
 	let isClosed = false;
 
@@ -47,12 +46,12 @@ export function createCache({ device, tenantId }) {
 
 	/** Hands the saved value to `restore`, then saves `toSaved()` after each change. */
 	function keepValue(name, { shape, restore, subscribe, toSaved }) {
-		const savedValue = createSavedValue(device, prefix + name, shape);
-		const record = { savedValue, toSaved, hasChanged: false, lastSaved: null };
+		const key = prefix + name;
+		const savedValue = createSavedValue(device, key, shape);
+		const record = { key, savedValue, toSaved, hasChanged: false, lastSaved: null };
 		const restored = load(savedValue, restore).then(() => subscribe(() => noteChange(record)));
 		records.push(record);
 		restoring.push(restored);
-		keptKeys.add(prefix + name);
 		return restored;
 	}
 
@@ -91,6 +90,6 @@ export function createCache({ device, tenantId }) {
 		erase: () => eraseWhere(() => true),
 
 		/** Erases the copies that nothing keeps any more, such as the sales of a former admin. */
-		eraseUnkept: () => eraseWhere((key) => !keptKeys.has(key)),
+		eraseUnkept: () => eraseWhere((key) => !records.some((record) => record.key === key)),
 	};
 }

@@ -38,7 +38,7 @@ export function setbacksOf({ id }, rewinds = []) {
 }
 
 /** Whether a tablet had seen an order, and lived long enough to save that. */
-export function knewOf({ firstShownAt, killedAt }, id, instant) {
+function knewOf({ firstShownAt, killedAt }, id, instant) {
 	const shownAt = firstShownAt.get(id);
 	return shownAt <= instant && !killedAt.some((at) => shownAt <= at && at < shownAt + SAVED_WITHIN);
 }
